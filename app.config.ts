@@ -1,0 +1,110 @@
+import type { ExpoConfig } from 'expo/config';
+
+export type AppSettings = {
+  firebase: { apiKey: string; projectId: string; appId: string };
+  emulators?: { host: string; ports: Record<'auth' | 'firestore' | 'functions', number> };
+  links: Record<'terms' | 'privacy' | 'support', string>;
+  sentryDsn?: string;
+};
+
+const DEMO_VALUES = {
+  APP_ID: 'com.example.pilatesjobs',
+  EAS_PROJECT_ID: '',
+  FIREBASE_API_KEY: 'demo',
+  FIREBASE_PROJECT_ID: 'demo-pilates-jobs',
+  FIREBASE_APP_ID: 'demo',
+  TERMS_URL: 'https://example.com/terms',
+  PRIVACY_URL: 'https://example.com/privacy',
+  SUPPORT_URL: 'https://example.com/support',
+};
+
+/** Set by the demo and the tests. Any other build is a production one. */
+const emulators: AppSettings['emulators'] = process.env.APP_EMULATORS
+  ? JSON.parse(process.env.APP_EMULATORS)
+  : undefined;
+
+function productionValues() {
+  const missing = Object.keys(DEMO_VALUES).filter((name) => !process.env[name]?.trim());
+  if (missing.length > 0)
+    throw new Error(
+      `A production build needs ${missing.join(', ')}. See docs/deploying.md, or use npm run demo.`,
+    );
+  if (process.env.FIREBASE_PROJECT_ID?.startsWith('demo-'))
+    throw new Error('A production build cannot use a demo- project.');
+  return process.env as unknown as typeof DEMO_VALUES;
+}
+
+if (emulators && process.env.EAS_BUILD)
+  throw new Error('A store build cannot use the emulators. Unset APP_EMULATORS.');
+const values = emulators ? DEMO_VALUES : productionValues();
+
+const settings: AppSettings = {
+  firebase: {
+    apiKey: values.FIREBASE_API_KEY,
+    projectId: values.FIREBASE_PROJECT_ID,
+    appId: values.FIREBASE_APP_ID,
+  },
+  emulators,
+  links: { terms: values.TERMS_URL, privacy: values.PRIVACY_URL, support: values.SUPPORT_URL },
+  sentryDsn: emulators ? undefined : process.env.SENTRY_DSN,
+};
+
+const config: ExpoConfig = {
+  name: 'Pilates Jobs',
+  slug: 'pilates-jobs',
+  version: '1.0.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: values.APP_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: values.APP_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: '#127a3e',
+    },
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
+      (name) => `android.permission.${name}`,
+    ),
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/mark.png',
+        imageWidth: 220,
+        backgroundColor: '#127a3e',
+        dark: { backgroundColor: '#102215' },
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your location is used to show how far away jobs, studios and instructors are.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'You can choose a picture for your résumé or studio profile.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/mark.png', color: '#127a3e' }],
+    '@react-native-community/datetimepicker',
+    // The plugin uploads source maps, and fails the build without an account to upload them to.
+    ...(process.env.SENTRY_ORG ? ['@sentry/react-native'] : []),
+  ],
+  extra: { settings, eas: { projectId: values.EAS_PROJECT_ID || undefined } },
+};
+
+export default config;
