@@ -1,0 +1,44 @@
+import { createContext, type PropsWithChildren, useCallback, useRef } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import { SPACE } from '@/constants/tokens';
+import { useRefusals } from '@/hooks/use-schema-form';
+
+export const RevealContext = createContext((_field: View, _refusal: number) => {});
+
+/** Scrolls, keeps the focused field above the keyboard, and brings a refused form's first error into view. */
+export function FormScroll({
+  children,
+  liftedAboveKeyboard,
+}: PropsWithChildren<{ liftedAboveKeyboard?: boolean }>) {
+  const scroll = useRef<KeyboardAwareScrollViewRef>(null);
+  const content = useRef<View>(null);
+  const lastRefusal = useRef(useRefusals.getState());
+
+  const reveal = useCallback((field: View, refusal: number) => {
+    if (refusal === lastRefusal.current || !content.current) return;
+    lastRefusal.current = refusal;
+    field.measureLayout(content.current, (_left, top) =>
+      scroll.current?.scrollTo({ y: Math.max(0, top - SPACE.vast) }),
+    );
+  }, []);
+
+  return (
+    <KeyboardAwareScrollView
+      ref={scroll}
+      enabled={!liftedAboveKeyboard}
+      bottomOffset={SPACE.vast}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+    >
+      <View
+        ref={content}
+        collapsable={false}
+        style={{ gap: SPACE.base, padding: SPACE.base, paddingTop: SPACE.small }}
+      >
+        <RevealContext value={reveal}>{children}</RevealContext>
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}

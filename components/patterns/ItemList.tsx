@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, FlatList, RefreshControl } from 'react-native';
+
+import { SPACE } from '@/constants/tokens';
+import type { PagedList } from '@/hooks/loadable.logic';
+import { useAction } from '@/hooks/use-action';
+import { usePalette } from '@/hooks/use-palette';
+import { text } from '@/localization';
+
+import { Button } from '../primitives/Button';
+import { Words } from '../primitives/Words';
+import { Loaded } from './Loaded';
+
+type Props<Item> = {
+  list: PagedList<Item>;
+  renderItem(item: Item): ReactElement;
+  empty: ReactNode;
+  header?: ReactElement | null;
+};
+
+export function ListFooter({ list }: { list: PagedList<unknown> }) {
+  const palette = usePalette();
+  if (list.more === 'none') return null;
+  if (list.more === 'loading')
+    return <ActivityIndicator color={palette.accent} aria-label={text.common.loading} />;
+  return <Button look="tinted" label={text.common.more[list.more]} onPress={list.loadMore} />;
+}
+
+/** A virtualised, paged list with its loading, failed and empty states. */
+export function ItemList<Item extends { id: string }>({ list, renderItem, empty, header }: Props<Item>) {
+  const palette = usePalette();
+  const refresh = useAction(() => list.refresh?.());
+  const nothingYet = (
+    <Words color="quiet" centred>
+      {text.common.nothingSoFar}
+    </Words>
+  );
+  return (
+    <FlatList
+      data={list.data}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => renderItem(item)}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <Loaded from={list} nested>
+          {() => (list.more === 'none' ? empty : nothingYet)}
+        </Loaded>
+      }
+      ListFooterComponent={<ListFooter list={list} />}
+      onEndReached={() => list.more === 'available' && list.loadMore()}
+      onEndReachedThreshold={0.5}
+      refreshControl={
+        list.refresh && (
+          <RefreshControl refreshing={refresh.busy} onRefresh={refresh.run} tintColor={palette.accent} />
+        )
+      }
+      initialNumToRender={6}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ gap: SPACE.snug, padding: SPACE.base, paddingTop: SPACE.small }}
+    />
+  );
+}

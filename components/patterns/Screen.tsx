@@ -1,0 +1,56 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+
+import { SPACE } from '@/constants/tokens';
+import { text } from '@/localization';
+
+import { IconButton } from '../primitives/IconButton';
+import { Inline, Stack } from '../primitives/Layout';
+import { Words } from '../primitives/Words';
+import { Backdrop } from './Backdrop';
+import { OfflineBanner } from './OfflineBanner';
+
+type Props = PropsWithChildren<{
+  title: string;
+  /** A tab has a large title, and the tab bar below it. A first screen has nothing to go back to. */
+  place?: 'tab' | 'first' | 'pushed';
+  actions?: ReactNode;
+  /** Stays under the title while the content scrolls. */
+  toolbar?: ReactNode;
+}>;
+
+export function Screen({ title, place = 'pushed', actions, toolbar, children }: Props) {
+  const navigation = useNavigation();
+  return (
+    <Backdrop clearOfHomeBar={place !== 'tab'} testID={useIsFocused() ? 'focused-screen' : undefined}>
+      <Inline
+        gap={null}
+        style={{
+          minHeight: 56,
+          paddingLeft: place === 'pushed' ? SPACE.hair : SPACE.base,
+          paddingRight: SPACE.small,
+        }}
+      >
+        {place === 'pushed' && (
+          <IconButton icon="chevron-back" label={text.common.back} onPress={navigation.goBack} />
+        )}
+        <Words
+          kind={place === 'pushed' ? 'title' : 'display'}
+          role="heading"
+          maxFontSizeMultiplier={1.4}
+          grow
+        >
+          {title}
+        </Words>
+        {actions}
+      </Inline>
+      <OfflineBanner />
+      {toolbar && (
+        <Stack gap="small" style={{ paddingHorizontal: SPACE.base, paddingBottom: SPACE.small }}>
+          {toolbar}
+        </Stack>
+      )}
+      {children}
+    </Backdrop>
+  );
+}

@@ -1,0 +1,39 @@
+import { Image } from 'expo-image';
+import { View } from 'react-native';
+
+import { usePalette } from '@/hooks/use-palette';
+
+import { Icon } from './Icon';
+import { Words } from './Words';
+
+const initialsOf = (name: string) =>
+  name
+    .trim()
+    .split(/\s+/)
+    .slice(0, 2)
+    .map((word) => [...word][0])
+    .join('')
+    .toUpperCase();
+
+export function Avatar({ name, image, size = 48 }: { name: string; image?: string | null; size?: number }) {
+  const palette = usePalette();
+  const shape = { width: size, height: size, borderRadius: size / 2 };
+  if (image)
+    return (
+      <Image source={{ uri: image }} style={shape} cachePolicy="memory" accessibilityLabel="" aria-hidden />
+    );
+  return (
+    <View
+      aria-hidden
+      style={[shape, { alignItems: 'center', justifyContent: 'center', backgroundColor: palette.accentTint }]}
+    >
+      {name ? (
+        <Words kind={size > 60 ? 'display' : 'strong'} color="accent" allowFontScaling={false}>
+          {initialsOf(name)}
+        </Words>
+      ) : (
+        <Icon name="person" size={size / 2} color="accent" />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,86 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
+import {
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type PathValue,
+  type Resolver,
+  useForm,
+  useWatch,
+} from 'react-hook-form';
+import { z } from 'zod';
+import { create } from 'zustand';
+
+import type { FailureReason } from '@/localization/en/failures';
+import { describeReason } from '@/localization/en/validation';
+import { failureReason, failureText } from '@/services/failure.logic';
+
+export type FieldProps<Value> = { value: Value; onChange(value: Value): void; error?: string };
+
+/** Counts refused submissions, which is each field's cue to scroll its error into view. */
+export const useRefusals = create(() => 0);
+
+function firstMessage(error: unknown): string | undefined {
+  if (typeof error !== 'object' || error === null) return undefined;
+  if ('message' in error && typeof error.message === 'string') return error.message;
+  return Object.values(error).map(firstMessage).find(Boolean);
+}
+
+/** A form whose schema is chosen when it is submitted, since Save draft asks for less than Publish. */
+export function useSchemaForm<Values extends FieldValues>(
+  initial: Values,
+  onEdit?: (values: Values) => void,
+) {
+  const lastResolver = useRef<Resolver<Values>>(null);
+  const form = useForm<Values>({
+    defaultValues: initial as DefaultValues<Values>,
+    resolver: (values, ...rest) => lastResolver.current?.(values, ...rest) ?? { values, errors: {} },
+  });
+  const values = useWatch({ control: form.control }) as Values;
+  const { errors, isDirty } = form.formState;
+
+  function set(changes: Partial<Values>) {
+    for (const [name, value] of Object.entries(changes)) {
+      form.setValue(name as Path<Values>, value as PathValue<Values, Path<Values>>, { shouldDirty: true });
+    }
+    onEdit?.(form.getValues());
+    if (lastResolver.current) void form.trigger();
+  }
+
+  function errorOf(name: keyof Values) {
+    const message = firstMessage(errors[name]);
+    return message && errors[name]?.type !== 'refusal' ? describeReason(message) : message;
+  }
+
+  return {
+    values,
+    isDirty,
+    set,
+    errorOf,
+    reset(to: Values) {
+      lastResolver.current = null;
+      form.reset(to);
+    },
+    /** Makes a handler that shows these refusals beside the field at fault, and passes any other failure on. */
+    blame: (fields: Partial<Record<FailureReason, Path<Values>>>) => (error: unknown) => {
+      const field = fields[failureReason(error)];
+      if (!field) throw error;
+      form.setError(field, { type: 'refusal', message: failureText(error) });
+    },
+    field: <Name extends keyof Values>(name: Name): FieldProps<Values[Name]> => ({
+      value: values[name],
+      onChange: (value) => set({ [name]: value } as unknown as Partial<Values>),
+      error: errorOf(name),
+    }),
+    /** The cleaned values, or null after showing each error beside its field. */
+    async validate<Clean extends FieldValues>(schema: z.ZodType<Clean, FieldValues>) {
+      lastResolver.current = zodResolver(schema) as unknown as Resolver<Values>;
+      if (await form.trigger()) return schema.parse(form.getValues());
+      useRefusals.setState((count) => count + 1);
+      return null;
+    },
+  };
+}
+
+export type SchemaForm<Values extends FieldValues> = ReturnType<typeof useSchemaForm<Values>>;

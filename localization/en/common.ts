@@ -1,0 +1,63 @@
+export const counted = (count: number, one: string, many = `${one}s`) =>
+  `${count} ${count === 1 ? one : many}`;
+
+export const tabs = {
+  Jobs: 'Jobs',
+  Schedule: 'Schedule',
+  Applications: 'Applications',
+  MyJobs: 'My Jobs',
+  Talent: 'Talent',
+  Messages: 'Messages',
+  Profile: 'Profile',
+};
+
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  change: 'Change',
+  choose: 'Choose',
+  close: 'Close',
+  date: 'Date',
+  dismiss: 'Dismiss',
+  done: 'Done',
+  from: 'From',
+  to: 'To',
+  loading: 'Loading…',
+  none: 'None',
+  publish: 'Publish',
+  retry: 'Retry',
+  save: 'Save',
+  saveDraft: 'Save draft',
+  deletedUser: 'Deleted user',
+  removePicture: 'Remove picture',
+  remove: (name: string) => `Remove ${name}`,
+  removeQuestion: (name: string) => ({ title: 'Remove this?', body: name, confirm: 'Remove' }),
+  characters: (count: number, limit: number) => `${count} of ${limit} characters`,
+  classes: (count: number) => counted(count, 'class', 'classes'),
+  weeks: (count: number) => counted(count, 'week'),
+  minutes: (minutes: number) => `${minutes} min`,
+  duration(minutes: number) {
+    const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
+    if (rest === 0) return `${hours} h`;
+    return hours === 0 ? `${rest} min` : `${hours} h ${rest} min`;
+  },
+  zoneTime: (city: string) => `${city} time`,
+  offline: 'Offline. Showing what is saved on this phone.',
+  offlinePublishing: 'Publishing needs a connection. Your changes are kept on this phone.',
+  needsConnection: 'This needs a connection.',
+  couldNotLoad: 'This could not be loaded',
+  nothingSoFar: 'No match so far.',
+  more: { available: 'Show more', stalled: 'Search further', failed: 'Could not load more. Retry' },
+  gone: { title: 'Not available', body: 'This has been removed or hidden.' },
+  crashed: { title: 'Something went wrong on this screen', body: 'Your saved work is safe.' },
+  draftSaved: 'Draft saved',
+  draftOnDevice: 'Draft saved on this phone',
+  draftRestored: 'These are your changes from last time. They are not published yet.',
+  discardDraft: 'Discard changes',
+  discardQuestion: {
+    title: 'Discard your changes?',
+    body: 'What you entered here will be lost.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+};

@@ -1,0 +1,112 @@
+import { counted } from './common';
+
+export const apparatus = {
+  mat: 'Mat',
+  reformer: 'Reformer',
+  cadillac: 'Cadillac',
+  chair: 'Chair',
+  barrel: 'Barrel',
+  tower: 'Tower',
+};
+export const classTypes = { group: 'Group', private: 'Private', duet: 'Duet' };
+export const jobTypes = { permanent: 'Permanent', seasonal: 'Seasonal', temporary: 'Temporary' };
+
+export const places = {
+  km: (distance: number | string) => `${distance} km`,
+  city: 'City',
+  chooseCity: 'Choose a city',
+  search: 'Search for a city',
+  noCity: 'No city has that name. For a village, choose the nearest town.',
+  credit: 'Places from GeoNames (geonames.org), CC BY 4.0',
+  country: 'Country',
+  anyCountry: 'Any country',
+  noCountry: 'No country has that name.',
+  fromCity: (city: string) => `Distances from ${city}, your home city`,
+  fromPosition: 'Distances from your location',
+  noOrigin: 'To filter by distance, allow location or add a city to your profile.',
+  useLocation: 'Use my location',
+};
+
+export const filters = {
+  title: 'Filters',
+  apply: 'Show results',
+  reset: 'Reset',
+  any: 'Any',
+  worldwide: 'Worldwide',
+  distance: 'Distance',
+  type: 'Job type',
+  apparatus: 'Apparatus',
+  certification: 'Certification',
+  fits: 'Fits my schedule',
+};
+
+export const resumes = {
+  resume: 'Résumé',
+  yours: 'Your résumé',
+  status: {
+    draft: 'Draft: not published yet',
+    published: 'Published',
+    hidden: 'Published, hidden from Talent',
+  },
+  addPhoto: 'Add photo',
+  name: 'Name',
+  headline: 'Headline',
+  headlineHint: 'One line, such as “Classical reformer teacher”.',
+  homeCity: 'Home city',
+  apparatus: 'Apparatus you teach',
+  jobTypes: 'Jobs you want',
+  experience: 'Experience',
+  optional: 'Everything from here on is optional.',
+  bio: 'Bio',
+  classTypes: 'Class types',
+  yearsTeaching: 'Years teaching',
+  years: (years: number) => (years === 0 ? 'New to teaching' : `${counted(years, 'year')} teaching`),
+  languages: 'Languages',
+  languagesHint: 'Separate them with commas.',
+  certifications: 'Certifications',
+  certification: 'Certification',
+  addCertification: 'Add certification',
+  certificationName: 'Name of certification',
+  certificationBody: 'Awarded by',
+  year: 'Year',
+  history: 'Work history',
+  position: 'Position',
+  addPosition: 'Add position',
+  studio: 'Studio',
+  role: 'Role',
+  stillThere: 'I still work here',
+  present: 'now',
+  availability: 'Availability note',
+  availabilityHint: 'Studios see this. The hours in your Schedule stay private.',
+  relocate: 'Willing to relocate',
+  visible: 'Visible to studios',
+  visibleHint: 'When off, only studios that you apply to see it.',
+  publishChanges: 'Publish changes',
+  published: 'Résumé published',
+  noMatches: {
+    title: 'No instructors match these filters',
+    body: 'Try a wider distance, or post a job so that instructors find you.',
+  },
+};
+
+export const studios = {
+  profile: 'Studio profile',
+  addLogo: 'Add logo',
+  name: 'Studio name',
+  about: 'About',
+  apparatus: 'Apparatus you own',
+  website: 'Website',
+  pin: 'I am at the studio: use this spot',
+  pinned: 'Distances will be measured to this spot',
+  save: 'Save profile',
+  saved: 'Profile saved',
+  view: 'View studio',
+  openJobs: 'Open jobs',
+  noOpenJobs: 'No open jobs right now.',
+  profileFirst: {
+    title: 'First, introduce your studio',
+    body: 'Instructors need to know who you are and where.',
+    action: 'Set up studio profile',
+  },
+  noMatches: { title: 'No studios match these filters', body: 'Try a wider distance or another country.' },
+};

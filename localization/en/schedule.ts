@@ -1,0 +1,122 @@
+import { common, counted } from './common';
+
+export const schedule = {
+  load: (booked: string, cap: string | null, week: string) =>
+    `${booked} booked${cap ? ` of your ${cap} cap` : ''} · ${week}`,
+  changeHours: 'Change this day’s hours',
+  looking: 'Looking for openings…',
+  openingsFailed: 'Openings could not be loaded, so only your own classes are shown.',
+  tooManyOpenings: 'There are more jobs in reach than can be shown. Choose a smaller radius to see them all.',
+  nothingFits: 'No new opening fits this month. More hours or a wider radius may find some.',
+};
+
+export const calendar = {
+  views: { month: 'Month', week: 'Week', day: 'Day' },
+  previous: { month: 'Previous month', week: 'Previous week', day: 'Previous day' },
+  next: { month: 'Next month', week: 'Next week', day: 'Next day' },
+  today: 'Today',
+  noClasses: 'No classes on this day.',
+  kinds: {
+    booked: 'Booked',
+    outside: 'Elsewhere',
+    planned: 'In the plan',
+    offered: 'Applied for',
+    invited: 'Invited',
+    uncovered: 'Needs cover',
+    opening: 'Opening',
+    off: 'Time off',
+  },
+};
+
+export const fit = {
+  fits: (free: number, total: number, weeks: number | null) =>
+    `Fits ${free} of ${common.classes(total)}${weeks ? ` over ${weeks} weeks` : ''}`,
+  unknown: 'Availability unknown',
+  nothingOpen: 'No open classes right now',
+  needs: (pieces: string) => `Needs ${pieces}`,
+  needsHours: 'Your availability is unknown, so every job is shown. Set your hours to see which fit.',
+  reasons: {
+    off: (count: number) => `${count} in your time off`,
+    far: (count: number) => `${count} beyond your radius`,
+    clash: (count: number) => `${count} while you already teach`,
+    travel: (count: number) => `${count} with too little time to travel`,
+    hours: (count: number) => `${count} outside your hours`,
+  },
+  short: {
+    off: 'time off',
+    far: 'too far',
+    clash: 'already teaching',
+    travel: 'no time to travel',
+    hours: 'outside your hours',
+  },
+};
+
+export const availability = {
+  title: 'Availability',
+  edit: 'Edit availability',
+  waiting: 'Saved on phone',
+  whereTitle: 'Where do you teach?',
+  whereHint: 'Openings are looked for around this city.',
+  whenTitle: 'When do you want to teach?',
+  whenHint: 'Pick the closest match to see what fits. You can fine-tune each day afterwards.',
+  presets: { allDay: 'All day', split: 'Split shifts', mornings: 'Mornings', evenings: 'Evenings' },
+  weeklyHours: 'Weekly hours',
+  weeklyHoursHint: 'When you want to teach. Studios never see these.',
+  noHours: 'No hours',
+  window: (position: number) => `hours ${position}`,
+  addWindow: 'Add hours',
+  copyTo: 'Copy to other days',
+  dayOff: 'Take this day off',
+  backToUsual: 'Back to my usual hours',
+  overrides: 'Changed days',
+  overridesHint: 'Tap a day in your Schedule to change its hours.',
+  commitments: 'Classes elsewhere',
+  commitmentsHint: 'What you teach outside this app, so that nothing is booked over it.',
+  addCommitment: 'Add classes',
+  commitmentLabel: 'Studio or client',
+  timeOff: 'Time off',
+  addTimeOff: 'Add time off',
+  firstDay: 'First day',
+  lastDay: 'Last day',
+  trips: 'Trips',
+  trip: 'Trip',
+  tripsHint: 'On a trip, you see openings there instead of at home.',
+  addTrip: 'Add trip',
+  limits: 'Limits',
+  radius: 'Radius',
+  radiusHint: (city: string) => `From ${city}, or from where a trip takes you.`,
+  gap: 'Travel time between studios',
+  cap: 'Weekly cap',
+  capHours: 'Most hours a week',
+  capHint: 'Counts classes elsewhere too. Leave it empty for no cap.',
+  discoverable: 'Show me in Who is free',
+  discoverableHint: 'A studio sees only how many classes of its own job you are free for.',
+};
+
+export const plan = {
+  title: 'Fill my schedule',
+  gain: (duration: string) => `+${duration}`,
+  makeUp: (classes: number, studios: number, weekly: string) =>
+    `${common.classes(classes)} at ${counted(studios, 'studio')}, about ${weekly} a week`,
+  inPlan: 'In this plan',
+  dropHint: 'Drop any that you do not want, and the plan is made again.',
+  drop: (title: string, weekday: string) => `Drop ${title} on ${weekday}s`,
+  undoDrops: 'Bring back what I dropped',
+  nothingFits: 'Nothing more fits',
+  obstacles: {
+    cap: 'There are openings in your hours, but each would take you over your weekly cap.',
+    hours: 'There are openings in reach, but they fall outside your hours.',
+    busy: 'The openings in reach fall in your time off, or too close to classes that you teach or have offered.',
+    unsuited:
+      'You have applied to the openings in reach, or they need an apparatus or job type that your résumé leaves out.',
+    radius: 'No job with class times is within your radius in these weeks.',
+    dropped: 'You have dropped everything that fits.',
+  },
+  applyToAll: 'Apply to all',
+  offerHint:
+    'Each studio is offered these weekly classes until its job ends, except on dates that do not fit.',
+  send: (count: number) => `Send ${counted(count, 'application')}`,
+  retry: (count: number) => `Retry ${counted(count, 'application')}`,
+  unsent: (count: number) => `${counted(count, 'application')} could not be sent. Any others went through.`,
+  sent: 'Applications sent',
+};

@@ -1,0 +1,39 @@
+import { account, profile, safety } from './en/account';
+import { common, tabs } from './en/common';
+import { failures } from './en/failures';
+import { applications, bookings, hiring, stages } from './en/hiring';
+import { jobs, purchases, timetable } from './en/jobs';
+import { messages, notices } from './en/messages';
+import { apparatus, classTypes, filters, jobTypes, places, resumes, studios } from './en/profiles';
+import { availability, calendar, fit, plan, schedule } from './en/schedule';
+
+/** Every word that users read. Another language is another object of this type. */
+export const text = {
+  account,
+  apparatus,
+  applications,
+  availability,
+  bookings,
+  calendar,
+  classTypes,
+  common,
+  failures,
+  filters,
+  fit,
+  hiring,
+  jobs,
+  jobTypes,
+  messages,
+  notices,
+  places,
+  plan,
+  profile,
+  purchases,
+  resumes,
+  safety,
+  schedule,
+  stages,
+  studios,
+  tabs,
+  timetable,
+};

@@ -1,0 +1,5 @@
+import Constants from 'expo-constants';
+
+import type { AppSettings } from '@/app.config';
+
+export const settings = Constants.expoConfig?.extra?.settings as AppSettings;
