@@ -1,0 +1,31 @@
+import moment from 'moment-timezone';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+
+import { DATE_FORMAT, MINUTE } from './days.logic';
+import { readDeviceCalendar } from './device-calendar';
+import { createFormats } from './formats.logic';
+
+const readDevice = () => ({ now: Date.now(), formats: createFormats(readDeviceCalendar()) });
+
+const useClock = create(readDevice);
+
+/** The time, to the minute. */
+export const useNow = () => useClock((clock) => clock.now);
+export const useToday = () => useClock((clock) => moment(clock.now).format(DATE_FORMAT));
+export const useFormats = () => useClock((clock) => clock.formats);
+
+/** Timers stop in the background, where the zone or the clock style may also change. */
+export function useRunningClock() {
+  useEffect(() => {
+    const timer = setInterval(() => useClock.setState({ now: Date.now() }), MINUTE);
+    const appState = AppState.addEventListener('change', (state) => {
+      if (state === 'active') useClock.setState(readDevice());
+    });
+    return () => {
+      clearInterval(timer);
+      appState.remove();
+    };
+  }, []);
+}

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+import type { Reason } from '@/localization/en/validation';
+
+/** Schemas give reason codes, with a limit after a colon; the catalogue turns them into sentences. */
+export const reason = (code: Reason, limit?: number) => (limit === undefined ? code : `${code}:${limit}`);
+
+export const textSchema = (min: number, max: number) =>
+  z
+    .string()
+    .trim()
+    .min(min, min > 1 ? reason('tooShort', min) : reason('required'))
+    .max(max, reason('tooLong', max));
+
+export const wholeNumberSchema = (min: number, max: number) =>
+  z.int(reason('wholeNumber')).min(min, reason('tooSmall', min)).max(max, reason('tooLarge', max));
+
+/** The length is checked first, so that an oversized list is refused before its items are read. */
+export const listSchema = <Item>(item: z.ZodType<Item, Item>, max: number) =>
+  z
+    .custom<Item[]>((value) => Array.isArray(value) && value.length <= max, reason('tooMany', max))
+    .pipe(z.array(item));
+
+export const choicesSchema = <const Options extends readonly string[]>(options: Options) =>
+  z.array(z.enum(options)).max(options.length);
+
+/** Ids are joined with an underscore to name pairs, so one never contains it. */
+export const idSchema = z.string().regex(/^[A-Za-z0-9-]{1,128}$/);
+
+export const pairId = (first: string, second: string) => `${first}_${second}`;
+
+export function refuseField(context: z.RefinementCtx, path: (string | number)[], code: Reason) {
+  context.addIssue({ code: 'custom', path, message: reason(code) });
+}
