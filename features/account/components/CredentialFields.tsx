@@ -1,0 +1,33 @@
+import { TextField } from '@/components/fields/TextField';
+import type { FieldProps } from '@/hooks/use-schema-form';
+import { text } from '@/localization';
+
+import { MIN_PASSWORD_LENGTH } from '../account.logic';
+
+type Props = FieldProps<string> & { onSubmitEditing?(): void };
+
+export function EmailField(props: Props) {
+  return (
+    <TextField
+      {...props}
+      label={text.account.email}
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+    />
+  );
+}
+
+export function PasswordField({ isNew, ...props }: Props & { isNew?: boolean }) {
+  return (
+    <TextField
+      {...props}
+      label={text.account.password}
+      hint={isNew ? text.account.passwordHint(MIN_PASSWORD_LENGTH) : undefined}
+      autoComplete={isNew ? 'new-password' : 'current-password'}
+      autoCapitalize="none"
+      secureTextEntry
+    />
+  );
+}

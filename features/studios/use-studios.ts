@@ -1,0 +1,22 @@
+import { useAccount } from '@/features/account/use-account';
+import type { Origin } from '@/features/places/use-origin';
+import { useWithoutHidden } from '@/features/safety/use-blocks';
+import { useFilters } from '@/features/search/filters-store';
+import { useLiveDocument } from '@/hooks/use-live';
+import { useSearch } from '@/hooks/use-search';
+
+import { studioSchema, studioSearch } from './studio.logic';
+
+export const useStudio = (studioId: string | null) =>
+  useLiveDocument(studioId && `studios/${studioId}`, studioSchema);
+
+export const useMyStudio = () => useStudio(useAccount().userId);
+
+export function useStudioSearch(origin: Origin) {
+  const { radiusKm, country, apparatus } = useFilters();
+  const list = useSearch(
+    ['studios', origin.key(radiusKm), country, apparatus],
+    origin.settled ? () => studioSearch({ circle: origin.circle(radiusKm), country, apparatus }) : null,
+  );
+  return useWithoutHidden(list, (studio) => studio.id);
+}
