@@ -1,0 +1,59 @@
+import type { PropsWithChildren } from 'react';
+
+import { Fact } from '@/components/patterns/Fact';
+import { Button } from '@/components/primitives/Button';
+import { Inline } from '@/components/primitives/Layout';
+import { Words } from '@/components/primitives/Words';
+import { BookedClasses } from '@/features/bookings/components/BookedClasses';
+import { useFormats, useNow } from '@/features/dates/clock-store';
+import { openClassSet } from '@/features/jobs/job-classes.logic';
+import { isOpen, type Job } from '@/features/jobs/job.logic';
+import { intersect } from '@/features/timetable/class-sets.logic';
+import { describeAmount, describeSlots } from '@/features/timetable/slot-groups.logic';
+import { useAction } from '@/hooks/use-action';
+import { text } from '@/localization';
+import { ask } from '@/services/overlay-store';
+
+import { withdraw } from '../application-source';
+import { type Application, canWithdraw } from '../application.logic';
+import { StageTag } from './StageTag';
+
+/** Where her application stands, and what she can do about it. */
+export function ApplicationStatus({
+  application,
+  job,
+  children,
+}: PropsWithChildren<{ application: Application; job: Job | null | undefined }>) {
+  const formats = useFormats();
+  const now = useNow();
+  const words = text.applications;
+  const active = application.stage !== 'withdrawn' && job && isOpen(job, now);
+  const offered = active ? intersect(application.offer, openClassSet(job, now)) : [];
+
+  const withdrawal = useAction(async () => {
+    if (await ask({ ...words.withdrawQuestion, destructive: true })) await withdraw(application);
+  });
+
+  return (
+    <>
+      <Inline wrap>
+        <StageTag stage={application.stage} />
+        <Words kind="caption" color="quiet" style={{ flexGrow: 1 }}>
+          {words.appliedOn(formats.instant(application.createdAt, now))}
+        </Words>
+        {canWithdraw(application) && (
+          <Button look="bare" label={words.withdraw} onPress={withdrawal.run} busy={withdrawal.busy} />
+        )}
+      </Inline>
+      <BookedClasses applicationId={application.id} />
+      {offered.length > 0 && (
+        <Fact icon="hourglass-outline">
+          {application.offerLapsed
+            ? words.lapsed
+            : `${words.offering(describeAmount(offered))}\n${describeSlots(offered, formats)}`}
+        </Fact>
+      )}
+      {children}
+    </>
+  );
+}

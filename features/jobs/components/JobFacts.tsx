@@ -1,0 +1,23 @@
+import { Fact } from '@/components/patterns/Fact';
+import { Stack } from '@/components/primitives/Layout';
+import { useFormats, useNow } from '@/features/dates/clock-store';
+import { placeLabel } from '@/features/places/place.logic';
+import { describeDates, describeSlots } from '@/features/timetable/slot-groups.logic';
+import { text } from '@/localization';
+
+import type { Job } from '../job.logic';
+
+export function JobFacts({ job, where = placeLabel(job) }: { job: Job; where?: string }) {
+  const formats = useFormats();
+  const zoneNote = formats.zoneNote(job.zone, useNow());
+  const times =
+    job.timetable && [describeSlots(job.timetable.weekly, formats), zoneNote].filter(Boolean).join(' · ');
+  return (
+    <Stack gap="hair">
+      <Fact icon="location-outline">{where}</Fact>
+      <Fact icon="calendar-outline">{describeDates(job, formats)}</Fact>
+      <Fact icon="time-outline">{times ?? text.timetable.toBeAgreed}</Fact>
+      <Fact icon="cash-outline">{job.payText}</Fact>
+    </Stack>
+  );
+}

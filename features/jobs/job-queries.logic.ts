@@ -1,0 +1,71 @@
+import type { DateRange } from '@/features/dates/days.logic';
+import { type Circle, isInside, searchCells } from '@/features/places/cells.logic';
+import type { Apparatus, JobType } from '@/features/teaching/teaching.logic';
+import { filterIf, PAGE_SIZE, type QuerySpec, type Search } from '@/services/query.logic';
+
+import { isFeatured, isOpen, type Job, jobSchema } from './job.logic';
+
+export const MAX_CALENDAR_JOBS = 2000;
+
+export type JobFilters = {
+  circle: Circle | null;
+  type: JobType | null;
+  country: string | null;
+  apparatus: Apparatus | null;
+};
+
+export const jobListQuery = (
+  { type, country, apparatus }: Omit<JobFilters, 'circle'>,
+  area: Circle | Circle[] | null,
+): QuerySpec => ({
+  path: 'jobs',
+  where: [
+    ['listed', '==', true],
+    ['cells', 'array-contains-any', searchCells(area, apparatus)],
+    ...filterIf('type', type),
+    ...filterIf('country', country),
+  ],
+  orderBy: [
+    ['featured', 'desc'],
+    ['publishedAt', 'desc'],
+  ],
+  limit: PAGE_SIZE,
+});
+
+export const jobSearch = ({ circle, ...filters }: JobFilters): Search<Job> => ({
+  query: jobListQuery(filters, circle),
+  schema: jobSchema,
+  keep: (job) => isInside(job, circle) && isOpen(job, Date.now()),
+  readBudget: 500,
+});
+
+export const inListOrder = (jobs: Job[], now: number) =>
+  [...jobs].sort(
+    (a, b) =>
+      Number(isFeatured(b, now)) - Number(isFeatured(a, now)) || (b.publishedAt ?? 0) - (a.publishedAt ?? 0),
+  );
+
+export const calendarJobsQuery = (circle: Circle, range: DateRange): QuerySpec => ({
+  path: 'jobs',
+  where: [
+    ['listed', '==', true],
+    ['cells', 'array-contains-any', searchCells(circle)],
+    ['lastDate', '>=', range.from],
+    ['firstDate', '<=', range.to],
+  ],
+  orderBy: [
+    ['lastDate', 'asc'],
+    ['firstDate', 'asc'],
+  ],
+  limit: MAX_CALENDAR_JOBS,
+});
+
+export const studioJobsQuery = (studioId: string, status: Job['status']): QuerySpec => ({
+  path: 'jobs',
+  where: [
+    ['studioId', '==', studioId],
+    ['status', '==', status],
+  ],
+  orderBy: [['createdAt', 'desc']],
+  limit: PAGE_SIZE,
+});

@@ -1,0 +1,27 @@
+import { useAccount } from '@/features/account/use-account';
+import { useLiveDocument, useLiveItems, useLiveList } from '@/hooks/use-live';
+import { documentFeed, documentKey, listFeed } from '@/services/feeds';
+import { queryClient } from '@/services/query-cache';
+
+import { studioJobsQuery } from './job-queries.logic';
+import { type Job, jobSchema } from './job.logic';
+
+const MAX_OPEN_JOBS = 500;
+
+export const useJob = (jobId: string | null) => useLiveDocument(jobId && `jobs/${jobId}`, jobSchema);
+
+export const useJobsById = (ids: string[]) =>
+  useLiveItems([...new Set(ids)].map((id) => documentFeed(`jobs/${id}`, jobSchema)));
+
+export const useStudioJobs = (studioId: string, status: Job['status']) =>
+  useLiveList(studioJobsQuery(studioId, status), jobSchema);
+
+export const useAllMyOpenJobs = () =>
+  useLiveItems([
+    listFeed({ ...studioJobsQuery(useAccount().userId, 'open'), limit: MAX_OPEN_JOBS }, jobSchema),
+  ]);
+
+/** Lets a job's own screen paint at once, and offline, from the list that it was tapped in. */
+export function rememberJob(job: Job) {
+  queryClient.setQueryData<Job | null>(documentKey(`jobs/${job.id}`), (known) => known ?? job);
+}
