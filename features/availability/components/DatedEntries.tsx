@@ -1,0 +1,90 @@
+import { useState } from 'react';
+
+import { EntryList } from '@/components/patterns/EntryList';
+import { LinkRow } from '@/components/patterns/LinkRow';
+import { Section } from '@/components/patterns/Section';
+import { useFormats, useToday } from '@/features/dates/clock-store';
+import type { DateRange } from '@/features/dates/days.logic';
+import { placeLabel } from '@/features/places/place.logic';
+import { describeDates, describeSlots } from '@/features/timetable/slot-groups.logic';
+import { datesOf } from '@/features/timetable/timetable.logic';
+import { text } from '@/localization';
+
+import type { Availability, Commitment } from '../availability.logic';
+import { describeWindows } from '../hours.logic';
+import { changeAvailability } from '../use-availability';
+import { CommitmentSheet, TimeOffSheet, TripSheet } from './DatedEntrySheets';
+import { DaySheet } from './DaySheet';
+
+type Props = { availability: Availability; onAway(range: DateRange): void };
+
+export function DatedEntries({ availability, onAway }: Props) {
+  const formats = useFormats();
+  const today = useToday();
+  const [editedDate, setEditedDate] = useState<string | null>(null);
+  const words = text.availability;
+  const change = (changes: Partial<Availability>) => changeAvailability(availability, changes);
+  const overrides = availability.overrides
+    .filter(({ date }) => date >= today)
+    .sort((a, b) => (a.date < b.date ? -1 : 1));
+
+  const describeCommitment = (commitment: Commitment) => ({
+    title: commitment.label || text.calendar.kinds.outside,
+    detail: `${describeSlots(commitment.timetable?.weekly ?? [], formats)}\n${describeDates(commitment, formats)}`,
+  });
+
+  return (
+    <>
+      <Section title={words.commitments} hint={words.commitmentsHint}>
+        <EntryList
+          value={availability.commitments}
+          onChange={(commitments) => change({ commitments })}
+          shows={(commitment) => datesOf(commitment).to >= today}
+          addLabel={words.addCommitment}
+          describe={describeCommitment}
+          Editor={CommitmentSheet}
+        />
+      </Section>
+      <Section title={words.timeOff}>
+        <EntryList
+          value={availability.timeOff}
+          onChange={(timeOff) => change({ timeOff })}
+          onSaved={onAway}
+          shows={({ to }) => to >= today}
+          addLabel={words.addTimeOff}
+          describe={(range) => ({ title: formats.range(range) })}
+          Editor={TimeOffSheet}
+        />
+      </Section>
+      <Section title={words.trips} hint={words.tripsHint}>
+        <EntryList
+          value={availability.trips}
+          onChange={(trips) => change({ trips })}
+          onSaved={onAway}
+          shows={({ to }) => to >= today}
+          addLabel={words.addTrip}
+          describe={(trip) => ({ title: placeLabel(trip.place), detail: formats.range(trip) })}
+          Editor={TripSheet}
+        />
+      </Section>
+      <Section title={words.overrides} hint={words.overridesHint}>
+        {overrides.map(({ date, windows }) => (
+          <LinkRow
+            key={date}
+            title={formats.day(date)}
+            detail={describeWindows(windows, formats)}
+            onPress={() => setEditedDate(date)}
+          />
+        ))}
+      </Section>
+      {editedDate && (
+        <DaySheet
+          availability={availability}
+          date={editedDate}
+          onAway={onAway}
+          onClose={() => setEditedDate(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import { FieldPair } from '@/components/fields/FieldPair';
+import { TextField } from '@/components/fields/TextField';
+import type { EntryEditorProps } from '@/components/patterns/EntryList';
+import { FormSheet } from '@/components/patterns/FormSheet';
+import { useToday } from '@/features/dates/clock-store';
+import { WhenField } from '@/features/dates/components/WhenField';
+import { type DateRange, later } from '@/features/dates/days.logic';
+import { CityField } from '@/features/places/components/CityField';
+import type { Place } from '@/features/places/place.logic';
+import { TimetableFields } from '@/features/timetable/components/TimetableFields';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { text } from '@/localization';
+
+import {
+  type Commitment,
+  commitmentSchema,
+  timeOffSchema,
+  type Trip,
+  tripFormSchema,
+} from '../availability.logic';
+
+function RangeFields({
+  form,
+}: {
+  form: {
+    values: DateRange;
+    set(range: Partial<DateRange>): void;
+    errorOf(name: keyof DateRange): string | undefined;
+  };
+}) {
+  const { from, to } = form.values;
+  return (
+    <FieldPair>
+      <WhenField
+        mode="date"
+        label={text.availability.firstDay}
+        value={from}
+        onChange={(date) => form.set({ from: date, to: later(date, to) })}
+        error={form.errorOf('from')}
+      />
+      <WhenField
+        mode="date"
+        label={text.availability.lastDay}
+        value={to}
+        onChange={(date) => form.set({ to: date })}
+        error={form.errorOf('to')}
+      />
+    </FieldPair>
+  );
+}
+
+export function TimeOffSheet({ entry, onSave, onClose }: EntryEditorProps<DateRange>) {
+  const today = useToday();
+  const form = useSchemaForm(entry ?? { from: today, to: today });
+  return (
+    <FormSheet
+      title={text.availability.timeOff}
+      form={form}
+      schema={timeOffSchema}
+      onSave={onSave}
+      onClose={onClose}
+    >
+      <RangeFields form={form} />
+    </FormSheet>
+  );
+}
+
+export function TripSheet({ entry, others, onSave, onClose }: EntryEditorProps<Trip>) {
+  const today = useToday();
+  const form = useSchemaForm<DateRange & { place: Place | null }>(
+    entry ?? { from: today, to: today, place: null },
+  );
+  return (
+    <FormSheet
+      title={text.availability.trip}
+      form={form}
+      schema={tripFormSchema(others)}
+      onSave={onSave}
+      onClose={onClose}
+    >
+      <CityField label={text.places.city} {...form.field('place')} />
+      <RangeFields form={form} />
+    </FormSheet>
+  );
+}
+
+export function CommitmentSheet({ entry, onSave, onClose }: EntryEditorProps<Commitment>) {
+  const form = useSchemaForm<Commitment>(
+    entry ?? { label: '', startDate: null, endDate: null, timetable: { weekly: [], skip: [] } },
+  );
+  return (
+    <FormSheet
+      title={text.availability.commitments}
+      form={form}
+      schema={commitmentSchema}
+      onSave={onSave}
+      onClose={onClose}
+    >
+      <TextField label={text.availability.commitmentLabel} {...form.field('label')} />
+      <TimetableFields form={form} rhythms={['weekly', 'once']} mayBeOpen />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,94 @@
+import type { TimeWindow } from '@/features/availability/availability.logic';
+import { DAY, dayNumber, MINUTE, minuteOfDay } from '@/features/dates/days.logic';
+import { clockIn } from '@/features/dates/zones.logic';
+import type { ClassTime } from '@/features/timetable/classes.logic';
+
+/** In the order in which they are listed. */
+export const ENTRY_KINDS = [
+  'booked',
+  'outside',
+  'planned',
+  'offered',
+  'invited',
+  'uncovered',
+  'opening',
+] as const;
+export type EntryKind = (typeof ENTRY_KINDS)[number];
+export type Mark = EntryKind | 'off';
+
+export type Entry = {
+  kind: EntryKind;
+  time: ClassTime;
+  zone: string;
+  title: string;
+  detail: string;
+  jobId: string | null;
+};
+
+export type CalendarDay = {
+  date: string;
+  off: boolean;
+  /** The zone of the time axis. Without one, each class is drawn at its own wall-clock time. */
+  zone: string | null;
+  windows: TimeWindow[];
+  entries: Entry[];
+};
+
+/** Classes of one kind that are drawn as one shape. `from` and `to` are minutes of the day. */
+export type Stretch = { kind: EntryKind; from: number; to: number; entries: Entry[] };
+
+const DAY_MINUTES = 24 * 60;
+const BACK_TO_BACK_MINUTES = 15;
+
+export function entriesByDate(entries: Entry[]) {
+  const byDate: Record<string, Entry[]> = {};
+  for (const entry of [...entries].sort((a, b) => a.time.start - b.time.start))
+    (byDate[entry.time.date] ??= []).push(entry);
+  return byDate;
+}
+
+export const marksOf = ({ off, entries }: CalendarDay): Mark[] => [
+  ...(off ? (['off'] as const) : []),
+  ...ENTRY_KINDS.filter((kind) => entries.some((entry) => entry.kind === kind)),
+];
+
+/** Overlapping classes of a kind merge, so that thirty openings stay readable. So do one job's back-to-back ones. */
+export function stretchesOf({ date, zone, entries }: CalendarDay) {
+  const stretches: Stretch[] = [];
+  for (const entry of entries) {
+    const minute = (clockIn(zone ?? entry.zone).wall(entry.time.start) - dayNumber(date) * DAY) / MINUTE;
+    const from = Math.min(Math.max(minute, 0), DAY_MINUTES - 30);
+    const to = Math.min(from + entry.time.minutes, DAY_MINUTES);
+    const joined = stretches.find((stretch) => {
+      const slack = stretch.entries.at(-1)?.jobId === entry.jobId ? BACK_TO_BACK_MINUTES + 1 : 0;
+      return stretch.kind === entry.kind && stretch.from <= from && from < stretch.to + slack;
+    });
+    if (!joined) stretches.push({ kind: entry.kind, from, to, entries: [entry] });
+    else {
+      joined.to = Math.max(joined.to, to);
+      joined.entries.push(entry);
+    }
+  }
+  return stretches;
+}
+
+/** The whole hours that a week's axis needs. */
+export function axisHours(days: CalendarDay[]) {
+  const spans = days.flatMap((day) => [
+    ...stretchesOf(day),
+    ...day.windows.map(({ from, to }) => ({ from: minuteOfDay(from), to: minuteOfDay(to) })),
+  ]);
+  const first = Math.floor(Math.min(9 * 60, ...spans.map(({ from }) => from)) / 60);
+  const last = Math.ceil(Math.max(14 * 60, ...spans.map(({ to }) => to)) / 60);
+  return Array.from({ length: last - first }, (_, index) => first + index);
+}
+
+/** One row for each job's classes of a kind: what she must teach first, then the rest, each by time. */
+export function rowsOfDay({ entries }: CalendarDay) {
+  const rows = new Map<string, Entry & { id: string; times: ClassTime[] }>();
+  for (const entry of entries) {
+    const id = [entry.kind, entry.jobId, entry.title, entry.detail].join('/');
+    if (!rows.get(id)?.times.push(entry.time)) rows.set(id, { ...entry, id, times: [entry.time] });
+  }
+  return [...rows.values()].sort((a, b) => Number(a.kind === 'opening') - Number(b.kind === 'opening'));
+}

@@ -1,0 +1,58 @@
+import type { ComponentProps } from 'react';
+
+import { Inline, Stack } from '@/components/primitives/Layout';
+import { Tag } from '@/components/primitives/Tag';
+import { Words } from '@/components/primitives/Words';
+import { type FitTally, OBSTACLES, tallyFit } from '@/features/availability/fit.logic';
+import { useNow } from '@/features/dates/clock-store';
+import { openClasses } from '@/features/jobs/job-classes.logic';
+import { isOpen, type Job } from '@/features/jobs/job.logic';
+import { useMyResume } from '@/features/resumes/use-resumes';
+import { apparatusLabel, missingApparatus } from '@/features/teaching/teaching.logic';
+import { COUNTED_WEEKS } from '@/features/timetable/classes.logic';
+import { text } from '@/localization';
+
+import type { Week } from '../use-week';
+
+type Props = { job: Job; week: Week | null | undefined };
+
+function headlineOf(
+  tally: FitTally | null,
+  hasHours: boolean,
+  weeks: number | null,
+): ComponentProps<typeof Tag> {
+  if (tally?.total === 0) return { label: text.fit.nothingOpen };
+  if (!tally || !hasHours) return { icon: 'help-circle-outline', label: text.fit.unknown };
+  const label = text.fit.fits(tally.free, tally.total, weeks);
+  if (tally.free === 0) return { icon: 'close-circle-outline', label };
+  return { tone: 'accent', icon: tally.free === tally.total ? 'checkmark-circle' : 'contrast', label };
+}
+
+/** "Fits 28 of 32 classes", and why not the rest. */
+export function FitSummary({ job, week }: Props) {
+  const now = useNow();
+  const resume = useMyResume().data;
+  if (!isOpen(job, now) || week === undefined) return null;
+
+  const missing = resume?.apparatus.length ? missingApparatus(job, resume) : [];
+  if (!job.timetable && missing.length === 0) return null;
+  const tally = week && tallyFit(openClasses(job, now), week.fit(job));
+  const hasHours = week?.diary.hasHours ?? false;
+  const reasons = OBSTACLES.flatMap((obstacle) =>
+    hasHours && tally?.[obstacle] ? text.fit.reasons[obstacle](tally[obstacle]) : [],
+  );
+
+  return (
+    <Stack gap="hair">
+      <Inline wrap>
+        {job.timetable && <Tag {...headlineOf(tally, hasHours, job.endDate ? null : COUNTED_WEEKS)} />}
+        {missing.length > 0 && <Tag tone="warning" label={text.fit.needs(apparatusLabel(missing))} />}
+      </Inline>
+      {reasons.length > 0 && (
+        <Words kind="caption" color="quiet">
+          {reasons.join(' · ')}
+        </Words>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,133 @@
+import { useMemo, useState } from 'react';
+
+import { Callout } from '@/components/patterns/Callout';
+import { LinkRow } from '@/components/patterns/LinkRow';
+import { Section } from '@/components/patterns/Section';
+import { Button } from '@/components/primitives/Button';
+import { Card } from '@/components/primitives/Card';
+import { Words } from '@/components/primitives/Words';
+import { SPACE } from '@/constants/tokens';
+import type { Availability } from '@/features/availability/availability.logic';
+import { DaySheet } from '@/features/availability/components/DaySheet';
+import { describeWindows } from '@/features/availability/hours.logic';
+import { useReleaseWhenAway } from '@/features/bookings/use-bookings';
+import { Calendar } from '@/features/calendar/components/Calendar';
+import { useCalendarPosition } from '@/features/calendar/use-calendar-position';
+import { useFormats, useNow } from '@/features/dates/clock-store';
+import { addDays } from '@/features/dates/days.logic';
+import { rememberJob } from '@/features/jobs/use-jobs';
+import { describeDates } from '@/features/timetable/slot-groups.logic';
+import { mapLoaded } from '@/hooks/loadable.logic';
+import { text } from '@/localization';
+
+import { scheduleDays, untimedJobsOn } from '../schedule-days.logic';
+import { useOpenings } from '../use-openings';
+import { useWeek } from '../use-week';
+import { WeekLoad } from './WeekLoad';
+
+const NO_OPENINGS = { jobs: [], applications: [], invitations: [] };
+const UNTIMED_SHOWN = 10;
+
+export function MySchedule({
+  availability,
+  onOpenJob,
+}: {
+  availability: Availability;
+  onOpenJob(jobId: string): void;
+}) {
+  const formats = useFormats();
+  const now = useNow();
+  const position = useCalendarPosition('week');
+  const { range, date, view, today } = position;
+  const week = useWeek(range.from);
+  const openings = useOpenings(availability, range);
+  const offerToRelease = useReleaseWhenAway();
+  const [editingDay, setEditingDay] = useState(false);
+
+  // Her own classes are drawn without waiting for the openings.
+  const days = useMemo(
+    () =>
+      mapLoaded(week, (own) =>
+        own ? scheduleDays({ ...own, ...(openings.data ?? NO_OPENINGS) }, range, now) : [],
+      ),
+    [week, openings, range, now],
+  );
+  const diary = week.data?.diary;
+  const untimed =
+    diary && date >= today
+      ? untimedJobsOn(date, openings.data?.jobs ?? [], diary).slice(0, UNTIMED_SHOWN)
+      : [];
+  const nothingFits =
+    openings.data &&
+    range.to >= today &&
+    days.data?.every(({ entries }) => entries.every(({ kind }) => kind !== 'opening'));
+
+  function openJob(jobId: string) {
+    const job = openings.data?.jobs.find(({ id }) => id === jobId);
+    if (job) rememberJob(job);
+    onOpenJob(jobId);
+  }
+
+  const summary = (
+    <>
+      {diary && <WeekLoad diary={diary} date={view === 'week' ? addDays(position.week.from, 3) : date} />}
+      {openings.status === 'failed' && (
+        <Callout tone="warning" message={text.schedule.openingsFailed}>
+          <Button look="bare" label={text.common.retry} onPress={openings.retry} />
+        </Callout>
+      )}
+      {openings.data?.cutShort && <Callout tone="warning" message={text.schedule.tooManyOpenings} />}
+    </>
+  );
+  const hours = diary && (
+    <Card style={{ paddingVertical: SPACE.small }}>
+      <LinkRow
+        icon="time-outline"
+        title={text.schedule.changeHours}
+        detail={
+          diary.on(date).off ? text.calendar.kinds.off : describeWindows(diary.on(date).windows, formats)
+        }
+        onPress={() => setEditingDay(true)}
+      />
+    </Card>
+  );
+  const untimedList = untimed.length > 0 && (
+    <Section title={text.timetable.toBeAgreed}>
+      {untimed.map((job) => (
+        <LinkRow
+          key={job.id}
+          title={job.title}
+          detail={`${job.studioName} · ${describeDates(job, formats)}`}
+          onPress={() => openJob(job.id)}
+        />
+      ))}
+    </Section>
+  );
+
+  return (
+    <>
+      <Calendar
+        position={position}
+        days={days}
+        onOpenJob={openJob}
+        summary={summary}
+        aboveDay={hours}
+        belowDay={untimedList}
+      />
+      {openings.status === 'loading' && (
+        <Words color="quiet" centred>
+          {text.schedule.looking}
+        </Words>
+      )}
+      {nothingFits && diary?.hasHours && <Callout message={text.schedule.nothingFits} />}
+      {editingDay && (
+        <DaySheet
+          availability={availability}
+          date={date}
+          onAway={offerToRelease}
+          onClose={() => setEditingDay(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,130 @@
+import { useState } from 'react';
+
+import { FormScroll } from '@/components/fields/FormScroll';
+import { ActionBar } from '@/components/patterns/ActionBar';
+import { EmptyState } from '@/components/patterns/EmptyState';
+import { Section } from '@/components/patterns/Section';
+import { Skeleton } from '@/components/patterns/Skeleton';
+import { Button } from '@/components/primitives/Button';
+import { Caption } from '@/components/primitives/Caption';
+import { IconButton } from '@/components/primitives/IconButton';
+import { Inline, Stack } from '@/components/primitives/Layout';
+import { Tappable } from '@/components/primitives/Tappable';
+import { Words } from '@/components/primitives/Words';
+import { useFormats } from '@/features/dates/clock-store';
+import { type DateRange, datesIn } from '@/features/dates/days.logic';
+import type { Job } from '@/features/jobs/job.logic';
+import type { Resume } from '@/features/resumes/resume.logic';
+import { totalMinutes } from '@/features/timetable/classes.logic';
+import { describeSlots } from '@/features/timetable/slot-groups.logic';
+import { text } from '@/localization';
+
+import type { Run } from '../runs.logic';
+import type { Openings } from '../use-openings';
+import { useProposal } from '../use-plan';
+import type { Week } from '../use-week';
+import { ApplyToAllSheet } from './ApplyToAllSheet';
+import { PlanWeek } from './PlanWeek';
+
+export type PlanLinks = {
+  onOpenJob(jobId: string): void;
+  onEditAvailability(): void;
+  onEditResume(): void;
+  onSent(): void;
+};
+type Props = PlanLinks & { week: Week; openings: Openings; resume: Resume | null; range: DateRange };
+
+export function PlanProposal({ week, openings, resume, range, ...links }: Props) {
+  const formats = useFormats();
+  const [dropped, setDropped] = useState<string[]>([]);
+  const proposal = useProposal(week, openings, resume, range, dropped);
+  // Held still while she applies, since each application changes the plan.
+  const [applying, setApplying] = useState<typeof proposal>(null);
+  if (!proposal) return <Skeleton inset />;
+
+  const { runs, obstacle } = proposal;
+  const words = text.plan;
+  const undo = dropped.length > 0 && (
+    <Button look="bare" label={words.undoDrops} onPress={() => setDropped([])} />
+  );
+
+  function runRow({ id, job, weekday, classes }: Run<Job>) {
+    const detail = `${job.studioName}\n${describeSlots(classes, formats)}\n${text.common.classes(classes.length)}${job.payText && ` · ${job.payText}`}`;
+    return (
+      <Inline key={id} gap={null} testID="plan-run">
+        <Tappable onPress={() => links.onOpenJob(job.id)} style={{ flex: 1 }}>
+          <Inline>
+            <Caption title={job.title} detail={detail} />
+          </Inline>
+        </Tappable>
+        <IconButton
+          icon="close-circle-outline"
+          label={words.drop(job.title, formats.longWeekday(weekday))}
+          onPress={() => setDropped([...dropped, id])}
+        />
+      </Inline>
+    );
+  }
+
+  return (
+    <>
+      <FormScroll>
+        {obstacle ? (
+          <EmptyState icon="calendar-outline" title={words.nothingFits} body={words.obstacles[obstacle]}>
+            {undo ||
+              (obstacle === 'unsuited' ? (
+                <Button label={text.profile.editResume} onPress={links.onEditResume} />
+              ) : (
+                <Button label={text.availability.edit} onPress={links.onEditAvailability} />
+              ))}
+          </EmptyState>
+        ) : (
+          <>
+            <Stack gap={null}>
+              <Words kind="display" color="accent" aria-live="polite">
+                {words.gain(text.common.duration(totalMinutes(runs)))}
+              </Words>
+              <Words color="quiet">
+                {words.makeUp(
+                  runs.flatMap((run) => run.classes).length,
+                  new Set(runs.map(({ job }) => job.studioId)).size,
+                  text.common.duration(Math.round((7 * totalMinutes(runs)) / datesIn(range).length)),
+                )}
+              </Words>
+            </Stack>
+            <PlanWeek week={week} openings={openings} runs={runs} range={range} onOpenJob={links.onOpenJob} />
+            <Section title={words.inPlan} hint={words.dropHint}>
+              {[...runs].sort((a, b) => a.weekday - b.weekday).map(runRow)}
+              {undo}
+            </Section>
+          </>
+        )}
+      </FormScroll>
+      {!obstacle && (
+        <ActionBar>
+          {resume?.status === 'published' ? (
+            <Button
+              label={words.applyToAll}
+              onPress={() => setApplying(proposal)}
+              busy={proposal.outdated}
+              grow
+            />
+          ) : (
+            <Button label={text.applications.publishFirst} onPress={links.onEditResume} grow />
+          )}
+        </ActionBar>
+      )}
+      {applying && (
+        <ApplyToAllSheet
+          runs={applying.runs}
+          setting={applying.setting}
+          onSent={() => {
+            setApplying(null);
+            links.onSent();
+          }}
+          onClose={() => setApplying(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+
+import { Sheet } from '@/components/patterns/Sheet';
+import { Stack } from '@/components/primitives/Layout';
+import { entriesByDate, type Entry } from '@/features/calendar/calendar.logic';
+import { DayList } from '@/features/calendar/components/DayList';
+import { Stepper } from '@/features/calendar/components/Stepper';
+import { WeekGrid } from '@/features/calendar/components/WeekGrid';
+import { useFormats, useNow } from '@/features/dates/clock-store';
+import { addDays, type DateRange, earlier, weekOf } from '@/features/dates/days.logic';
+import type { Job } from '@/features/jobs/job.logic';
+import { byStart } from '@/features/timetable/classes.logic';
+
+import type { Run } from '../runs.logic';
+import { scheduleDays } from '../schedule-days.logic';
+import type { Openings } from '../use-openings';
+import type { Week } from '../use-week';
+
+type Props = {
+  week: Week;
+  openings: Openings;
+  runs: Run<Job>[];
+  range: DateRange;
+  onOpenJob(jobId: string): void;
+};
+
+/** A plan drawn on her week, beside what she already teaches and has offered. */
+export function PlanWeek({ week, openings, runs, range, onOpenJob }: Props) {
+  const formats = useFormats();
+  const now = useNow();
+  const planned = entriesByDate(
+    runs.flatMap(({ job, classes }) =>
+      classes.map((time): Entry => ({
+        kind: 'planned',
+        time,
+        zone: job.zone,
+        jobId: job.id,
+        title: job.title,
+        detail: job.studioName,
+      })),
+    ),
+  );
+  const [date, setDate] = useState(Object.keys(planned)[0] ?? range.from);
+  const [openedDate, setOpenedDate] = useState<string | null>(null);
+  const shown = weekOf(earlier(date, range.to), formats.firstWeekday);
+
+  const days = scheduleDays({ ...week, ...openings, invitations: [] }, shown, now).map((day) => ({
+    ...day,
+    entries: [...day.entries.filter(({ kind }) => kind !== 'opening'), ...(planned[day.date] ?? [])].sort(
+      (a, b) => byStart(a.time, b.time),
+    ),
+  }));
+  const opened = days.find((day) => day.date === openedDate);
+
+  return (
+    <Stack gap="small">
+      <Stepper
+        title={formats.shortRange(shown)}
+        unit="week"
+        onStep={(by) => setDate(addDays(shown.from, 7 * by))}
+        atStart={shown.from <= range.from}
+        atEnd={shown.to >= range.to}
+      />
+      <WeekGrid days={days} onOpenJob={onOpenJob} onOpenDay={setOpenedDate} />
+      {opened && (
+        <Sheet title={formats.longDay(opened.date)} onClose={() => setOpenedDate(null)}>
+          <DayList
+            day={opened}
+            onOpenJob={(jobId) => {
+              setOpenedDate(null);
+              onOpenJob(jobId);
+            }}
+          />
+        </Sheet>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,69 @@
+import type { Diary } from '@/features/availability/diary.logic';
+import type { Fit } from '@/features/availability/fit.logic';
+import { type DateRange, dayNumber, MINUTE, weekOf } from '@/features/dates/days.logic';
+import { memo } from '@/features/dates/memo.logic';
+import { openClasses, type Opening } from '@/features/jobs/job-classes.logic';
+import { distanceKm } from '@/features/places/place.logic';
+import { byStart, type ClassTime, crowds, totalMinutes } from '@/features/timetable/classes.logic';
+
+/** One job's free classes on one weekday: what a plan takes or leaves as a whole. */
+export type Run<Job extends Opening = Opening> = {
+  id: string;
+  job: Job;
+  weekday: number;
+  classes: ClassTime[];
+  minutes: number;
+  distanceKm: number;
+};
+
+export type PlanSetting = { diary: Diary; fit: Fit; range: DateRange; now: number };
+
+/** Monday-to-Sunday weeks, counted from 1970, which began on a Thursday. */
+export const weekNumber = (date: string) => Math.floor((dayNumber(date) + 3) / 7);
+
+/** The minutes left under her cap in a date's week. */
+export function roomUnderCap(diary: Diary) {
+  const cap = diary.routine.weeklyCapMinutes;
+  const roomFrom = memo((monday: string) => (cap === null ? Infinity : cap - diary.minutesInWeekOf(monday)));
+  return memo((date: string) => roomFrom(weekOf(date).from));
+}
+
+/** Whether she could not teach both: they overlap, or leave too little time between two studios. */
+export const collide = (a: ClassTime, b: ClassTime, sameStudio: boolean, diary: Diary) =>
+  crowds(a, b, sameStudio ? 0 : diary.routine.gapMinutes * MINUTE);
+
+export function runsOf<Job extends Opening>(
+  job: Job,
+  { diary, fit, range, now }: PlanSetting,
+  roomOn: (date: string) => number,
+) {
+  const judge = fit(job);
+  const free = openClasses(job, now, range)
+    .filter((time) => judge(time) === 'free')
+    .sort(byStart);
+  const minutesOn = new Map<string, number>();
+  for (const { date, minutes } of free) minutesOn.set(date, (minutesOn.get(date) ?? 0) + minutes);
+
+  const byWeekday = new Map<number, ClassTime[]>();
+  for (const time of free) {
+    if ((minutesOn.get(time.date) ?? 0) > roomOn(time.date)) continue;
+    if (!byWeekday.get(time.day)?.push(time)) byWeekday.set(time.day, [time]);
+  }
+
+  const runs: Run<Job>[] = [];
+  for (const [weekday, classes] of byWeekday) {
+    // A clock change can push one of a job's classes onto the next.
+    if (!classes[0] || classes.some((time, index) => time.end > (classes[index + 1]?.start ?? Infinity)))
+      continue;
+    const km = distanceKm(diary.on(classes[0].date).place, job);
+    runs.push({
+      id: `${job.id}/${weekday}`,
+      job,
+      weekday,
+      classes,
+      minutes: totalMinutes(classes),
+      distanceKm: km,
+    });
+  }
+  return runs;
+}

@@ -1,0 +1,52 @@
+import { useMemo } from 'react';
+
+import { useApplicationsToOpenJobs, useInvitations } from '@/features/applications/use-applications';
+import type { Availability } from '@/features/availability/availability.logic';
+import { useNow, useToday } from '@/features/dates/clock-store';
+import type { DateRange } from '@/features/dates/days.logic';
+import { MAX_CALENDAR_JOBS } from '@/features/jobs/job-queries.logic';
+import { isOpen, jobSchema } from '@/features/jobs/job.logic';
+import { useJobsById } from '@/features/jobs/use-jobs';
+import { useHiddenUsers } from '@/features/safety/use-blocks';
+import { allLoaded, mapLoaded } from '@/hooks/loadable.logic';
+import { useLiveItems } from '@/hooks/use-live';
+import { listFeed } from '@/services/feeds';
+import { uniqueById } from '@/services/query.logic';
+
+import { openingsQueries } from './schedule-days.logic';
+
+/** The open jobs in her reach over a range, with those anywhere that she has applied or been invited to. */
+export function useOpenings(availability: Availability | undefined, { from, to }: DateRange) {
+  const now = useNow();
+  const isPast = to < useToday();
+  const queries = useMemo(
+    () => (availability && !isPast ? openingsQueries(availability, { from, to }) : []),
+    [availability, from, to, isPast],
+  );
+  const nearby = useLiveItems(queries.map((query) => listFeed(query, jobSchema)));
+  const applied = useApplicationsToOpenJobs();
+  const invited = useInvitations();
+  const hiddenUsers = useHiddenUsers();
+
+  const nearbyIds = new Set(nearby.data?.map(({ id }) => id));
+  const followedIds = [...(applied.data ?? []), ...(invited.data ?? [])].map(({ jobId }) => jobId);
+  const elsewhere = useJobsById(nearby.data ? followedIds.filter((id) => !nearbyIds.has(id)) : []);
+
+  return useMemo(
+    () =>
+      mapLoaded(
+        allLoaded(nearby, elsewhere, applied, invited, hiddenUsers),
+        ([near, far, applications, invitations, hidden]) => ({
+          jobs: uniqueById([...near, ...far]).filter(
+            (job) => isOpen(job, now) && !hidden.includes(job.studioId),
+          ),
+          applications,
+          invitations,
+          cutShort: near.length >= MAX_CALENDAR_JOBS,
+        }),
+      ),
+    [nearby, elsewhere, applied, invited, hiddenUsers, now],
+  );
+}
+
+export type Openings = NonNullable<ReturnType<typeof useOpenings>['data']>;

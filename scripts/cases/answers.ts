@@ -1,0 +1,94 @@
+import { z } from 'zod';
+
+import { createDiary } from '@/features/availability/diary.logic';
+import { createFit } from '@/features/availability/fit.logic';
+import { endTimeSchema, timeSchema, weekdaySchema, zoneSchema } from '@/features/dates/date-schemas.logic';
+import { weekdayOf } from '@/features/dates/days.logic';
+import { openClasses, type Opening } from '@/features/jobs/job-classes.logic';
+import { planInSteps } from '@/features/schedule/plan.logic';
+import { runAtOnce } from '@/features/schedule/steps.logic';
+import { classesIn, setOfClass } from '@/features/timetable/classes.logic';
+import { classSetOf } from '@/features/timetable/timetable.logic';
+
+const list = <Item extends z.ZodType>(item: Item) =>
+  z
+    .array(item)
+    .nullish()
+    .transform((items) => items ?? []);
+const date = z.iso.date();
+const instant = z.string().transform(Date.parse).pipe(z.number());
+const minutes = z.number().positive();
+const place = z.object({ lat: z.number(), lng: z.number(), zone: zoneSchema });
+const range = z.object({ from: date, to: date });
+const window = z.object({ from: timeSchema, to: endTimeSchema });
+const pattern = z.object({
+  startDate: date.nullable().default(null),
+  endDate: date.nullable().default(null),
+  weekly: list(z.object({ day: weekdaySchema, at: timeSchema, minutes })),
+  skip: list(date),
+});
+
+export const caseSchema = z.object({
+  now: instant,
+  range,
+  instructor: z.object({
+    home: place,
+    radiusKm: z.number(),
+    gapMinutes: z.number(),
+    weeklyCapMinutes: z.number().nullable().default(null),
+    hours: list(window.extend({ day: weekdaySchema })),
+    overrides: list(z.object({ date, windows: list(window) })),
+    timeOff: list(range),
+    trips: list(range.extend({ place })),
+    commitments: list(pattern),
+    bookings: list(z.object({ date, at: timeSchema, minutes, zone: zoneSchema, studio: z.string() })),
+  }),
+  jobs: list(pattern.extend({ id: z.string(), studio: z.string(), place, taken: list(instant) })),
+});
+
+export type ScheduleCase = z.infer<typeof caseSchema>;
+
+const datedOf = ({ startDate, endDate, weekly, skip }: z.infer<typeof pattern>) => ({
+  startDate,
+  endDate,
+  timetable: { weekly, skip },
+});
+
+export function settingOf({ now, range, instructor }: ScheduleCase) {
+  const diary = createDiary(
+    {
+      ...instructor,
+      commitments: instructor.commitments.map((commitment) => ({ ...datedOf(commitment), label: '' })),
+    },
+    instructor.bookings.map(({ date, at, minutes, zone, studio }) => ({
+      studioId: studio,
+      zone,
+      classes: [{ day: weekdayOf(date), at, minutes, from: date, to: date, except: [] }],
+    })),
+  );
+  return { diary, fit: createFit(diary), range, now };
+}
+
+export const openingsOf = ({ jobs, range }: ScheduleCase) =>
+  jobs.map((job): Opening => {
+    const classes = classesIn(classSetOf(datedOf(job)), job.place.zone, range);
+    const taken = classes.filter(({ start }) => job.taken.includes(start)).flatMap(setOfClass);
+    return { id: job.id, studioId: job.studio, ...job.place, ...datedOf(job), taken };
+  });
+
+export function answerFit(input: ScheduleCase) {
+  const { fit, now, range } = settingOf(input);
+  const verdictsOf = (job: Opening) => {
+    const judge = fit(job);
+    const utc = (start: number) => `${new Date(start).toISOString().slice(0, 16)}Z`;
+    return Object.fromEntries(
+      openClasses(job, now, range)
+        .map((time) => [utc(time.start), judge(time)])
+        .sort(),
+    );
+  };
+  return Object.fromEntries(openingsOf(input).map((job) => [job.id, verdictsOf(job)]));
+}
+
+export const answerPlan = (input: ScheduleCase) =>
+  runAtOnce(planInSteps(openingsOf(input), settingOf(input))).map((run) => run.id);
