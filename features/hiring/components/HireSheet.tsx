@@ -1,0 +1,66 @@
+import { useState } from 'react';
+
+import { Callout } from '@/components/patterns/Callout';
+import { Loaded } from '@/components/patterns/Loaded';
+import { Sheet } from '@/components/patterns/Sheet';
+import { Button } from '@/components/primitives/Button';
+import type { Application } from '@/features/applications/application.logic';
+import type { Job } from '@/features/jobs/job.logic';
+import { intersect } from '@/features/timetable/class-sets.logic';
+import type { ClassSet } from '@/features/timetable/classes.logic';
+import { ClassPicker } from '@/features/timetable/components/ClassPicker';
+import { describeAmount } from '@/features/timetable/slot-groups.logic';
+import { useAction } from '@/hooks/use-action';
+import { useOnline } from '@/hooks/use-online';
+import { text } from '@/localization';
+import { Refusal } from '@/services/failure.logic';
+import { showToast } from '@/services/overlay-store';
+
+import { hireFor } from '../hiring-source';
+import { usePossibleClasses } from '../use-hiring';
+
+type Props = { job: Job; application: Application; name: string; onClose(): void };
+
+export function HireSheet({ job, application, name, onClose }: Props) {
+  const online = useOnline();
+  const reviewed = usePossibleClasses(job, [application]);
+  const [afterRefusal, setAfterRefusal] = useState<ClassSet | null>(null);
+  const [chosen, setChosen] = useState<ClassSet | null>(null);
+  const possible = afterRefusal ?? reviewed.data?.[application.instructorId] ?? [];
+  const ticked = chosen ? intersect(chosen, possible) : possible;
+  const alreadyHired = application.stage === 'hired';
+  const words = text.hiring;
+
+  const hiring = useAction(async () => {
+    const result = await hireFor(application, ticked);
+    if (result.outcome === 'impossible') {
+      setChosen(ticked);
+      setAfterRefusal(result.possible);
+      throw new Refusal('hireChanged');
+    }
+    onClose();
+    showToast({ message: alreadyHired ? words.booked(name) : words.hired(name) });
+  });
+
+  const label =
+    ticked.length > 0 || alreadyHired ? words.book(describeAmount(ticked)) : words.hireWithoutClasses;
+  const disabled = !online || reviewed.status !== 'ready' || (alreadyHired && ticked.length === 0);
+  return (
+    <Sheet
+      title={alreadyHired ? words.bookMore : words.hire(name)}
+      onClose={onClose}
+      offlineNote={text.common.needsConnection}
+      actions={<Button label={label} onPress={hiring.run} busy={hiring.busy} disabled={disabled} grow />}
+    >
+      <Loaded from={reviewed} nested>
+        {() =>
+          possible.length > 0 ? (
+            <ClassPicker available={possible} zone={job.zone} value={ticked} onChange={setChosen} />
+          ) : (
+            <Callout message={job.timetable ? words.nothingToBook : words.noTimetable} />
+          )
+        }
+      </Loaded>
+    </Sheet>
+  );
+}

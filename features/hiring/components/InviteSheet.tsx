@@ -1,0 +1,39 @@
+import { EmptyState } from '@/components/patterns/EmptyState';
+import { ListFooter } from '@/components/patterns/ItemList';
+import { Loaded } from '@/components/patterns/Loaded';
+import { Sheet } from '@/components/patterns/Sheet';
+import { Caption } from '@/components/primitives/Caption';
+import { Inline } from '@/components/primitives/Layout';
+import { useAccount } from '@/features/account/use-account';
+import { useFormats } from '@/features/dates/clock-store';
+import { useStudioJobs } from '@/features/jobs/use-jobs';
+import { describeDates } from '@/features/timetable/slot-groups.logic';
+import { text } from '@/localization';
+
+import { useSentInvitations } from '../use-hiring';
+import { InviteButton } from './InviteButton';
+
+export function InviteSheet({ instructorId, onClose }: { instructorId: string; onClose(): void }) {
+  const jobs = useStudioJobs(useAccount().userId, 'open');
+  const sent = useSentInvitations('instructorId', instructorId);
+  const formats = useFormats();
+  return (
+    <Sheet title={text.hiring.chooseJob} onClose={onClose}>
+      <Loaded from={jobs} nested>
+        {(open) =>
+          open.length === 0 ? (
+            <EmptyState icon="briefcase-outline" {...text.hiring.noJobToInviteTo} />
+          ) : (
+            open.map((job) => (
+              <Inline key={job.id}>
+                <Caption title={job.title} detail={describeDates(job, formats)} />
+                <InviteButton jobId={job.id} instructorId={instructorId} sent={sent} />
+              </Inline>
+            ))
+          )
+        }
+      </Loaded>
+      <ListFooter list={jobs} />
+    </Sheet>
+  );
+}

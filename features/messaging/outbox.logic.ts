@@ -1,0 +1,36 @@
+export type Outgoing = { clientId: string; threadId: string; text: string; refused: boolean };
+
+export type OutboxStore = {
+  getState(): { messages: Outgoing[] };
+  setState(change: (state: { messages: Outgoing[] }) => { messages: Outgoing[] }): unknown;
+};
+
+export type Deliver = (message: Outgoing) => Promise<'delivered' | 'refused'>;
+
+/** Sends one message at a time, oldest first. A message leaves the store only once the server holds it. */
+export function createOutboxSender(store: OutboxStore, deliver: Deliver) {
+  let sending: Promise<void> | null = null;
+  let stopped = false;
+
+  async function sendAll() {
+    for (;;) {
+      const next = store.getState().messages.find((message) => !message.refused);
+      if (!next || stopped) return;
+      const outcome = await deliver(next);
+      if (stopped) return;
+      const settle = (message: Outgoing) => {
+        if (message.clientId !== next.clientId) return [message];
+        return outcome === 'refused' ? [{ ...message, refused: true }] : [];
+      };
+      store.setState(({ messages }) => ({ messages: messages.flatMap(settle) }));
+    }
+  }
+
+  return {
+    /** Rejects, keeping every message, if the connection fails. */
+    flush: () => (sending ??= sendAll().finally(() => (sending = null))),
+    stop() {
+      stopped = true;
+    },
+  };
+}

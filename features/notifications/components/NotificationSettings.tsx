@@ -1,0 +1,54 @@
+import { Linking, Platform } from 'react-native';
+
+import { SwitchField } from '@/components/fields/SwitchField';
+import { Callout } from '@/components/patterns/Callout';
+import { Section } from '@/components/patterns/Section';
+import { Button } from '@/components/primitives/Button';
+import { useAccount } from '@/features/account/use-account';
+import { useAction } from '@/hooks/use-action';
+import { text } from '@/localization';
+
+import { savePreferences } from '../preferences-source';
+import { DAILY_ALERT_LIMIT, DEFAULT_PREFERENCES, type Preferences } from '../preferences.logic';
+import { isPushAllowed, requestPushPermission } from '../push-device';
+import { usePreferences } from '../use-notices';
+import { askForPush, usePushAllowed } from '../use-push';
+
+type SwitchName = Exclude<keyof Preferences, 'noticesReadAt'>;
+
+function PreferenceSwitch({ name, hint }: { name: SwitchName; hint?: string }) {
+  const { userId } = useAccount();
+  const preferences = usePreferences().data ?? DEFAULT_PREFERENCES;
+  const save = useAction((on: boolean) => savePreferences(userId, { [name]: on }));
+  return (
+    <SwitchField
+      label={text.notices.switches[name]}
+      hint={hint}
+      value={preferences[name]}
+      onChange={save.run}
+    />
+  );
+}
+
+export function NotificationSettings() {
+  const { role } = useAccount();
+  const allow = useAction(async () => {
+    await requestPushPermission();
+    if (await isPushAllowed()) askForPush();
+    else await Linking.openSettings();
+  });
+  return (
+    <Section title={text.notices.title}>
+      {usePushAllowed() === false && Platform.OS !== 'web' && (
+        <Callout message={text.notices.pushOff}>
+          <Button look="bare" label={text.notices.allowPush} onPress={allow.run} />
+        </Callout>
+      )}
+      <PreferenceSwitch name="pushMessages" />
+      <PreferenceSwitch name="pushNotices" />
+      {role === 'instructor' && (
+        <PreferenceSwitch name="jobAlerts" hint={text.notices.alertsHint(DAILY_ALERT_LIMIT)} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import pLimit from 'p-limit';
+
+import { withDeadline } from '@/services/deadline';
+import { callServer } from '@/services/server-calls';
+
+import { forgetDeviceCall, registerDeviceCall } from './preferences.logic';
+import { readPushToken } from './push-device';
+
+const REGISTERED_KEY = 'device/pushToken';
+
+// In order, so that a late sign-out cannot undo the next account's sign-in.
+const inOrder = pLimit(1);
+
+export const registerDevice = () =>
+  inOrder(async () => {
+    const token = await withDeadline(readPushToken());
+    if (!token) return;
+    await AsyncStorage.setItem(REGISTERED_KEY, token);
+    await callServer(registerDeviceCall, { token });
+  });
+
+export const forgetDevice = () =>
+  inOrder(async () => {
+    const token = await AsyncStorage.getItem(REGISTERED_KEY);
+    if (!token) return;
+    await callServer(forgetDeviceCall, { token });
+    await AsyncStorage.removeItem(REGISTERED_KEY);
+  });

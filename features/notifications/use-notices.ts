@@ -1,0 +1,35 @@
+import { useState } from 'react';
+
+import { useAccount } from '@/features/account/use-account';
+import { mapLoaded } from '@/hooks/loadable.logic';
+import { useBackgroundTask } from '@/hooks/use-background-task';
+import { useLiveDocument, useLiveList } from '@/hooks/use-live';
+
+import { type Notice, noticeSchema, noticesQuery } from './notice.logic';
+import { savePreferences } from './preferences-source';
+import { DEFAULT_PREFERENCES, preferencesSchema } from './preferences.logic';
+
+export const usePreferences = () =>
+  mapLoaded(
+    useLiveDocument(`settings/${useAccount().userId}`, preferencesSchema),
+    (stored) => stored ?? DEFAULT_PREFERENCES,
+  );
+
+export const useNotices = () => useLiveList(noticesQuery(useAccount().userId), noticeSchema);
+
+export function useUnreadNoticeCount() {
+  const readAt = usePreferences().data?.noticesReadAt ?? Infinity;
+  return useNotices().data?.filter(({ createdAt }) => createdAt > readAt).length ?? 0;
+}
+
+/** Marks notices read as they are shown, and tells which were new when the screen opened. */
+export function useReadingNotices(newestAt = 0) {
+  const { userId } = useAccount();
+  const readAt = usePreferences().data?.noticesReadAt ?? 0;
+  const [readAtOpening] = useState(readAt);
+  useBackgroundTask(
+    async () => newestAt > readAt && savePreferences(userId, { noticesReadAt: newestAt }),
+    newestAt,
+  );
+  return (notice: Notice) => notice.createdAt > readAtOpening;
+}

@@ -1,0 +1,22 @@
+import { requireOptionalNativeModule } from 'expo';
+
+import { settings } from '@/services/settings';
+
+import type { Receipt } from './purchase.logic';
+import { testStoreAdapter } from './test-store';
+
+export type PurchaseResult =
+  { status: 'purchased'; transactionId: string } | { status: 'pending' | 'cancelled' | 'failed' };
+
+/** The contract for the native module `StoreBilling`. docs/purchases.md describes each member. */
+export type StoreAdapter = {
+  store: Receipt['store'];
+  priceOf(productId: string): Promise<string>;
+  purchase(productId: string, accountToken: string): Promise<PurchaseResult>;
+  unfinished(accountToken: string): Promise<string[]>;
+  finish(transactionId: string): Promise<void>;
+};
+
+export const storeAdapter = settings.emulators
+  ? testStoreAdapter
+  : requireOptionalNativeModule<StoreAdapter>('StoreBilling');
