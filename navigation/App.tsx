@@ -1,0 +1,37 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { CrashGuard } from '@/components/patterns/CrashGuard';
+import { OverlayHost } from '@/components/patterns/OverlayHost';
+import { followSession } from '@/features/account/session-store';
+import { useRunningClock } from '@/features/dates/clock-store';
+import { watchConnectivity } from '@/services/connectivity';
+import { queryClient } from '@/services/query-cache';
+
+import { SessionGate } from './SessionGate';
+
+export function App() {
+  useEffect(() => watchConnectivity(), []);
+  useEffect(() => followSession(), []);
+  useRunningClock();
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <QueryClientProvider client={queryClient}>
+            <StatusBar style="auto" />
+            <OverlayHost>
+              <CrashGuard>
+                <SessionGate />
+              </CrashGuard>
+            </OverlayHost>
+          </QueryClientProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,88 @@
+import { useMemo } from 'react';
+
+import { type Account, AccountContext, useAccount } from '@/features/account/use-account';
+import { useAvailabilitySync } from '@/features/availability/use-availability';
+import { useMessageSync } from '@/features/messaging/use-message-sync';
+import { usePushRegistration } from '@/features/notifications/use-push';
+import { usePurchaseSync } from '@/features/purchases/use-purchases';
+import { useHiddenUsers } from '@/features/safety/use-blocks';
+import { useMyStudio } from '@/features/studios/use-studios';
+import { AvailabilityScreen } from '@/screens/instructor/AvailabilityScreen';
+import { PlanScreen } from '@/screens/instructor/PlanScreen';
+import { ResumeEditorScreen } from '@/screens/instructor/ResumeEditorScreen';
+import { BlockedUsersScreen } from '@/screens/shared/BlockedUsersScreen';
+import { JobDetailScreen } from '@/screens/shared/JobDetailScreen';
+import { NoticesScreen } from '@/screens/shared/NoticesScreen';
+import { ResumeViewScreen } from '@/screens/shared/ResumeViewScreen';
+import { StudioDetailScreen } from '@/screens/shared/StudioDetailScreen';
+import { ThreadScreen } from '@/screens/shared/ThreadScreen';
+import { ApplicantsScreen } from '@/screens/studio/ApplicantsScreen';
+import { CoverScreen } from '@/screens/studio/CoverScreen';
+import { JobEditorScreen } from '@/screens/studio/JobEditorScreen';
+import { PurchasesScreen } from '@/screens/studio/PurchasesScreen';
+import { StudioEditorScreen } from '@/screens/studio/StudioEditorScreen';
+import { WhoIsFreeScreen } from '@/screens/studio/WhoIsFreeScreen';
+
+import { HomeTabs } from './HomeTabs';
+import { GuardedStack, RouteStack } from './stack';
+
+function InstructorSync() {
+  useAvailabilitySync();
+  return null;
+}
+
+function StudioSync() {
+  useMyStudio();
+  usePurchaseSync();
+  return null;
+}
+
+/** What goes on whichever screen is open. */
+function BackgroundSync() {
+  useMessageSync();
+  usePushRegistration();
+  useHiddenUsers();
+  return useAccount().role === 'instructor' ? <InstructorSync /> : <StudioSync />;
+}
+
+/** Another job or person is another screen, so that nothing typed for one is shown for the next. */
+const byParams = ({ params }: { params: unknown }) => JSON.stringify(params);
+
+export function SignedIn({ userId, role, purchaseToken }: Account) {
+  const account = useMemo(() => ({ userId, role, purchaseToken }), [userId, role, purchaseToken]);
+  return (
+    <AccountContext value={account}>
+      <BackgroundSync />
+      <GuardedStack>
+        <RouteStack.Screen name="Home" component={HomeTabs} />
+        {role === 'instructor' ? (
+          <>
+            <RouteStack.Screen name="ResumeEditor" component={ResumeEditorScreen} />
+            <RouteStack.Screen name="Availability" component={AvailabilityScreen} />
+            <RouteStack.Screen name="Plan" component={PlanScreen} />
+          </>
+        ) : (
+          <>
+            <RouteStack.Screen name="StudioEditor" component={StudioEditorScreen} />
+            <RouteStack.Screen name="JobEditor" component={JobEditorScreen} getId={byParams} />
+            <RouteStack.Screen
+              name="Applicants"
+              component={ApplicantsScreen}
+              getId={byParams}
+              options={{ fullScreenGestureEnabled: false }}
+            />
+            <RouteStack.Screen name="WhoIsFree" component={WhoIsFreeScreen} />
+            <RouteStack.Screen name="Cover" component={CoverScreen} />
+            <RouteStack.Screen name="Purchases" component={PurchasesScreen} />
+          </>
+        )}
+        <RouteStack.Screen name="JobDetail" component={JobDetailScreen} getId={byParams} />
+        <RouteStack.Screen name="StudioDetail" component={StudioDetailScreen} />
+        <RouteStack.Screen name="ResumeView" component={ResumeViewScreen} />
+        <RouteStack.Screen name="Thread" component={ThreadScreen} getId={byParams} />
+        <RouteStack.Screen name="Notices" component={NoticesScreen} />
+        <RouteStack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+      </GuardedStack>
+    </AccountContext>
+  );
+}

@@ -1,0 +1,39 @@
+import { FormScroll } from '@/components/fields/FormScroll';
+import { Loaded } from '@/components/patterns/Loaded';
+import { Screen } from '@/components/patterns/Screen';
+import { Tag } from '@/components/primitives/Tag';
+import { useUnsentAvailability } from '@/features/availability/availability-store';
+import { DatedEntries } from '@/features/availability/components/DatedEntries';
+import { Limits } from '@/features/availability/components/Limits';
+import { QuickStart } from '@/features/availability/components/QuickStart';
+import { WeeklyHours } from '@/features/availability/components/WeeklyHours';
+import { useAvailability } from '@/features/availability/use-availability';
+import { useReleaseWhenAway } from '@/features/bookings/use-bookings';
+import { allLoaded } from '@/hooks/loadable.logic';
+import { text } from '@/localization';
+
+export function AvailabilityScreen() {
+  const offerToRelease = useReleaseWhenAway();
+  const waiting = useUnsentAvailability().edit !== null;
+  return (
+    <Screen
+      title={text.availability.title}
+      actions={waiting && <Tag icon="cloud-upload-outline" label={text.availability.waiting} />}
+    >
+      <Loaded from={allLoaded(useAvailability())}>
+        {([availability]) => (
+          <FormScroll>
+            {!availability?.hours.length && <QuickStart availability={availability} />}
+            {availability && (
+              <>
+                <WeeklyHours availability={availability} />
+                <DatedEntries availability={availability} onAway={offerToRelease} />
+                <Limits availability={availability} />
+              </>
+            )}
+          </FormScroll>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+
+import { Loaded } from '@/components/patterns/Loaded';
+import { Screen } from '@/components/patterns/Screen';
+import { Segments } from '@/components/patterns/Segments';
+import { useToday } from '@/features/dates/clock-store';
+import { weeksFrom } from '@/features/dates/days.logic';
+import { askForPush } from '@/features/notifications/use-push';
+import { useMyResume } from '@/features/resumes/use-resumes';
+import { PlanProposal } from '@/features/schedule/components/PlanProposal';
+import { useOpenings } from '@/features/schedule/use-openings';
+import { useWeek } from '@/features/schedule/use-week';
+import { COUNTED_WEEKS } from '@/features/timetable/classes.logic';
+import { allLoaded } from '@/hooks/loadable.logic';
+import { text } from '@/localization';
+
+import type { ScreenProps } from '../routes';
+
+const LENGTHS = [4, COUNTED_WEEKS, 12];
+
+export function PlanScreen({ navigation }: ScreenProps<'Plan'>) {
+  const [weeks, setWeeks] = useState(COUNTED_WEEKS);
+  const range = weeksFrom(useToday(), weeks);
+  const week = useWeek();
+  const sources = allLoaded(week, useOpenings(week.data?.availability, range), useMyResume());
+
+  function sent() {
+    navigation.popTo('Home', { screen: 'Applications' });
+    askForPush();
+  }
+
+  return (
+    <Screen
+      title={text.plan.title}
+      toolbar={<Segments options={LENGTHS} value={weeks} onChange={setWeeks} labelOf={text.common.weeks} />}
+    >
+      <Loaded from={sources}>
+        {([own, openings, resume]) =>
+          own && (
+            <PlanProposal
+              week={own}
+              openings={openings}
+              resume={resume}
+              range={range}
+              onOpenJob={(jobId) => navigation.navigate('JobDetail', { jobId })}
+              onEditAvailability={() => navigation.navigate('Availability')}
+              onEditResume={() => navigation.navigate('ResumeEditor')}
+              onSent={sent}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

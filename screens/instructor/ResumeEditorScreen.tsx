@@ -1,0 +1,23 @@
+import { Loaded } from '@/components/patterns/Loaded';
+import { Screen } from '@/components/patterns/Screen';
+import { askForPush } from '@/features/notifications/use-push';
+import { ResumeEditor } from '@/features/resumes/components/ResumeEditor';
+import { useMyResume } from '@/features/resumes/use-resumes';
+import { allLoaded } from '@/hooks/loadable.logic';
+import { text } from '@/localization';
+
+import type { ScreenProps } from '../routes';
+
+export function ResumeEditorScreen({ navigation }: ScreenProps<'ResumeEditor'>) {
+  function published() {
+    navigation.goBack();
+    askForPush();
+  }
+  return (
+    <Screen title={text.resumes.yours}>
+      <Loaded from={allLoaded(useMyResume())}>
+        {([resume]) => <ResumeEditor resume={resume} onPublished={published} />}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { FormScroll } from '@/components/fields/FormScroll';
+import { ActionBar } from '@/components/patterns/ActionBar';
+import { Loaded } from '@/components/patterns/Loaded';
+import { Button } from '@/components/primitives/Button';
+import { IconButton } from '@/components/primitives/IconButton';
+import { QuickStart } from '@/features/availability/components/QuickStart';
+import { MySchedule } from '@/features/schedule/components/MySchedule';
+import { useWeek } from '@/features/schedule/use-week';
+import { allLoaded } from '@/hooks/loadable.logic';
+import { text } from '@/localization';
+
+import { useRoutes } from '../routes';
+import { TabScreen } from '../shared/TabScreen';
+
+export function ScheduleScreen() {
+  const navigation = useRoutes();
+  const week = useWeek();
+  return (
+    <TabScreen
+      title={text.tabs.Schedule}
+      actions={
+        <IconButton
+          icon="options-outline"
+          label={text.availability.edit}
+          onPress={() => navigation.navigate('Availability')}
+        />
+      }
+    >
+      <Loaded from={allLoaded(week)}>
+        {([own]) => (
+          <FormScroll>
+            {!own?.diary.hasHours && <QuickStart availability={own?.availability ?? null} />}
+            {own && (
+              <MySchedule
+                availability={own.availability}
+                onOpenJob={(jobId) => navigation.navigate('JobDetail', { jobId })}
+              />
+            )}
+          </FormScroll>
+        )}
+      </Loaded>
+      {week.data?.diary.hasHours && (
+        <ActionBar>
+          <Button icon="sparkles" label={text.plan.title} onPress={() => navigation.navigate('Plan')} grow />
+        </ActionBar>
+      )}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,98 @@
+import { useState } from 'react';
+
+import { Callout } from '@/components/patterns/Callout';
+import { ItemList } from '@/components/patterns/ItemList';
+import { Segments } from '@/components/patterns/Segments';
+import { Button } from '@/components/primitives/Button';
+import { Stack } from '@/components/primitives/Layout';
+import { useAccount } from '@/features/account/use-account';
+import { JobCard } from '@/features/jobs/components/JobCard';
+import type { Job } from '@/features/jobs/job.logic';
+import type { Origin } from '@/features/places/use-origin';
+import { OpeningCard } from '@/features/schedule/components/OpeningCard';
+import { useJobSearch } from '@/features/schedule/use-job-search';
+import { useWeek } from '@/features/schedule/use-week';
+import { FilterBar } from '@/features/search/components/FilterBar';
+import { NoMatches } from '@/features/search/components/NoMatches';
+import { useFilters } from '@/features/search/filters-store';
+import { StudioCard } from '@/features/studios/components/StudioCard';
+import { useStudioSearch } from '@/features/studios/use-studios';
+import { text } from '@/localization';
+
+import { useRoutes } from '../routes';
+import { TabScreen } from './TabScreen';
+import { useMyOrigin } from './use-my-origin';
+
+function JobResults({ origin }: { origin: Origin }) {
+  const navigation = useRoutes();
+  const teaches = useAccount().role === 'instructor';
+  const week = useWeek();
+  const jobs = useJobSearch(origin, week);
+  const needsHours = useFilters().fitsOnly && week.status === 'ready' && !week.data?.diary.hasHours;
+
+  const header = (
+    <Stack>
+      <FilterBar origin={origin} offered={teaches ? ['type', 'country', 'fitsOnly'] : ['type', 'country']} />
+      {teaches && needsHours && (
+        <Callout message={text.fit.needsHours}>
+          <Button
+            look="bare"
+            label={text.availability.edit}
+            onPress={() => navigation.navigate('Availability')}
+          />
+        </Callout>
+      )}
+    </Stack>
+  );
+
+  function card(job: Job) {
+    const props = {
+      job,
+      where: origin.describe(job),
+      onPress: () => navigation.navigate('JobDetail', { jobId: job.id }),
+    };
+    return teaches ? <OpeningCard {...props} week={week.data} /> : <JobCard {...props} />;
+  }
+
+  return (
+    <ItemList list={jobs} header={header} empty={<NoMatches {...text.jobs.noMatches} />} renderItem={card} />
+  );
+}
+
+function StudioResults({ origin }: { origin: Origin }) {
+  const navigation = useRoutes();
+  return (
+    <ItemList
+      list={useStudioSearch(origin)}
+      header={<FilterBar origin={origin} offered={['country']} />}
+      empty={<NoMatches {...text.studios.noMatches} />}
+      renderItem={(studio) => (
+        <StudioCard
+          studio={studio}
+          where={origin.describe(studio)}
+          onPress={() => navigation.navigate('StudioDetail', { studioId: studio.id })}
+        />
+      )}
+    />
+  );
+}
+
+export function JobsScreen() {
+  const origin = useMyOrigin();
+  const [shown, setShown] = useState<'jobs' | 'studios'>('jobs');
+  return (
+    <TabScreen
+      title={text.tabs.Jobs}
+      toolbar={
+        <Segments
+          options={['jobs', 'studios']}
+          value={shown}
+          onChange={setShown}
+          labelOf={(option) => text.jobs.lists[option]}
+        />
+      }
+    >
+      {shown === 'jobs' ? <JobResults origin={origin} /> : <StudioResults origin={origin} />}
+    </TabScreen>
+  );
+}

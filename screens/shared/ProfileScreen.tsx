@@ -1,0 +1,118 @@
+import { FormScroll } from '@/components/fields/FormScroll';
+import { LinkRow } from '@/components/patterns/LinkRow';
+import { Avatar } from '@/components/primitives/Avatar';
+import { Button } from '@/components/primitives/Button';
+import { Caption } from '@/components/primitives/Caption';
+import { Card } from '@/components/primitives/Card';
+import { Inline } from '@/components/primitives/Layout';
+import { Words } from '@/components/primitives/Words';
+import { SPACE } from '@/constants/tokens';
+import { signedInEmail } from '@/features/account/account-source';
+import { DeleteAccount } from '@/features/account/components/DeleteAccount';
+import { LegalLinks } from '@/features/account/components/LegalLinks';
+import { useAccount } from '@/features/account/use-account';
+import { NotificationSettings } from '@/features/notifications/components/NotificationSettings';
+import { ResumeStatus } from '@/features/resumes/components/ResumeStatus';
+import { useMyResume } from '@/features/resumes/use-resumes';
+import { useMyStudio } from '@/features/studios/use-studios';
+import { text } from '@/localization';
+
+import { useRoutes } from '../routes';
+import { TabScreen } from './TabScreen';
+import { useSignOut } from './use-sign-out';
+
+function Identity({ name = '', image }: { name?: string; image?: string | null }) {
+  const { role } = useAccount();
+  return (
+    <Inline gap="snug">
+      <Avatar name={name} image={image} size={56} />
+      <Caption title={name || text.account.roles[role].title} detail={signedInEmail()} />
+    </Inline>
+  );
+}
+
+function InstructorLinks() {
+  const navigation = useRoutes();
+  const resume = useMyResume().data;
+  return (
+    <>
+      <Identity name={resume?.displayName} image={resume?.photoUrl} />
+      {resume !== undefined && (
+        <Inline>
+          <ResumeStatus resume={resume} />
+        </Inline>
+      )}
+      <LinkRow
+        icon="create-outline"
+        title={text.profile.editResume}
+        onPress={() => navigation.navigate('ResumeEditor')}
+      />
+      {resume?.status === 'published' && (
+        <LinkRow
+          icon="eye-outline"
+          title={text.profile.viewResume}
+          onPress={() => navigation.navigate('ResumeView', { instructorId: resume.id })}
+        />
+      )}
+      <LinkRow
+        icon="time-outline"
+        title={text.availability.title}
+        onPress={() => navigation.navigate('Availability')}
+      />
+    </>
+  );
+}
+
+function StudioLinks() {
+  const navigation = useRoutes();
+  const studio = useMyStudio().data;
+  return (
+    <>
+      <Identity name={studio?.name} image={studio?.logoUrl} />
+      <LinkRow
+        icon="create-outline"
+        title={text.profile.editStudio}
+        onPress={() => navigation.navigate('StudioEditor')}
+      />
+      {studio && (
+        <LinkRow
+          icon="eye-outline"
+          title={text.studios.view}
+          onPress={() => navigation.navigate('StudioDetail', { studioId: studio.id })}
+        />
+      )}
+      <LinkRow
+        icon="star-outline"
+        title={text.purchases.title}
+        onPress={() => navigation.navigate('Purchases')}
+      />
+    </>
+  );
+}
+
+export function ProfileScreen() {
+  const navigation = useRoutes();
+  const { role } = useAccount();
+  const signOut = useSignOut();
+  return (
+    <TabScreen title={text.tabs.Profile}>
+      <FormScroll>
+        <Card style={{ gap: SPACE.small }}>
+          {role === 'instructor' ? <InstructorLinks /> : <StudioLinks />}
+          <LinkRow
+            icon="ban-outline"
+            title={text.safety.blockedUsers}
+            onPress={() => navigation.navigate('BlockedUsers')}
+          />
+        </Card>
+        <NotificationSettings />
+        <Button look="tinted" label={text.account.signOut} onPress={signOut.run} busy={signOut.busy} />
+        <DeleteAccount />
+        <LegalLinks pages={['support', 'terms', 'privacy']} />
+        <Words kind="caption" color="quiet" centred>
+          {text.places.credit}
+        </Words>
+      </FormScroll>
+    </TabScreen>
+  );
+}

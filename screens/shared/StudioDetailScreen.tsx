@@ -1,0 +1,112 @@
+import { Linking } from 'react-native';
+
+import { ActionBar } from '@/components/patterns/ActionBar';
+import { Fact } from '@/components/patterns/Fact';
+import { ItemList } from '@/components/patterns/ItemList';
+import { LinkRow } from '@/components/patterns/LinkRow';
+import { Loaded } from '@/components/patterns/Loaded';
+import { Screen } from '@/components/patterns/Screen';
+import { Button } from '@/components/primitives/Button';
+import { Card } from '@/components/primitives/Card';
+import { Stack } from '@/components/primitives/Layout';
+import { Words } from '@/components/primitives/Words';
+import { useAccount } from '@/features/account/use-account';
+import { useNow } from '@/features/dates/clock-store';
+import { JobCard } from '@/features/jobs/components/JobCard';
+import { isOpen, type Job } from '@/features/jobs/job.logic';
+import { useStudioJobs } from '@/features/jobs/use-jobs';
+import { ProfileHeader } from '@/features/photos/components/ProfileHeader';
+import { SafetyMenu } from '@/features/safety/components/SafetyMenu';
+import { useHiddenUsers } from '@/features/safety/use-blocks';
+import { OpeningCard } from '@/features/schedule/components/OpeningCard';
+import { useWeek } from '@/features/schedule/use-week';
+import { type Studio, websiteUrl } from '@/features/studios/studio.logic';
+import { useStudio } from '@/features/studios/use-studios';
+import { apparatusLabel } from '@/features/teaching/teaching.logic';
+import { mapList } from '@/hooks/loadable.logic';
+import { useAction } from '@/hooks/use-action';
+import { text } from '@/localization';
+
+import type { ScreenProps } from '../routes';
+import { useMyOrigin } from './use-my-origin';
+
+function About({ studio }: { studio: Studio }) {
+  const url = websiteUrl(studio.website);
+  const visit = useAction((address: string) => Linking.openURL(address));
+  return (
+    <Stack gap="base">
+      <ProfileHeader
+        userId={studio.id}
+        name={studio.name}
+        thumbnail={studio.logoUrl}
+        tagline={useMyOrigin().describe(studio)}
+      />
+      {(studio.about || url || studio.apparatus.length > 0) && (
+        <Card>
+          {studio.about ? <Words selectable>{studio.about}</Words> : null}
+          <Fact icon="barbell-outline">{apparatusLabel(studio.apparatus)}</Fact>
+          {url !== null && (
+            <LinkRow icon="globe-outline" title={studio.website} onPress={() => visit.run(url)} />
+          )}
+        </Card>
+      )}
+      <Words kind="heading" role="heading">
+        {text.studios.openJobs}
+      </Words>
+    </Stack>
+  );
+}
+
+export function StudioDetailScreen({ route, navigation }: ScreenProps<'StudioDetail'>) {
+  const { studioId } = route.params;
+  const teaches = useAccount().role === 'instructor';
+  const now = useNow();
+  const week = useWeek().data;
+  const studio = useStudio(useHiddenUsers().data?.includes(studioId) ? null : studioId);
+  const jobs = mapList(useStudioJobs(studioId, 'open'), (all) =>
+    all.filter((job) => job.listed && isOpen(job, now)),
+  );
+
+  function card(job: Job) {
+    const onPress = () => navigation.push('JobDetail', { jobId: job.id });
+    return teaches ? (
+      <OpeningCard job={job} week={week} onPress={onPress} />
+    ) : (
+      <JobCard job={job} onPress={onPress} />
+    );
+  }
+
+  return (
+    <Screen
+      title={text.account.roles.studio.title}
+      actions={
+        studio.data && (
+          <SafetyMenu otherId={studioId} name={studio.data.name} onBlocked={navigation.popToTop} />
+        )
+      }
+    >
+      <Loaded from={studio}>
+        {(found) => (
+          <>
+            <ItemList
+              list={jobs}
+              header={<About studio={found} />}
+              empty={<Words color="quiet">{text.studios.noOpenJobs}</Words>}
+              renderItem={card}
+            />
+            {teaches && (
+              <ActionBar>
+                <Button
+                  icon="chatbubble-outline"
+                  label={text.messages.message}
+                  onPress={() => navigation.navigate('Thread', { otherId: studioId })}
+                  grow
+                />
+              </ActionBar>
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

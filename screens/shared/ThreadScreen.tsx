@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { FlatList, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FormScroll } from '@/components/fields/FormScroll';
+import { Callout } from '@/components/patterns/Callout';
+import { EmptyState } from '@/components/patterns/EmptyState';
+import { ListFooter } from '@/components/patterns/ItemList';
+import { Loaded } from '@/components/patterns/Loaded';
+import { Screen } from '@/components/patterns/Screen';
+import { IconButton } from '@/components/primitives/IconButton';
+import { SPACE } from '@/constants/tokens';
+import { useAccount } from '@/features/account/use-account';
+import { Composer } from '@/features/messaging/components/Composer';
+import { MessageBubble } from '@/features/messaging/components/MessageBubble';
+import { useConversation } from '@/features/messaging/use-threads';
+import { askForPush } from '@/features/notifications/use-push';
+import { ReportSheet } from '@/features/safety/components/ReportSheet';
+import { SafetyMenu } from '@/features/safety/components/SafetyMenu';
+import { useHiddenUsers } from '@/features/safety/use-blocks';
+import { text } from '@/localization';
+
+import type { ScreenProps } from '../routes';
+
+export function ThreadScreen({ route, navigation }: ScreenProps<'Thread'>) {
+  const { otherId } = route.params;
+  const { role } = useAccount();
+  const { threadId, counterpart, messages, bubbles } = useConversation(otherId);
+  const closed = useHiddenUsers().data?.includes(otherId) || counterpart.deleted;
+  const [reportedId, setReportedId] = useState<string | null>(null);
+
+  const openProfile = () =>
+    role === 'studio'
+      ? navigation.navigate('ResumeView', { instructorId: otherId })
+      : navigation.navigate('StudioDetail', { studioId: otherId });
+  const actions = !closed && (
+    <>
+      <IconButton icon="person-circle-outline" label={text.messages.viewProfile} onPress={openProfile} />
+      <SafetyMenu otherId={otherId} name={counterpart.name} onBlocked={navigation.popToTop} />
+    </>
+  );
+
+  return (
+    <Screen title={counterpart.name} actions={actions}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={useSafeAreaInsets().top}
+        style={{ flex: 1 }}
+      >
+        {bubbles.length === 0 ? (
+          <FormScroll liftedAboveKeyboard>
+            <Loaded from={messages} nested>
+              {() => (
+                <EmptyState
+                  icon="chatbubbles-outline"
+                  title={text.messages.none}
+                  body={closed ? '' : text.messages.sayHello}
+                />
+              )}
+            </Loaded>
+          </FormScroll>
+        ) : (
+          <FlatList
+            inverted
+            tabIndex={0}
+            data={bubbles}
+            renderItem={({ item }) => <MessageBubble bubble={item} onReport={() => setReportedId(item.id)} />}
+            ListFooterComponent={<ListFooter list={messages} />}
+            onEndReached={() => messages.more === 'available' && messages.loadMore()}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ gap: SPACE.snug, padding: SPACE.base }}
+          />
+        )}
+        {closed ? (
+          <View style={{ padding: SPACE.base }}>
+            <Callout tone="neutral" message={text.messages.closed} />
+          </View>
+        ) : (
+          <Composer threadId={threadId} onSent={askForPush} />
+        )}
+      </KeyboardAvoidingView>
+      {reportedId !== null && (
+        <ReportSheet
+          target={{ targetType: 'message', targetId: `${threadId}/${reportedId}` }}
+          onClose={() => setReportedId(null)}
+        />
+      )}
+    </Screen>
+  );
+}

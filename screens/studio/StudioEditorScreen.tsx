@@ -1,0 +1,18 @@
+import { Loaded } from '@/components/patterns/Loaded';
+import { Screen } from '@/components/patterns/Screen';
+import { StudioProfileForm } from '@/features/studios/components/StudioProfileForm';
+import { useMyStudio } from '@/features/studios/use-studios';
+import { allLoaded } from '@/hooks/loadable.logic';
+import { text } from '@/localization';
+
+import type { ScreenProps } from '../routes';
+
+export function StudioEditorScreen({ navigation }: ScreenProps<'StudioEditor'>) {
+  return (
+    <Screen title={text.studios.profile}>
+      <Loaded from={allLoaded(useMyStudio())}>
+        {([studio]) => <StudioProfileForm studio={studio} onSaved={navigation.goBack} />}
+      </Loaded>
+    </Screen>
+  );
+}
