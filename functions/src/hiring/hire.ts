@@ -1,0 +1,44 @@
+import { hireCall } from '@/features/hiring/hiring.logic';
+import { resumeSchema } from '@/features/resumes/resume.logic';
+import { isSubset, union } from '@/features/timetable/class-sets.logic';
+import { Refusal } from '@/services/failure.logic';
+
+import { answer } from '../calls';
+import { atomically, readOne, serverTime } from '../database';
+import { notify } from '../notifications/notify';
+import { canDeal } from '../safety/blocked';
+import { readBookable } from './bookable';
+import { ownCandidacy, setBooked } from './candidacy';
+
+/** Books exactly the confirmed classes, or changes nothing. The transaction covers the job and her bookings. */
+export const hire = answer(hireCall, ['studio'], (input, caller) =>
+  atomically(async (transaction, reader) => {
+    const [candidacy, allowed, resume] = await Promise.all([
+      ownCandidacy(reader, input, caller.id),
+      canDeal(reader, caller.id, input.instructorId),
+      readOne(reader, `resumes/${input.instructorId}`, resumeSchema),
+    ]);
+    const { job, application, booked, applicationRef } = candidacy;
+    if (application.stage === 'withdrawn') throw new Refusal('withdrawn');
+    if (!allowed) throw new Refusal('personUnavailable');
+
+    const classes = union(input.classes, []);
+    const alreadyHired = application.stage === 'hired';
+    if (alreadyHired && isSubset(classes, booked)) return { outcome: 'unchanged' as const };
+
+    if (classes.length > 0) {
+      const possible = await readBookable(reader, job, application);
+      if (!isSubset(classes, possible)) return { outcome: 'impossible' as const, possible };
+      setBooked(transaction, candidacy, union(booked, classes), {
+        instructorName: resume?.displayName ?? '',
+      });
+    }
+    if (!alreadyHired) transaction.update(applicationRef, { stage: 'hired', stageChangedAt: serverTime });
+    notify(transaction, input.instructorId, job, {
+      kind: alreadyHired ? 'booked' : 'stage',
+      stage: 'hired',
+      classes,
+    });
+    return { outcome: 'hired' as const };
+  }),
+);

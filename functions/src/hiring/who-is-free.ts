@@ -1,0 +1,34 @@
+import { HOUR } from '@/features/dates/days.logic';
+import { type FreeInstructor, MAX_FREE_INSTRUCTORS, whoIsFreeCall } from '@/features/hiring/hiring.logic';
+import { openClasses } from '@/features/jobs/job-classes.logic';
+import { summaryOf } from '@/features/resumes/resume.logic';
+import { hiddenPath, hiddenSchema } from '@/features/safety/safety.logic';
+import { Refusal } from '@/services/failure.logic';
+
+import { spendAllowance } from '../account/allowance';
+import { answer } from '../calls';
+import { atomically, readerOf, readOne } from '../database';
+import { ownOpenJob } from '../jobs/own-job';
+import { findMatches } from './matches';
+
+/** Keeps a studio from mapping someone's week by editing a job and asking again. */
+export const WHO_IS_FREE_ALLOWANCE = { name: 'whoIsFree', uses: 30, period: HOUR };
+
+const bestFirst = (a: FreeInstructor, b: FreeInstructor) =>
+  (b.free ?? 0) - (a.free ?? 0) || b.yearsTeaching - a.yearsTeaching || (a.id < b.id ? -1 : 1);
+
+export const whoIsFree = answer(whoIsFreeCall, ['studio'], async ({ jobId }, caller) => {
+  const reader = readerOf();
+  const [job, hidden, allowed] = await Promise.all([
+    ownOpenJob(reader, jobId, caller.id),
+    readOne(reader, hiddenPath(caller.id), hiddenSchema),
+    atomically((transaction) => spendAllowance(transaction, caller.id, WHO_IS_FREE_ALLOWANCE)),
+  ]);
+  if (!allowed) throw new Refusal('tooOften');
+
+  const classes = openClasses(job, Date.now());
+  const instructors = (await findMatches(reader, job, classes, 'studio'))
+    .filter(({ resume, free }) => free !== 0 && !hidden?.userIds.includes(resume.id))
+    .map(({ resume, free }) => ({ ...summaryOf(resume), free }));
+  return { total: classes.length, instructors: instructors.sort(bestFirst).slice(0, MAX_FREE_INSTRUCTORS) };
+});

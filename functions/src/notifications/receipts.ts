@@ -1,0 +1,30 @@
+import { Expo } from 'expo-server-sdk';
+import { FieldValue } from 'firebase-admin/firestore';
+
+import { MINUTE } from '@/features/dates/days.logic';
+
+import { db } from '../database';
+import { settleFailure } from './push';
+import { pushService } from './push-service';
+
+const RECEIPT_DELAY = 15 * MINUTE;
+
+/** A ticket only means that a push was queued. Its receipt is where most dead tokens show. */
+export async function checkPushReceipts(now: number) {
+  const due = db
+    .collection('pushDeliveries')
+    .where('sentAt', '<=', new Date(now - RECEIPT_DELAY))
+    .limit(Expo.pushNotificationReceiptChunkSizeLimit);
+  for (let batch; !(batch = await due.get()).empty;) {
+    const receipts = await pushService().getPushNotificationReceiptsAsync(
+      batch.docs.map((sent) => sent.get('ticketId')),
+    );
+    await Promise.all(
+      batch.docs.map(async (sent) => {
+        const receipt = receipts[sent.get('ticketId')];
+        if (receipt?.status === 'error') await settleFailure(receipt.details?.error, sent.get('deviceId'));
+        await sent.ref.update({ sentAt: FieldValue.delete() });
+      }),
+    );
+  }
+}

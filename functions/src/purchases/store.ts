@@ -1,0 +1,25 @@
+/** What a store says of a transaction. A store that cannot be reached throws instead. */
+export type Finding =
+  | { state: 'invalid' | 'pending' }
+  | {
+      state: 'paid';
+      productId: string;
+      buyerToken: string | undefined;
+      purchasedAt: number;
+      consumed: boolean;
+    };
+
+export type Store = {
+  lookUp(transactionId: string): Promise<Finding>;
+  /** Tells the store that the purchase was delivered, where that is the server's task. */
+  consume?(transactionId: string): Promise<void>;
+};
+
+const STORE_TIMEOUT = 15_000;
+
+export const askStore = (url: string, bearer: string, method = 'GET') =>
+  fetch(url, {
+    method,
+    headers: { authorization: `Bearer ${bearer}` },
+    signal: AbortSignal.timeout(STORE_TIMEOUT),
+  });

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+/** The one secret: JSON with a part for each outside service, as docs/deploying.md describes. */
+export const SERVICE_KEYS = 'SERVICE_KEYS';
+
+const serviceKeysSchema = z.object({
+  expoAccessToken: z.string().optional(),
+  apple: z
+    .object({ bundleId: z.string(), issuerId: z.string(), keyId: z.string(), privateKey: z.string() })
+    .optional(),
+  google: z.object({ packageName: z.string(), clientEmail: z.string(), privateKey: z.string() }).optional(),
+});
+
+export type ServiceKeys = Required<z.infer<typeof serviceKeysSchema>>;
+
+export const serviceKeys = () => serviceKeysSchema.parse(JSON.parse(process.env[SERVICE_KEYS] ?? '{}'));
+
+/** No live project can have an id that starts with "demo-". */
+export const underEmulators = () =>
+  process.env.FUNCTIONS_EMULATOR === 'true' && process.env.GCLOUD_PROJECT?.startsWith('demo-') === true;
