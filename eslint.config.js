@@ -1,0 +1,98 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const { readdirSync } = require('node:fs');
+
+/** A folder may import only those before it. */
+const LAYERS = [
+  'constants',
+  'localization',
+  'services',
+  'hooks',
+  'components',
+  'features',
+  'screens',
+  'navigation',
+];
+const FEATURES = [
+  'validation',
+  'teaching',
+  'dates',
+  'places',
+  'search',
+  'account',
+  'photos',
+  'safety',
+  'studios',
+  'resumes',
+  'timetable',
+  'jobs',
+  'calendar',
+  'availability',
+  'bookings',
+  'applications',
+  'hiring',
+  'schedule',
+  'messaging',
+  'notifications',
+  'purchases',
+];
+
+const unplaced = readdirSync('features').filter((name) => !name.startsWith('.') && !FEATURES.includes(name));
+if (unplaced.length > 0) throw new Error(`Give ${unplaced} a place in FEATURES, in eslint.config.js.`);
+
+const oneWay = (folders) =>
+  folders.slice(0, -1).map((target, index) => ({ target, from: folders.slice(index + 1) }));
+const forbid = (regex, message) => ({
+  'no-restricted-imports': ['error', { patterns: [{ regex, message }] }],
+});
+const TESTS = ['**/*.test.*'];
+
+module.exports = defineConfig([
+  { ignores: ['.build', '.expo', 'functions/lib', 'test-results'] },
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: {} } },
+    rules: {
+      'import/no-named-as-default-member': 'off',
+      'import/order': [
+        'error',
+        { groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']] },
+      ],
+    },
+  },
+  { files: ['**/*.ts', '**/*.tsx'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  {
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...oneWay(LAYERS),
+            ...oneWay(FEATURES.map((name) => `features/${name}`)),
+            { target: LAYERS, from: ['functions', 'scripts', 'tests'] },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['screens/**', 'navigation/**', 'components/**', 'features/*/components/**'],
+    rules: forbid(
+      '^firebase/|services/(firebase|documents)$',
+      'Reach the backend through a hook or a *-source file.',
+    ),
+  },
+  {
+    files: ['**/*.logic.ts'],
+    rules: forbid(
+      '^(?!zod$|moment-timezone$|@/localization|.*\\.logic$|.*\\.json$)',
+      'Logic files also run on the server, so they import only other logic.',
+    ),
+  },
+  {
+    files: ['functions/**'],
+    ignores: TESTS,
+    rules: forbid('^@/(?!localization|.*\\.logic$)', 'The server shares only logic files with the app.'),
+  },
+]);

@@ -1,0 +1,13 @@
+import { getAuth } from 'firebase-admin/auth';
+
+import type { Role } from '@/features/account/account.logic';
+import { newUser } from '@/functions/src/account/choose-role';
+import { db } from '@/functions/src/database';
+
+import { SAMPLE_PASSWORD } from './people';
+
+export async function addAccount(id: string, role: Role, email = `${id}@example.com`) {
+  await db.doc(`users/${id}`).set(newUser(id, email, role));
+  await getAuth().createUser({ uid: id, email, password: SAMPLE_PASSWORD });
+  return { id, email };
+}

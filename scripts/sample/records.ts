@@ -1,0 +1,99 @@
+import { newApplication } from '@/features/applications/application.logic';
+import {
+  type Availability,
+  blankAvailability,
+  storedAvailability,
+} from '@/features/availability/availability.logic';
+import { HOUR_PRESETS, withWindows } from '@/features/availability/hours.logic';
+import { OPEN_START, WEEKDAYS } from '@/features/dates/days.logic';
+import { blankJob } from '@/features/jobs/job-copies.logic';
+import { type JobForm, storedJobFields, UNTOUCHED_BY_SERVER } from '@/features/jobs/job.logic';
+import { BLANK_RESUME, type Resume, storedResume } from '@/features/resumes/resume.logic';
+import { storedStudio } from '@/features/studios/studio.logic';
+import { JOB_TYPES } from '@/features/teaching/teaching.logic';
+import { slotsOfGroups } from '@/features/timetable/slot-groups.logic';
+import { classSetOf, type Dated, DEFAULT_CLASS_MINUTES } from '@/features/timetable/timetable.logic';
+
+import { CITIES } from './people';
+
+// Documents as the app stores them, for the sample data, the tests and the benchmark.
+export const studioRecord = (id: string, form: Partial<Parameters<typeof storedStudio>[1]> = {}) =>
+  storedStudio(id, {
+    name: 'Northlight Pilates',
+    logoUrl: null,
+    about: '',
+    apparatus: ['mat', 'reformer'],
+    website: '',
+    place: CITIES.london,
+    ...form,
+  });
+
+export const resumeRecord = (
+  id: string,
+  { status = 'published', ...form }: Partial<Omit<Resume, 'id'>> = {},
+) => ({
+  ...storedResume(
+    id,
+    {
+      ...BLANK_RESUME,
+      displayName: 'Maya Okafor',
+      headline: 'Reformer and mat teacher',
+      apparatus: ['mat', 'reformer'],
+      jobTypesWanted: [...JOB_TYPES],
+      place: CITIES.london,
+      ...form,
+    },
+    status,
+  ),
+  updatedAt: new Date(),
+});
+
+export const availabilityRecord = (changes: Partial<Availability> = {}) =>
+  storedAvailability(
+    {
+      ...blankAvailability(CITIES.london),
+      hours: withWindows([], WEEKDAYS, HOUR_PRESETS.allDay),
+      ...changes,
+    },
+    OPEN_START,
+  );
+
+export const sampleJobForm = (form: Partial<JobForm> = {}): JobForm => ({
+  ...blankJob(CITIES.london),
+  title: 'Reformer teacher',
+  description: 'Small, friendly groups on eight reformers.',
+  apparatus: ['reformer'],
+  ...form,
+});
+
+export const jobRecord = (
+  studio: { id: string; name: string },
+  form: Partial<JobForm> = {},
+  publishedAt = new Date(),
+) => ({
+  ...storedJobFields(sampleJobForm(form)),
+  ...UNTOUCHED_BY_SERVER,
+  studioId: studio.id,
+  studioName: studio.name,
+  status: 'open',
+  listed: true,
+  createdAt: publishedAt,
+  publishedAt,
+});
+
+export const applicationRecord = (
+  job: Dated & { id: string; studioId: string },
+  instructorId: string,
+  offer = classSetOf(job),
+  note = '',
+) => ({
+  ...newApplication(job, instructorId, { note, offer }),
+  createdAt: new Date(),
+  stageChangedAt: new Date(),
+  offeredAt: new Date(),
+});
+
+export const weeklyAt = (days: number[], times: string[], minutes = DEFAULT_CLASS_MINUTES) => ({
+  weekly: slotsOfGroups([{ days, times, minutes }]),
+  skip: [],
+});

@@ -1,0 +1,128 @@
+import { randomUUID } from 'node:crypto';
+
+import type { StudioStage } from '@/features/applications/application.logic';
+import { NO_WAIVERS } from '@/features/applications/offer.logic';
+import { HOUR_PRESETS, withWindows } from '@/features/availability/hours.logic';
+import { addDays, WEEKDAYS, weeksFrom } from '@/features/dates/days.logic';
+import { openClassSet } from '@/features/jobs/job-classes.logic';
+import { jobSchema } from '@/features/jobs/job.logic';
+import { threadIdOf } from '@/features/messaging/message.logic';
+import { FEATURE_PRODUCT_ID } from '@/features/purchases/purchase.logic';
+import { pairId } from '@/features/validation/rules.logic';
+import { activeUser } from '@/functions/src/calls';
+import { db, readerOf, serverTime } from '@/functions/src/database';
+import { alertPublished } from '@/functions/src/hiring/alerts';
+import { followApplication } from '@/functions/src/hiring/application-changed';
+import { reviewOffers } from '@/functions/src/hiring/bookable';
+import { hire } from '@/functions/src/hiring/hire';
+import { invite } from '@/functions/src/hiring/invite';
+import { moveStage } from '@/functions/src/hiring/move-stage';
+import { announceMessage } from '@/functions/src/messaging/message-sent';
+import { recountUnread } from '@/functions/src/messaging/unread';
+import { registerDevice } from '@/functions/src/notifications/devices';
+import { storeNamed } from '@/functions/src/purchases/stores';
+import { purchaseVerifier } from '@/functions/src/purchases/verify-purchase';
+import { applyBlock } from '@/functions/src/safety/apply-block';
+
+import { CITIES, SAMPLE_SIGN_INS } from './people';
+import { applicationRecord, availabilityRecord, weeklyAt } from './records';
+
+const { instructor: maya, studio: northlight } = SAMPLE_SIGN_INS;
+const signedInAs = (uid: string) => ({ uid, token: {} });
+
+async function apply(instructorId: string, jobId: string, stage: StudioStage, days = WEEKDAYS) {
+  const job = jobSchema.parse((await readerOf().get([`jobs/${jobId}`]))[0]);
+  const offer = openClassSet(job, Date.now()).filter(({ day }) => days.includes(day));
+  const application = applicationRecord(
+    job,
+    instructorId,
+    offer,
+    'I teach nearby and would love to take these on.',
+  );
+  await db.doc(`applications/${pairId(jobId, instructorId)}`).set(application);
+  await followApplication(undefined, application, randomUUID());
+
+  const studio = signedInAs(job.studioId);
+  if (stage !== 'hired') return moveStage.run({ jobId, instructorId, stage }, studio);
+  const possible = await reviewOffers.run({ jobId, instructorIds: [instructorId] }, studio);
+  await hire.run({ jobId, instructorId, classes: possible[instructorId] }, studio);
+}
+
+async function say(senderId: string, recipientId: string, words: string) {
+  const message = {
+    clientId: randomUUID(),
+    threadId: threadIdOf(senderId, recipientId),
+    senderId,
+    text: words,
+    sentAt: new Date(),
+  };
+  const { clientId, threadId, sentAt } = message;
+  await db.doc(`threads/${threadId}/messages/${clientId}`).set(message);
+  await db
+    .doc(`readMarkers/${pairId(threadId, senderId)}`)
+    .set({ threadId, userId: senderId, lastReadAt: sentAt });
+  await recountUnread(threadId, senderId);
+  await announceMessage({ ...message, id: clientId, sentAt: sentAt.getTime() });
+}
+
+const mayasWeek = (today: string) =>
+  availabilityRecord({
+    weeklyCapMinutes: 18 * 60,
+    hours: withWindows(withWindows([], [1, 2, 3, 4, 5], HOUR_PRESETS.split), [6], HOUR_PRESETS.mornings),
+    commitments: [
+      { label: 'City gym', startDate: null, endDate: null, timetable: weeklyAt([1, 3], ['07:00', '08:00']) },
+      { label: 'Private client', startDate: null, endDate: null, timetable: weeklyAt([5], ['17:00']) },
+    ],
+    timeOff: [{ from: addDays(today, 22), to: addDays(today, 26) }],
+    trips: [{ ...weeksFrom(addDays(today, 63), 2), place: CITIES.lisbon }],
+  });
+
+/** What the sample people have been doing, played through the server's own handlers. */
+export async function playStories(today: string) {
+  await db.doc(`availability/${maya.id}`).set(mayasWeek(today));
+  await db.doc(`availability/${maya.id}/waivers/hundred-co-2`).set(NO_WAIVERS);
+  await db.doc(`settings/${maya.id}`).set({ jobAlerts: true });
+  await registerDevice.run({ token: 'ExponentPushToken[sample]' }, signedInAs(maya.id));
+
+  const [leaveCover, weekends] = [`${northlight.id}-0`, `${northlight.id}-1`];
+  await apply(maya.id, leaveCover, 'hired', [2]);
+  await apply(maya.id, 'hundred-co-2', 'shortlisted');
+  await apply('hannah-lindqvist', leaveCover, 'interview', [4]);
+  await apply('priya-raman', leaveCover, 'shortlisted');
+  await apply('grace-whitlock', leaveCover, 'declined');
+  for (const id of ['tom-ellery', 'yuki-tanaka']) await apply(id, leaveCover, 'new');
+  for (const id of ['aisha-rahman', 'daniel-osei', 'jun-park']) await apply(id, weekends, 'new');
+  await invite.run({ jobId: weekends, instructorId: maya.id }, signedInAs(northlight.id));
+  await alertPublished('the-spring-room-2');
+
+  await say(northlight.id, maya.id, 'Welcome aboard! Could you come 15 minutes early on your first Tuesday?');
+  await say(maya.id, northlight.id, 'Of course. Is there anyone with an injury I should know about?');
+  await say(northlight.id, maya.id, 'One shoulder in the 19:00 class. I will leave you a note.');
+  await say('hundred-co', maya.id, 'Thanks for applying. Are you free for a short call this week?');
+  await say('hannah-lindqvist', northlight.id, 'Looking forward to meeting you.');
+
+  const block = {
+    blockerId: northlight.id,
+    blockedId: 'ben-calder',
+    blockedName: 'Ben Calder',
+    createdAt: serverTime,
+  };
+  await db.doc(`blocks/${pairId(block.blockerId, block.blockedId)}`).set(block);
+  await applyBlock(block.blockerId, block.blockedId);
+  await db
+    .collection('reports')
+    .add({
+      reporterId: northlight.id,
+      targetType: 'user',
+      targetId: block.blockedId,
+      reason: 'Keeps sending adverts.',
+      createdAt: serverTime,
+    });
+
+  const buyer = await activeUser(readerOf(), 'the-spring-room');
+  const receipt = { store: 'test', storeTransactionId: `${FEATURE_PRODUCT_ID}:${buyer?.purchaseToken}:1` };
+  await purchaseVerifier(storeNamed).run(
+    { ...receipt, jobId: 'the-spring-room-2' },
+    signedInAs('the-spring-room'),
+  );
+}

@@ -1,0 +1,37 @@
+import { parseArgs } from 'node:util';
+
+import { ROLES } from '@/features/account/account.logic';
+
+import { localPorts, pointAt } from './local/addresses';
+import { runScript } from './local/processes';
+
+const USAGE = `Usage: npm run support -- --project ID COMMAND
+
+  reports                        List the 200 newest reports
+  role EMAIL instructor|studio   Change a role, erasing the old role's profile
+  take-down-job JOB_ID           Close a job, blank its text and release its classes
+  take-down-account USER_ID      Disable a sign-in and erase its account
+
+A project whose id starts with "demo-" means the running demo.`;
+
+runScript(async () => {
+  const { values, positionals } = parseArgs({
+    options: { project: { type: 'string' } },
+    allowPositionals: true,
+  });
+  const [command, subject, newRole] = positionals;
+  if (!values.project) throw new Error(USAGE);
+  if (values.project.startsWith('demo-')) pointAt(localPorts());
+  process.env.GCLOUD_PROJECT = values.project;
+
+  const support = await import('@/functions/src/support');
+  const role = ROLES.find((name) => name === newRole?.toLowerCase());
+  // As JSON, so that a reporter's text cannot drive the terminal.
+  if (command === 'reports')
+    return (await support.newestReports()).forEach((report) => console.log(JSON.stringify(report)));
+  if (command === 'role' && subject && role) await support.changeRole(subject, role);
+  else if (command === 'take-down-job' && subject) await support.takeDownJob(subject);
+  else if (command === 'take-down-account' && subject) await support.takeDownAccount(subject);
+  else throw new Error(USAGE);
+  console.log('Done.');
+});
