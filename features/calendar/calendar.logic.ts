@@ -1,4 +1,3 @@
-import type { TimeWindow } from '@/features/availability/availability.logic';
 import { DAY, dayNumber, MINUTE, minuteOfDay } from '@/features/dates/days.logic';
 import { clockIn } from '@/features/dates/zones.logic';
 import type { ClassTime } from '@/features/timetable/classes.logic';
@@ -30,7 +29,7 @@ export type CalendarDay = {
   off: boolean;
   /** The zone of the time axis. Without one, each class is drawn at its own wall-clock time. */
   zone: string | null;
-  windows: TimeWindow[];
+  windows: { from: string; to: string }[];
   entries: Entry[];
 };
 

@@ -33,6 +33,7 @@ export const jobs = {
   },
   deleteDraft: 'Delete draft',
   deleteQuestion: { title: 'Delete this draft?', body: 'This cannot be undone.', confirm: 'Delete' },
+  removed: 'Removed job',
   featured: 'Featured',
   draft: 'Draft',
   closed: 'Closed',

@@ -36,7 +36,7 @@ function writeConfig({ offset }: Ports, host: string) {
 }
 
 /** As a dependency, firebase-tools would shadow an installed copy that already has its emulator. */
-function firebaseCommand() {
+function firebaseCommand(): { command: string; args: string[]; env: object } {
   const installed = !spawn.sync('firebase', ['--version']).error;
   return installed
     ? { command: 'firebase', args: [], env: { npm_config_offline: 'true' } }

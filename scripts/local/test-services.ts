@@ -27,7 +27,7 @@ export async function startTestServices() {
 /** The browser named by CHROMIUM, else the one on PATH, else Playwright's own. */
 export async function ensureChromium() {
   const onPath = process.env.PATH?.split(delimiter)
-    .map((folder) => join(folder, 'chromium'))
+    .map((folder: string) => join(folder, 'chromium'))
     .find(existsSync);
   const installed = process.env.CHROMIUM ?? onPath;
   if (installed) return installed;

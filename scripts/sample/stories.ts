@@ -109,15 +109,13 @@ export async function playStories(today: string) {
   };
   await db.doc(`blocks/${pairId(block.blockerId, block.blockedId)}`).set(block);
   await applyBlock(block.blockerId, block.blockedId);
-  await db
-    .collection('reports')
-    .add({
-      reporterId: northlight.id,
-      targetType: 'user',
-      targetId: block.blockedId,
-      reason: 'Keeps sending adverts.',
-      createdAt: serverTime,
-    });
+  await db.collection('reports').add({
+    reporterId: northlight.id,
+    targetType: 'user',
+    targetId: block.blockedId,
+    reason: 'Keeps sending adverts.',
+    createdAt: serverTime,
+  });
 
   const buyer = await activeUser(readerOf(), 'the-spring-room');
   const receipt = { store: 'test', storeTransactionId: `${FEATURE_PRODUCT_ID}:${buyer?.purchaseToken}:1` };

@@ -12,7 +12,6 @@ import { type CityList, searchCities } from '../city-search.logic';
 import { countryName, type Place, placeLabel, placeOf } from '../place.logic';
 
 // Required when first needed, since it is large. A dynamic import would need a connection on the web.
-// eslint-disable-next-line @typescript-eslint/no-require-imports
 const cityList = (): CityList => require('../data/cities.json');
 
 function CitySheet({
