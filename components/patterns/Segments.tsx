@@ -1,6 +1,6 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { CORNER, SPACE } from '@/constants/tokens';
+import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
 
 import { Inline } from '../primitives/Layout';
@@ -12,40 +12,57 @@ type Props<Option> = {
   value: Option;
   onChange(option: NoInfer<Option>): void;
   labelOf(option: NoInfer<Option>): string;
+  countOf?(option: NoInfer<Option>): number;
 };
 
-/** Tabs in a capsule, which scrolls sideways when they do not fit. */
+/** Tabs in a capsule, on more than one line when they do not fit. */
 export function Segments<const Option extends string | number>({
   options,
   value,
   onChange,
   labelOf,
+  countOf,
 }: Props<Option>) {
   const palette = usePalette();
   return (
-    <View style={[styles.capsule, { backgroundColor: palette.card, borderColor: palette.line }]}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={{ flexGrow: 1 }}>
-        <Inline role="tablist" gap={null} style={{ flexGrow: 1 }}>
-          {options.map((option) => (
-            <Tappable
-              key={option}
-              role="tab"
-              aria-selected={option === value}
-              onPress={() => onChange(option)}
-              style={[styles.segment, option === value && { backgroundColor: palette.accent }]}
-            >
-              <Words kind="strong" color={option === value ? 'onAccent' : 'quiet'} centred>
+    <Inline
+      role="tablist"
+      wrap
+      gap={null}
+      style={[styles.capsule, { backgroundColor: palette.card, borderColor: palette.line }]}
+    >
+      {options.map((option) => {
+        const color = option === value ? 'onAccent' : 'quiet';
+        return (
+          <Tappable
+            key={option}
+            role="tab"
+            aria-label={[labelOf(option), countOf?.(option)].join(' ').trim()}
+            aria-selected={option === value}
+            onPress={() => onChange(option)}
+            style={[styles.segment, option === value && { backgroundColor: palette.accent }]}
+          >
+            <Words kind="strong" color={color} centred>
+              {(countOf ?? labelOf)(option)}
+            </Words>
+            {countOf && (
+              <Words kind="tag" color={color} centred>
                 {labelOf(option)}
               </Words>
-            </Tappable>
-          ))}
-        </Inline>
-      </ScrollView>
-    </View>
+            )}
+          </Tappable>
+        );
+      })}
+    </Inline>
   );
 }
 
 const styles = StyleSheet.create({
-  capsule: { borderRadius: CORNER.pill, borderWidth: 1, overflow: 'hidden' },
-  segment: { flexGrow: 1, paddingHorizontal: SPACE.snug, borderRadius: CORNER.pill },
+  capsule: { alignItems: 'stretch', borderRadius: TOUCH_TARGET / 2 + 1, borderWidth: 1 },
+  segment: {
+    flexGrow: 1,
+    paddingHorizontal: SPACE.small,
+    paddingVertical: SPACE.hair,
+    borderRadius: TOUCH_TARGET / 2,
+  },
 });

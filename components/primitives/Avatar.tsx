@@ -6,10 +6,10 @@ import { usePalette } from '@/hooks/use-palette';
 import { Icon } from './Icon';
 import { Words } from './Words';
 
-const initialsOf = (name: string) =>
+export const initialsOf = (name: string) =>
   name
-    .trim()
-    .split(/\s+/)
+    .split(/[\s&+,(]+/)
+    .filter(Boolean)
     .slice(0, 2)
     .map((word) => [...word][0])
     .join('')

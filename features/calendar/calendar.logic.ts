@@ -51,24 +51,29 @@ export const marksOf = ({ off, entries }: CalendarDay): Mark[] => [
   ...ENTRY_KINDS.filter((kind) => entries.some((entry) => entry.kind === kind)),
 ];
 
-/** Overlapping classes of a kind merge, so that thirty openings stay readable. So do one job's back-to-back ones. */
+/** Joins the stretches of each group that come nearer than `slack` minutes. */
+function joinNear(stretches: Stretch[], groupOf: (stretch: Stretch) => string, slack: number) {
+  const latest = new Map<string, Stretch>();
+  return stretches
+    .sort((a, b) => a.from - b.from)
+    .filter((stretch) => {
+      const previous = latest.get(groupOf(stretch));
+      if (!previous || stretch.from >= previous.to + slack) return latest.set(groupOf(stretch), stretch);
+      previous.to = Math.max(previous.to, stretch.to);
+      previous.entries.push(...stretch.entries);
+      return false;
+    });
+}
+
+/** One job's back-to-back classes merge, then whatever overlaps within a kind, so that thirty openings stay readable. */
 export function stretchesOf({ date, zone, entries }: CalendarDay) {
-  const stretches: Stretch[] = [];
-  for (const entry of entries) {
+  const single = entries.map((entry): Stretch => {
     const minute = (clockIn(zone ?? entry.zone).wall(entry.time.start) - dayNumber(date) * DAY) / MINUTE;
     const from = Math.min(Math.max(minute, 0), DAY_MINUTES - 30);
-    const to = Math.min(from + entry.time.minutes, DAY_MINUTES);
-    const joined = stretches.find((stretch) => {
-      const slack = stretch.entries.at(-1)?.jobId === entry.jobId ? BACK_TO_BACK_MINUTES + 1 : 0;
-      return stretch.kind === entry.kind && stretch.from <= from && from < stretch.to + slack;
-    });
-    if (!joined) stretches.push({ kind: entry.kind, from, to, entries: [entry] });
-    else {
-      joined.to = Math.max(joined.to, to);
-      joined.entries.push(entry);
-    }
-  }
-  return stretches;
+    return { kind: entry.kind, from, to: Math.min(from + entry.time.minutes, DAY_MINUTES), entries: [entry] };
+  });
+  const blocks = joinNear(single, (one) => `${one.kind} ${one.entries[0]?.jobId}`, BACK_TO_BACK_MINUTES + 1);
+  return joinNear(blocks, ({ kind }) => kind, 0);
 }
 
 /** The whole hours that a week's axis needs. */

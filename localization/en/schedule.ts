@@ -38,6 +38,7 @@ export const fit = {
   reasons: {
     off: (count: number) => `${count} in your time off`,
     far: (count: number) => `${count} beyond your radius`,
+    away: (count: number) => `${count} while you are on a trip`,
     clash: (count: number) => `${count} while you already teach`,
     travel: (count: number) => `${count} with too little time to travel`,
     hours: (count: number) => `${count} outside your hours`,

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { initialsOf } from '@/components/primitives/Avatar';
 import { Icon } from '@/components/primitives/Icon';
 import { Inline } from '@/components/primitives/Layout';
 import { Tappable } from '@/components/primitives/Tappable';
@@ -13,7 +14,7 @@ import { text } from '@/localization';
 import { type CalendarDay, ENTRY_KINDS, type Stretch, stretchesOf } from '../calendar.logic';
 import { MARK_LOOKS, MarkIcon } from './Marks';
 
-export const HOUR_HEIGHT = 34;
+export const HOUR_HEIGHT = 28;
 
 type Props = {
   day: CalendarDay;
@@ -22,7 +23,15 @@ type Props = {
   onOpenDay(date: string): void;
 };
 
-function StretchShape({ stretch: { kind, entries }, height }: { stretch: Stretch; height: number }) {
+function StretchShape({
+  stretch: { kind, entries },
+  height,
+  narrow,
+}: {
+  stretch: Stretch;
+  height: number;
+  narrow: boolean;
+}) {
   const palette = usePalette();
   const [color, tint] = TONES[MARK_LOOKS[kind].tone];
   const ink = kind === 'booked' ? 'onAccent' : color;
@@ -35,9 +44,9 @@ function StretchShape({ stretch: { kind, entries }, height }: { stretch: Stretch
   return (
     <Inline wrap gap={null} style={[styles.shape, look, kind === 'opening' && styles.dashed]}>
       <Icon name={MARK_LOOKS[kind].icon} size={13} color={ink} />
-      {jobs > 1 && (
+      {(jobs > 1 || !narrow) && (
         <Words kind="tiny" color={ink} allowFontScaling={false}>
-          {jobs}
+          {jobs > 1 ? jobs : initialsOf(entries[0]?.detail || entries[0]?.title || '')}
         </Words>
       )}
     </Inline>
@@ -74,7 +83,7 @@ export function WeekColumn({ day, firstHour, onOpenJob, onOpenDay }: Props) {
           },
         ]}
       >
-        <StretchShape stretch={stretch} height={Math.max(height, 18)} />
+        <StretchShape stretch={stretch} height={Math.max(height, 18)} narrow={lanes.length > 1} />
       </Tappable>
     );
   }
@@ -109,6 +118,7 @@ const styles = StyleSheet.create({
   shape: {
     justifyContent: 'center',
     alignContent: 'center',
+    columnGap: 2,
     overflow: 'hidden',
     borderWidth: 1,
     borderRadius: CORNER.small,

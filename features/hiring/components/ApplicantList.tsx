@@ -32,7 +32,8 @@ export function ApplicantList({ job, header, onOpenResume }: Props) {
               options={STUDIO_STAGES}
               value={stage}
               onChange={setStage}
-              labelOf={(option) => `${text.stages[option]} ${job.counts[option] ?? 0}`}
+              labelOf={(option) => text.stages[option]}
+              countOf={(option) => job.counts[option] ?? 0}
             />
           </Stack>
         }

@@ -7,6 +7,7 @@ import { type FitTally, OBSTACLES, tallyFit } from '@/features/availability/fit.
 import { useNow } from '@/features/dates/clock-store';
 import { openClasses } from '@/features/jobs/job-classes.logic';
 import { isOpen, type Job } from '@/features/jobs/job.logic';
+import { distanceKm } from '@/features/places/place.logic';
 import { useMyResume } from '@/features/resumes/use-resumes';
 import { apparatusLabel, missingApparatus } from '@/features/teaching/teaching.logic';
 import { COUNTED_WEEKS } from '@/features/timetable/classes.logic';
@@ -38,8 +39,10 @@ export function FitSummary({ job, week }: Props) {
   if (!job.timetable && missing.length === 0) return null;
   const tally = week && tallyFit(openClasses(job, now), week.fit(job));
   const hasHours = week?.diary.hasHours ?? false;
+  const nearHome = week && distanceKm(week.availability.home, job) <= week.availability.radiusKm;
+  const wording = { ...text.fit.reasons, far: text.fit.reasons[nearHome ? 'away' : 'far'] };
   const reasons = OBSTACLES.flatMap((obstacle) =>
-    hasHours && tally?.[obstacle] ? text.fit.reasons[obstacle](tally[obstacle]) : [],
+    hasHours && tally?.[obstacle] ? wording[obstacle](tally[obstacle]) : [],
   );
 
   return (

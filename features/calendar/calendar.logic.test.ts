@@ -1,0 +1,51 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { timeOfMinute } from '@/features/dates/days.logic';
+import { classesIn } from '@/features/timetable/classes.logic';
+import { classSetOf } from '@/features/timetable/timetable.logic';
+import { block, MONDAY, only } from '@/tests/support/dates';
+
+import { type CalendarDay, type Entry, stretchesOf } from './calendar.logic';
+
+function dayWith(classes: [jobId: string, at: string][]): CalendarDay {
+  const entries = classes.flatMap(([jobId, at]) =>
+    classesIn(classSetOf(block([1], [at], 1)), 'UTC', only(MONDAY)).map((time): Entry => ({
+      kind: 'opening',
+      time,
+      zone: 'UTC',
+      jobId,
+      title: jobId,
+      detail: '',
+    })),
+  );
+  return { date: MONDAY, off: false, zone: 'UTC', windows: [], entries };
+}
+
+describe('a day in the week view', () => {
+  it('draws one job’s back-to-back classes as one shape', () => {
+    const day = dayWith([
+      ['a', '09:00'],
+      ['a', '10:00'],
+      ['b', '11:00'],
+    ]);
+    expect(stretchesOf(day).map(({ from, to }) => [from, to])).toEqual([
+      [540, 650],
+      [660, 710],
+    ]);
+  });
+
+  it('draws any thirty openings with no shape on top of another, and loses none', () => {
+    const opening = fc.tuple(
+      fc.constantFrom(...'abcdef'),
+      fc.nat(90).map((quarter) => timeOfMinute(quarter * 15)),
+    );
+    fc.assert(
+      fc.property(fc.array(opening, { minLength: 30, maxLength: 30 }), (classes) => {
+        const shapes = stretchesOf(dayWith(classes));
+        expect(shapes.filter((shape, index) => shape.to > (shapes[index + 1]?.from ?? Infinity))).toEqual([]);
+        expect(shapes.flatMap(({ entries }) => entries)).toHaveLength(30);
+      }),
+    );
+  });
+});

@@ -1,0 +1,24 @@
+import type { z } from 'zod';
+
+import { type JobForm, jobSchema } from '@/features/jobs/job.logic';
+import { describeReason } from '@/localization/en/validation';
+import { jobRecord } from '@/scripts/sample/records';
+
+/** A stored job as a query returns it. */
+export const jobRow = (id: string, form: Partial<JobForm> = {}, stored: object = {}) => ({
+  ...jobRecord({ id: `studio-${id}`, name: `Studio ${id}` }, form),
+  id,
+  createdAt: 1,
+  publishedAt: 1,
+  ...stored,
+});
+
+export const parsedJob = (...args: Parameters<typeof jobRow>) => jobSchema.parse(jobRow(...args));
+
+/** What a form would show, by field. */
+export const problemsWith = (schema: z.ZodType, values: unknown) =>
+  Object.fromEntries(
+    (schema.safeParse(values).error?.issues ?? [])
+      .reverse()
+      .map(({ path, message }) => [path[0] ?? 'form', describeReason(message)]),
+  );

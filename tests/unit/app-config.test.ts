@@ -1,0 +1,61 @@
+import { execFileSync } from 'node:child_process';
+import { afterEach, describe, expect, it, vi } from 'vitest';
+
+const PRODUCTION = {
+  APP_EMULATORS: '',
+  APP_ID: 'com.example.live',
+  EAS_PROJECT_ID: 'eas',
+  FIREBASE_API_KEY: 'key',
+  FIREBASE_PROJECT_ID: 'live',
+  FIREBASE_APP_ID: 'app',
+  TERMS_URL: 'https://example.com/terms',
+  PRIVACY_URL: 'https://example.com/privacy',
+  SUPPORT_URL: 'https://example.com/support',
+};
+
+async function configWith(changes: object) {
+  vi.resetModules();
+  for (const [name, value] of Object.entries({ ...PRODUCTION, ...changes })) vi.stubEnv(name, value);
+  return (await import('@/app.config')).default;
+}
+
+afterEach(() => vi.unstubAllEnvs());
+
+describe('a production build', () => {
+  it('knows no emulator, and so no test store', async () => {
+    expect((await configWith({})).extra?.settings).toMatchObject({
+      firebase: { projectId: 'live' },
+      emulators: undefined,
+    });
+  });
+
+  it.each([
+    [{ FIREBASE_API_KEY: '', TERMS_URL: ' ' }, 'needs FIREBASE_API_KEY, TERMS_URL'],
+    [{ FIREBASE_PROJECT_ID: 'demo-pilates-jobs' }, 'cannot use a demo- project'],
+    [{ EAS_BUILD: 'true', APP_EMULATORS: '{}' }, 'cannot use the emulators'],
+  ])('fails at build time with %j', (changes, message) =>
+    expect(configWith(changes)).rejects.toThrow(message),
+  );
+
+  it('asks only for the permissions that the app uses', () => {
+    const env = { ...process.env, ...PRODUCTION, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+    const { ios, android } = JSON.parse(
+      execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], { env, encoding: 'utf8' }),
+    )._internal.modResults;
+    const granted = android.manifest.manifest['uses-permission'].filter(
+      ({ $ }) => $['tools:node'] !== 'remove',
+    );
+
+    expect(
+      Object.keys(ios.infoPlist)
+        .filter((key) => key.endsWith('UsageDescription'))
+        .sort(),
+    ).toEqual(['NSLocationWhenInUseUsageDescription', 'NSPhotoLibraryUsageDescription']);
+    expect(granted.map(({ $ }) => $['android:name'].split('.').pop()).sort()).toEqual([
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'INTERNET',
+      'VIBRATE',
+    ]);
+  });
+});
