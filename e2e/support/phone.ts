@@ -6,7 +6,7 @@ type Name = string | RegExp;
 
 /** The app in one browser page, driven as a person would: by what it shows. */
 export class Phone {
-  constructor(public page: Page) {}
+  constructor(readonly page: Page) {}
 
   /** The dialog, sheet or screen in front. Those behind it stay in the page. */
   get front() {
@@ -63,6 +63,17 @@ export class Phone {
     await this.tap('Sign out');
     await this.sees('Pilates work that fits your week');
   }
+
+  /** Closes and reopens the app. An installed app has its files, so they are served even when offline. */
+  async restart() {
+    const files = `${process.env.APP_URL}/**`;
+    await this.page.route(files, async (route) => route.fulfill({ response: await route.fetch() }));
+    await this.page.reload();
+    await this.front.waitFor();
+    await this.page.unrouteAll({ behavior: 'wait' });
+  }
+
+  stored = () => this.page.evaluate(() => JSON.stringify(localStorage));
 
   async say(words: string) {
     await this.fill({ Message: words });

@@ -10,7 +10,8 @@ export const textSchema = (min: number, max: number) =>
     .string()
     .trim()
     .min(min, min > 1 ? reason('tooShort', min) : reason('required'))
-    .max(max, reason('tooLong', max));
+    // The rules count UTF-16 units, where zod's own `max` would count an emoji as one.
+    .refine((text) => text.length <= max, reason('tooLong', max));
 
 export const wholeNumberSchema = (min: number, max: number) =>
   z.int(reason('wholeNumber')).min(min, reason('tooSmall', min)).max(max, reason('tooLarge', max));

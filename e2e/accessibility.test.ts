@@ -1,0 +1,37 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+import { runCommand } from '@/scripts/local/processes';
+import { SAMPLE_SIGN_INS } from '@/scripts/sample/people';
+
+import { test } from './support/fixtures';
+import { instructorTour, signedOutTour, studioTour } from './support/tour';
+
+const TOURS = [
+  ['a visitor', null, signedOutTour],
+  ['an instructor', SAMPLE_SIGN_INS.instructor, instructorTour],
+  ['a studio', SAMPLE_SIGN_INS.studio, studioTour],
+] as const;
+
+for (const [who, person, tour] of TOURS) {
+  test(`axe finds nothing serious on any screen that ${who} sees`, async ({ openPhone }) => {
+    if (person) await runCommand('node', ['--import', 'tsx', 'scripts/sample/load.ts'], { quiet: true });
+    const phone = await openPhone(person, { viewport: { width: 360, height: 640 }, reducedMotion: 'reduce' });
+    const findings: string[] = [];
+    await tour(phone, async (screen) => {
+      await phone.loaded();
+      for (const colorScheme of ['light', 'dark'] as const) {
+        await phone.page.emulateMedia({ colorScheme });
+        const axe = new AxeBuilder({ page: phone.page }).setLegacyMode();
+        const { violations } = await (
+          colorScheme === 'dark' ? axe.withRules('color-contrast') : axe
+        ).analyze();
+        for (const { id, impact, nodes } of violations) {
+          if (impact === 'serious' || impact === 'critical')
+            findings.push(`${screen}, ${colorScheme}: ${id} ${nodes[0].html.slice(0, 160)}`);
+        }
+      }
+    });
+    expect(findings).toEqual([]);
+  });
+}

@@ -1,0 +1,125 @@
+import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import {
+  deleteDoc,
+  doc,
+  type Firestore,
+  getDoc,
+  serverTimestamp,
+  setDoc,
+  setLogLevel,
+  updateDoc,
+  writeBatch,
+} from 'firebase/firestore';
+import { readFileSync } from 'node:fs';
+import { afterAll } from 'vitest';
+
+import { NO_WAIVERS } from '@/features/applications/offer.logic';
+import { memo } from '@/features/dates/memo.logic';
+import { JPEG_PREFIX } from '@/features/photos/photo.logic';
+import {
+  applicationRecord,
+  availabilityRecord,
+  jobRecord,
+  resumeRecord,
+  studioRecord,
+} from '@/scripts/sample/records';
+import { block } from '@/tests/support/dates';
+
+setLogLevel('silent');
+const environment = await initializeTestEnvironment({
+  projectId: 'demo-rules',
+  firestore: { rules: readFileSync('firestore.rules', 'utf8') },
+});
+afterAll(() => environment.cleanup());
+
+/** Maya has applied to Northlight. Hannah and Rival are another instructor and another studio. */
+const ROLE_OF = { maya: 'instructor', hannah: 'instructor', north: 'studio', rival: 'studio' };
+export const VISITORS = [...Object.keys(ROLE_OF), 'signed-out'];
+
+export const firestoreOf = memo(
+  (visitor: string) =>
+    (visitor === 'signed-out'
+      ? environment.unauthenticatedContext()
+      : environment.authenticatedContext(visitor)
+    ).firestore() as unknown as Firestore,
+);
+
+export const NOW = serverTimestamp();
+export const EARLIER = new Date('2026-01-01');
+export const JPEG = `${JPEG_PREFIX}/9j/4AAQ`;
+
+const northlight = { id: 'north', name: 'Northlight Pilates' };
+const job = { ...jobRecord(northlight, block([2], ['18:00'])), createdAt: NOW, publishedAt: NOW };
+
+/** A valid document of each kind that users write. */
+export const WRITTEN = {
+  'settings/maya': { pushMessages: false },
+  'resumes/maya': { ...resumeRecord('maya'), updatedAt: NOW },
+  'studios/north': studioRecord('north'),
+  'photos/maya': { image: JPEG },
+  'photos/north': { image: JPEG },
+  'jobs/open': job,
+  'jobs/draft': { ...job, status: 'draft', listed: false, publishedAt: null },
+  'applications/open_maya': {
+    ...applicationRecord({ ...job, id: 'open' }, 'maya'),
+    createdAt: NOW,
+    stageChangedAt: NOW,
+    offeredAt: NOW,
+  },
+  'availability/maya': availabilityRecord(),
+  'availability/maya/waivers/open': NO_WAIVERS,
+  'threads/maya_north/messages/one': {
+    clientId: 'one',
+    threadId: 'maya_north',
+    senderId: 'maya',
+    text: 'Hello',
+    sentAt: NOW,
+  },
+  'readMarkers/maya_north_maya': { threadId: 'maya_north', userId: 'maya', lastReadAt: EARLIER },
+  'blocks/maya_pest': { blockerId: 'maya', blockedId: 'pest', blockedName: 'Pest', createdAt: NOW },
+  'reports/one': { reporterId: 'maya', targetType: 'job', targetId: 'open', reason: 'Spam', createdAt: NOW },
+};
+
+const users = Object.entries(ROLE_OF).map(([id, role]) => [
+  `users/${id}`,
+  { role, email: `${id}@example.com`, deletedAt: null },
+]);
+
+/** Writes past the rules, merging into what is there. Null deletes. */
+export const store = (documents: Record<string, object | null>) =>
+  environment.withSecurityRulesDisabled((context) => {
+    const firestore = context.firestore() as unknown as Firestore;
+    const batch = writeBatch(firestore);
+    for (const [path, data] of Object.entries(documents)) {
+      if (data) batch.set(doc(firestore, path), data, { merge: true });
+      else batch.delete(doc(firestore, path));
+    }
+    return batch.commit();
+  });
+
+export async function startOver(documents: Record<string, object | null> = {}) {
+  await environment.clearFirestore();
+  await store({
+    ...Object.fromEntries(users),
+    ...WRITTEN,
+    'studios/rival': studioRecord('rival'),
+    'resumes/hannah': resumeRecord('hannah'),
+    ...documents,
+  });
+}
+
+export const isAllowed = (attempt: Promise<unknown>) =>
+  attempt.then(
+    () => true,
+    (error) => (error.code === 'permission-denied' ? false : Promise.reject(error)),
+  );
+
+export const may = (visitor: string) => {
+  const at = (path: string) => doc(firestoreOf(visitor), path);
+  return {
+    get: (path: string) => isAllowed(getDoc(at(path))),
+    set: (path: string, data: object) => isAllowed(setDoc(at(path), data)),
+    update: (path: string, data: object) => isAllowed(updateDoc(at(path), data)),
+    delete: (path: string) => isAllowed(deleteDoc(at(path))),
+  };
+};

@@ -1,0 +1,87 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdirSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { dirname, join, resolve } from 'node:path';
+import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
+
+import { addDays, MINUTE } from '@/features/dates/days.logic';
+import { CLOSED } from '@/features/jobs/job.logic';
+import manifest from '@/functions/package.json';
+import { db } from '@/functions/src/database';
+import { followApplication } from '@/functions/src/hiring/application-changed';
+import { sweepJobs } from '@/functions/src/jobs/closing';
+import { CITIES } from '@/scripts/sample/people';
+import { MONDAY } from '@/tests/support/dates';
+import {
+  addApplication,
+  addInstructor,
+  addJob,
+  addStudio,
+  clearDatabase,
+  noticesOf,
+  readJob,
+  storedIn,
+} from '@/tests/support/world';
+
+// The folder as a deploy sees it: copied out alone, beside nothing but the packages that it declares.
+const folder = mkdtempSync(join(tmpdir(), 'functions '));
+
+beforeAll(() => {
+  for (const name of ['package.json', 'lib'])
+    cpSync(join('functions', name), join(folder, name), { recursive: true });
+  for (const name of Object.keys(manifest.dependencies)) {
+    const link = join(folder, 'node_modules', name);
+    mkdirSync(dirname(link), { recursive: true });
+    symlinkSync(resolve('node_modules', name), link, 'junction');
+  }
+});
+afterAll(() => rmSync(folder, { recursive: true }));
+beforeEach(clearDatabase);
+
+const runBuilt = (name: string) =>
+  execFileSync(
+    'node',
+    ['--input-type=module', '-e', `await (await import('./lib/index.js')).${name}.run({}); process.exit()`],
+    { cwd: folder },
+  );
+
+it('declares the package versions that the tests run on', () => {
+  expect(JSON.parse(readFileSync('package.json', 'utf8')).devDependencies).toMatchObject(
+    manifest.dependencies,
+  );
+});
+
+it('loads alone, and its schedule closes ended jobs and ends expired features', async () => {
+  const studio = await addStudio();
+  const [ended, running] = [
+    await addJob(studio, { endDate: addDays(MONDAY, -21) }),
+    await addJob(studio, { endDate: MONDAY }),
+  ];
+  await db.doc(`jobs/${running.id}`).update({ featured: true, featuredUntil: new Date(Date.now() - MINUTE) });
+  runBuilt('closeEndedJobs');
+  expect([await readJob(ended.id), await readJob(running.id)]).toMatchObject([
+    CLOSED,
+    { status: 'open', featured: false },
+  ]);
+});
+
+it('closes a Los Angeles job that ends on 30 June at 07:00 UTC on 1 July', async () => {
+  const { id } = await addJob(await addStudio(), { place: CITIES.losAngeles, endDate: '2027-06-30' });
+  await sweepJobs(Date.parse('2027-07-01T06:59Z'));
+  expect((await readJob(id)).status).toBe('open');
+  await sweepJobs(Date.parse('2027-07-01T07:00Z'));
+  expect((await readJob(id)).status).toBe('closed');
+});
+
+it('counts and announces an application once, however often its trigger runs', async () => {
+  const [studio, maya] = [await addStudio(), await addInstructor()];
+  const job = await addJob(studio);
+  await addApplication(job, maya);
+  const [application] = await storedIn('applications');
+  await followApplication(undefined, application, 'event');
+  await followApplication(undefined, application, 'event');
+  expect([(await readJob(job.id)).counts.new, await noticesOf(studio)]).toEqual([
+    1,
+    ['You have a new applicant.'],
+  ]);
+});

@@ -1,0 +1,144 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+
+import { HOUR_PRESETS, withWindows } from '@/features/availability/hours.logic';
+import { bookingSchema } from '@/features/bookings/booking.logic';
+import { WEEKDAYS, weeksFrom } from '@/features/dates/days.logic';
+import type { Job } from '@/features/jobs/job.logic';
+import { DAILY_ALERT_LIMIT } from '@/features/notifications/preferences.logic';
+import { within } from '@/features/timetable/classes.logic';
+import { pairId } from '@/features/validation/rules.logic';
+import { db, readerOf, readOne } from '@/functions/src/database';
+import { alertFreed, alertPublished } from '@/functions/src/hiring/alerts';
+import { invite } from '@/functions/src/hiring/invite';
+import { WHO_IS_FREE_ALLOWANCE, whoIsFree } from '@/functions/src/hiring/who-is-free';
+import { CITIES } from '@/scripts/sample/people';
+import { block, dayOfWeek, MONDAY, only } from '@/tests/support/dates';
+import {
+  addBlock,
+  addHire,
+  addInstructor,
+  addJob,
+  addStudio,
+  clearDatabase,
+  noticesOf,
+  type Person,
+  releaseFrom,
+} from '@/tests/support/world';
+
+let studio: Person, job: Job;
+
+beforeEach(async () => {
+  await clearDatabase();
+  studio = await addStudio();
+  job = await addJob(studio, block([2, 4], ['18:00', '19:00']));
+});
+
+const ask = () => whoIsFree.run({ jobId: job.id }, studio);
+const ranking = async () =>
+  (await ask()).instructors.map(({ displayName, free }) => `${displayName} ${free}`);
+
+describe('Who is free', () => {
+  it('ranks by free classes, counts visitors, and lists unknown availability last', async () => {
+    await addInstructor('Unknown', { availability: null });
+    await addInstructor('Visitor', {
+      place: CITIES.sydney,
+      availability: { trips: [{ ...weeksFrom(MONDAY, 2), place: CITIES.london }] },
+    });
+    await addInstructor('Holiday', { availability: { timeOff: [weeksFrom(MONDAY, 1)] } });
+    await addInstructor('Free');
+    expect(await ranking()).toEqual(['Free 32', 'Holiday 28', 'Visitor 8', 'Unknown null']);
+  });
+
+  it('leaves out whoever is away, unsuited, hidden, opted out, blocked or unreadable', async () => {
+    await addInstructor('Away', {
+      availability: { trips: [{ ...weeksFrom(MONDAY, 8), place: CITIES.lisbon }] },
+    });
+    await addInstructor('Small radius', {
+      place: { ...CITIES.london, lat: 51.61 },
+      availability: { radiusKm: 10 },
+    });
+    await addInstructor('Mat only', { apparatus: ['mat'] });
+    await addInstructor('Permanent only', { jobTypesWanted: ['permanent'] });
+    await addInstructor('Hidden', { visible: false });
+    await addInstructor('Draft', { status: 'draft' });
+    await addInstructor('Opted out', { availability: { discoverable: false } });
+    await addBlock(await addInstructor('Blocker'), studio);
+    await db.doc(`availability/${(await addInstructor('Malformed')).id}`).update({ hours: [{ day: 'any' }] });
+    await addInstructor('Free');
+    expect(await ranking()).toEqual(['Free 32']);
+  });
+
+  it('tells a studio a count and nothing else of her week', async () => {
+    await addInstructor();
+    expect(
+      Object.keys((await ask()).instructors[0])
+        .sort()
+        .join(' '),
+    ).toBe('apparatus displayName free headline id photoUrl place yearsTeaching');
+  });
+
+  it('is rate-limited', async () => {
+    for (let use = 0; use < WHO_IS_FREE_ALLOWANCE.uses; use++) await ask();
+    await expect(ask()).rejects.toThrow('tooOften');
+  });
+});
+
+describe('an invitation', () => {
+  const send = ({ id }: Person) => invite.run({ jobId: job.id, instructorId: id }, studio);
+
+  it('goes once per job and instructor', async () => {
+    const maya = await addInstructor();
+    await send(maya);
+    await send(maya);
+    expect(await noticesOf(maya)).toEqual(['You are invited to apply.']);
+  });
+
+  it('reaches neither a hidden instructor nor a blocker', async () => {
+    const blocker = await addInstructor();
+    await addBlock(blocker, studio);
+    await expect(send(blocker)).rejects.toThrow('personUnavailable');
+    await expect(send(await addInstructor('Hidden', { visible: false }))).rejects.toThrow(
+      'personUnavailable',
+    );
+  });
+});
+
+describe('alerts', () => {
+  const countsFor = (...people: Person[]) =>
+    Promise.all(
+      people.map(
+        async (person) =>
+          (await noticesOf(person)).filter((notice) => notice.includes('fit your schedule')).length,
+      ),
+    );
+
+  it('tell each instructor that a new job fits, once, unless she turned them off or blocked the studio', async () => {
+    const [fits, silent, blocker] = [await addInstructor(), await addInstructor(), await addInstructor()];
+    const busy = await addInstructor('Busy', {
+      availability: { hours: withWindows([], WEEKDAYS, HOUR_PRESETS.mornings) },
+    });
+    await db.doc(`settings/${silent.id}`).set({ jobAlerts: false });
+    await addBlock(blocker, studio);
+    await alertPublished(job.id);
+    await alertPublished(job.id);
+    expect(await countsFor(fits, silent, blocker, busy)).toEqual([1, 0, 0, 0]);
+  });
+
+  it('stop at the daily limit', async () => {
+    const maya = await addInstructor();
+    for (let count = 0; count <= DAILY_ALERT_LIMIT; count++)
+      await alertPublished((await addJob(studio, block([1], ['09:00']))).id);
+    expect(await countsFor(maya)).toEqual([DAILY_ALERT_LIMIT]);
+  });
+
+  it('tell others of a released class, but not the one who released it', async () => {
+    const [maya, hannah] = [await addInstructor(), await addInstructor('Hannah')];
+    const booking = () => readOne(readerOf(), `bookings/${pairId(job.id, maya.id)}`, bookingSchema);
+    await addHire(job, maya);
+    const before = (await booking())!;
+    await releaseFrom(job, maya, within(before.classes, only(dayOfWeek(1, 2))));
+    await alertFreed(before, await booking(), 'event');
+    await alertFreed(before, await booking(), 'event');
+    expect(await countsFor(maya, hannah)).toEqual([0, 1]);
+  });
+});

@@ -1,0 +1,146 @@
+import { CompactSign, jwtVerify } from 'jose';
+import { execFileSync } from 'node:child_process';
+import { createPrivateKey, generateKeyPairSync, X509Certificate } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { createServer, type IncomingMessage } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { FEATURE_PRODUCT_ID } from '@/features/purchases/purchase.logic';
+import { appleStore } from '@/functions/src/purchases/apple-store';
+import { googleStore } from '@/functions/src/purchases/google-store';
+import { LOOPBACK } from '@/scripts/local/addresses';
+
+// Loopback stand-ins for the App Store Server API and Google Play's, built from their documentation.
+
+async function serve(answer: (request: IncomingMessage) => Promise<[status: number, body?: object]>) {
+  const server = createServer(async (request, response) => {
+    const [status, body = {}] = await answer(request);
+    response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
+  });
+  await once(server.listen(0, LOOPBACK).unref(), 'listening');
+  return `http://${LOOPBACK}:${server.address().port}`;
+}
+
+/** A root, an intermediate and a leaf, with the extensions that mark Apple's. */
+export function certificateChain({ leafMark = '1.2.840.113635.100.6.11.1', intermediateIsCa = true } = {}) {
+  const cwd = mkdtempSync(join(tmpdir(), 'chain-'));
+  const openssl = (args: string) => execFileSync('openssl', args.split(' '), { cwd, stdio: 'pipe' });
+  const links = [
+    ['root', '-signkey root.key', 'basicConstraints=CA:TRUE'],
+    [
+      'middle',
+      '-CA root.pem -CAkey root.key',
+      `basicConstraints=CA:${intermediateIsCa}\n1.2.840.113635.100.6.2.1=ASN1:NULL`,
+    ],
+    ['leaf', '-CA middle.pem -CAkey middle.key', `${leafMark}=ASN1:NULL`],
+  ];
+  const certificates = links.map(([name, signer, extensions], index) => {
+    writeFileSync(join(cwd, 'extensions'), extensions);
+    openssl(`ecparam -name prime256v1 -genkey -noout -out ${name}.key`);
+    openssl(`req -new -key ${name}.key -subj /CN=${name} -out request`);
+    openssl(
+      `x509 -req -in request ${signer} -set_serial ${index + 1} -days 2 -extfile extensions -out ${name}.pem`,
+    );
+    return new X509Certificate(readFileSync(join(cwd, `${name}.pem`)));
+  });
+  const key = createPrivateKey(readFileSync(join(cwd, 'leaf.key')));
+  rmSync(cwd, { recursive: true });
+  return {
+    key,
+    rootFingerprint: certificates[0].fingerprint256,
+    x5c: certificates.map(({ raw }) => raw.toString('base64')).reverse(),
+  };
+}
+
+export async function appStoreStandIn() {
+  const chain = certificateChain();
+  const { privateKey, publicKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+  const keys = {
+    bundleId: 'com.example.app',
+    issuerId: 'issuer',
+    keyId: 'key',
+    privateKey: String(privateKey.export({ type: 'pkcs8', format: 'pem' })),
+  };
+  const signed = new Map<string, string>();
+  const state = { down: false, released: true };
+
+  const url = await serve(async ({ url: path = '', headers }) => {
+    const bearer = await jwtVerify(headers.authorization!.slice(7), publicKey, {
+      issuer: 'issuer',
+      audience: 'appstoreconnect-v1',
+      typ: 'JWT',
+      maxTokenAge: '1h',
+    }).catch(() => null);
+    if (state.down) return [500, { errorCode: 5000001 }];
+    if (bearer?.payload.bid !== keys.bundleId || (!state.released && path.startsWith('/Production')))
+      return [401];
+    return signed.has(path)
+      ? [200, { signedTransactionInfo: signed.get(path) }]
+      : [404, { errorCode: 4040010 }];
+  });
+
+  async function sell(appAccountToken: string, changes = {}, { key, x5c } = chain) {
+    const transactionId = String(2_000_000_000 + signed.size);
+    const sale = {
+      transactionId,
+      appAccountToken,
+      bundleId: keys.bundleId,
+      productId: FEATURE_PRODUCT_ID,
+      type: 'Consumable',
+      environment: 'Production',
+      purchaseDate: Date.now(),
+      signedDate: Date.now(),
+      ...changes,
+    };
+    const jws = await new CompactSign(Buffer.from(JSON.stringify(sale)))
+      .setProtectedHeader({ alg: 'ES256', x5c })
+      .sign(key);
+    signed.set(`/${sale.environment}/inApps/v1/transactions/${transactionId}`, jws);
+    return transactionId;
+  }
+
+  const store = appleStore(keys, {
+    Production: `${url}/Production`,
+    Sandbox: `${url}/Sandbox`,
+    rootFingerprint: chain.rootFingerprint,
+  });
+  return { store, sell, state, chain, refunded: { revocationDate: 1 } };
+}
+
+export async function googlePlayStandIn() {
+  const sales = new Map<string, { productId: string; purchaseState: number; consumptionState: number }>();
+  const state = { down: false };
+  const route =
+    /^\/androidpublisher\/v3\/applications\/com\.example\.app\/purchases\/products\/(\w+)\/tokens\/([^:]+)(:consume)?$/;
+
+  const url = await serve(async ({ url: path = '', method, headers }) => {
+    const [, productId, token, consume] = route.exec(path) ?? [];
+    const sale = sales.get(token);
+    if (state.down) return [503];
+    if (headers.authorization !== 'Bearer access') return [401];
+    if (!sale || sale.productId !== productId) return [400];
+    if (consume && method === 'POST') sale.consumptionState = 1;
+    return [200, consume ? {} : sale];
+  });
+
+  async function sell(obfuscatedExternalAccountId: string, changes = {}) {
+    const token = `token.AO-J1O_${sales.size}`;
+    const sale = {
+      obfuscatedExternalAccountId,
+      productId: FEATURE_PRODUCT_ID,
+      purchaseState: 0,
+      consumptionState: 0,
+      purchaseTimeMillis: String(Date.now()),
+    };
+    sales.set(token, { ...sale, ...changes });
+    return token;
+  }
+
+  const store = googleStore(
+    { packageName: 'com.example.app', clientEmail: '', privateKey: '' },
+    { url, accessToken: async () => 'access' },
+  );
+  return { store, sell, state, sales, refunded: { purchaseState: 1 } };
+}
