@@ -24,7 +24,7 @@ export function App() {
         <KeyboardProvider>
           <QueryClientProvider client={queryClient}>
             <StatusBar style="auto" />
-            <OverlayHost>
+            <OverlayHost id="app">
               <CrashGuard>
                 <SessionGate />
               </CrashGuard>

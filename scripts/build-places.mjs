@@ -84,3 +84,11 @@ save('cities', {
   rows,
 });
 save('countries', Object.fromEntries(countries));
+
+// For the benchmark: how many rows, in order, have each population, to two significant digits.
+const populations = new Map();
+for (const { population } of places) {
+  const rounded = Number(population.toPrecision(2));
+  populations.set(rounded, (populations.get(rounded) ?? 0) + 1);
+}
+save('populations', [...populations]);

@@ -1,6 +1,6 @@
 import { hashKey, QueryClient, queryOptions } from '@tanstack/react-query';
 
-import { requireConnection } from './connectivity';
+import { reconnectNow, requireConnection } from './connectivity';
 import { withDeadline } from './deadline';
 import type { Feed } from './feeds';
 
@@ -20,7 +20,11 @@ function stopListening(hash: string) {
   listeners.delete(hash);
 }
 
-queryClient.getQueryCache().subscribe(({ type, query }) => {
+queryClient.getQueryCache().subscribe((event) => {
+  const { type, query } = event;
+  const { fetchStatus, errorUpdatedAt, dataUpdatedAt } = query.state;
+  const starting = type === 'updated' && event.action.type === 'fetch' && fetchStatus === 'fetching';
+  if (starting && errorUpdatedAt > dataUpdatedAt) reconnectNow();
   if (type === 'removed' || (type === 'observerRemoved' && query.getObserversCount() === 0))
     stopListening(query.queryHash);
 });

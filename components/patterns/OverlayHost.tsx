@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useEffect, useId } from 'react';
+import { type PropsWithChildren, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { useOverlays } from '@/services/overlay-store';
@@ -7,8 +7,7 @@ import { Dialog } from './Dialog';
 import { ToastBar } from './ToastBar';
 
 /** A native modal covers everything outside it, so each sheet hosts the toast and the dialog while it is on top. */
-export function OverlayHost({ children }: PropsWithChildren) {
-  const id = useId();
+export function OverlayHost({ id, children }: PropsWithChildren<{ id: string }>) {
   const { toast, question, hosts } = useOverlays();
   const onTop = hosts.at(-1) === id;
 

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useId } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -31,6 +31,8 @@ type Props = PropsWithChildren<{
 export function Sheet({ title, onClose, actions, offlineNote, unsaved, tall, children }: Props) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const id = useId();
+  const covered = useOverlays(({ hosts }) => hosts.slice(0, -1).includes(id));
 
   async function close() {
     const { question } = useOverlays.getState();
@@ -45,9 +47,10 @@ export function Sheet({ title, onClose, actions, offlineNote, unsaved, tall, chi
       navigationBarTranslucent
       animationType={useReducedMotion() ? 'none' : 'fade'}
       aria-label={title}
+      aria-hidden={covered}
       onRequestClose={close}
     >
-      <OverlayHost>
+      <OverlayHost id={id}>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: palette.scrim }}>
           <Pressable
             accessible={false}

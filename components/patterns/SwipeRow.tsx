@@ -1,5 +1,5 @@
 import { type PropsWithChildren, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
   SwipeDirection,
@@ -8,6 +8,7 @@ import Swipeable, {
 import type { Tone } from '@/constants/tokens';
 
 import { Tag } from '../primitives/Tag';
+import { DraggingContext } from '../primitives/Tappable';
 
 type SwipeAction = { label: string; tone: Tone; run(): void };
 type Props = PropsWithChildren<{ rightwards: SwipeAction | null; leftwards: SwipeAction | null }>;
@@ -37,13 +38,10 @@ export function SwipeRow({ rightwards, leftwards, children }: Props) {
       renderLeftActions={rightwards ? () => underlay(rightwards) : undefined}
       renderRightActions={leftwards ? () => underlay(leftwards) : undefined}
       onSwipeableOpenStartDrag={() => setDragging(true)}
-      onSwipeableWillClose={() => setDragging(false)}
+      onSwipeableClose={() => setDragging(false)}
       onSwipeableOpen={finish}
     >
-      {/* With a mouse, the end of a drag would also press whatever is under it. */}
-      <View style={dragging && styles.untouchable}>{children}</View>
+      <DraggingContext value={dragging}>{children}</DraggingContext>
     </Swipeable>
   );
 }
-
-const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });

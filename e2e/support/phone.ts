@@ -67,6 +67,8 @@ export class Phone {
   /** Closes and reopens the app. An installed app has its files, so they are served even when offline. */
   async restart() {
     const files = `${process.env.APP_URL}/**`;
+    // Chromium no longer counts a page that was served this way as local.
+    await this.page.context().grantPermissions(['local-network-access']);
     await this.page.route(files, async (route) => route.fulfill({ response: await route.fetch() }));
     await this.page.reload();
     await this.front.waitFor();

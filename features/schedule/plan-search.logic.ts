@@ -1,4 +1,4 @@
-import { seededRandom } from './seeded-random.logic';
+import { pickerFrom, seededRandom } from './seeded-random.logic';
 
 export type WeekBudget = { room: number };
 
@@ -73,7 +73,7 @@ const isSimpler = (a: Choice[], b: Choice[]) =>
 /** Starts from largest first, then keeps forcing one run in and refilling. Yields so that callers can pause. */
 export function* searchPlan(choices: Choice[]): Generator<void, Choice[]> {
   const random = seededRandom(1);
-  const pick = <Item>(items: Item[]) => items[Math.floor(random() * items.length)];
+  const pick = pickerFrom(random);
   const roughlyLargestFirst = (noise: number) =>
     choices
       .map((choice) => ({ choice, weight: choice.minutes * (1 - noise * random()) }))
@@ -91,8 +91,8 @@ export function* searchPlan(choices: Choice[]): Generator<void, Choice[]> {
   for (let round = 0; round < rounds; round++) {
     if (round % ROUNDS_PER_PAUSE === 0) yield;
     const newcomer = pick(choices);
-    if (!newcomer || newcomer.chosen) continue;
-    const next = refill(forceIn(plan, newcomer, pick), pick(orders) ?? choices);
+    if (newcomer.chosen) continue;
+    const next = refill(forceIn(plan, newcomer, pick), pick(orders));
     const nextMinutes = minutesOf(next);
     if (nextMinutes < minutes - best.minutes * TOLERANCE * (1 - round / rounds) * random()) {
       goBack(next, plan);

@@ -4,3 +4,9 @@ export function seededRandom(seed: number) {
   let state = ((seed * 2_654_435) % (modulus - 1)) + 1;
   return () => (state = (state * 48_271) % modulus) / modulus;
 }
+
+/** Picks from a list that is not empty. */
+export const pickerFrom =
+  (random: () => number) =>
+  <Item>(items: readonly Item[]) =>
+    items[Math.floor(random() * items.length)] as Item;

@@ -1,7 +1,7 @@
 import { HOUR_PRESETS, PRESET_NAMES, withWindows } from '@/features/availability/hours.logic';
 import { addDays, DAY, weekdayOf, WEEKDAYS, weeksFrom } from '@/features/dates/days.logic';
 import type { JobForm } from '@/features/jobs/job.logic';
-import { seededRandom } from '@/features/schedule/seeded-random.logic';
+import { pickerFrom, seededRandom } from '@/features/schedule/seeded-random.logic';
 import { APPARATUS } from '@/features/teaching/teaching.logic';
 import type { Dated } from '@/features/timetable/timetable.logic';
 
@@ -9,7 +9,7 @@ import { SAMPLE_INSTRUCTORS, SAMPLE_STUDIOS } from './people';
 import { availabilityRecord, jobRecord, resumeRecord, weeklyAt } from './records';
 
 const random = seededRandom(7);
-const pick = <Item>(items: readonly Item[]) => items[Math.floor(random() * items.length)] as Item;
+const pick = pickerFrom(random);
 
 const HEADLINES = [
   'Comprehensive teacher, pre- and postnatal',

@@ -1,0 +1,65 @@
+import { setTimeout } from 'node:timers/promises';
+
+import { timeOfMinute } from '@/features/dates/days.logic';
+import type { Job } from '@/features/jobs/job.logic';
+import { classSetOf } from '@/features/timetable/timetable.logic';
+import { weeklyAt } from '@/scripts/sample/records';
+import { block } from '@/tests/support/dates';
+import { addApplication, addInstructor, addJob, addStudio, type Person } from '@/tests/support/world';
+
+import { operations, times } from './operations';
+
+async function candidacy({
+  instructor,
+  job,
+  at = '18:00',
+}: { instructor?: Person; job?: Job; at?: string } = {}) {
+  const studio = await addStudio();
+  const pair = [
+    job ?? (await addJob(studio, block([2], [at], 1))),
+    instructor ?? (await addInstructor()),
+  ] as const;
+  await addApplication(...pair);
+  return { pair, studio };
+}
+
+type Contender = Awaited<ReturnType<typeof candidacy>>;
+
+const HIRE_RACES: Record<string, (width: number) => Promise<Contender[]>> = {
+  async 'studios hiring one instructor for overlapping classes'(width) {
+    const instructor = await addInstructor();
+    return times(width, (index) => candidacy({ instructor, at: timeOfMinute(18 * 60 + index) }));
+  },
+  async 'applicants for one class'(width) {
+    const job = await addJob(await addStudio(), block([2], ['18:00'], 1));
+    return times(width, () => candidacy({ job }));
+  },
+  'copies of one hire': async (width) => Array(width).fill(await candidacy()),
+};
+
+/** Whichever side wins these, the audit must find the stored data consistent. */
+const RIVALS_OF_A_HIRE: ((contender: Contender) => Promise<unknown>)[] = [
+  ({ pair }) => operations.withdraw(...pair),
+  ({ pair }) => operations.release(...pair, classSetOf(pair[0])),
+  ({ pair: [job], studio }) => operations.edit(job, studio, weeklyAt([2], ['20:00'])),
+];
+
+export async function runRaces(width: number) {
+  const faults: string[] = [];
+  for (const [name, lineUp] of Object.entries(HIRE_RACES)) {
+    const outcomes = await Promise.all((await lineUp(width)).map(({ pair }) => operations.hire(...pair)));
+    const winners = outcomes.filter(Boolean).length;
+    console.error(`${width} ${name}: ${winners} won`);
+    if (winners !== 1) faults.push(`The race of ${name} had ${winners} winners.`);
+  }
+  for (const rival of RIVALS_OF_A_HIRE) {
+    for (let lead = 0; lead < width; lead += 4) {
+      const contender = await candidacy();
+      await Promise.all([
+        operations.hire(...contender.pair),
+        setTimeout(2 * lead).then(() => rival(contender)),
+      ]);
+    }
+  }
+  return faults;
+}
