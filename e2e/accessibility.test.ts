@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
-import { runCommand } from '@/scripts/local/processes';
+import { loadSampleData } from '@/scripts/local/emulators';
 import { SAMPLE_SIGN_INS } from '@/scripts/sample/people';
 
 import { test } from './support/fixtures';
@@ -15,7 +15,7 @@ const TOURS = [
 
 for (const [who, person, tour] of TOURS) {
   test(`axe finds nothing serious on any screen that ${who} sees`, async ({ openPhone }) => {
-    if (person) await runCommand('node', ['--import', 'tsx', 'scripts/sample/load.ts'], { quiet: true });
+    if (person) await loadSampleData();
     const phone = await openPhone(person, { viewport: { width: 360, height: 640 }, reducedMotion: 'reduce' });
     const findings: string[] = [];
     await tour(phone, async (screen) => {

@@ -3,8 +3,8 @@ import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 
 import { localPorts, LOOPBACK, pointAt } from './local/addresses';
-import { startEmulators } from './local/emulators';
-import { runCommand, runScript } from './local/processes';
+import { loadSampleData, startEmulators } from './local/emulators';
+import { runScript } from './local/processes';
 import { pushStandIn } from './local/push-stand-in';
 import { runExpo, serveOn, serveWebBuild } from './local/servers';
 import { SAMPLE_PASSWORD, SAMPLE_SIGN_INS } from './sample/people';
@@ -29,8 +29,7 @@ runScript(async () => {
   if (reset) rmSync(DATA_FOLDER, { recursive: true, force: true });
 
   console.log('Starting the emulators and building the app. The first time takes a few minutes…');
-  const loadSampleData = () =>
-    runCommand('node', ['--import', 'tsx', 'scripts/sample/load.ts'], { quiet: true });
+
   await Promise.all([
     startEmulators(ports, { dataFolder: DATA_FOLDER, host: lan ? '0.0.0.0' : LOOPBACK }).then(loadSampleData),
     serveWebBuild(ports),
@@ -40,5 +39,7 @@ runScript(async () => {
   for (const [role, { email }] of Object.entries(SAMPLE_SIGN_INS))
     console.log(`  ${role}: ${email}  password: ${SAMPLE_PASSWORD}`);
   console.log('Ctrl-C saves the data and stops everything.');
-  await (lan ? runExpo(['start', '--lan', '--port', String(ports.metro)], false) : new Promise(() => {}));
+  await (lan
+    ? runExpo(['start', '--lan', '--port', String(ports.metro)], { quiet: false })
+    : new Promise(() => {}));
 }, 0);

@@ -26,7 +26,7 @@ export class Phone {
   sees = (words: Name) => expect(this.front).toContainText(words);
   toast = (words: Name) => expect(this.page.getByRole('alert').filter({ hasText: words })).toBeVisible();
   setOffline = (offline: boolean) => this.page.context().setOffline(offline);
-  loaded = () => expect(this.front.getByRole('progressbar')).toHaveCount(0);
+  loaded = () => this.front.getByRole('progressbar').first().waitFor({ state: 'hidden' });
 
   async tap(...names: Name[]) {
     for (const name of names) await this.control(name).click();
@@ -48,7 +48,7 @@ export class Phone {
     await this.tap('Sign in');
     await this.fill({ 'E-mail address': email, Password: SAMPLE_PASSWORD });
     await this.tap('Sign in');
-    await expect(this.page.getByTestId('tab-Profile')).toBeVisible();
+    await this.page.getByTestId('tab-Profile').waitFor();
   }
 
   async signUp(email: string, role: 'Instructor' | 'Studio') {

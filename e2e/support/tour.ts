@@ -30,7 +30,7 @@ export const signedOutTour = tourOf([
 ]);
 
 export const instructorTour = tourOf([
-  ['Jobs', tab('Jobs')],
+  ['Jobs', (phone) => phone.sees('Openings')],
   ['Filters', tapping(/^Filters/)],
   leaving('Show results'),
   ['Job', (phone) => phone.cards('job-card', 'Fits').filter({ hasNotText: 'Applied' }).first().click()],
@@ -67,10 +67,11 @@ export const instructorTour = tourOf([
   ['Résumé editor', tapping('Edit résumé')],
   ['Position', tapping('Add position')],
   leaving('Close', 'Back'),
+  ['', tab('Jobs')],
 ]);
 
 export const studioTour = tourOf([
-  ['My Jobs', tab('MyJobs')],
+  ['My Jobs', (phone) => phone.sees('Drafts')],
   ['Applicants', opening('job-card', 'Parental leave')],
   ['Hire', (phone) => phone.control('Hire').first().click()],
   leaving('Close'),
@@ -91,4 +92,5 @@ export const studioTour = tourOf([
   leaving('Back'),
   ['Blocked users', tapping('Blocked users')],
   leaving('Back'),
+  ['', tab('MyJobs')],
 ]);

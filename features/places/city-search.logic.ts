@@ -13,14 +13,14 @@ const MAX_RESULTS = 30;
 const MAX_QUERY_WORDS = 8;
 const COUNTRY_NICKNAMES: Record<string, string[]> = { GB: ['uk'], US: ['usa'], AE: ['uae'] };
 
-function parseRow(list: CityList, row: string) {
+export function parseCityRow(list: CityList, row: string) {
   const [, city = '', regionIndex, lat, lng, zoneIndex] = row.split('\t');
   const [country = '', regionCode = '', region = ''] = list.regions[Number(regionIndex)] ?? [];
   const zone = list.zones[Number(zoneIndex)] ?? '';
   return { regionCode, city: { city, country, region, zone, lat: Number(lat), lng: Number(lng) } };
 }
 
-function liesIn({ city, regionCode }: ReturnType<typeof parseRow>, words: string[]) {
+function liesIn({ city, regionCode }: ReturnType<typeof parseCityRow>, words: string[]) {
   const names = [
     city.region,
     regionCode,
@@ -45,7 +45,7 @@ function findNamed(list: CityList, name: string, areaWords: string[]) {
   for (const matches of bestFirst) {
     for (const row of candidates) {
       if (found.size === MAX_RESULTS) break;
-      const parsed = matches(row) && parseRow(list, row);
+      const parsed = matches(row) && parseCityRow(list, row);
       if (parsed && liesIn(parsed, areaWords)) found.set(row, parsed.city);
     }
   }

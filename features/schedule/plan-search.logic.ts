@@ -13,8 +13,8 @@ export type Choice = {
   chosenRivals: number;
 };
 
-const ROUNDS_PER_CHOICE = 40;
-const MAX_ROUNDS = 900;
+const ROUNDS_PER_CHOICE = 100;
+const MAX_ROUNDS = 3000;
 const ROUNDS_PER_PAUSE = 50;
 const REFILL_ORDERS = 16;
 /** How much worse a plan the search will step through at first, as a share of the best so far. */

@@ -12,8 +12,8 @@ export async function serveOn(port: number, listener: RequestListener) {
 }
 
 // Expo's CLI also reads EXPO_BASE_URL, as the app's own address.
-export const runExpo = (args: string[], quiet = true) =>
-  runCommand('npx', ['expo', ...args], { quiet, env: { EXPO_BASE_URL: '' } });
+export const runExpo = (args: string[], { quiet = true, env = {} } = {}) =>
+  runCommand('npx', ['expo', ...args], { quiet, env: { ...env, EXPO_BASE_URL: '' } });
 
 export async function serveWebBuild({ app }: Ports) {
   const folder = `.build/web-${app}`;
