@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
-import { loadSampleData } from '@/scripts/local/emulators';
+import { loadSampleData } from '@/scripts/local/emulator-data';
 import { SAMPLE_SIGN_INS } from '@/scripts/sample/people';
 
 import { test } from './support/fixtures';

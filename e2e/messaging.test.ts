@@ -4,7 +4,7 @@ import { MINUTE } from '@/features/dates/days.logic';
 import { threadIdOf } from '@/features/messaging/message.logic';
 import { totalUnread, unreadCounts, unreadPath } from '@/features/messaging/unread.logic';
 import { registerDevice } from '@/functions/src/notifications/devices';
-import { withoutTriggers } from '@/scripts/local/emulators';
+import { withoutTriggers } from '@/scripts/local/emulator-data';
 import {
   addInstructor,
   addMessage,

@@ -3,7 +3,8 @@ import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 
 import { localPorts, LOOPBACK, pointAt } from './local/addresses';
-import { loadSampleData, startEmulators } from './local/emulators';
+import { loadSampleData } from './local/emulator-data';
+import { startEmulators } from './local/emulators';
 import { runScript } from './local/processes';
 import { pushStandIn } from './local/push-stand-in';
 import { runExpo, serveOn, serveWebBuild } from './local/servers';

@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactNode, useId } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -47,7 +47,7 @@ export function Sheet({ title, onClose, actions, offlineNote, unsaved, tall, chi
       navigationBarTranslucent
       animationType={useReducedMotion() ? 'none' : 'fade'}
       aria-label={title}
-      aria-hidden={covered}
+      aria-hidden={covered && Platform.OS === 'web'}
       onRequestClose={close}
     >
       <OverlayHost id={id}>

@@ -1,6 +1,6 @@
 import { type BrowserContext, type BrowserContextOptions, expect, test as base } from '@playwright/test';
 
-import { clearDatabase } from '@/tests/support/world';
+import { clearDatabase } from '@/scripts/local/emulator-data';
 
 import { Phone } from './phone';
 

@@ -28,6 +28,8 @@ export class Phone {
   setOffline = (offline: boolean) => this.page.context().setOffline(offline);
   loaded = () => this.front.getByRole('progressbar').first().waitFor({ state: 'hidden' });
 
+  tapFirst = (name: Name) => this.control(name).first().click();
+
   async tap(...names: Name[]) {
     for (const name of names) await this.control(name).click();
   }
@@ -39,9 +41,7 @@ export class Phone {
   async pickCity(label: string, typed: string, shown = typed) {
     await this.tap(new RegExp(`^${label}: `));
     await this.fill({ 'Search for a city': typed });
-    await this.control(new RegExp(`^${shown}`))
-      .first()
-      .click();
+    await this.tapFirst(new RegExp(`^${shown}`));
   }
 
   async signIn(email: string) {

@@ -1,10 +1,12 @@
-import { Phone } from './phone';
+/** The browser's driver and the phone presets' both offer these. */
+type Driver = Record<'tab', (name: string) => Promise<unknown>> &
+  Record<'tap' | 'tapFirst' | 'sees', (...names: (string | RegExp)[]) => Promise<unknown>>;
 
 /** Called on each screen and sheet, once it has been opened. */
 export type Visit = (name: string) => Promise<unknown>;
-type Stop = [name: string, go: (phone: Phone) => Promise<unknown>];
+type Stop = [name: string, go: (phone: Driver) => Promise<unknown>];
 
-const tourOf = (stops: Stop[]) => async (phone: Phone, visit: Visit) => {
+const tourOf = (stops: Stop[]) => async (phone: Driver, visit: Visit) => {
   for (const [name, go] of stops) {
     await go(phone);
     if (name) await visit(name);
@@ -13,11 +15,10 @@ const tourOf = (stops: Stop[]) => async (phone: Phone, visit: Visit) => {
 
 const tapping =
   (...names: (string | RegExp)[]) =>
-  (phone: Phone) =>
+  (phone: Driver) =>
     phone.tap(...names);
-const opening = (testId: string, words?: string) => (phone: Phone) =>
-  phone.cards(testId, words).first().click();
-const tab = (name: string) => (phone: Phone) => phone.tab(name);
+const opening = (name: string | RegExp) => (phone: Driver) => phone.tapFirst(name);
+const tab = (name: string) => (phone: Driver) => phone.tab(name);
 const leaving = (...names: string[]): Stop => ['', tapping(...names)];
 
 // Each tour needs the sample market, and ends where it can start again.
@@ -33,7 +34,7 @@ export const instructorTour = tourOf([
   ['Jobs', (phone) => phone.sees('Openings')],
   ['Filters', tapping(/^Filters/)],
   leaving('Show results'),
-  ['Job', (phone) => phone.cards('job-card', 'Fits').filter({ hasNotText: 'Applied' }).first().click()],
+  ['Job', opening(/Featured/)],
   ['Apply', tapping('Apply')],
   ['Studio', tapping('Close', /View studio/)],
   ['Report or block', tapping('Report or block')],
@@ -61,7 +62,7 @@ export const instructorTour = tourOf([
   ['Notifications', tapping(/^Notifications/)],
   leaving('Back'),
   ['Messages', tab('Messages')],
-  ['Thread', opening('thread-row', 'Northlight')],
+  ['Thread', opening(/Northlight/)],
   leaving('Back'),
   ['Profile', tab('Profile')],
   ['Résumé editor', tapping('Edit résumé')],
@@ -72,8 +73,8 @@ export const instructorTour = tourOf([
 
 export const studioTour = tourOf([
   ['My Jobs', (phone) => phone.sees('Drafts')],
-  ['Applicants', opening('job-card', 'Parental leave')],
-  ['Hire', (phone) => phone.control('Hire').first().click()],
+  ['Applicants', opening(/Parental leave/)],
+  ['Hire', opening('Hire')],
   leaving('Close'),
   ['Who is free', tapping('Who is free')],
   leaving('Back'),
@@ -82,7 +83,7 @@ export const studioTour = tourOf([
   ['Cover calendar', tapping('Cover calendar')],
   leaving('Back'),
   ['Talent', tab('Talent')],
-  ['Résumé', opening('talent-card')],
+  ['Résumé', opening(/teaching/)],
   ['Invite', tapping('Invite to apply')],
   leaving('Close', 'Back'),
   ['Studio’s profile', tab('Profile')],

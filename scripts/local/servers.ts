@@ -7,7 +7,7 @@ import { runCommand } from './processes';
 
 export async function serveOn(port: number, listener: RequestListener) {
   await once(createServer(listener).listen(port, LOOPBACK), 'listening').catch(() => {
-    throw new Error(`Port ${port} is in use: stop what is on it, or set PORT_OFFSET=100 to move every port.`);
+    throw new Error(`Port ${port} is in use: stop what is on it, or set PORT_OFFSET=20 to move every port.`);
   });
 }
 

@@ -5,7 +5,7 @@ import { dateIn } from '@/features/dates/zones.logic';
 import { JPEG_PREFIX } from '@/features/photos/photo.logic';
 import { db, serverTime } from '@/functions/src/database';
 
-import { withoutTriggers } from '../local/emulators';
+import { withoutTriggers } from '../local/emulator-data';
 import { runScript } from '../local/processes';
 import { addAccount } from './accounts';
 import { sampleInstructors, sampleJobs, sampleStudios } from './market';

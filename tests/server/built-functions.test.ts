@@ -10,6 +10,7 @@ import manifest from '@/functions/package.json';
 import { db } from '@/functions/src/database';
 import { followApplication } from '@/functions/src/hiring/application-changed';
 import { sweepJobs } from '@/functions/src/jobs/closing';
+import { clearDatabase } from '@/scripts/local/emulator-data';
 import { CITIES } from '@/scripts/sample/people';
 import { MONDAY } from '@/tests/support/dates';
 import {
@@ -17,7 +18,6 @@ import {
   addInstructor,
   addJob,
   addStudio,
-  clearDatabase,
   noticesOf,
   readJob,
   storedIn,

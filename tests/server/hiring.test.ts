@@ -14,6 +14,7 @@ import { db, serverTime } from '@/functions/src/database';
 import { reviewOffers } from '@/functions/src/hiring/bookable';
 import { sweepJobs } from '@/functions/src/jobs/closing';
 import { editJob } from '@/functions/src/jobs/edit-job';
+import { clearDatabase } from '@/scripts/local/emulator-data';
 import { CITIES } from '@/scripts/sample/people';
 import { availabilityRecord, weeklyAt } from '@/scripts/sample/records';
 import { block, dayOfWeek, MONDAY, only } from '@/tests/support/dates';
@@ -25,7 +26,6 @@ import {
   addJob,
   addStudio,
   applicationOf,
-  clearDatabase,
   hireInto,
   moveTo,
   noticesOf,

@@ -9,15 +9,8 @@ import { db } from '@/functions/src/database';
 import { openSignedByApple } from '@/functions/src/purchases/apple-signature';
 import { storeNamed } from '@/functions/src/purchases/stores';
 import { purchaseVerifier } from '@/functions/src/purchases/verify-purchase';
-import {
-  addJob,
-  addStudio,
-  clearDatabase,
-  type Person,
-  readJob,
-  stored,
-  storedIn,
-} from '@/tests/support/world';
+import { clearDatabase } from '@/scripts/local/emulator-data';
+import { addJob, addStudio, type Person, readJob, stored, storedIn } from '@/tests/support/world';
 
 import { appStoreStandIn, certificateChain, googlePlayStandIn } from './store-stand-ins';
 

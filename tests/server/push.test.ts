@@ -10,12 +10,12 @@ import { registerDevice } from '@/functions/src/notifications/devices';
 import { pushNotice } from '@/functions/src/notifications/push';
 import { checkPushReceipts } from '@/functions/src/notifications/receipts';
 import { applyBlock } from '@/functions/src/safety/apply-block';
+import { clearDatabase } from '@/scripts/local/emulator-data';
 import {
   addBlock,
   addInstructor,
   addMessage,
   addStudio,
-  clearDatabase,
   type Person,
   pushesTo,
   stored,

@@ -35,12 +35,6 @@ export const freshId = (name: string) =>
     .replace(/[^a-z0-9]/g, '')
     .slice(0, 12)}x${randomBytes(4).toString('hex')}`;
 
-export const clearDatabase = () =>
-  fetch(
-    `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${process.env.GCLOUD_PROJECT}/databases/(default)/documents`,
-    { method: 'DELETE' },
-  );
-
 export async function addPerson(name: string, role: Role) {
   const account = await addAccount(freshId(name), role);
   return { ...account, name, uid: account.id, token: {} };

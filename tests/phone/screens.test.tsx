@@ -1,0 +1,103 @@
+import { beforeAll, expect, it, jest } from '@jest/globals';
+import { captureException, init } from '@sentry/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import * as Notifications from 'expo-notifications';
+import { Modal } from 'react-native';
+
+import { CrashGuard } from '@/components/patterns/CrashGuard';
+import { Words } from '@/components/primitives/Words';
+import { instructorTour, signedOutTour, studioTour } from '@/e2e/support/tour';
+import { text } from '@/localization';
+import { clearDatabase, loadSampleData } from '@/scripts/local/emulator-data';
+import { SAMPLE_SIGN_INS } from '@/scripts/sample/people';
+import { startCrashReports } from '@/services/crash-reports';
+import { settings } from '@/services/settings';
+
+import { phone } from './driver';
+
+const { instructor: maya, studio: northlight } = SAMPLE_SIGN_INS;
+
+beforeAll(async () => {
+  await clearDatabase();
+  await loadSampleData();
+});
+
+it.each([
+  ['a visitor', null, signedOutTour],
+  ['an instructor', maya, instructorTour],
+  ['a studio', northlight, studioTour],
+])('draws every screen that %s sees', async (_who, person, tour) => {
+  phone.start();
+  if (person) await phone.signIn(person.email);
+  await tour(phone, async () => {
+    await phone.loaded();
+    expect(screen.queryByText(text.common.couldNotLoad)).toBeNull();
+  });
+  if (person) await phone.signOut();
+  expect(captureException).not.toHaveBeenCalled();
+});
+
+it('opens a tapped push, from a cold start too, and only for its own account', async () => {
+  const push = (userId: string, target: object) => ({
+    notification: { request: { content: { data: { userId, target } } } },
+  });
+  const tapPush = (response: object) =>
+    act(() => Notifications.addNotificationResponseReceivedListener.mock.lastCall[0](response));
+  const invitation = { kind: 'invited', jobId: `${northlight.id}-1` };
+  phone.start();
+  await phone.signIn(maya.email);
+  tapPush(push('someone-else', invitation));
+  await phone.sees('Openings');
+  tapPush(push(maya.id, invitation));
+  await phone.sees('invited you to apply');
+
+  screen.unmount();
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(
+    push(maya.id, { kind: 'message', senderId: 'hundred-co' }),
+  );
+  phone.start();
+  await phone.sees('Are you free for a short call');
+  await phone.tap('Back');
+  await phone.signOut();
+  await waitFor(() => expect(Notifications.setBadgeCountAsync).toHaveBeenLastCalledWith(0));
+});
+
+it('asks before the back button closes a sheet with typed text', async () => {
+  phone.start();
+  await phone.signIn(maya.email);
+  await phone.tap(/Fits \d/, 'Apply');
+  await phone.fill({ 'Cover note': 'A long note' });
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  await phone.tap('Keep editing');
+  expect(screen.getByDisplayValue('A long note')).toBeTruthy();
+});
+
+it('reports a screen that crashes, and lets the user carry on', () => {
+  for (const level of ['error', 'warn']) jest.spyOn(console, level).mockImplementation(() => {});
+  const state = { broken: true };
+  function Fragile() {
+    if (state.broken) throw new Error('Broken');
+    return <Words>Working again</Words>;
+  }
+  render(
+    <CrashGuard>
+      <Fragile />
+    </CrashGuard>,
+  );
+  expect(captureException).toHaveBeenCalledTimes(1);
+  state.broken = false;
+  fireEvent.press(screen.getByText('Retry'));
+  expect(screen.getByText('Working again')).toBeTruthy();
+});
+
+it('leaves Sentry off without a DSN', () => {
+  startCrashReports();
+  expect(init).not.toHaveBeenCalled();
+});
+
+it('has no store in a production build that lacks the native adapter', () => {
+  jest
+    .resetModules()
+    .doMock('@/services/settings', () => ({ settings: { ...settings, emulators: undefined } }));
+  expect(jest.requireActual('@/features/purchases/store-adapter').storeAdapter).toBeNull();
+});
