@@ -11,9 +11,10 @@ function project(platform) {
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       // Metro reads this package's source, from which Babel makes its worklets.
-'^react-native-gesture-handler$': 'react-native-gesture-handler/src',
-'^react-native-gesture-handler/ReanimatedSwipeable$': 'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-// The phone build of Firestore needs the phone's XMLHttpRequest.
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      // The phone build of Firestore needs the phone's XMLHttpRequest.
       '^@firebase/firestore$': '<rootDir>/node_modules/@firebase/firestore/dist/index.node.cjs.js',
     },
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },

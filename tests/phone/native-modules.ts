@@ -3,7 +3,8 @@ import { NativeModules } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 Object.assign(globalThis, globalThis.nodeGlobals);
-for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) NativeModules[`RNC${picker}Picker`] = {};
+for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime'])
+  NativeModules[`RNC${picker}Picker`] = {};
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

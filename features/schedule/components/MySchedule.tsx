@@ -115,7 +115,7 @@ export function MySchedule({
         belowDay={untimedList}
       />
       {openings.status === 'loading' && (
-        <Words color="quiet" centred>
+        <Words color="quiet" role="progressbar" aria-label={text.schedule.looking} centred>
           {text.schedule.looking}
         </Words>
       )}

@@ -1,0 +1,38 @@
+import { expect, it } from 'vitest';
+
+import { jobListQuery } from '@/features/jobs/job-queries.logic';
+import { studioSearch } from '@/features/studios/studio.logic';
+import declared from '@/firestore.indexes.json';
+import { readerOf } from '@/functions/src/database';
+import { PROJECT } from '@/scripts/local/addresses';
+
+type Field = { fieldPath: string; order?: string; arrayConfig?: string };
+
+/** Only ever compared for equality, which Firestore answers without a composite index. */
+const EQUALITY_FIELDS = ['instructorId', 'jobId', 'jobOpen', 'stage', 'status', 'studioId', 'userId'];
+
+const nameOf = (collection: string, fields: Field[]) =>
+  `${collection}: ${fields.map((field) => `${field.fieldPath} ${field.order ?? field.arrayConfig}`).join(', ')}`;
+
+async function neededIn(project: string): Promise<string[]> {
+  const url = `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${project}:indexUsage?database=projects/${project}/databases/(default)`;
+  const { reports = [] } = await (await fetch(url)).json();
+  return reports.flatMap(({ index }) => {
+    const fields: Field[] = index.fields.filter(({ fieldPath }: Field) => fieldPath !== '__name__');
+    const needsNone =
+      fields.length < 2 || fields.every(({ fieldPath }) => EQUALITY_FIELDS.includes(fieldPath));
+    return needsNone ? [] : nameOf(index.name.split('/')[5], fields);
+  });
+}
+
+it('declares an index for every query that the tests ran, and for every mix of filters', async () => {
+  for (const country of [null, 'GB']) {
+    await readerOf().list(studioSearch({ circle: null, apparatus: null, country }).query);
+    for (const type of [null, 'seasonal'] as const)
+      await readerOf().list(jobListQuery({ apparatus: null, country, type }, null));
+  }
+  const needed = (await Promise.all([PROJECT, 'demo-server', 'demo-stress'].map(neededIn))).flat();
+  const known = declared.indexes.map(({ collectionGroup, fields }) => nameOf(collectionGroup, fields));
+  expect(needed.length).toBeGreaterThanOrEqual(6);
+  expect(needed.filter((index) => !known.includes(index))).toEqual([]);
+});
