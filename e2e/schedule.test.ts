@@ -131,7 +131,7 @@ for (const [locale, firstDay] of [
   });
 }
 
-test('time off over a booking asks whether to release it', async ({ openPhone }) => {
+test('time off, or a class elsewhere, over a booking asks whether to release it', async ({ openPhone }) => {
   const maya = await addInstructor();
   const job = await addJob(await addStudio(), block([2], ['18:00'], 4));
   await addHire(job, maya);
@@ -141,5 +141,10 @@ test('time off over a booking asks whether to release it', async ({ openPhone })
   await phone.fill({ 'First day': MONDAY, 'Last day': dayOfWeek(1, 7) });
   await phone.tap('Save', 'Release');
   await phone.toast('Released 1 class');
+  await phone.tap('Add classes', 'Tue');
+  await phone.fill({ 'Class 1 starts': '18:30' });
+  await phone.tap('Save');
+  await phone.sees('You are booked for 3 classes then');
+  await phone.tap('Stay booked');
   expect(countClasses((await readJob(job.id)).taken)).toBe(3);
 });

@@ -25,7 +25,7 @@ export function EmptyState({
       <Words color="quiet" centred>
         {body}
       </Words>
-      {children}
+      <Stack style={{ minWidth: 160, maxWidth: '100%' }}>{children}</Stack>
     </Stack>
   );
 }

@@ -38,6 +38,7 @@ export function Screen({ title, place = 'pushed', actions, toolbar, children }: 
           kind={place === 'pushed' ? 'title' : 'display'}
           role="heading"
           maxFontSizeMultiplier={1.4}
+          numberOfLines={2}
           grow
         >
           {title}

@@ -17,7 +17,7 @@ export function Words({ kind = 'body', color = 'ink', centred, grow, style, ...p
       {...props}
       style={[
         TYPE[kind],
-        { color: palette[color], flexShrink: 1, maxWidth: '100%' },
+        { color: palette[color], flexShrink: 1, minWidth: 0, maxWidth: '100%' },
         centred && { textAlign: 'center' },
         grow && { flex: 1 },
         style,

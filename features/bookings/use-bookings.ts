@@ -1,7 +1,7 @@
 import { useAccount } from '@/features/account/use-account';
+import { type Absence, missedDuring } from '@/features/availability/absence.logic';
 import { useToday } from '@/features/dates/clock-store';
-import { addDays, type DateRange, earlier, monthOf, OPEN_END } from '@/features/dates/days.logic';
-import { upcoming, within } from '@/features/timetable/classes.logic';
+import { addDays, earlier, monthOf, OPEN_END } from '@/features/dates/days.logic';
 import { describeAmount } from '@/features/timetable/slot-groups.logic';
 import { useAction } from '@/hooks/use-action';
 import { useLiveItems } from '@/hooks/use-live';
@@ -19,15 +19,12 @@ export function useBookings(from = OPEN_END) {
   return useLiveItems([listFeed(bookingsQuery(role, userId, earlier(from, usualFrom)), bookingSchema)]);
 }
 
-/** Asks whether to release the classes that new time off or a trip falls over. */
+/** Asks whether to release the booked classes that new time off, a trip or classes elsewhere fall over. */
 export function useReleaseWhenAway() {
   const bookings = useBookings().data ?? [];
-  return useAction(async (range: DateRange) => {
+  return useAction(async (absence: Absence) => {
     const affected = bookings
-      .map((booking) => ({
-        booking,
-        classes: within(upcoming(booking.classes, booking.zone, Date.now()), range),
-      }))
+      .map((booking) => ({ booking, classes: missedDuring(absence, booking, Date.now()) }))
       .filter(({ classes }) => classes.length > 0);
     if (affected.length === 0) return;
     const amount = describeAmount(affected.flatMap(({ classes }) => classes));

@@ -1,11 +1,11 @@
-import moment from 'moment-timezone';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 
-import { DATE_FORMAT, MINUTE } from './days.logic';
+import { MINUTE } from './days.logic';
 import { readDeviceCalendar } from './device-calendar';
 import { createFormats } from './formats.logic';
+import { dateIn } from './zones.logic';
 
 const readDevice = () => ({ now: Date.now(), formats: createFormats(readDeviceCalendar()) });
 
@@ -13,7 +13,7 @@ const useClock = create(readDevice);
 
 /** The time, to the minute. */
 export const useNow = () => useClock((clock) => clock.now);
-export const useToday = () => useClock((clock) => moment(clock.now).format(DATE_FORMAT));
+export const useToday = () => useClock((clock) => dateIn(clock.formats.zone, clock.now));
 export const useFormats = () => useClock((clock) => clock.formats);
 
 /** Timers stop in the background, where the zone or the clock style may also change. */

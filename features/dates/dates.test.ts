@@ -49,8 +49,13 @@ it('follows the device’s date order, clock and week start', () => {
   ]);
 });
 
+it('follows the phone to a new zone, though the engine’s local time stays behind', () => {
+  vi.stubEnv('TZ', 'America/New_York');
+  const [sent, now] = [Date.parse('2027-01-05T23:30Z'), Date.parse('2027-01-06T01:00Z')];
+  expect(createFormats(BRITISH).instant(sent, now)).toBe('5 Jan, 23:30');
+});
+
 it('names a studio’s zone only when its clock differs from the phone’s', () => {
-  vi.stubEnv('TZ', 'Europe/London');
   const notes = ['Europe/Lisbon', 'America/New_York'].map((zone) =>
     createFormats(BRITISH).zoneNote(zone, Date.now()),
   );

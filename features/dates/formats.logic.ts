@@ -4,7 +4,7 @@ import { text } from '@/localization';
 
 import { type DateRange, MINUTE, minuteOfDay } from './days.logic';
 import { memo } from './memo.logic';
-import { clockIn } from './zones.logic';
+import { clockIn, dateIn, isKnownZone } from './zones.logic';
 
 type DeviceCalendar = { locale: string; firstWeekday: number; uses24Hours: boolean; zone: string };
 
@@ -16,7 +16,9 @@ function putsMonthFirst(locale: string) {
 const datePattern = (pattern: string) => memo((date: string) => moment.utc(date).format(pattern));
 
 /** English names, with the device's date order, clock and week start. */
-export function createFormats({ locale, firstWeekday, uses24Hours, zone: deviceZone }: DeviceCalendar) {
+export function createFormats({ locale, firstWeekday, uses24Hours, zone: named }: DeviceCalendar) {
+  // By name, since Hermes keeps its local time in the zone that the app started in.
+  const deviceZone = isKnownZone(named) ? named : moment.tz.guess();
   const monthFirst = putsMonthFirst(locale);
   const dayAndMonth = monthFirst ? 'MMM D' : 'D MMM';
   const clock = uses24Hours ? 'HH:mm' : 'h:mm A';
@@ -24,6 +26,7 @@ export function createFormats({ locale, firstWeekday, uses24Hours, zone: deviceZ
   const shortDate = datePattern(dayAndMonth);
   const date = datePattern(monthFirst ? 'MMM D, YYYY' : 'D MMM YYYY');
   return {
+    zone: deviceZone,
     firstWeekday,
     weekdays: [0, 1, 2, 3, 4, 5, 6].map((offset) => ((firstWeekday - 1 + offset) % 7) + 1),
     date,
@@ -42,11 +45,12 @@ export function createFormats({ locale, firstWeekday, uses24Hours, zone: deviceZ
       return `${from.slice(0, 4) === to.slice(0, 4) ? shortDate(from) : date(from)} – ${date(to)}`;
     },
     instant: (instant: number, now: number) =>
-      moment(instant).format(moment(instant).isSame(now, 'day') ? clock : `${dayAndMonth}, ${clock}`),
+      moment
+        .utc(clockIn(deviceZone).wall(instant))
+        .format(dateIn(deviceZone, instant) === dateIn(deviceZone, now) ? clock : `${dayAndMonth}, ${clock}`),
     /** "Lisbon time", unless the phone's clock reads the same as that zone's at the given instant. */
     zoneNote(zone: string, instant: number) {
-      const phoneWall = instant + moment(instant).utcOffset() * MINUTE;
-      if (zone === deviceZone || clockIn(zone).wall(instant) === phoneWall) return null;
+      if (clockIn(zone).wall(instant) === clockIn(deviceZone).wall(instant)) return null;
       return text.common.zoneTime(zone.replace(/.*\//, '').replace(/_/g, ' '));
     },
   };

@@ -42,7 +42,7 @@ export const common = {
     return hours === 0 ? `${rest} min` : `${hours} h ${rest} min`;
   },
   zoneTime: (city: string) => `${city} time`,
-  offline: 'Offline. Showing what is saved on this phone.',
+  offline: 'Offline. Showing saved data.',
   offlinePublishing: 'Publishing needs a connection. Your changes are kept on this phone.',
   needsConnection: 'This needs a connection.',
   couldNotLoad: 'This could not be loaded',

@@ -14,9 +14,8 @@ import { ask } from '@/services/overlay-store';
 
 export function RoleChoiceScreen() {
   const { userId } = useSession();
-  const choose = useAction(async (role: Role) => {
-    if (await ask(text.account.roles[role].question)) await chooseRole(role);
-  });
+  const choose = useAction(chooseRole);
+  const confirm = async (role: Role) => (await ask(text.account.roles[role].question)) && choose.run(role);
   const leave = useAction(() => userId && signOutAndWipe(userId));
   return (
     <Screen title={text.account.chooseRole} place="first">
@@ -30,7 +29,7 @@ export function RoleChoiceScreen() {
                 icon={role === 'studio' ? 'business-outline' : 'body-outline'}
                 title={text.account.roles[role].title}
                 detail={text.account.roles[role].detail}
-                onPress={() => choose.run(role)}
+                onPress={() => confirm(role)}
               />
             </Card>
           ))

@@ -20,13 +20,19 @@ import { text } from '@/localization';
 import { useRoutes } from '../routes';
 import { useMyOrigin } from './use-my-origin';
 
+const LONG_TITLE = 40;
+
 export function JobDescription({ job, children }: PropsWithChildren<{ job: Job }>) {
   const navigation = useRoutes();
   const formats = useFormats();
   const skipped = job.timetable?.skip.filter((date) => inRange(date, datesOf(job))) ?? [];
   return (
     <FormScroll>
-      <Words kind="display" role="heading" maxFontSizeMultiplier={1.4}>
+      <Words
+        kind={job.title.length > LONG_TITLE ? 'title' : 'display'}
+        role="heading"
+        maxFontSizeMultiplier={1.4}
+      >
         {job.title}
       </Words>
       <JobTags job={job} />

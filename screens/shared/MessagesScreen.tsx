@@ -19,11 +19,14 @@ export function MessagesScreen() {
     <TabScreen
       title={text.tabs.Messages}
       toolbar={
-        total > 0 && (
-          <Inline>
-            <Chip icon="checkmark-done" label={text.messages.clearAll} onPress={clearAll} />
-          </Inline>
-        )
+        <Inline>
+          <Chip
+            icon="checkmark-done"
+            label={text.messages.clearAll}
+            onPress={clearAll}
+            disabled={total === 0}
+          />
+        </Inline>
       }
     >
       <ItemList

@@ -2,6 +2,7 @@ import { expect, it, jest } from '@jest/globals';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { requestPermissionsAsync } from 'expo-notifications';
+import moment from 'moment-timezone';
 import { Platform } from 'react-native';
 
 import { clearDatabase } from '@/scripts/local/emulator-data';
@@ -26,14 +27,18 @@ async function signUp(role: string) {
   return email;
 }
 
-async function pickNatively(field: RegExp, picked: Date) {
+/** The phone has flown to Tokyo since the app started. */
+async function pickNatively(field: RegExp, wallTime: string) {
+  const picked = ({ timeZoneName = 'Asia/Tokyo' }) => moment.tz(wallTime, timeZoneName).toDate();
   if (Platform.OS === 'android') {
     const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
     await phone.tap(field);
-    return void act(() => open.mock.lastCall[0].onValueChange({}, picked));
+    const [options] = open.mock.lastCall;
+    return void act(() => options.onValueChange({}, picked(options)));
   }
   await phone.tap(field);
-  fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, picked);
+  const picker = screen.UNSAFE_getByType(DateTimePicker);
+  fireEvent(picker, 'valueChange', {}, picked(picker.props));
   await phone.tap('Done');
 }
 
@@ -47,8 +52,8 @@ it('goes from two sign-ups to a booked class', async () => {
   await phone.fill({ 'Studio name': 'Bay Pilates' });
   await phone.tap('Save profile', 'Post a job', 'One day');
   await phone.fill({ Title: 'Sunrise cover', Description: 'One early reformer class by the sea.' });
-  await pickNatively(/^Date: /, new Date(`${MONDAY}T23:30`));
-  await pickNatively(/^Class 1 starts: /, new Date('2001-01-15T07:00'));
+  await pickNatively(/^Date: /, `${MONDAY}T00:30`);
+  await pickNatively(/^Class 1 starts: /, `${MONDAY}T07:00`);
   expect(requestPermissionsAsync).not.toHaveBeenCalled();
   await phone.tap('Publish');
   await phone.sees('0 of 1 covered');

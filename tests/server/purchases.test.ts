@@ -77,9 +77,9 @@ describe('the App Store', () => {
   const { sell, state, chain } = standIns.apple;
 
   it('is not believed under another root', async () =>
-    expectRefusal('apple', await sell(buyerToken, {}, certificateChain())));
+    expectRefusal('apple', await sell(buyerToken, {}, await certificateChain())));
   it('is not believed with another signing key', async () =>
-    expectRefusal('apple', await sell(buyerToken, {}, { ...chain, key: certificateChain().key })));
+    expectRefusal('apple', await sell(buyerToken, {}, { ...chain, key: (await certificateChain()).key })));
   it('is not believed outside its certificates’ dates', async () =>
     expectRefusal('apple', await sell(buyerToken, { signedDate: 1 })));
   it('is not believed for another app', async () =>
@@ -88,7 +88,7 @@ describe('the App Store', () => {
   it.each([{ leafMark: '1.2.3.4' }, { intermediateIsCa: false }])(
     'is not believed with a chain of %j',
     async (flaw) => {
-      const { key, x5c, rootFingerprint } = certificateChain(flaw);
+      const { key, x5c, rootFingerprint } = await certificateChain(flaw);
       const jws = await new CompactSign(Buffer.from(`{"signedDate":${Date.now()}}`))
         .setProtectedHeader({ alg: 'ES256', x5c })
         .sign(key);

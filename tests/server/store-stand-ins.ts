@@ -1,11 +1,10 @@
+import 'reflect-metadata';
+
+import { BasicConstraintsExtension, Extension, X509CertificateGenerator } from '@peculiar/x509';
 import { CompactSign, jwtVerify } from 'jose';
-import { execFileSync } from 'node:child_process';
-import { createPrivateKey, generateKeyPairSync, X509Certificate } from 'node:crypto';
+import { generateKeyPairSync, X509Certificate } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer, type IncomingMessage } from 'node:http';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 
 import { FEATURE_PRODUCT_ID } from '@/features/purchases/purchase.logic';
 import { appleStore } from '@/functions/src/purchases/apple-store';
@@ -24,38 +23,40 @@ async function serve(answer: (request: IncomingMessage) => Promise<[status: numb
 }
 
 /** A root, an intermediate and a leaf, with the extensions that mark Apple's. */
-export function certificateChain({ leafMark = '1.2.840.113635.100.6.11.1', intermediateIsCa = true } = {}) {
-  const cwd = mkdtempSync(join(tmpdir(), 'chain-'));
-  const openssl = (args: string) => execFileSync('openssl', args.split(' '), { cwd, stdio: 'pipe' });
-  const links = [
-    ['root', '-signkey root.key', 'basicConstraints=CA:TRUE'],
-    [
-      'middle',
-      '-CA root.pem -CAkey root.key',
-      `basicConstraints=CA:${intermediateIsCa}\n1.2.840.113635.100.6.2.1=ASN1:NULL`,
-    ],
-    ['leaf', '-CA middle.pem -CAkey middle.key', `${leafMark}=ASN1:NULL`],
-  ];
-  const certificates = links.map(([name, signer, extensions], index) => {
-    writeFileSync(join(cwd, 'extensions'), extensions);
-    openssl(`ecparam -name prime256v1 -genkey -noout -out ${name}.key`);
-    openssl(`req -new -key ${name}.key -subj /CN=${name} -out request`);
-    openssl(
-      `x509 -req -in request ${signer} -set_serial ${index + 1} -days 2 -extfile extensions -out ${name}.pem`,
-    );
-    return new X509Certificate(readFileSync(join(cwd, `${name}.pem`)));
-  });
-  const key = createPrivateKey(readFileSync(join(cwd, 'leaf.key')));
-  rmSync(cwd, { recursive: true });
+export async function certificateChain({
+  leafMark = '1.2.840.113635.100.6.11.1',
+  intermediateIsCa = true,
+} = {}) {
+  const mark = (id: string) => new Extension(id, false, Uint8Array.of(5, 0));
+  const algorithm = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
+  const links = {
+    'CN=root': [new BasicConstraintsExtension(true)],
+    'CN=intermediate': [new BasicConstraintsExtension(intermediateIsCa), mark('1.2.840.113635.100.6.2.1')],
+    'CN=leaf': [mark(leafMark)],
+  };
+  const chain = [];
+  for (const [subject, extensions] of Object.entries(links)) {
+    const { publicKey, privateKey } = await crypto.subtle.generateKey(algorithm, true, ['sign', 'verify']);
+    const issuer = chain[0] ?? { subject, privateKey };
+    const { rawData } = await X509CertificateGenerator.create({
+      subject,
+      extensions,
+      publicKey,
+      issuer: issuer.subject,
+      signingKey: issuer.privateKey,
+      signingAlgorithm: algorithm,
+    });
+    chain.unshift({ subject, privateKey, der: Buffer.from(rawData) });
+  }
   return {
-    key,
-    rootFingerprint: certificates[0].fingerprint256,
-    x5c: certificates.map(({ raw }) => raw.toString('base64')).reverse(),
+    key: chain[0].privateKey,
+    rootFingerprint: new X509Certificate(chain[2].der).fingerprint256,
+    x5c: chain.map(({ der }) => der.toString('base64')),
   };
 }
 
 export async function appStoreStandIn() {
-  const chain = certificateChain();
+  const chain = await certificateChain();
   const { privateKey, publicKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   const keys = {
     bundleId: 'com.example.app',

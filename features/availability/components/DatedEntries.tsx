@@ -4,19 +4,19 @@ import { EntryList } from '@/components/patterns/EntryList';
 import { LinkRow } from '@/components/patterns/LinkRow';
 import { Section } from '@/components/patterns/Section';
 import { useFormats, useToday } from '@/features/dates/clock-store';
-import type { DateRange } from '@/features/dates/days.logic';
 import { placeLabel } from '@/features/places/place.logic';
 import { describeDates, describeSlots } from '@/features/timetable/slot-groups.logic';
 import { datesOf } from '@/features/timetable/timetable.logic';
 import { text } from '@/localization';
 
+import type { Absence } from '../absence.logic';
 import type { Availability, Commitment } from '../availability.logic';
 import { describeWindows } from '../hours.logic';
 import { changeAvailability } from '../use-availability';
 import { CommitmentSheet, TimeOffSheet, TripSheet } from './DatedEntrySheets';
 import { DaySheet } from './DaySheet';
 
-type Props = { availability: Availability; onAway(range: DateRange): void };
+type Props = { availability: Availability; onAway(absence: Absence): void };
 
 export function DatedEntries({ availability, onAway }: Props) {
   const formats = useFormats();
@@ -39,6 +39,7 @@ export function DatedEntries({ availability, onAway }: Props) {
         <EntryList
           value={availability.commitments}
           onChange={(commitments) => change({ commitments })}
+          onSaved={(commitment) => onAway({ commitment, home: availability.home })}
           shows={(commitment) => datesOf(commitment).to >= today}
           addLabel={words.addCommitment}
           describe={describeCommitment}

@@ -9,7 +9,7 @@ import { Button } from '@/components/primitives/Button';
 import { usePalette } from '@/hooks/use-palette';
 import { text } from '@/localization';
 
-import { useFormats } from '../clock-store';
+import { useFormats, useToday } from '../clock-store';
 import { DATE_FORMAT } from '../days.logic';
 
 export type WhenFieldProps = {
@@ -22,27 +22,30 @@ export type WhenFieldProps = {
 
 const PATTERNS = { date: DATE_FORMAT, time: 'HH:mm' };
 
-/** Noon, or a day with no clock change, so that the phone's own zone cannot shift what was picked. */
-function pickerValue(mode: WhenFieldProps['mode'], value: string | null) {
-  if (mode === 'time') return moment(`2001-01-15T${value ?? '09:00'}`).toDate();
-  return (value ? moment(`${value}T12:00`) : moment()).toDate();
-}
+/** Fixed, so that neither a clock change nor a journey can shift what was picked. */
+const PICKER_ZONE = 'GMT';
 
 export function WhenField({ mode, label, value, onChange, error }: WhenFieldProps) {
   const formats = useFormats();
   const palette = usePalette();
+  const today = useToday();
   const [picking, setPicking] = useState<Date | null>(null);
 
   function choose(date: Date) {
     setPicking(null);
-    onChange(moment(date).format(PATTERNS[mode]));
+    onChange(moment.utc(date).format(PATTERNS[mode]));
   }
 
   function open() {
     Keyboard.dismiss();
-    const current = pickerValue(mode, value);
+    const current = new Date(mode === 'time' ? `${today}T${value ?? '09:00'}Z` : `${value ?? today}T12:00Z`);
     if (Platform.OS !== 'android') return setPicking(current);
-    DateTimePickerAndroid.open({ mode, value: current, onValueChange: (_event, date) => choose(date) });
+    DateTimePickerAndroid.open({
+      mode,
+      value: current,
+      timeZoneName: PICKER_ZONE,
+      onValueChange: (_event, date) => choose(date),
+    });
   }
 
   return (
@@ -65,6 +68,7 @@ export function WhenField({ mode, label, value, onChange, error }: WhenFieldProp
             mode={mode}
             display={mode === 'date' ? 'inline' : 'spinner'}
             value={picking}
+            timeZoneName={PICKER_ZONE}
             onValueChange={(_event, date) => setPicking(date)}
             accentColor={palette.accent}
             style={{ alignSelf: 'center' }}

@@ -5,6 +5,7 @@ import { Button } from '@/components/primitives/Button';
 import { Chip } from '@/components/primitives/Chip';
 import { Inline, Stack } from '@/components/primitives/Layout';
 import { Words } from '@/components/primitives/Words';
+import { SPACE } from '@/constants/tokens';
 import { useFormats } from '@/features/dates/clock-store';
 import { addDays, earlier } from '@/features/dates/days.logic';
 import type { FieldProps } from '@/hooks/use-schema-form';
@@ -86,8 +87,8 @@ export function ClassPicker({ available, zone, value, onChange, suggested = avai
         </Inline>
       )}
       {dates.slice(0, datesShown).map((date) => (
-        <Inline key={date}>
-          <Words color="quiet" style={{ width: '28%' }}>
+        <Inline key={date} style={{ alignItems: 'flex-start' }}>
+          <Words color="quiet" style={{ width: '28%', paddingTop: SPACE.snug }}>
             {formats.day(date)}
           </Words>
           <Inline wrap grow>
