@@ -85,6 +85,7 @@ test('two instructors split a 32-class block, and one takes over a date that the
     await phone.sees('Invited to apply');
     await phone.tap(/^Leave cover/, 'Apply', otherDays);
     await sendApplication(phone);
+    await expect(studio.cards('free-instructor', name)).toContainText('Applied');
   }
 
   await studio.tap('Back');

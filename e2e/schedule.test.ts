@@ -85,6 +85,10 @@ test('Fill my schedule plans, replans, and applies to all, with a retry that dup
   await phone.tab('Schedule');
   await phone.tap('Fill my schedule');
   await phone.sees('+7 h 30 min');
+  await phone.tap(/^Weekly cap/);
+  await phone.fill({ 'Most hours a week': '2' });
+  await phone.tap('Save');
+  await phone.sees('+5 h');
   await phone.tap('Drop Long Mondays on Mondays');
   await expect(phone.cards('plan-run')).toHaveText([/Short Mondays/, /Fridays/]);
 

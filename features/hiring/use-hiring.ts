@@ -16,7 +16,7 @@ import { callServer } from '@/services/server-calls';
 
 import { type FreeInstructor, reviewOffersCall, whoIsFreeCall } from './hiring.logic';
 
-const MAX_INVITATIONS = 1000;
+const MAX_CONTACTS = 1000;
 
 /** What the server could book of each offer now, by instructor. Asked again when an offer or the job's cover changes. */
 export const usePossibleClasses = (job: Job, applications: Application[]) =>
@@ -55,14 +55,17 @@ export function useWhoIsFree(job: Job) {
   return { list: useWithoutHidden(list, ({ id }) => id), total: result.data?.total ?? 0 };
 }
 
-/** This studio's invitations to one job, or to one instructor. */
-export function useSentInvitations(field: 'jobId' | 'instructorId', id: string) {
+/** This studio's invitations and applications, for one job or one instructor. */
+export function useContacts(field: 'jobId' | 'instructorId', id: string) {
   const where: Filter[] = [
     ['studioId', '==', useAccount().userId],
     [field, '==', id],
   ];
-  return (
-    useLiveItems([listFeed({ path: 'invitations', where, limit: MAX_INVITATIONS }, invitationSchema)]).data ??
-    []
-  );
+  const feedOf = (path: string) => [listFeed({ path, where, limit: MAX_CONTACTS }, invitationSchema)];
+  return {
+    invited: useLiveItems(feedOf('invitations')).data,
+    applied: useLiveItems(feedOf('applications')).data,
+  };
 }
+
+export type Contacts = ReturnType<typeof useContacts>;

@@ -21,6 +21,15 @@ export type PlanSetting = { diary: Diary; fit: Fit; range: DateRange; now: numbe
 /** Monday-to-Sunday weeks, counted from 1970, which began on a Thursday. */
 export const weekNumber = (date: string) => Math.floor((dayNumber(date) + 3) / 7);
 
+/** The Monday of the first week that shows a plan at its fullest. */
+export function fullestWeek(runs: Run[]) {
+  const minutesFrom = new Map<string, number>();
+  for (const { date, minutes } of runs.flatMap((run) => run.classes).sort(byStart)) {
+    minutesFrom.set(weekOf(date).from, (minutesFrom.get(weekOf(date).from) ?? 0) + minutes);
+  }
+  return [...minutesFrom].sort(([, a], [, b]) => b - a)[0]?.[0];
+}
+
 /** The minutes left under her cap in a date's week. */
 export function roomUnderCap(diary: Diary) {
   const cap = diary.routine.weeklyCapMinutes;

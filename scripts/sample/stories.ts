@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { StudioStage } from '@/features/applications/application.logic';
 import { NO_WAIVERS } from '@/features/applications/offer.logic';
 import { HOUR_PRESETS, withWindows } from '@/features/availability/hours.logic';
-import { addDays, WEEKDAYS, weeksFrom } from '@/features/dates/days.logic';
+import { addDays, WEEKDAYS, weekOf, weeksFrom } from '@/features/dates/days.logic';
 import { openClassSet } from '@/features/jobs/job-classes.logic';
 import { jobSchema } from '@/features/jobs/job.logic';
 import { threadIdOf } from '@/features/messaging/message.logic';
@@ -73,7 +73,7 @@ const mayasWeek = (today: string) =>
       { label: 'City gym', startDate: null, endDate: null, timetable: weeklyAt([1, 3], ['07:00', '08:00']) },
       { label: 'Private client', startDate: null, endDate: null, timetable: weeklyAt([5], ['17:00']) },
     ],
-    timeOff: [{ from: addDays(today, 22), to: addDays(today, 26) }],
+    timeOff: [{ from: addDays(weekOf(today).to, 18), to: addDays(weekOf(today).to, 21) }],
     trips: [{ ...weeksFrom(addDays(today, 63), 2), place: CITIES.lisbon }],
   });
 

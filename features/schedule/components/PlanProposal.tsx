@@ -7,10 +7,12 @@ import { Section } from '@/components/patterns/Section';
 import { Skeleton } from '@/components/patterns/Skeleton';
 import { Button } from '@/components/primitives/Button';
 import { Caption } from '@/components/primitives/Caption';
+import { Card } from '@/components/primitives/Card';
 import { IconButton } from '@/components/primitives/IconButton';
 import { Inline, Stack } from '@/components/primitives/Layout';
 import { Tappable } from '@/components/primitives/Tappable';
 import { Words } from '@/components/primitives/Words';
+import { WeeklyCap } from '@/features/availability/components/WeeklyCap';
 import { useFormats } from '@/features/dates/clock-store';
 import { type DateRange, datesIn } from '@/features/dates/days.logic';
 import type { Job } from '@/features/jobs/job.logic';
@@ -99,6 +101,9 @@ export function PlanProposal({ week, openings, resume, range, ...links }: Props)
             </Section>
           </>
         )}
+        <Card>
+          <WeeklyCap availability={week.availability} />
+        </Card>
       </FormScroll>
       {!obstacle && (
         <ActionBar>

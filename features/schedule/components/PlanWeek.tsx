@@ -11,10 +11,11 @@ import { addDays, type DateRange, earlier, weekOf } from '@/features/dates/days.
 import type { Job } from '@/features/jobs/job.logic';
 import { byStart } from '@/features/timetable/classes.logic';
 
-import type { Run } from '../runs.logic';
+import { fullestWeek, type Run } from '../runs.logic';
 import { scheduleDays } from '../schedule-days.logic';
 import type { Openings } from '../use-openings';
 import type { Week } from '../use-week';
+import { WeekLoad } from './WeekLoad';
 
 type Props = {
   week: Week;
@@ -40,7 +41,7 @@ export function PlanWeek({ week, openings, runs, range, onOpenJob }: Props) {
       })),
     ),
   );
-  const [date, setDate] = useState(Object.keys(planned)[0] ?? range.from);
+  const [date, setDate] = useState(() => fullestWeek(runs) ?? range.from);
   const [openedDate, setOpenedDate] = useState<string | null>(null);
   const shown = weekOf(earlier(date, range.to), formats.firstWeekday);
 
@@ -60,6 +61,11 @@ export function PlanWeek({ week, openings, runs, range, onOpenJob }: Props) {
         onStep={(by) => setDate(addDays(shown.from, 7 * by))}
         atStart={shown.from <= range.from}
         atEnd={shown.to >= range.to}
+      />
+      <WeekLoad
+        diary={week.diary}
+        date={addDays(shown.from, 3)}
+        planned={runs.flatMap((run) => run.classes)}
       />
       <WeekGrid days={days} onOpenJob={onOpenJob} onOpenDay={setOpenedDate} />
       {opened && (

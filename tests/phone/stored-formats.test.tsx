@@ -1,0 +1,31 @@
+import { expect, it } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+
+import { clearDatabase, loadSampleData } from '@/scripts/local/emulator-data';
+import { SAMPLE_SIGN_INS } from '@/scripts/sample/people';
+
+import released from '../cases/format-1.json';
+import { phone } from './driver';
+
+it('opens the filters, drafts, outbox and unsent availability that the first release left on a phone', async () => {
+  await clearDatabase();
+  await loadSampleData();
+  for (const [key, value] of Object.entries(released.device))
+    await AsyncStorage.setItem(key, JSON.stringify(value));
+  phone.start();
+  await phone.signIn(SAMPLE_SIGN_INS.instructor.email);
+  await phone.tap('Filters: Seasonal', 'Close');
+
+  await phone.tab('Profile');
+  await phone.tap('Edit résumé');
+  await phone.loaded();
+  expect(screen.getByDisplayValue('A draft bio')).toBeTruthy();
+  await phone.tap('Back', 'Availability');
+  expect(screen.getByRole('radio', { name: '50 km', checked: true })).toBeTruthy();
+  await phone.tap('Back');
+
+  await phone.tab('Messages');
+  await phone.tap('Waiting in the outbox');
+  expect(screen.getByDisplayValue('Half typed')).toBeTruthy();
+});

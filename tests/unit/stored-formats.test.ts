@@ -1,0 +1,45 @@
+import { expect, it } from 'vitest';
+
+import { userSchema } from '@/features/account/account.logic';
+import { applicationSchema, invitationSchema } from '@/features/applications/application.logic';
+import { waiversSchema } from '@/features/applications/offer.logic';
+import { availabilitySchema } from '@/features/availability/availability.logic';
+import { bookingSchema } from '@/features/bookings/booking.logic';
+import { jobSchema } from '@/features/jobs/job.logic';
+import { messageSchema, threadSchema } from '@/features/messaging/message.logic';
+import { unreadSchema } from '@/features/messaging/unread.logic';
+import { noticeSchema } from '@/features/notifications/notice.logic';
+import { DEFAULT_PREFERENCES, preferencesSchema } from '@/features/notifications/preferences.logic';
+import { purchaseSchema } from '@/features/purchases/purchase.logic';
+import { resumeSchema } from '@/features/resumes/resume.logic';
+import { blockSchema, hiddenSchema } from '@/features/safety/safety.logic';
+import { studioSchema } from '@/features/studios/studio.logic';
+
+import released from '../cases/format-1.json';
+
+// format-1.json is what the first release stored. It is never edited: a later format gets a file of its own.
+
+const SCHEMAS = {
+  users: userSchema,
+  unread: unreadSchema,
+  hidden: hiddenSchema,
+  settings: preferencesSchema,
+  resumes: resumeSchema.transform(({ place, ...resume }) => ({ ...resume, ...place })),
+  studios: studioSchema,
+  jobs: jobSchema,
+  applications: applicationSchema,
+  bookings: bookingSchema,
+  invitations: invitationSchema,
+  availability: availabilitySchema,
+  waivers: waiversSchema,
+  threads: threadSchema,
+  messages: messageSchema,
+  notices: noticeSchema,
+  blocks: blockSchema,
+  purchases: purchaseSchema,
+};
+
+it.each(Object.entries(released.firestore))('opens %s with its values unchanged', (path, row) => {
+  const [collection, id] = path.split('/').slice(-2);
+  expect({ ...DEFAULT_PREFERENCES, ...row }).toMatchObject((SCHEMAS[collection] ?? SCHEMAS[id]).parse(row));
+});
