@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { getAuth } from 'firebase-admin/auth';
 
 import { JPEG_PREFIX } from '@/features/photos/photo.logic';
 import { SAMPLE_PASSWORD } from '@/scripts/sample/people';
@@ -97,6 +98,19 @@ test('signing out warns of unsent work, leaves nothing behind, and takes the pus
   await expect.poll(() => pushesTo(hannah)).toHaveLength(1);
   expect(await pushesTo(maya)).toEqual([]);
   expect(await phone.stored()).not.toMatch(new RegExp(`${maya.id}|A private`));
+});
+
+test('a phone that was offline when its account was deleted forgets the saved lists', async ({
+  openPhone,
+}) => {
+  const maya = await addInstructor();
+  const phone = await openPhone(maya);
+  await expect.poll(phone.stored).toContain(maya.name);
+  await phone.page.goto('about:blank');
+  await getAuth().deleteUser(maya.id);
+  await phone.page.goto('/');
+  await phone.sees('Pilates work that fits your week');
+  await expect.poll(phone.stored).not.toContain(maya.name);
 });
 
 test('a website of javascript: is neither saved nor offered as a link', async ({ openPhone }) => {

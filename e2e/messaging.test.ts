@@ -2,24 +2,12 @@ import { expect } from '@playwright/test';
 
 import { MINUTE } from '@/features/dates/days.logic';
 import { threadIdOf } from '@/features/messaging/message.logic';
-import { totalUnread, unreadCounts, unreadPath } from '@/features/messaging/unread.logic';
 import { registerDevice } from '@/functions/src/notifications/devices';
 import { withoutTriggers } from '@/scripts/local/emulator-data';
-import {
-  addInstructor,
-  addMessage,
-  addStudio,
-  type Person,
-  pushesTo,
-  stored,
-  storedIn,
-} from '@/tests/support/world';
+import { addInstructor, addMessage, addStudio, pushesTo, storedIn, unreadOf } from '@/tests/support/world';
 
 import { iconBadge, test } from './support/fixtures';
 import { openThread } from './support/steps';
-
-const unreadOf = async ({ id }: Person) =>
-  totalUnread(unreadCounts((await stored(unreadPath(id)))?.threads ?? {}));
 
 test('a first message, sent offline before closing the app, makes one thread, one message, one unread and one push', async ({
   openPhone,

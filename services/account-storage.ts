@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { keepQueriesIn } from './kept-queries';
+import { reportProblem } from './crash-reports';
+import { CACHE_KEY, keepQueriesIn } from './kept-queries';
 import { queryClient } from './query-cache';
 
 const stores: { load(): unknown; reset(): void }[] = [];
@@ -34,7 +35,9 @@ export function createAccountStore<State extends object>(name: string, initial: 
   return store;
 }
 
+/** A session that ended by itself, as after a password reset, keeps its unsent work but none of the server's data. */
 export function closeAccountStorage() {
+  if (openUserId) storageOf(openUserId).removeItem(CACHE_KEY).catch(reportProblem);
   openUserId = null;
   stopKeepingQueries();
   queryClient.clear();

@@ -14,6 +14,7 @@ const MAX_BYTES = 1_800_000;
 
 /** Raise this when a cached shape changes. The cache holds nothing that the server lacks. */
 const CACHE_FORMAT = '1';
+export const CACHE_KEY = 'cache';
 
 const sizes = new WeakMap<object, number>();
 
@@ -42,7 +43,7 @@ function serializeWhatFits(client: PersistedClient) {
 
 /** Restores the last lists and documents, and keeps saving them. Resolves to a function that stops. */
 export async function keepQueriesIn(storage: AsyncStorage<string>) {
-  const persister = createAsyncStoragePersister({ storage, key: 'cache', serialize: serializeWhatFits });
+  const persister = createAsyncStoragePersister({ storage, key: CACHE_KEY, serialize: serializeWhatFits });
   const options = { queryClient, persister, buster: CACHE_FORMAT };
   await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(reportProblem);
   return persistQueryClientSubscribe({

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
 import type { Role } from '@/features/account/account.logic';
+import type { Entry } from '@/features/calendar/calendar.logic';
 import { zoneSchema } from '@/features/dates/date-schemas.logic';
-import { addDays } from '@/features/dates/days.logic';
-import { classSetSchema } from '@/features/timetable/classes.logic';
+import { addDays, type DateRange } from '@/features/dates/days.logic';
+import { classesIn, classSetSchema } from '@/features/timetable/classes.logic';
 import { idSchema } from '@/features/validation/rules.logic';
+import { text } from '@/localization';
 import { defineCall } from '@/services/call.logic';
 import type { Filter, QuerySpec } from '@/services/query.logic';
 
@@ -23,6 +25,19 @@ export const bookingSchema = z.object({
 });
 
 export type Booking = z.infer<typeof bookingSchema>;
+
+/** `otherSide` is the name that goes beside each class. */
+export const bookedEntries = (bookings: Booking[], range: DateRange, otherSide: `${Role}Name`) =>
+  bookings.flatMap(({ classes, zone, jobId, jobTitle: title, [otherSide]: name }) =>
+    classesIn(classes, zone, range).map((time): Entry => ({
+      kind: 'booked',
+      time,
+      zone,
+      jobId,
+      title,
+      detail: name || text.common.deletedUser,
+    })),
+  );
 
 /** Two days' margin takes in classes that another zone dates earlier, or that run past midnight. */
 const bookingsFrom = (from: string, whose: Filter, limit: number): QuerySpec => ({

@@ -1,24 +1,14 @@
-import type { Booking } from '@/features/bookings/booking.logic';
+import { bookedEntries, type Booking } from '@/features/bookings/booking.logic';
 import { type CalendarDay, entriesByDate, type Entry } from '@/features/calendar/calendar.logic';
 import { type DateRange, datesIn } from '@/features/dates/days.logic';
 import { openClasses, openClassSet } from '@/features/jobs/job-classes.logic';
 import type { Job } from '@/features/jobs/job.logic';
 import { byStart, classesIn, spanOf } from '@/features/timetable/classes.logic';
-import { text } from '@/localization';
 
 /** A studio's classes: who teaches each, and which are still open. */
 export function coverDays(jobs: Job[], bookings: Booking[], range: DateRange, now: number): CalendarDay[] {
   const byDate = entriesByDate([
-    ...bookings.flatMap(({ classes, zone, jobId, jobTitle, instructorName }) =>
-      classesIn(classes, zone, range).map((time): Entry => ({
-        kind: 'booked',
-        time,
-        zone,
-        jobId,
-        title: jobTitle,
-        detail: instructorName || text.common.deletedUser,
-      })),
-    ),
+    ...bookedEntries(bookings, range, 'instructorName'),
     ...jobs.flatMap((job) =>
       openClasses(job, now, range).map((time): Entry => ({
         kind: 'uncovered',

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { dayNumber } from '@/features/dates/days.logic';
 import { clockIn } from '@/features/dates/zones.logic';
 import { listingCells } from '@/features/places/cells.logic';
-import { placeOf, placeSchema } from '@/features/places/place.logic';
+import { placeSchema } from '@/features/places/place.logic';
 import { APPARATUS, JOB_TYPES } from '@/features/teaching/teaching.logic';
 import { classSetSchema, upcoming } from '@/features/timetable/classes.logic';
 import { checkTimetable, classSetOf, datedSchema, datesOf } from '@/features/timetable/timetable.logic';
@@ -76,27 +76,7 @@ export const CLOSED = { status: 'closed', listed: false };
 /** What only the server changes, as every job starts. */
 export const UNTOUCHED_BY_SERVER = { featured: false, featuredUntil: null, counts: {}, taken: [] };
 
-export const jobFormOf = ({
-  title,
-  type,
-  description,
-  payText,
-  apparatus,
-  startDate,
-  endDate,
-  timetable,
-  ...job
-}: Job): JobForm => ({
-  title,
-  type,
-  description,
-  payText,
-  apparatus,
-  startDate,
-  endDate,
-  timetable,
-  place: placeOf(job),
-});
+export const jobFormOf = (job: Job): JobForm => jobDraftSchema.parse({ ...job, place: job });
 
 export function storedJobFields({ place, ...terms }: JobForm) {
   const { from, to } = datesOf(terms);

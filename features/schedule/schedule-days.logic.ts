@@ -1,7 +1,7 @@
 import { type Application, type Invitation, isPending } from '@/features/applications/application.logic';
 import type { Diary, Routine } from '@/features/availability/diary.logic';
 import type { Fit } from '@/features/availability/fit.logic';
-import type { Booking } from '@/features/bookings/booking.logic';
+import { bookedEntries, type Booking } from '@/features/bookings/booking.logic';
 import { type CalendarDay, entriesByDate, type Entry } from '@/features/calendar/calendar.logic';
 import { type DateRange, datesIn, inRange, rangesOverlap, sharedRange } from '@/features/dates/days.logic';
 import { openClasses, openClassSet } from '@/features/jobs/job-classes.logic';
@@ -9,7 +9,7 @@ import { calendarJobsQuery } from '@/features/jobs/job-queries.logic';
 import type { Job } from '@/features/jobs/job.logic';
 import { isInside } from '@/features/places/cells.logic';
 import { intersect } from '@/features/timetable/class-sets.logic';
-import { classesIn, type ClassTime, hasClass } from '@/features/timetable/classes.logic';
+import { type ClassTime, hasClass } from '@/features/timetable/classes.logic';
 import { datesOf } from '@/features/timetable/timetable.logic';
 import { text } from '@/localization';
 
@@ -65,16 +65,7 @@ export function scheduleDays(
 
   const dates = datesIn(range);
   const byDate = entriesByDate([
-    ...bookings.flatMap(({ classes, zone, jobId, jobTitle, studioName }) =>
-      classesIn(classes, zone, range).map((time): Entry => ({
-        kind: 'booked',
-        time,
-        zone,
-        jobId,
-        title: jobTitle,
-        detail: studioName,
-      })),
-    ),
+    ...bookedEntries(bookings, range, 'studioName'),
     ...dates
       .flatMap((date) => diary.on(date).outside)
       .map((time): Entry => ({

@@ -1,8 +1,8 @@
 import { common, counted } from './common';
 
 export const schedule = {
-  load: (booked: string, planned: string | null, cap: string | null, week: string) =>
-    `${booked} booked${planned ? ` and ${planned} planned` : ''}${cap ? ` of your ${cap} cap` : ''} · ${week}`,
+  load: (booked: string, planned: string | null, cap: string | null) =>
+    `${booked} booked${planned ? ` and ${planned} planned` : ''}${cap ? ` of your ${cap} cap` : ''}`,
   changeHours: 'Change this day’s hours',
   looking: 'Looking for openings…',
   openingsFailed: 'Openings could not be loaded, so only your own classes are shown.',

@@ -1,7 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { HOUR } from '@/features/dates/days.logic';
-import { totalUnread, unreadCounts, unreadPath } from '@/features/messaging/unread.logic';
 import { hiddenPath } from '@/features/safety/safety.logic';
 import { pairId } from '@/features/validation/rules.logic';
 import { db } from '@/functions/src/database';
@@ -20,6 +19,7 @@ import {
   pushesTo,
   stored,
   storedIn,
+  unreadOf,
 } from '@/tests/support/world';
 
 let maya: Person, studio: Person;
@@ -32,7 +32,7 @@ beforeEach(async () => {
 const tokenNamed = (word: string) => `ExponentPushToken[${word}-${Date.now()}]`;
 const register = (person: Person, token = tokenNamed('phone')) => registerDevice.run({ token }, person);
 const send = async (words?: string, to = maya) => announceMessage(await addMessage(studio, to, words));
-const unread = async () => totalUnread(unreadCounts((await stored(unreadPath(maya.id)))?.threads ?? {}));
+const unread = () => unreadOf(maya);
 
 describe('a message', () => {
   it('makes one thread, one unread and one push, however often its trigger runs', async () => {

@@ -5,6 +5,7 @@ import type { Availability } from '@/features/availability/availability.logic';
 import { openClassSet } from '@/features/jobs/job-classes.logic';
 import { type Job, type JobForm, jobSchema } from '@/features/jobs/job.logic';
 import { messageSchema, threadIdOf } from '@/features/messaging/message.logic';
+import { totalUnread, unreadCounts, unreadPath } from '@/features/messaging/unread.logic';
 import { noticeSchema, noticesQuery, noticeText } from '@/features/notifications/notice.logic';
 import type { Resume } from '@/features/resumes/resume.logic';
 import type { ClassSet } from '@/features/timetable/classes.logic';
@@ -124,6 +125,9 @@ export const storedIn = async (path: string) =>
 /** Oldest first, in the words that the user reads. */
 export const noticesOf = async ({ id }: Person) =>
   (await readList(readerOf(), noticesQuery(id), noticeSchema)).map(noticeText).reverse();
+
+export const unreadOf = async ({ id }: Person) =>
+  totalUnread(unreadCounts((await stored(unreadPath(id)))?.threads ?? {}));
 
 /** What the push stand-in has accepted for an account. */
 export async function pushesTo({ id }: Person) {

@@ -14,7 +14,6 @@ import { useReleaseWhenAway } from '@/features/bookings/use-bookings';
 import { Calendar } from '@/features/calendar/components/Calendar';
 import { useCalendarPosition } from '@/features/calendar/use-calendar-position';
 import { useFormats, useNow } from '@/features/dates/clock-store';
-import { addDays } from '@/features/dates/days.logic';
 import { rememberJob } from '@/features/jobs/use-jobs';
 import { describeDates } from '@/features/timetable/slot-groups.logic';
 import { mapLoaded } from '@/hooks/loadable.logic';
@@ -70,7 +69,7 @@ export function MySchedule({
 
   const summary = (
     <>
-      {diary && <WeekLoad diary={diary} date={view === 'week' ? addDays(position.week.from, 3) : date} />}
+      {diary && <WeekLoad diary={diary} shown={view === 'week' ? position.week : { from: date, to: date }} />}
       {openings.status === 'failed' && (
         <Callout tone="warning" message={text.schedule.openingsFailed}>
           <Button look="bare" label={text.common.retry} onPress={openings.retry} />

@@ -62,11 +62,7 @@ export function PlanWeek({ week, openings, runs, range, onOpenJob }: Props) {
         atStart={shown.from <= range.from}
         atEnd={shown.to >= range.to}
       />
-      <WeekLoad
-        diary={week.diary}
-        date={addDays(shown.from, 3)}
-        planned={runs.flatMap((run) => run.classes)}
-      />
+      <WeekLoad diary={week.diary} shown={shown} planned={runs.flatMap((run) => run.classes)} />
       <WeekGrid days={days} onOpenJob={onOpenJob} onOpenDay={setOpenedDate} />
       {opened && (
         <Sheet title={formats.longDay(opened.date)} onClose={() => setOpenedDate(null)}>
