@@ -4,7 +4,7 @@ import { reconnectNow, requireConnection } from './connectivity';
 import { withDeadline } from './deadline';
 import type { Feed } from './feeds';
 
-export const CACHE_LIFE = 21 * 24 * 60 * 60_000;
+const CACHE_LIFE = 21 * 24 * 60 * 60_000;
 
 export const queryClient = new QueryClient({
   defaultOptions: {

@@ -3,7 +3,7 @@ type Driver = Record<'tab', (name: string) => Promise<unknown>> &
   Record<'tap' | 'tapFirst' | 'sees', (...names: (string | RegExp)[]) => Promise<unknown>>;
 
 /** Called on each screen and sheet, once it has been opened. */
-export type Visit = (name: string) => Promise<unknown>;
+type Visit = (name: string) => Promise<unknown>;
 type Stop = [name: string, go: (phone: Driver) => Promise<unknown>];
 
 const tourOf = (stops: Stop[]) => async (phone: Driver, visit: Visit) => {

@@ -9,7 +9,7 @@ import { Refusal } from '@/services/failure.logic';
 import { type Application, newApplication } from './application.logic';
 import { type Waivers, waiversPath } from './offer.logic';
 
-export type Proposal = { offer: ClassSet; waivers: Waivers };
+type Proposal = { offer: ClassSet; waivers: Waivers };
 
 /** Resolves to false, and changes nothing, if she has applied already. */
 export const applyTo = (

@@ -32,7 +32,7 @@ export type Routine = Omit<Availability, 'home' | 'trips' | 'discoverable'> & {
 export type Engagement = { studioId: string; zone: string; classes: ClassSet };
 
 /** A class that she teaches. Outside the app, it has no studio. */
-export type BusyTime = ClassTime & { studioId: string | null };
+type BusyTime = ClassTime & { studioId: string | null };
 
 /** Reads her routine and engagements date by date. Each date is worked out once, when first asked for. */
 export function createDiary(routine: Routine, engagements: Engagement[]) {

@@ -12,7 +12,7 @@ export const ENTRY_KINDS = [
   'uncovered',
   'opening',
 ] as const;
-export type EntryKind = (typeof ENTRY_KINDS)[number];
+type EntryKind = (typeof ENTRY_KINDS)[number];
 export type Mark = EntryKind | 'off';
 
 export type Entry = {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { idSchema, pairId, textSchema } from '@/features/validation/rules.logic';
 import { PAGE_SIZE, type QuerySpec } from '@/services/query.logic';
 
-export const MAX_MESSAGE_LENGTH = 2000;
+const MAX_MESSAGE_LENGTH = 2000;
 const PREVIEW_LENGTH = 160;
 
 export const messageTextSchema = textSchema(1, MAX_MESSAGE_LENGTH);

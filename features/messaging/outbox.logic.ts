@@ -1,6 +1,6 @@
 export type Outgoing = { clientId: string; threadId: string; text: string; refused: boolean };
 
-export type OutboxStore = {
+type OutboxStore = {
   getState(): { messages: Outgoing[] };
   setState(change: (state: { messages: Outgoing[] }) => { messages: Outgoing[] }): unknown;
 };

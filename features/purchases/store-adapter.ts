@@ -5,7 +5,7 @@ import { settings } from '@/services/settings';
 import type { Receipt } from './purchase.logic';
 import { testStoreAdapter } from './test-store';
 
-export type PurchaseResult =
+type PurchaseResult =
   { status: 'purchased'; transactionId: string } | { status: 'pending' | 'cancelled' | 'failed' };
 
 /** The contract for the native module `StoreBilling`. docs/purchases.md describes each member. */

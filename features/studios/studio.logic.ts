@@ -36,7 +36,7 @@ export const studioFormSchema = profileSchema.extend({
 export const studioSchema = profileSchema.extend({ ...placeSchema.shape, id: idSchema });
 
 export type Studio = z.infer<typeof studioSchema>;
-export type StudioForm = z.input<typeof studioFormSchema>;
+type StudioForm = z.input<typeof studioFormSchema>;
 
 export function studioFormOf(studio: Studio | null): StudioForm {
   if (!studio) return { name: '', logoUrl: null, about: '', apparatus: [], website: '', place: null };

@@ -107,7 +107,7 @@ export const within = (set: ClassSet, range: DateRange): ClassSet =>
     .map((series) => ({ ...series, ...sharedRange(range, { from: series.from, to: series.to ?? OPEN_END }) }))
     .filter(hasAnyClass);
 
-export const isOpenEnded = (set: ClassSet) => set.some((series) => series.to === null);
+const isOpenEnded = (set: ClassSet) => set.some((series) => series.to === null);
 
 /** From the first class to the last, or to `OPEN_END`. */
 export const spanOf = (set: ClassSet): DateRange => ({

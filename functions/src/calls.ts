@@ -16,7 +16,7 @@ export async function activeUser(reader: Reader, userId: string) {
   return user?.role && user.deletedAt === null ? { ...user, role: user.role } : null;
 }
 
-export type Caller = NonNullable<Awaited<ReturnType<typeof activeUser>>>;
+type Caller = NonNullable<Awaited<ReturnType<typeof activeUser>>>;
 
 /** Answers anyone, signed in or not. */
 export const answerAnyone = <Input, Output>(

@@ -36,7 +36,7 @@ export const freshId = (name: string) =>
     .replace(/[^a-z0-9]/g, '')
     .slice(0, 12)}x${randomBytes(4).toString('hex')}`;
 
-export async function addPerson(name: string, role: Role) {
+async function addPerson(name: string, role: Role) {
   const account = await addAccount(freshId(name), role);
   return { ...account, name, uid: account.id, token: {} };
 }

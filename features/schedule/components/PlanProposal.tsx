@@ -28,7 +28,7 @@ import type { Week } from '../use-week';
 import { ApplyToAllSheet } from './ApplyToAllSheet';
 import { PlanWeek } from './PlanWeek';
 
-export type PlanLinks = {
+type PlanLinks = {
   onOpenJob(jobId: string): void;
   onEditAvailability(): void;
   onEditResume(): void;
