@@ -22,12 +22,10 @@ const minutes = fc.constantFrom(30, 50, 60, 150);
 const studio = fc.constantFrom('a', 'b', 'c');
 const window = fc.oneof(
   fc.constant({ from: '00:00', to: '24:00' }),
-  fc
-    .uniqueArray(fc.nat(24), { minLength: 2, maxLength: 2 })
-    .map((ends) => ({
-      from: timeOfMinute(60 * Math.min(...ends)),
-      to: timeOfMinute(60 * Math.max(...ends)),
-    })),
+  fc.uniqueArray(fc.nat(24), { minLength: 2, maxLength: 2 }).map((ends) => ({
+    from: timeOfMinute(60 * Math.min(...ends)),
+    to: timeOfMinute(60 * Math.max(...ends)),
+  })),
 );
 
 /** `crowded` packs the jobs into two mornings of open hours, so that a plan has to choose. */
