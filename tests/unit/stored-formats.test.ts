@@ -19,9 +19,9 @@ import released from '../cases/format-1.json';
 
 // format-1.json is what the first release stored. It is never edited: a later format gets a file of its own.
 
-/** Stored for queries, rules and support. The app does not read these back. */
+/** The id is part of the path. The rest is stored for queries, rules and support, and not read back. */
 const BOOKKEEPING =
-  /At$|^(authId|email|userId|clientId|memberIds|productId|status|cells|reach|firstDate|lastDate|jobOpen)$/;
+  /At$|^(id|authId|email|userId|clientId|memberIds|productId|status|cells|reach|firstDate|lastDate|jobOpen)$/;
 
 const SCHEMAS = {
   users: userSchema,
