@@ -70,7 +70,8 @@ module.exports = defineConfig([
           zones: [
             ...oneWay(LAYERS),
             ...oneWay(FEATURES.map((name) => `features/${name}`)),
-            { target: LAYERS, from: ['functions', 'scripts', 'tests'] },
+            { target: LAYERS, from: 'functions' },
+            { target: [...LAYERS, 'functions'], from: ['dev', 'scripts', 'tests'] },
           ],
         },
       ],
@@ -86,7 +87,7 @@ module.exports = defineConfig([
   {
     files: ['**/*.logic.ts'],
     rules: forbid(
-      '^(?!zod$|moment-timezone$|@/localization|.*\\.logic$|.*\\.json$)',
+      '^(?!zod$|moment$|moment-timezone/moment-timezone$|@/localization|.*\\.logic$|.*\\.json$)',
       'Logic files also run on the server, so they import only other logic.',
     ),
   },

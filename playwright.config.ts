@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { BROWSER_FLAGS } from '@/scripts/local/test-services';
+import { BROWSER_FLAGS } from '@/dev/local/test-services';
 
 export default defineConfig({
   testDir: 'e2e',

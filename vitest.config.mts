@@ -22,6 +22,7 @@ export default defineConfig({
       project('rules', ['tests/rules/*.test.ts']),
       // Under another project id no trigger fires, so each test calls the handlers that it means to.
       project('server', ['tests/server/*.test.ts'], { env: { GCLOUD_PROJECT: 'demo-server' } }),
+      project('bundles', ['tests/bundles.test.ts'], { hookTimeout: 900_000 }),
       project('indexes', ['tests/indexes.test.ts']),
     ],
   },

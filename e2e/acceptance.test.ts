@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { DAY } from '@/features/dates/days.logic';
 import { CLOSED } from '@/features/jobs/job.logic';
 import { unreadPath } from '@/features/messaging/unread.logic';
-import { CITIES, SAMPLE_PASSWORD } from '@/scripts/sample/people';
+import { CITIES, SAMPLE_PASSWORD } from '@/dev/sample/people';
 import { dayOfWeek, MONDAY } from '@/tests/support/dates';
 import {
   addApplication,

@@ -1,8 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
-import { loadSampleData } from '@/scripts/local/emulator-data';
-import { SAMPLE_SIGN_INS } from '@/scripts/sample/people';
+import { loadSampleData } from '@/dev/local/emulator-data';
+import { SAMPLE_SIGN_INS } from '@/dev/sample/people';
 
 import { test } from './support/fixtures';
 import { instructorTour, signedOutTour, studioTour } from './support/tour';

@@ -2,8 +2,8 @@ import { expect } from '@playwright/test';
 
 import { MINUTE } from '@/features/dates/days.logic';
 import { db } from '@/functions/src/database';
-import { withoutTriggers } from '@/scripts/local/emulator-data';
-import { jobRecord } from '@/scripts/sample/records';
+import { withoutTriggers } from '@/dev/local/emulator-data';
+import { jobRecord } from '@/dev/sample/records';
 import { block, dayOfWeek } from '@/tests/support/dates';
 import { addInstructor, addJob, addStudio } from '@/tests/support/world';
 

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { MINUTE } from '@/features/dates/days.logic';
 import { threadIdOf } from '@/features/messaging/message.logic';
 import { registerDevice } from '@/functions/src/notifications/devices';
-import { withoutTriggers } from '@/scripts/local/emulator-data';
+import { withoutTriggers } from '@/dev/local/emulator-data';
 import { addInstructor, addMessage, addStudio, pushesTo, storedIn, unreadOf } from '@/tests/support/world';
 
 import { iconBadge, test } from './support/fixtures';

@@ -3,8 +3,8 @@ import { expect } from '@playwright/test';
 import { addDays, WEEKDAYS } from '@/features/dates/days.logic';
 import { dateIn } from '@/features/dates/zones.logic';
 import { countClasses } from '@/features/timetable/classes.logic';
-import { CITIES } from '@/scripts/sample/people';
-import { weeklyAt } from '@/scripts/sample/records';
+import { CITIES } from '@/dev/sample/people';
+import { weeklyAt } from '@/dev/sample/records';
 import { block, dayOfWeek, MONDAY, only } from '@/tests/support/dates';
 import { addHire, addInstructor, addJob, addStudio, readJob, stored, storedIn } from '@/tests/support/world';
 

@@ -2,9 +2,6 @@ import { parseArgs } from 'node:util';
 
 import { ROLES } from '@/features/account/account.logic';
 
-import { localPorts, pointAt } from './local/addresses';
-import { runScript } from './local/processes';
-
 const USAGE = `Usage: npm run support -- --project ID COMMAND
 
   reports                        List the 200 newest reports
@@ -14,14 +11,17 @@ const USAGE = `Usage: npm run support -- --project ID COMMAND
 
 A project whose id starts with "demo-" means the running demo.`;
 
-runScript(async () => {
+async function run() {
   const { values, positionals } = parseArgs({
     options: { project: { type: 'string' } },
     allowPositionals: true,
   });
   const [command, subject, newRole] = positionals;
   if (!values.project) throw new Error(USAGE);
-  if (values.project.startsWith('demo-')) pointAt(localPorts());
+  if (values.project.startsWith('demo-')) {
+    const { localPorts, pointAt } = await import('@/dev/local/addresses');
+    pointAt(localPorts());
+  }
   process.env.GCLOUD_PROJECT = values.project;
 
   const support = await import('@/functions/src/support');
@@ -34,4 +34,9 @@ runScript(async () => {
   else if (command === 'take-down-account' && subject) await support.takeDownAccount(subject);
   else throw new Error(USAGE);
   console.log('Done.');
+}
+
+run().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
 });

@@ -2,7 +2,7 @@ import { initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 
-import { LOOPBACK } from '@/scripts/local/addresses';
+import { LOOPBACK } from '@/dev/local/addresses';
 
 setLogLevel('silent');
 

@@ -10,7 +10,7 @@ import { threadIdOf } from '@/features/messaging/message.logic';
 import { createOutboxSender, type Outgoing } from '@/features/messaging/outbox.logic';
 import { seededRandom } from '@/features/schedule/seeded-random.logic';
 import { db } from '@/functions/src/database';
-import { LOOPBACK } from '@/scripts/local/addresses';
+import { LOOPBACK } from '@/dev/local/addresses';
 import { addInstructor, addStudio } from '@/tests/support/world';
 
 import { connectAs, FIRESTORE_PORT } from './client';

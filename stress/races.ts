@@ -3,7 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 import { timeOfMinute } from '@/features/dates/days.logic';
 import type { Job } from '@/features/jobs/job.logic';
 import { classSetOf } from '@/features/timetable/timetable.logic';
-import { weeklyAt } from '@/scripts/sample/records';
+import { weeklyAt } from '@/dev/sample/records';
 import { block } from '@/tests/support/dates';
 import { addApplication, addInstructor, addJob, addStudio, type Person } from '@/tests/support/world';
 

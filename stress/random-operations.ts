@@ -2,7 +2,7 @@ import { weeksFrom } from '@/features/dates/days.logic';
 import { pickerFrom, seededRandom } from '@/features/schedule/seeded-random.logic';
 import { within } from '@/features/timetable/classes.logic';
 import { classSetOf } from '@/features/timetable/timetable.logic';
-import { weeklyAt } from '@/scripts/sample/records';
+import { weeklyAt } from '@/dev/sample/records';
 import { block, dayOfWeek } from '@/tests/support/dates';
 import { addApplication, addInstructor, addJob, addStudio, readJob } from '@/tests/support/world';
 

@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 
-import { runScript, stopEverything } from '@/scripts/local/processes';
+import { runScript, stopEverything } from '@/dev/local/processes';
 
 runScript(async () => {
   const { short } = parseArgs({ options: { short: { type: 'boolean' } } }).values;

@@ -4,7 +4,7 @@ import { jobListQuery } from '@/features/jobs/job-queries.logic';
 import { studioSearch } from '@/features/studios/studio.logic';
 import declared from '@/firestore.indexes.json';
 import { readerOf } from '@/functions/src/database';
-import { PROJECT } from '@/scripts/local/addresses';
+import { PROJECT } from '@/dev/local/addresses';
 
 type Field = { fieldPath: string; order?: string; arrayConfig?: string };
 

@@ -1,48 +1,40 @@
-import { StyleSheet, View } from 'react-native';
+import { Pressable, Switch } from 'react-native';
 
-import { CORNER } from '@/constants/tokens';
+import { PALETTES, TOUCH_TARGET } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
 import type { FieldProps } from '@/hooks/use-schema-form';
 
 import { Caption } from '../primitives/Caption';
 import { Inline } from '../primitives/Layout';
-import { Tappable } from '../primitives/Tappable';
 import { FieldFrame } from './FieldFrame';
 
-export function SwitchField({
-  label,
-  hint,
-  value,
-  onChange,
-  error,
-}: FieldProps<boolean> & { label: string; hint?: string }) {
+// The web build has a colour of its own for the thumb when on.
+const THUMB = { thumbColor: PALETTES.light.card, activeThumbColor: PALETTES.light.card };
+
+type Props = FieldProps<boolean> & { label: string; hint?: string };
+
+export function SwitchField({ label, hint, value, onChange, error }: Props) {
   const palette = usePalette();
-  // Drawn here so that the whole row is one control, which the platform's switch cannot sit inside.
-  const track = {
-    backgroundColor: value ? palette.accent : palette.outline,
-    alignItems: value ? 'flex-end' : 'flex-start',
-  } as const;
   return (
     <FieldFrame error={error}>
-      <Tappable
-        role="switch"
-        aria-label={label}
-        aria-checked={value}
-        accessibilityHint={hint}
-        onPress={() => onChange(!value)}
-      >
-        <Inline gap="snug">
+      <Inline gap="snug">
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => onChange(!value)}
+          style={{ flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET }}
+        >
           <Caption title={label} detail={hint} />
-          <View style={[styles.track, track]}>
-            <View style={[styles.thumb, { backgroundColor: palette.card }]} />
-          </View>
-        </Inline>
-      </Tappable>
+        </Pressable>
+        <Switch
+          aria-label={label}
+          value={value}
+          onValueChange={onChange}
+          trackColor={{ false: palette.outline, true: palette.accent }}
+          ios_backgroundColor={palette.outline}
+          {...THUMB}
+        />
+      </Inline>
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  track: { width: 50, padding: 3, borderRadius: CORNER.pill },
-  thumb: { width: 24, height: 24, borderRadius: CORNER.pill },
-});

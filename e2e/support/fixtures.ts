@@ -1,6 +1,6 @@
 import { type BrowserContext, type BrowserContextOptions, expect, test as base } from '@playwright/test';
 
-import { clearDatabase } from '@/scripts/local/emulator-data';
+import { clearDatabase } from '@/dev/local/emulator-data';
 
 import { Phone } from './phone';
 

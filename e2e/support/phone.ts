@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { SAMPLE_PASSWORD } from '@/scripts/sample/people';
+import { SAMPLE_PASSWORD } from '@/dev/sample/people';
 
 type Name = string | RegExp;
 

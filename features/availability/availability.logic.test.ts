@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { CITIES } from '@/scripts/sample/people';
+import { CITIES } from '@/dev/sample/people';
 import { dayOfWeek, MONDAY, only } from '@/tests/support/dates';
 import { problemsWith } from '@/tests/support/jobs';
 

@@ -1,10 +1,10 @@
-import moment from 'moment-timezone';
+import moment from 'moment';
 
 import { text } from '@/localization';
 
 import { type DateRange, MINUTE, minuteOfDay } from './days.logic';
 import { memo } from './memo.logic';
-import { clockIn, dateIn, isKnownZone } from './zones.logic';
+import { clockIn, dateIn, guessZone, isKnownZone } from './zones.logic';
 
 type DeviceCalendar = { locale: string; firstWeekday: number; uses24Hours: boolean; zone: string };
 
@@ -18,7 +18,7 @@ const datePattern = (pattern: string) => memo((date: string) => moment.utc(date)
 /** English names, with the device's date order, clock and week start. */
 export function createFormats({ locale, firstWeekday, uses24Hours, zone: named }: DeviceCalendar) {
   // By name, since Hermes keeps its local time in the zone that the app started in.
-  const deviceZone = isKnownZone(named) ? named : moment.tz.guess();
+  const deviceZone = isKnownZone(named) ? named : guessZone();
   const monthFirst = putsMonthFirst(locale);
   const dayAndMonth = monthFirst ? 'MMM D' : 'D MMM';
   const clock = uses24Hours ? 'HH:mm' : 'h:mm A';

@@ -1,8 +1,13 @@
-import moment from 'moment-timezone';
+import moment from 'moment-timezone/moment-timezone';
 
+import zoneTable from './data/zones.json';
 import { dateOfDay, DAY, MINUTE } from './days.logic';
 import { memo } from './memo.logic';
 
+// The library's own table spans centuries, and is ten times the size.
+moment.tz.load(zoneTable);
+
+export const guessZone = () => moment.tz.guess();
 export const isKnownZone = (zone: string) => moment.tz.zone(zone) !== null;
 
 /** Searches the zone's offset table once per day, and again only on a day when the clocks change. */

@@ -4,7 +4,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { createMemoryStore } from '@/bench/memory-store';
 import { MINUTE } from '@/features/dates/days.logic';
 import { distanceKm, distanceLabel, RADII_KM } from '@/features/places/place.logic';
-import { CITIES } from '@/scripts/sample/people';
+import { CITIES } from '@/dev/sample/people';
 import { type Cursor, type Page, type Row, rowParser, searchPage } from '@/services/query.logic';
 import { block } from '@/tests/support/dates';
 import { jobRow, parsedJob } from '@/tests/support/jobs';

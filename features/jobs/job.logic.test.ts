@@ -4,8 +4,8 @@ import { addDays } from '@/features/dates/days.logic';
 import { union } from '@/features/timetable/class-sets.logic';
 import { within } from '@/features/timetable/classes.logic';
 import { classSetOf } from '@/features/timetable/timetable.logic';
-import { CITIES } from '@/scripts/sample/people';
-import { sampleJobForm, weeklyAt } from '@/scripts/sample/records';
+import { CITIES } from '@/dev/sample/people';
+import { sampleJobForm, weeklyAt } from '@/dev/sample/records';
 import { block, dayOfWeek, MONDAY, only } from '@/tests/support/dates';
 import { parsedJob, problemsWith } from '@/tests/support/jobs';
 

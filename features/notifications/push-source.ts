@@ -5,7 +5,7 @@ import { withDeadline } from '@/services/deadline';
 import { callServer } from '@/services/server-calls';
 
 import { forgetDeviceCall, registerDeviceCall } from './preferences.logic';
-import { readPushToken } from './push-device';
+import { readPushToken } from './push-token';
 
 const REGISTERED_KEY = 'device/pushToken';
 

@@ -6,8 +6,9 @@ import { useBackgroundTask } from '@/hooks/use-background-task';
 import { reportProblem } from '@/services/crash-reports';
 import { queryClient } from '@/services/query-cache';
 
-import { clearDeliveredPushes, isPushAllowed, requestPushPermission, setIconBadge } from './push-device';
+import { clearDeliveredPushes, setIconBadge } from './push-device';
 import { forgetDevice, registerDevice } from './push-source';
+import { isPushAllowed, requestPushPermission } from './push-token';
 
 const permission = queryOptions({
   queryKey: ['pushAllowed'],

@@ -9,7 +9,7 @@ export const FEATURE_DAYS = 7;
 
 /** For Google Play, the transaction id is the purchase token. */
 const receiptSchema = z.object({
-  store: z.enum(['apple', 'google', 'test']),
+  store: z.enum(['apple', 'google']),
   storeTransactionId: z.string().regex(/^\w[\w.:-]{0,2000}$/),
 });
 export type Receipt = z.infer<typeof receiptSchema>;

@@ -1,9 +1,6 @@
 import { requireOptionalNativeModule } from 'expo';
 
-import { settings } from '@/services/settings';
-
 import type { Receipt } from './purchase.logic';
-import { testStoreAdapter } from './test-store';
 
 type PurchaseResult =
   { status: 'purchased'; transactionId: string } | { status: 'pending' | 'cancelled' | 'failed' };
@@ -17,6 +14,4 @@ export type StoreAdapter = {
   finish(transactionId: string): Promise<void>;
 };
 
-export const storeAdapter = settings.emulators
-  ? testStoreAdapter
-  : requireOptionalNativeModule<StoreAdapter>('StoreBilling');
+export const storeAdapter = requireOptionalNativeModule<StoreAdapter>('StoreBilling');

@@ -1,7 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 
 import { createMemoryStore } from '@/bench/memory-store';
-import { resumeRecord } from '@/scripts/sample/records';
+import { resumeRecord } from '@/dev/sample/records';
 import { type Cursor, type Reader, rowParser, searchPage } from '@/services/query.logic';
 
 import { talentSearch } from './talent-search.logic';

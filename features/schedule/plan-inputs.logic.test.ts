@@ -6,8 +6,8 @@ import { HOUR_PRESETS, withWindows } from '@/features/availability/hours.logic';
 import { weeksFrom } from '@/features/dates/days.logic';
 import type { Job } from '@/features/jobs/job.logic';
 import { resumeSchema } from '@/features/resumes/resume.logic';
-import { CITIES } from '@/scripts/sample/people';
-import { applicationRecord, availabilityRecord, resumeRecord } from '@/scripts/sample/records';
+import { CITIES } from '@/dev/sample/people';
+import { applicationRecord, availabilityRecord, resumeRecord } from '@/dev/sample/records';
 import { block, MONDAY } from '@/tests/support/dates';
 import { parsedJob } from '@/tests/support/jobs';
 

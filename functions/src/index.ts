@@ -4,7 +4,6 @@ import {
   onDocumentCreated,
   onDocumentWritten,
 } from 'firebase-functions/firestore';
-import { onCall } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { runWith } from 'firebase-functions/v1';
 
@@ -12,56 +11,27 @@ import { bookingSchema } from '@/features/bookings/booking.logic';
 import { messageSchema } from '@/features/messaging/message.logic';
 import { noticeSchema } from '@/features/notifications/notice.logic';
 
-import { chooseRole } from './account/choose-role';
 import { eraseAccount } from './account/erase';
 import { refreshNameCopies } from './account/name-copies';
-import { routeTo } from './calls';
+import { createApi } from './api';
 import { parseSnapshot } from './database';
 import { alertFreed, alertPublished } from './hiring/alerts';
 import { followApplication } from './hiring/application-changed';
-import { reviewOffers } from './hiring/bookable';
-import { hire } from './hiring/hire';
-import { invite } from './hiring/invite';
-import { moveStage } from './hiring/move-stage';
-import { releaseClasses } from './hiring/release';
-import { whoIsFree } from './hiring/who-is-free';
 import { retireJob, sweepJobs } from './jobs/closing';
-import { editJob } from './jobs/edit-job';
 import { announceMessage } from './messaging/message-sent';
 import { recountUnread } from './messaging/unread';
-import { forgetDevice, registerDevice } from './notifications/devices';
 import { pushNotice } from './notifications/push';
 import { checkPushReceipts } from './notifications/receipts';
 import { storeNamed } from './purchases/stores';
-import { purchaseVerifier } from './purchases/verify-purchase';
 import { applyBlock } from './safety/apply-block';
-import { SERVICE_KEYS, underEmulators } from './settings';
-
-// The emulator would otherwise try to fetch the secret from Google.
-const secrets = underEmulators() ? [] : [SERVICE_KEYS];
+import { secrets } from './settings';
 
 const on = <Path extends string>(document: Path) => ({ document, retry: true, timeoutSeconds: 300 });
 
 const changed = (change: Change<DocumentSnapshot> | undefined, ...fields: string[]) =>
   fields.some((field) => change?.before.get(field) !== change?.after.get(field));
 
-/** One callable serves every call, so that a user waits for one cold start at most. */
-export const api = onCall(
-  { secrets, memory: '512MiB' },
-  routeTo([
-    chooseRole,
-    editJob,
-    moveStage,
-    hire,
-    reviewOffers,
-    releaseClasses,
-    invite,
-    whoIsFree,
-    registerDevice,
-    forgetDevice,
-    purchaseVerifier(storeNamed),
-  ]),
-);
+export const api = createApi(storeNamed);
 
 export const jobWritten = onDocumentWritten(on('jobs/{jobId}'), async ({ data, params }) => {
   if (!changed(data, 'status')) return;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** The one secret: JSON with a part for each outside service, as docs/deploying.md describes. */
-export const SERVICE_KEYS = 'SERVICE_KEYS';
+export const secrets = ['SERVICE_KEYS'];
 
 const serviceKeysSchema = z.object({
   expoAccessToken: z.string().optional(),
@@ -13,8 +13,4 @@ const serviceKeysSchema = z.object({
 
 export type ServiceKeys = Required<z.infer<typeof serviceKeysSchema>>;
 
-export const serviceKeys = () => serviceKeysSchema.parse(JSON.parse(process.env[SERVICE_KEYS] ?? '{}'));
-
-/** No live project can have an id that starts with "demo-". */
-export const underEmulators = () =>
-  process.env.FUNCTIONS_EMULATOR === 'true' && process.env.GCLOUD_PROJECT?.startsWith('demo-') === true;
+export const serviceKeys = () => serviceKeysSchema.parse(JSON.parse(process.env.SERVICE_KEYS ?? '{}'));

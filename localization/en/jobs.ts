@@ -86,10 +86,4 @@ export const purchases = {
     refused: 'The store did not confirm this purchase. If you were charged, contact support.',
     failed: 'The purchase did not go through, and nothing changed.',
   },
-  testPrice: 'test store',
-  testQuestion: {
-    title: 'Test store',
-    body: 'This stands in for the app store. No money is taken.',
-    confirm: 'Buy',
-  },
 };

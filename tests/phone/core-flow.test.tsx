@@ -5,8 +5,8 @@ import { requestPermissionsAsync } from 'expo-notifications';
 import moment from 'moment-timezone';
 import { Platform } from 'react-native';
 
-import { clearDatabase } from '@/scripts/local/emulator-data';
-import { SAMPLE_PASSWORD } from '@/scripts/sample/people';
+import { clearDatabase } from '@/dev/local/emulator-data';
+import { SAMPLE_PASSWORD } from '@/dev/sample/people';
 import { MONDAY } from '@/tests/support/dates';
 
 import { phone } from './driver';

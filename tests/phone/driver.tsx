@@ -2,7 +2,7 @@ import { expect } from '@jest/globals';
 import { configure, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 
 import { App } from '@/navigation/App';
-import { SAMPLE_PASSWORD } from '@/scripts/sample/people';
+import { SAMPLE_PASSWORD } from '@/dev/sample/people';
 
 configure({ asyncUtilTimeout: 40_000 });
 
@@ -35,7 +35,12 @@ export const phone = {
   sees: (words: Name) => first(words, () => front().queryAllByText(words, { exact: false })),
   loaded: () => waitFor(() => expect(front().queryAllByRole('progressbar').length).toBe(0)),
   tab: async (name: string) => fireEvent.press(await screen.findByTestId(`tab-${name}`)),
-  tapFirst: async (name: Name) => void fireEvent.press(await control(name)),
+  async tapFirst(name: Name) {
+    const found = await control(name);
+    if (found.props.accessibilityRole === 'switch')
+      fireEvent(found, 'valueChange', !(found.props.value ?? found.props.on));
+    else fireEvent.press(found);
+  },
   async tap(...names: Name[]) {
     for (const name of names) await phone.tapFirst(name);
   },

@@ -2,8 +2,8 @@ import { expect, it } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
-import { clearDatabase, loadSampleData } from '@/scripts/local/emulator-data';
-import { SAMPLE_SIGN_INS } from '@/scripts/sample/people';
+import { clearDatabase, loadSampleData } from '@/dev/local/emulator-data';
+import { SAMPLE_SIGN_INS } from '@/dev/sample/people';
 
 import released from '../cases/format-1.json';
 import { phone } from './driver';

@@ -4,8 +4,8 @@ import { expect, it } from 'vitest';
 import { WEEKDAYS } from '@/features/dates/days.logic';
 import { CLOSED, storedJobFields } from '@/features/jobs/job.logic';
 import { APPARATUS } from '@/features/teaching/teaching.logic';
-import { CITIES } from '@/scripts/sample/people';
-import { resumeRecord, sampleJobForm, studioRecord } from '@/scripts/sample/records';
+import { CITIES } from '@/dev/sample/people';
+import { resumeRecord, sampleJobForm, studioRecord } from '@/dev/sample/records';
 import { block } from '@/tests/support/dates';
 
 import { JPEG, may, NOW, startOver, store, WRITTEN } from './setting';

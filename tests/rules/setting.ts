@@ -22,7 +22,7 @@ import {
   jobRecord,
   resumeRecord,
   studioRecord,
-} from '@/scripts/sample/records';
+} from '@/dev/sample/records';
 import { block } from '@/tests/support/dates';
 
 setLogLevel('silent');

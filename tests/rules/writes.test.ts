@@ -5,8 +5,8 @@ import { CLOSED } from '@/features/jobs/job.logic';
 import { listingCells } from '@/features/places/cells.logic';
 import { resumeDraftSchema } from '@/features/resumes/resume.logic';
 import { classSetOf } from '@/features/timetable/timetable.logic';
-import { CITIES } from '@/scripts/sample/people';
-import { weeklyAt } from '@/scripts/sample/records';
+import { CITIES } from '@/dev/sample/people';
+import { weeklyAt } from '@/dev/sample/records';
 import { block, MONDAY } from '@/tests/support/dates';
 
 import { EARLIER, JPEG, may, NOW, startOver, WRITTEN } from './setting';

@@ -17,7 +17,7 @@ import { editJob } from '@/functions/src/jobs/edit-job';
 import { announceMessage } from '@/functions/src/messaging/message-sent';
 import { registerDevice } from '@/functions/src/notifications/devices';
 import { changeRole, newestReports, takeDownAccount, takeDownJob } from '@/functions/src/support';
-import { clearDatabase } from '@/scripts/local/emulator-data';
+import { clearDatabase } from '@/dev/local/emulator-data';
 import { block } from '@/tests/support/dates';
 import {
   addBlock,

@@ -10,8 +10,8 @@ import manifest from '@/functions/package.json';
 import { db } from '@/functions/src/database';
 import { followApplication } from '@/functions/src/hiring/application-changed';
 import { sweepJobs } from '@/functions/src/jobs/closing';
-import { clearDatabase } from '@/scripts/local/emulator-data';
-import { CITIES } from '@/scripts/sample/people';
+import { clearDatabase } from '@/dev/local/emulator-data';
+import { CITIES } from '@/dev/sample/people';
 import { MONDAY } from '@/tests/support/dates';
 import {
   addApplication,
@@ -27,6 +27,7 @@ import {
 const folder = mkdtempSync(join(tmpdir(), 'functions '));
 
 beforeAll(() => {
+  execFileSync('npm', ['run', 'build:functions']);
   for (const name of ['package.json', 'lib'])
     cpSync(join('functions', name), join(folder, name), { recursive: true });
   for (const name of Object.keys(manifest.dependencies)) {
@@ -49,6 +50,12 @@ it('declares the package versions that the tests run on', () => {
   expect(JSON.parse(readFileSync('package.json', 'utf8')).devDependencies).toMatchObject(
     manifest.dependencies,
   );
+});
+
+it('holds nothing of the development tools', () => {
+  const sources = readFileSync(join(folder, manifest.main), 'utf8').match(/^\/\/ [\w-]+(?=\/.*\.ts$)/gm);
+  expect(sources).toContain('// functions');
+  expect(sources).not.toContain('// dev');
 });
 
 it('loads alone, and its schedule closes ended jobs and ends expired features', async () => {

@@ -14,9 +14,9 @@ import { db, serverTime } from '@/functions/src/database';
 import { reviewOffers } from '@/functions/src/hiring/bookable';
 import { sweepJobs } from '@/functions/src/jobs/closing';
 import { editJob } from '@/functions/src/jobs/edit-job';
-import { clearDatabase } from '@/scripts/local/emulator-data';
-import { CITIES } from '@/scripts/sample/people';
-import { availabilityRecord, weeklyAt } from '@/scripts/sample/records';
+import { clearDatabase } from '@/dev/local/emulator-data';
+import { CITIES } from '@/dev/sample/people';
+import { availabilityRecord, weeklyAt } from '@/dev/sample/records';
 import { block, dayOfWeek, MONDAY, only } from '@/tests/support/dates';
 import {
   addApplication,

@@ -11,8 +11,8 @@ import { db, readerOf, readOne } from '@/functions/src/database';
 import { alertFreed, alertPublished } from '@/functions/src/hiring/alerts';
 import { invite } from '@/functions/src/hiring/invite';
 import { WHO_IS_FREE_ALLOWANCE, whoIsFree } from '@/functions/src/hiring/who-is-free';
-import { clearDatabase } from '@/scripts/local/emulator-data';
-import { CITIES } from '@/scripts/sample/people';
+import { clearDatabase } from '@/dev/local/emulator-data';
+import { CITIES } from '@/dev/sample/people';
 import { block, dayOfWeek, MONDAY, only } from '@/tests/support/dates';
 import {
   addBlock,

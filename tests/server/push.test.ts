@@ -9,7 +9,7 @@ import { registerDevice } from '@/functions/src/notifications/devices';
 import { pushNotice } from '@/functions/src/notifications/push';
 import { checkPushReceipts } from '@/functions/src/notifications/receipts';
 import { applyBlock } from '@/functions/src/safety/apply-block';
-import { clearDatabase } from '@/scripts/local/emulator-data';
+import { clearDatabase } from '@/dev/local/emulator-data';
 import {
   addBlock,
   addInstructor,

@@ -9,7 +9,7 @@ import { createServer, type IncomingMessage } from 'node:http';
 import { FEATURE_PRODUCT_ID } from '@/features/purchases/purchase.logic';
 import { appleStore } from '@/functions/src/purchases/apple-store';
 import { googleStore } from '@/functions/src/purchases/google-store';
-import { LOOPBACK } from '@/scripts/local/addresses';
+import { LOOPBACK } from '@/dev/local/addresses';
 
 // Loopback stand-ins for the App Store Server API and Google Play's, built from their documentation.
 

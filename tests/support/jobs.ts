@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import { type JobForm, jobSchema } from '@/features/jobs/job.logic';
 import { describeReason } from '@/localization/en/validation';
-import { jobRecord } from '@/scripts/sample/records';
+import { jobRecord } from '@/dev/sample/records';
 
 /** A stored job as a query returns it. */
 export const jobRow = (id: string, form: Partial<JobForm> = {}, stored: object = {}) => ({

@@ -16,15 +16,15 @@ import { hire } from '@/functions/src/hiring/hire';
 import { moveStage } from '@/functions/src/hiring/move-stage';
 import { releaseClasses } from '@/functions/src/hiring/release';
 import { applyBlock } from '@/functions/src/safety/apply-block';
-import { addAccount } from '@/scripts/sample/accounts';
-import { CITIES } from '@/scripts/sample/people';
+import { addAccount } from '@/dev/sample/accounts';
+import { CITIES } from '@/dev/sample/people';
 import {
   applicationRecord,
   availabilityRecord,
   jobRecord,
   resumeRecord,
   studioRecord,
-} from '@/scripts/sample/records';
+} from '@/dev/sample/records';
 
 // Puts people and jobs straight into the emulator, for the server, phone, browser and stress tests.
 

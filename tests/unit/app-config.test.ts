@@ -1,17 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
-const PRODUCTION = {
-  APP_EMULATORS: '',
-  APP_ID: 'com.example.live',
-  EAS_PROJECT_ID: 'eas',
-  FIREBASE_API_KEY: 'key',
-  FIREBASE_PROJECT_ID: 'live',
-  FIREBASE_APP_ID: 'app',
-  TERMS_URL: 'https://example.com/terms',
-  PRIVACY_URL: 'https://example.com/privacy',
-  SUPPORT_URL: 'https://example.com/support',
-};
+import { PRODUCTION } from '@/tests/support/release-settings';
 
 async function configWith(changes: object) {
   vi.resetModules();
@@ -22,7 +12,7 @@ async function configWith(changes: object) {
 afterEach(() => vi.unstubAllEnvs());
 
 describe('a production build', () => {
-  it('knows no emulator, and so no test store', async () => {
+  it('knows no emulator', async () => {
     expect((await configWith({})).extra?.settings).toMatchObject({
       firebase: { projectId: 'live' },
       emulators: undefined,

@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import moment from 'moment-timezone';
+import moment from 'moment';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 

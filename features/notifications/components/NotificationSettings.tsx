@@ -10,7 +10,7 @@ import { text } from '@/localization';
 
 import { savePreferences } from '../preferences-source';
 import { DAILY_ALERT_LIMIT, DEFAULT_PREFERENCES, type Preferences } from '../preferences.logic';
-import { isPushAllowed, requestPushPermission } from '../push-device';
+import { isPushAllowed, requestPushPermission } from '../push-token';
 import { usePreferences } from '../use-notices';
 import { askForPush, usePushAllowed } from '../use-push';
 

@@ -1,3 +1,5 @@
+import type { Receipt } from '@/features/purchases/purchase.logic';
+
 /** What a store says of a transaction. A store that cannot be reached throws instead. */
 export type Finding =
   | { state: 'invalid' | 'pending' }
@@ -14,6 +16,8 @@ export type Store = {
   /** Tells the store that the purchase was delivered, where that is the server's task. */
   consume?(transactionId: string): Promise<void>;
 };
+
+export type Stores = (name: Receipt['store']) => Store;
 
 const STORE_TIMEOUT = 15_000;
 

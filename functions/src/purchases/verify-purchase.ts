@@ -6,17 +6,16 @@ import {
   FEATURE_DAYS,
   FEATURE_PRODUCT_ID,
   purchaseSchema,
-  type Receipt,
   type Verification,
   verifyPurchaseCall,
 } from '@/features/purchases/purchase.logic';
 
 import { answer } from '../calls';
 import { atomically, db, readOne } from '../database';
-import type { Store } from './store';
+import type { Stores } from './store';
 
 /** Asks the store every time, so that a purchase refunded while it waited cannot be used. */
-export const purchaseVerifier = (storeNamed: (name: Receipt['store']) => Store) =>
+export const purchaseVerifier = (storeNamed: Stores) =>
   answer(verifyPurchaseCall, ['studio'], async ({ jobId, ...receipt }, caller) => {
     const store = storeNamed(receipt.store);
     const sale = await store.lookUp(receipt.storeTransactionId);

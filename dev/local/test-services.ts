@@ -2,10 +2,10 @@ import { chromium } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
+import { pushStandIn } from '../stand-ins/push-service';
 import { localPorts, LOOPBACK, pointAt, TEST_PORT_OFFSET } from './addresses';
 import { startEmulators } from './emulators';
 import { runCommand } from './processes';
-import { pushStandIn } from './push-stand-in';
 import { serveOn } from './servers';
 
 /** Firestore pings Google when it is offline, so the browser can resolve nothing but loopback. */

@@ -8,7 +8,7 @@ export const clearDatabase = () =>
 
 /** In a process of its own, since the server's code reads the emulators' addresses as it loads. */
 export const loadSampleData = () =>
-  runCommand('node', ['--import', 'tsx', 'scripts/sample/load.ts'], { quiet: true });
+  runCommand('node', ['--import', 'tsx', 'dev/sample/load.ts'], { quiet: true });
 
 /** For loading data in bulk, which would otherwise start a function for every document. */
 export async function withoutTriggers(work: () => Promise<unknown>) {

@@ -6,9 +6,9 @@ import { localPorts, LOOPBACK, pointAt } from './local/addresses';
 import { loadSampleData } from './local/emulator-data';
 import { startEmulators } from './local/emulators';
 import { runScript } from './local/processes';
-import { pushStandIn } from './local/push-stand-in';
 import { runExpo, serveOn, serveWebBuild } from './local/servers';
 import { SAMPLE_PASSWORD, SAMPLE_SIGN_INS } from './sample/people';
+import { pushStandIn } from './stand-ins/push-service';
 
 const DATA_FOLDER = '.demo-data';
 
@@ -21,8 +21,8 @@ function lanAddress() {
 }
 
 runScript(async () => {
-  const { reset, lan } = parseArgs({
-    options: { reset: { type: 'boolean' }, lan: { type: 'boolean' } },
+  const { reset, lan, watch } = parseArgs({
+    options: { reset: { type: 'boolean' }, lan: { type: 'boolean' }, watch: { type: 'boolean' } },
   }).values;
   const ports = localPorts();
   pointAt(ports, lan ? lanAddress() : LOOPBACK);
@@ -33,14 +33,14 @@ runScript(async () => {
 
   await Promise.all([
     startEmulators(ports, { dataFolder: DATA_FOLDER, host: lan ? '0.0.0.0' : LOOPBACK }).then(loadSampleData),
-    serveWebBuild(ports),
+    watch || serveWebBuild(ports),
   ]);
 
-  console.log(`Ready at ${process.env.APP_URL}`);
+  console.log(`Ready at ${watch ? `http://localhost:${ports.metro}` : process.env.APP_URL}`);
   for (const [role, { email }] of Object.entries(SAMPLE_SIGN_INS))
     console.log(`  ${role}: ${email}  password: ${SAMPLE_PASSWORD}`);
   console.log('Ctrl-C saves the data and stops everything.');
-  await (lan
-    ? runExpo(['start', '--lan', '--port', String(ports.metro)], { quiet: false })
+  await (lan || watch
+    ? runExpo(['start', lan ? '--lan' : '--localhost', '--port', String(ports.metro)], { quiet: false })
     : new Promise(() => {}));
 }, 0);

@@ -1,6 +1,6 @@
 import { localPorts, TEST_PORT_OFFSET } from './local/addresses';
 import { runCommand, runScript } from './local/processes';
-import { runExpo, serveWebBuild } from './local/servers';
+import { serveWebBuild } from './local/servers';
 import { ensureChromium, startTestServices } from './local/test-services';
 
 const vitest = (project: string) => (args: string[]) =>
@@ -12,17 +12,7 @@ const SUITES: Record<string, (args: string[]) => Promise<unknown>> = {
   server: vitest('server'),
   stress: () => runCommand('node', ['--import', 'tsx', 'stress/run.ts', '--short']),
   phone: (args) => runCommand('npx', ['jest', ...args]),
-  bundles: () =>
-    runExpo([
-      'export',
-      '--platform',
-      'ios',
-      '--platform',
-      'android',
-      '--no-bytecode',
-      '--output-dir',
-      '.build/phones',
-    ]),
+  bundles: vitest('bundles'),
   async e2e(args) {
     await serveWebBuild(localPorts(TEST_PORT_OFFSET));
     await runCommand('npx', ['playwright', 'test', ...args], { env: { CHROMIUM: await ensureChromium() } });

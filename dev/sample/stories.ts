@@ -20,7 +20,7 @@ import { moveStage } from '@/functions/src/hiring/move-stage';
 import { announceMessage } from '@/functions/src/messaging/message-sent';
 import { recountUnread } from '@/functions/src/messaging/unread';
 import { registerDevice } from '@/functions/src/notifications/devices';
-import { storeNamed } from '@/functions/src/purchases/stores';
+import { storeNamed } from '@/dev/stand-ins/stores';
 import { purchaseVerifier } from '@/functions/src/purchases/verify-purchase';
 import { applyBlock } from '@/functions/src/safety/apply-block';
 
@@ -118,7 +118,7 @@ export async function playStories(today: string) {
   });
 
   const buyer = await activeUser(readerOf(), 'the-spring-room');
-  const receipt = { store: 'test', storeTransactionId: `${FEATURE_PRODUCT_ID}:${buyer?.purchaseToken}:1` };
+  const receipt = { store: 'google', storeTransactionId: `${FEATURE_PRODUCT_ID}.${buyer?.purchaseToken}.1` };
   await purchaseVerifier(storeNamed).run(
     { ...receipt, jobId: 'the-spring-room-2' },
     signedInAs('the-spring-room'),

@@ -33,7 +33,7 @@ async function loadMarket() {
   }
   for (const { id, record } of sampleJobs(today)) batch.set(db.doc(`jobs/${id}`), record);
 
-  const logo = JPEG_PREFIX + readFileSync('scripts/sample/logo.jpg', 'base64');
+  const logo = JPEG_PREFIX + readFileSync('dev/sample/logo.jpg', 'base64');
   batch.update(db.doc(`studios/${SAMPLE_SIGN_INS.studio.id}`), { logoUrl: logo });
   batch.set(db.doc(`photos/${SAMPLE_SIGN_INS.studio.id}`), { image: logo });
   await batch.commit();
@@ -43,8 +43,6 @@ async function loadMarket() {
 runScript(async () => {
   if (!process.env.FIRESTORE_EMULATOR_HOST)
     throw new Error('Sample data is for the emulators only. Run npm run demo.');
-  // The test store answers only under the emulators.
-  process.env.FUNCTIONS_EMULATOR = 'true';
   const marker = db.doc('demo/sampleData');
   if ((await marker.get()).exists) return;
   await withoutTriggers(loadMarket);

@@ -15,9 +15,10 @@ import { join } from 'node:path';
 import firebaseConfig from '@/firebase.json';
 
 import { LOOPBACK, type Ports, PROJECT } from './addresses';
-import { onStop, runCommand } from './processes';
+import { buildEmulatedFunctions } from './functions-build';
+import { onStop } from './processes';
 
-function writeConfig({ offset }: Ports, host: string) {
+function writeConfig({ offset }: Ports, host: string, source: string) {
   const emulators = Object.entries(firebaseConfig.emulators).map(([name, emulator]) => {
     if (typeof emulator !== 'object' || !('port' in emulator)) return [name, emulator];
     const websocket = 'websocketPort' in emulator ? { websocketPort: emulator.websocketPort + offset } : {};
@@ -31,7 +32,10 @@ function writeConfig({ offset }: Ports, host: string) {
     ];
   });
   const path = `.firebase-${offset}.json`;
-  writeFileSync(path, JSON.stringify({ ...firebaseConfig, emulators: Object.fromEntries(emulators) }));
+  writeFileSync(
+    path,
+    JSON.stringify({ ...firebaseConfig, functions: { source }, emulators: Object.fromEntries(emulators) }),
+  );
   return path;
 }
 
@@ -47,8 +51,9 @@ export async function startEmulators(
   ports: Ports,
   { dataFolder, host = LOOPBACK }: { dataFolder?: string; host?: string } = {},
 ) {
-  await runCommand('npm', ['run', 'build:functions'], { quiet: true });
-  const config = writeConfig(ports, host);
+  const functionsFolder = `.build/functions-${ports.offset}`;
+  await buildEmulatedFunctions(functionsFolder);
+  const config = writeConfig(ports, host, functionsFolder);
   const { command, args, env } = firebaseCommand();
   args.push(
     'emulators:start',

@@ -1,0 +1,34 @@
+import { onCall } from 'firebase-functions/https';
+
+import { chooseRole } from './account/choose-role';
+import { routeTo } from './calls';
+import { reviewOffers } from './hiring/bookable';
+import { hire } from './hiring/hire';
+import { invite } from './hiring/invite';
+import { moveStage } from './hiring/move-stage';
+import { releaseClasses } from './hiring/release';
+import { whoIsFree } from './hiring/who-is-free';
+import { editJob } from './jobs/edit-job';
+import { forgetDevice, registerDevice } from './notifications/devices';
+import type { Stores } from './purchases/store';
+import { purchaseVerifier } from './purchases/verify-purchase';
+import { secrets } from './settings';
+
+/** One callable serves every call, so that a user waits for one cold start at most. */
+export const createApi = (storeNamed: Stores) =>
+  onCall(
+    { secrets, memory: '512MiB' },
+    routeTo([
+      chooseRole,
+      editJob,
+      moveStage,
+      hire,
+      reviewOffers,
+      releaseClasses,
+      invite,
+      whoIsFree,
+      registerDevice,
+      forgetDevice,
+      purchaseVerifier(storeNamed),
+    ]),
+  );
