@@ -1,5 +1,5 @@
 import { hashKey } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { createAccountStore } from '@/services/account-storage';
@@ -10,10 +10,17 @@ export const useDrafts = createAccountStore<Record<string, FieldValues | undefin
 
 /** A form whose unsaved edits stay on the device until they are saved or discarded. */
 export function useDraftForm<Values extends FieldValues>(key: string, saved: Values) {
+  const savedHash = hashKey([saved]);
   const [restored, setRestored] = useState(() => useDrafts.getState()[key]);
   const form = useSchemaForm<Values>({ ...saved, ...restored }, (values) =>
-    useDrafts.setState({ [key]: hashKey([values]) === hashKey([saved]) ? undefined : values }),
+    useDrafts.setState({ [key]: hashKey([values]) === savedHash ? undefined : values }),
   );
+
+  // A form may open on the device's old copy. Saving that would undo the newer one.
+  const followSaved = useEffectEvent(() => {
+    if (!useDrafts.getState()[key]) form.reset(saved);
+  });
+  useEffect(() => followSaved(), [savedHash]);
 
   function forgetDraft() {
     useDrafts.setState({ [key]: undefined });

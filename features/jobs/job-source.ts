@@ -1,19 +1,28 @@
 import { getDoc, serverTimestamp } from 'firebase/firestore';
 
-import { documentAt, transact } from '@/services/documents';
-import { Refusal } from '@/services/failure.logic';
+import { documentAt, parseDocument, transact } from '@/services/documents';
 import { callServer } from '@/services/server-calls';
 
-import { CLOSED, editJobCall, type JobForm, storedJobFields, UNTOUCHED_BY_SERVER } from './job.logic';
+import {
+  CLOSED,
+  editJobCall,
+  type JobForm,
+  jobSchema,
+  storedJobFields,
+  UNTOUCHED_BY_SERVER,
+} from './job.logic';
 
-/** The id is chosen before the first try, so that a retry cannot make a second job. */
-export async function saveJob(jobId: string, studioId: string, form: JobForm, status: 'draft' | 'open') {
-  const alreadyPublished = await transact(async (transaction) => {
+/**
+ * The id is chosen before the first try, so that a retry cannot make a second job. If that id is published
+ * already, this writes nothing and resolves to the published job.
+ */
+export const saveJob = (jobId: string, studioId: string, form: JobForm, status: 'draft' | 'open') =>
+  transact(async (transaction) => {
     const [job, studio] = await Promise.all([
       transaction.get(documentAt(`jobs/${jobId}`)),
       getDoc(documentAt(`studios/${studioId}`)),
     ]);
-    if (job.exists() && job.get('status') !== 'draft') return true;
+    if (job.exists() && job.get('status') !== 'draft') return parseDocument(jobSchema, job);
     transaction.set(job.ref, {
       ...storedJobFields(form),
       ...UNTOUCHED_BY_SERVER,
@@ -24,11 +33,8 @@ export async function saveJob(jobId: string, studioId: string, form: JobForm, st
       createdAt: job.get('createdAt') ?? serverTimestamp(),
       publishedAt: status === 'open' ? serverTimestamp() : null,
     });
-    return false;
+    return null;
   });
-  if (alreadyPublished && status === 'draft') throw new Refusal('alreadyPublished');
-  if (alreadyPublished) await editPublishedJob(jobId, form);
-}
 
 export const editPublishedJob = (jobId: string, job: JobForm) => callServer(editJobCall, { jobId, job });
 

@@ -1,3 +1,4 @@
+import { hashKey } from '@tanstack/react-query';
 import { useState } from 'react';
 import { z } from 'zod';
 
@@ -10,7 +11,7 @@ import { newDocumentId } from '@/services/documents';
 import { ask, showToast } from '@/services/overlay-store';
 
 import { closeJob, deleteDraft, editPublishedJob, saveJob } from './job-source';
-import { type Job, jobDraftSchema, type JobForm, jobFormSchema, newJobSchema } from './job.logic';
+import { type Job, jobDraftSchema, type JobForm, jobFormOf, jobFormSchema, newJobSchema } from './job.logic';
 
 export type JobStart = { draftKey: string; values: JobForm; job: Job | null };
 
@@ -20,13 +21,25 @@ export function useJobEditor({ draftKey, values, job }: JobStart, onDone: (statu
   const [freshId] = useState(newDocumentId);
   const form = useDraftForm(draftKey, { ...values, id: job?.id ?? freshId });
 
+  /** A draft outlives its publication when the server's answer is lost, and may have become another job since. */
+  async function saveUnpublished(clean: JobForm, status: 'draft' | 'open') {
+    const published = await saveJob(form.values.id, userId, clean, status);
+    if (!published || (status === published.status && hashKey([jobFormOf(published)]) === hashKey([clean])))
+      return true;
+    if (!(await ask(text.jobs.publishedAlreadyQuestion(published.title)))) return false;
+    const id = newDocumentId();
+    form.set({ id });
+    await saveJob(id, userId, clean, status);
+    form.discard();
+    return true;
+  }
+
   async function store(schema: z.ZodType<JobForm, JobForm>, status: 'draft' | 'open', message: string) {
     const clean = await form.validate(schema);
     if (!clean) return;
     const forgetDraft = form.markDraft();
-    await (job?.status === 'open'
-      ? editPublishedJob(job.id, clean)
-      : saveJob(form.values.id, userId, clean, status));
+    if (job?.status === 'open') await editPublishedJob(job.id, clean);
+    else if (!(await saveUnpublished(clean, status))) return;
     forgetDraft();
     onDone(status);
     showToast({ message });

@@ -23,5 +23,7 @@ export const useAllMyOpenJobs = () =>
 
 /** Lets a job's own screen paint at once, and offline, from the list that it was tapped in. */
 export function rememberJob(job: Job) {
-  queryClient.setQueryData<Job | null>(documentKey(`jobs/${job.id}`), (known) => known ?? job);
+  const queryKey = documentKey(`jobs/${job.id}`);
+  const isLive = queryClient.getQueryCache().find({ queryKey, type: 'active' });
+  if (!isLive) queryClient.setQueryData(queryKey, job);
 }

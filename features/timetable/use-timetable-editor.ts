@@ -1,3 +1,4 @@
+import { hashKey } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useToday } from '@/features/dates/clock-store';
@@ -20,31 +21,44 @@ function rhythmOf({ timetable, startDate, endDate }: Dated): Rhythm {
   return startDate && startDate === endDate ? 'once' : 'weekly';
 }
 
+const weeklyOf = ({ timetable }: Partial<Dated>) => hashKey([timetable?.weekly]);
+
+function entryOf(dated: Dated) {
+  const groups = groupsOfSlots(dated.timetable?.weekly ?? []);
+  return {
+    rhythm: rhythmOf(dated),
+    groups: groups.length > 0 ? groups : [BLANK_GROUP],
+    weekly: weeklyOf(dated),
+  };
+}
+
 /** Holds the timetable as it is being entered, with groups that have no day yet, and keeps the form in step. */
 export function useTimetableEditor({ values, set }: DatedForm) {
   const today = useToday();
-  const [rhythm, setRhythm] = useState(rhythmOf(values));
-  const [groups, setGroups] = useState(() => {
-    const stored = groupsOfSlots(values.timetable?.weekly ?? []);
-    return stored.length > 0 ? stored : [BLANK_GROUP];
-  });
+  const [entry, setEntry] = useState(() => entryOf(values));
+  if (entry.weekly !== weeklyOf(values)) setEntry(entryOf(values));
 
-  function update(next: { rhythm?: Rhythm; groups?: SlotGroup[]; date?: string }) {
-    const edited = { rhythm, groups, date: values.startDate ?? addDays(today, 1), ...next };
-    setRhythm(edited.rhythm);
-    setGroups(edited.groups);
-    const leavingOnce = rhythm === 'once' ? { endDate: null } : {};
-    if (edited.rhythm === 'agreed') return set({ ...leavingOnce, timetable: null });
-    if (edited.rhythm === 'weekly')
-      return set({
-        ...leavingOnce,
-        timetable: { weekly: slotsOfGroups(edited.groups), skip: values.timetable?.skip ?? [] },
-      });
-    const weekly = slotsOfGroups(
-      edited.groups.map((group) => ({ ...group, days: [weekdayOf(edited.date)] })),
-    );
-    set({ startDate: edited.date, endDate: edited.date, timetable: { weekly, skip: [] } });
+  function changesFor(rhythm: Rhythm, groups: SlotGroup[], date: string): Partial<Dated> {
+    if (rhythm === 'once') {
+      const weekly = slotsOfGroups(groups.map((group) => ({ ...group, days: [weekdayOf(date)] })));
+      return { startDate: date, endDate: date, timetable: { weekly, skip: [] } };
+    }
+    return {
+      ...(entry.rhythm === 'once' && { endDate: null }),
+      timetable:
+        rhythm === 'agreed' ? null : { weekly: slotsOfGroups(groups), skip: values.timetable?.skip ?? [] },
+    };
   }
 
-  return { rhythm, groups, update };
+  function update({
+    rhythm = entry.rhythm,
+    groups = entry.groups,
+    date = values.startDate ?? addDays(today, 1),
+  }) {
+    const changes = changesFor(rhythm, groups, date);
+    setEntry({ rhythm, groups, weekly: weeklyOf(changes) });
+    set(changes);
+  }
+
+  return { rhythm: entry.rhythm, groups: entry.groups, update };
 }

@@ -18,7 +18,6 @@ export const failures = {
   badPhoto: 'That picture could not be read. Choose another.',
   availabilityFull: 'Your availability can hold 1,000 dated entries, and 50 trips. Remove some first.',
   jobClosed: 'This job is closed.',
-  alreadyPublished: 'This job is already published. Tap Publish to save your changes to it.',
   releaseFirst: 'That would move or remove a booked class. Release it under Hired first.',
   alreadyApplied: 'You already applied',
   alreadyHired: 'You have just been hired, so release classes instead.',

@@ -24,6 +24,11 @@ export const jobs = {
   editHint: 'Classes that you move or remove are dropped from offers, and those applicants are told.',
   saveChanges: 'Save changes',
   published: 'Job published',
+  publishedAlreadyQuestion: (title: string) => ({
+    title: 'Make this a separate job?',
+    body: `An earlier version is already published, as “${title}”. To change that one, open it from My Jobs.`,
+    confirm: 'Make a separate job',
+  }),
   updated: 'Changes saved',
   close: 'Close job',
   closeQuestion: {
