@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { withoutTriggers } from '@/dev/local/emulator-data';
 import { CLOSED } from '@/features/jobs/job.logic';
 import { db } from '@/functions/src/database';
 import { block, dayOfWeek, MONDAY } from '@/tests/support/dates';
@@ -182,4 +183,30 @@ test('a paid purchase outlasts a server outage, closing the app and closing the 
   await studio.cards('job-card', 'Second job').click();
   await studio.tap('Feature this job', 'Use my saved purchase');
   await studio.sees('Featured until');
+});
+
+test('moving one of sixty applicants asks the server about none of those on screen again', async ({
+  openPhone,
+}) => {
+  const owner = await addStudio();
+  const job = await addJob(owner, block([2], ['18:00']));
+  await withoutTriggers(() =>
+    Promise.all(
+      Array.from({ length: 60 }, async (_, index) =>
+        addApplication(job, await addInstructor(`Teacher ${index}`)),
+      ),
+    ),
+  );
+  const studio = await openPhone(owner);
+  const reviewed: string[] = [];
+  studio.page.on('request', (request) => {
+    if (request.postData()?.includes('reviewOffers'))
+      reviewed.push(...request.postDataJSON().data.input.instructorIds);
+  });
+  await studio.cards('job-card').click();
+  await studio.sees('All still possible');
+  await studio.tapFirst('Shortlist');
+  await studio.control('New 59').waitFor();
+  expect(reviewed.length).toBeGreaterThan(1);
+  expect(reviewed).toEqual([...new Set(reviewed)]);
 });

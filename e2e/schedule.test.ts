@@ -24,7 +24,7 @@ test('with split shifts and two outside studios, she finds the noon class and ap
   const phone = await openPhone(await addInstructor('Maya', { availability: null }));
   await expect(phone.cards('job-card', 'Availability unknown')).toHaveCount(4);
   await phone.tab('Schedule');
-  await phone.tap(/^Split shifts/, 'Edit availability');
+  await phone.tap(/^Split shifts/, 'Availability');
   for (const [name, at] of [
     ['City gym', '07:00'],
     ['Dance school', '18:00'],
@@ -63,7 +63,7 @@ test('a July trip to Lisbon shows Lisbon’s jobs in July, and home jobs in Augu
     timezoneId: 'Europe/Zurich',
   });
   await phone.tab('Schedule');
-  await phone.tap('Edit availability', 'Add trip');
+  await phone.tap('Availability', 'Add trip');
   await phone.pickCity('City', 'lisboa', 'Lisbon');
   await phone.fill({ 'First day': JULY_FIRST, 'Last day': JULY_LAST });
   await phone.tap('Save', 'Back');
@@ -141,7 +141,7 @@ test('time off, or a class elsewhere, over a booking asks whether to release it'
   await addHire(job, maya);
   const phone = await openPhone(maya);
   await phone.tab('Schedule');
-  await phone.tap('Edit availability', 'Add time off');
+  await phone.tap('Availability', 'Add time off');
   await phone.fill({ 'First day': MONDAY, 'Last day': dayOfWeek(1, 7) });
   await phone.tap('Save', 'Release');
   await phone.toast('Released 1 class');

@@ -1,7 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { z } from 'zod';
 
 import { CrashGuard } from '@/components/patterns/CrashGuard';
 import { badgeLabel } from '@/components/primitives/CountBadge';
@@ -9,18 +7,18 @@ import { Icon } from '@/components/primitives/Icon';
 import { TYPE } from '@/constants/tokens';
 import { useAccount } from '@/features/account/use-account';
 import { useUnread } from '@/features/messaging/use-unread';
-import { pushTargetSchema } from '@/features/notifications/notice.logic';
-import { onPushTapped } from '@/features/notifications/push-device';
 import { usePalette } from '@/hooks/use-palette';
 import { text } from '@/localization';
 import { ApplicationsScreen } from '@/screens/instructor/ApplicationsScreen';
 import { ScheduleScreen } from '@/screens/instructor/ScheduleScreen';
-import { openTarget, type TabRoutes, useRoutes } from '@/screens/routes';
+import type { TabRoutes } from '@/screens/routes';
 import { JobsScreen } from '@/screens/shared/JobsScreen';
 import { MessagesScreen } from '@/screens/shared/MessagesScreen';
 import { ProfileScreen } from '@/screens/shared/ProfileScreen';
 import { MyJobsScreen } from '@/screens/studio/MyJobsScreen';
 import { TalentScreen } from '@/screens/studio/TalentScreen';
+
+import { usePushRouting } from './use-push-routing';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -34,27 +32,12 @@ const TAB_ICONS = {
   Profile: 'person',
 } as const;
 
-const pushSchema = z.object({ userId: z.string(), target: pushTargetSchema });
-
-function useOpenTappedPush() {
-  const navigation = useRoutes();
-  const { userId, role } = useAccount();
-  useEffect(
-    () =>
-      onPushTapped((data) => {
-        const push = pushSchema.safeParse(data).data;
-        if (push?.userId === userId) openTarget(navigation, push.target, role);
-      }),
-    [navigation, userId, role],
-  );
-}
-
 export function HomeTabs() {
   const palette = usePalette();
   const { role } = useAccount();
   const { total } = useUnread();
   const { bottom } = useSafeAreaInsets();
-  useOpenTappedPush();
+  usePushRouting();
   return (
     <Tabs.Navigator
       screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}

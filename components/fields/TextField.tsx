@@ -1,6 +1,7 @@
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { SPACE, TYPE } from '@/constants/tokens';
+import { SPACE, TOUCH_TARGET, TYPE } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
 import type { FieldProps } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
@@ -8,10 +9,24 @@ import { text } from '@/localization';
 import { FieldFrame, useFieldBox } from './FieldFrame';
 
 type Props = FieldProps<string> &
-  Omit<TextInputProps, 'value' | 'onChange'> & { label: string; hint?: string; limit?: number };
+  Omit<TextInputProps, 'value' | 'onChange'> & {
+    label: string;
+    hint?: string;
+    limit?: number;
+    button?: ReactNode;
+  };
 
 /** Text past `limit` is counted and then refused, since cutting it would lose the end of a paste. */
-export function TextField({ label, hint, error, value, onChange, limit = Infinity, ...input }: Props) {
+export function TextField({
+  label,
+  hint,
+  error,
+  value,
+  onChange,
+  limit = Infinity,
+  button,
+  ...input
+}: Props) {
   const palette = usePalette();
   return (
     <FieldFrame
@@ -19,18 +34,29 @@ export function TextField({ label, hint, error, value, onChange, limit = Infinit
       error={error}
       hint={value.length > limit * 0.8 ? text.common.characters(value.length, limit) : hint}
     >
-      <TextInput
-        {...input}
-        aria-label={label}
-        value={value}
-        onChangeText={onChange}
-        placeholderTextColor={palette.quiet}
-        style={[useFieldBox(error), TYPE.input, { color: palette.ink }, input.multiline && styles.tall]}
-      />
+      <View style={{ justifyContent: 'center' }}>
+        <TextInput
+          {...input}
+          aria-label={label}
+          value={value}
+          onChangeText={onChange}
+          placeholderTextColor={palette.quiet}
+          style={[
+            useFieldBox(error),
+            TYPE.input,
+            { color: palette.ink },
+            input.multiline && styles.tall,
+            Boolean(button) && styles.besideButton,
+          ]}
+        />
+        {button ? <View style={styles.button}>{button}</View> : null}
+      </View>
     </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
+  besideButton: { paddingRight: TOUCH_TARGET + SPACE.small },
+  button: { position: 'absolute', right: SPACE.hair },
   tall: { minHeight: 120, maxHeight: 240, paddingVertical: SPACE.snug, textAlignVertical: 'top' },
 });

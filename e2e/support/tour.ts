@@ -50,7 +50,7 @@ export const instructorTour = tourOf([
   ['Plan', tapping('Fill my schedule')],
   ['Apply to all', tapping('Apply to all')],
   leaving('Close', 'Back'),
-  ['Availability', tapping('Edit availability')],
+  ['Availability', tapping('Availability')],
   ['Weekday hours', tapping(/^Monday/)],
   ['Classes elsewhere', tapping('Close', 'Add classes')],
   ['Trip', tapping('Close', 'Add trip')],

@@ -2,7 +2,7 @@ import { useAccount } from '@/features/account/use-account';
 import { type Absence, missedDuring } from '@/features/availability/absence.logic';
 import { useToday } from '@/features/dates/clock-store';
 import { addDays, earlier, monthOf, OPEN_END } from '@/features/dates/days.logic';
-import { describeAmount } from '@/features/timetable/slot-groups.logic';
+import { describeAmount } from '@/features/timetable/wording.logic';
 import { useAction } from '@/hooks/use-action';
 import { useLiveItems } from '@/hooks/use-live';
 import { text } from '@/localization';

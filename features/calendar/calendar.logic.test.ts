@@ -6,7 +6,7 @@ import { classesIn } from '@/features/timetable/classes.logic';
 import { classSetOf } from '@/features/timetable/timetable.logic';
 import { block, MONDAY, only } from '@/tests/support/dates';
 
-import { type CalendarDay, type Entry, stretchesOf } from './calendar.logic';
+import { axisHours, type CalendarDay, type Entry, stretchesOf } from './calendar.logic';
 
 function dayWith(classes: [jobId: string, at: string][]): CalendarDay {
   const entries = classes.flatMap(([jobId, at]) =>
@@ -48,4 +48,14 @@ describe('a day in the week view', () => {
       }),
     );
   });
+});
+
+it.each([
+  [[], 9, 14],
+  [[{ from: '16:00', to: '21:30' }], 16, 21],
+  [[{ from: '22:00', to: '24:00' }], 18, 23],
+  [[{ from: '06:30', to: '19:00' }], 6, 18],
+])('fits the week’s axis to the hours %j', (windows, first, last) => {
+  const hours = axisHours([{ ...dayWith([]), windows }]);
+  expect([hours[0], hours.at(-1)]).toEqual([first, last]);
 });

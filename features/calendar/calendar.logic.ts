@@ -38,6 +38,7 @@ export type Stretch = { kind: EntryKind; from: number; to: number; entries: Entr
 
 const DAY_MINUTES = 24 * 60;
 const BACK_TO_BACK_MINUTES = 15;
+const SHORTEST_AXIS_HOURS = 6;
 
 export function entriesByDate(entries: Entry[]) {
   const byDate: Record<string, Entry[]> = {};
@@ -82,9 +83,10 @@ export function axisHours(days: CalendarDay[]) {
     ...stretchesOf(day),
     ...day.windows.map(({ from, to }) => ({ from: minuteOfDay(from), to: minuteOfDay(to) })),
   ]);
-  const first = Math.floor(Math.min(9 * 60, ...spans.map(({ from }) => from)) / 60);
-  const last = Math.ceil(Math.max(14 * 60, ...spans.map(({ to }) => to)) / 60);
-  return Array.from({ length: last - first }, (_, index) => first + index);
+  const first = spans.length > 0 ? Math.floor(Math.min(...spans.map(({ from }) => from)) / 60) : 9;
+  const last = Math.ceil(Math.max(0, ...spans.map(({ to }) => to)) / 60);
+  const length = Math.max(last - first, SHORTEST_AXIS_HOURS);
+  return Array.from({ length }, (_, index) => Math.min(first, 24 - length) + index);
 }
 
 /** One row for each job's classes of a kind: what she must teach first, then the rest, each by time. */

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import moment from 'moment-timezone';
 import { afterEach, expect, it, vi } from 'vitest';
 
-import { describeDates } from '@/features/timetable/slot-groups.logic';
+import { describeDates } from '@/features/timetable/wording.logic';
 
 import { dateOfDay, DAY, timeOfMinute } from './days.logic';
 import { createFormats } from './formats.logic';

@@ -1,8 +1,12 @@
+import DataLoader from 'dataloader';
+
 import type { Application, StudioStage } from '@/features/applications/application.logic';
+import { memo } from '@/features/dates/memo.logic';
 import type { ClassSet } from '@/features/timetable/classes.logic';
+import { PAGE_SIZE } from '@/services/query.logic';
 import { callServer } from '@/services/server-calls';
 
-import { hireCall, inviteCall, moveStageCall } from './hiring.logic';
+import { hireCall, inviteCall, moveStageCall, reviewOffersCall } from './hiring.logic';
 
 export const moveStage = ({ jobId, instructorId }: Application, stage: Exclude<StudioStage, 'hired'>) =>
   callServer(moveStageCall, { jobId, instructorId, stage });
@@ -12,3 +16,17 @@ export const hireFor = ({ jobId, instructorId }: Application, classes: ClassSet)
 
 export const inviteTo = (jobId: string, instructorId: string) =>
   callServer(inviteCall, { jobId, instructorId });
+
+const offerReviewsOf = memo(
+  (jobId: string) =>
+    new DataLoader(
+      async (ids: readonly string[]) => {
+        const possible = await callServer(reviewOffersCall, { jobId, instructorIds: [...new Set(ids)] });
+        return ids.map((id) => possible[id] ?? []);
+      },
+      { cache: false, maxBatchSize: PAGE_SIZE },
+    ),
+);
+
+/** Applicants that are asked about together share one call. */
+export const reviewOffer = ({ jobId, instructorId }: Application) => offerReviewsOf(jobId).load(instructorId);

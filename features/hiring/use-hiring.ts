@@ -1,44 +1,35 @@
-import { useQueries, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useId } from 'react';
 
 import { useAccount } from '@/features/account/use-account';
 import { type Application, invitationSchema } from '@/features/applications/application.logic';
 import { MINUTE } from '@/features/dates/days.logic';
 import type { Job } from '@/features/jobs/job.logic';
 import { useWithoutHidden } from '@/features/safety/use-blocks';
-import type { ClassSet } from '@/features/timetable/classes.logic';
 import { classSetOf } from '@/features/timetable/timetable.logic';
-import { allLoaded, loadableOf, mapLoaded, type PagedList } from '@/hooks/loadable.logic';
+import { loadableOf, mapLoaded, type PagedList } from '@/hooks/loadable.logic';
 import { useLiveItems } from '@/hooks/use-live';
 import { listFeed } from '@/services/feeds';
 import { refetchNow } from '@/services/query-cache';
-import { chunksOf, type Filter, PAGE_SIZE } from '@/services/query.logic';
+import type { Filter } from '@/services/query.logic';
 import { callServer } from '@/services/server-calls';
 
-import { type FreeInstructor, reviewOffersCall, whoIsFreeCall } from './hiring.logic';
+import { reviewOffer } from './hiring-source';
+import { type FreeInstructor, whoIsFreeCall } from './hiring.logic';
 
 const MAX_CONTACTS = 1000;
 
-/** What the server could book of each offer now, by instructor. Asked again when an offer or the job's cover changes. */
-export const usePossibleClasses = (job: Job, applications: Application[]) =>
-  useQueries({
-    queries: chunksOf(
-      applications.filter(({ offer }) => offer.length > 0),
-      PAGE_SIZE,
-    ).map((page) => ({
-      queryKey: ['possible', job.taken, page.map(({ id, offer, offerLapsed }) => [id, offer, offerLapsed])],
-      queryFn: () =>
-        callServer(reviewOffersCall, {
-          jobId: job.id,
-          instructorIds: page.map(({ instructorId }) => instructorId),
-        }),
+/** What the server could book of an offer now. Each caller asks afresh, and again when the offer or the cover changes. */
+export const usePossibleClasses = (job: Job, application: Application) =>
+  loadableOf(
+    useQuery({
+      queryKey: ['possible', useId(), job.taken, application.offer, application.offerLapsed],
+      queryFn: async () => (application.offer.length > 0 ? reviewOffer(application) : []),
+      placeholderData: keepPreviousData,
       gcTime: 0,
       meta: { fleeting: true },
-    })),
-    combine: (results) =>
-      mapLoaded(allLoaded(...results.map(loadableOf)), (pages): Record<string, ClassSet> =>
-        Object.assign({}, ...pages),
-      ),
-  });
+    }),
+  );
 
 export function useWhoIsFree(job: Job) {
   const result = useQuery({

@@ -1,13 +1,20 @@
 import * as Notifications from 'expo-notifications';
 
-Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: false,
-    shouldSetBadge: false,
-  }),
-});
+/** Decides which pushes show while the app is open. Without a handler, none does. */
+export function showPushesWhen(isWanted: (data: unknown) => boolean) {
+  Notifications.setNotificationHandler({
+    async handleNotification({ request }) {
+      const wanted = isWanted(request.content.data);
+      return {
+        shouldShowBanner: wanted,
+        shouldShowList: wanted,
+        shouldPlaySound: wanted,
+        shouldSetBadge: false,
+      };
+    },
+  });
+  return () => Notifications.setNotificationHandler(null);
+}
 
 export const setIconBadge = async (count: number) => void (await Notifications.setBadgeCountAsync(count));
 

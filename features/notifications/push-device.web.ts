@@ -3,3 +3,4 @@ export const setIconBadge = async (count: number) => navigator.setAppBadge?.(cou
 // Expo's push service does not reach browsers.
 export const clearDeliveredPushes = async () => {};
 export const onPushTapped = () => () => {};
+export const showPushesWhen = () => () => {};

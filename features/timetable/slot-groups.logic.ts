@@ -1,10 +1,7 @@
 import { minuteOfDay, timeOfMinute, WEEKDAYS } from '@/features/dates/days.logic';
-import type { Formats } from '@/features/dates/formats.logic';
-import { text } from '@/localization';
 
-import { slotsOf } from './class-sets.logic';
-import { type ClassSet, countClasses, type Slot } from './classes.logic';
-import { type Dated, DEFAULT_CLASS_MINUTES } from './timetable.logic';
+import type { Slot } from './classes.logic';
+import { DEFAULT_CLASS_MINUTES } from './timetable.logic';
 
 /** How people think of a timetable: these times, on these days. */
 export type SlotGroup = { days: number[]; times: string[]; minutes: number };
@@ -35,29 +32,4 @@ export function groupsOfSlots(slots: Slot[]): SlotGroup[] {
 export function nextStart({ times, minutes }: SlotGroup) {
   const step = Math.ceil((minutes || DEFAULT_CLASS_MINUTES) / 60) * 60;
   return timeOfMinute((minuteOfDay(times.at(-1) ?? '08:00') + step) % (24 * 60));
-}
-
-export const describeSlots = (slots: Slot[], formats: Formats) =>
-  groupsOfSlots(slotsOf(slots))
-    .map(
-      ({ days, times, minutes }) =>
-        `${days.map(formats.weekday).join(', ')} · ${times.map(formats.time).join(', ')} · ${text.common.minutes(minutes)}`,
-    )
-    .join('\n');
-
-export function describeDates(
-  { startDate, endDate }: Pick<Dated, 'startDate' | 'endDate'>,
-  formats: Formats,
-) {
-  if (startDate && endDate) return formats.range({ from: startDate, to: endDate });
-  if (endDate) return text.timetable.until(formats.date(endDate));
-  return startDate ? text.timetable.starting(formats.date(startDate)) : text.timetable.ongoing;
-}
-
-/** "12 classes", or "2 classes a week" when there is no end. */
-export function describeAmount(set: ClassSet) {
-  const count = countClasses(set);
-  return count === null
-    ? text.timetable.classesAWeek(set.filter(({ to }) => to === null).length)
-    : text.common.classes(count);
 }

@@ -45,6 +45,7 @@ export async function takeDownJob(jobId: string) {
   const title = text.jobs.removed;
   await job.update({ ...CLOSED, title, description: '', payText: '' });
   await updateAll(matching('bookings', { jobId }), { jobTitle: title });
+  await updateAll(matching('applications', { jobId }), { offer: [] });
   await releaseEverything({ jobId }, 'studio');
 }
 

@@ -22,6 +22,8 @@ export const account = {
   signOut: 'Sign out',
   email: 'E-mail address',
   password: 'Password',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
   passwordHint: (min: number) => `At least ${min} characters.`,
   forgotPassword: 'Forgot your password?',
   resetPassword: 'Reset password',

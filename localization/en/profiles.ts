@@ -55,6 +55,7 @@ export const resumes = {
   homeCity: 'Home city',
   apparatus: 'Apparatus you teach',
   jobTypes: 'Jobs you want',
+  wants: (types: string) => `Wants ${types.toLowerCase()} work`,
   experience: 'Experience',
   optional: 'Everything from here on is optional.',
   bio: 'Bio',

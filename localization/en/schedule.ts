@@ -59,7 +59,8 @@ export const availability = {
   whereTitle: 'Where do you teach?',
   whereHint: 'Openings are looked for around this city.',
   whenTitle: 'When do you want to teach?',
-  whenHint: 'Pick the closest match to see what fits. You can fine-tune each day afterwards.',
+  whenHint:
+    'Pick the closest match to see what fits. Then add the classes that you already teach under Availability.',
   presets: { allDay: 'All day', split: 'Split shifts', mornings: 'Mornings', evenings: 'Evenings' },
   weeklyHours: 'Weekly hours',
   weeklyHoursHint: 'When you want to teach. Studios never see these.',

@@ -2,7 +2,6 @@ import { FormScroll } from '@/components/fields/FormScroll';
 import { ActionBar } from '@/components/patterns/ActionBar';
 import { Loaded } from '@/components/patterns/Loaded';
 import { Button } from '@/components/primitives/Button';
-import { IconButton } from '@/components/primitives/IconButton';
 import { QuickStart } from '@/features/availability/components/QuickStart';
 import { MySchedule } from '@/features/schedule/components/MySchedule';
 import { useWeek } from '@/features/schedule/use-week';
@@ -16,16 +15,7 @@ export function ScheduleScreen() {
   const navigation = useRoutes();
   const week = useWeek();
   return (
-    <TabScreen
-      title={text.tabs.Schedule}
-      actions={
-        <IconButton
-          icon="options-outline"
-          label={text.availability.edit}
-          onPress={() => navigation.navigate('Availability')}
-        />
-      }
-    >
+    <TabScreen title={text.tabs.Schedule}>
       <Loaded from={allLoaded(week)}>
         {([own]) => (
           <FormScroll>
@@ -39,9 +29,22 @@ export function ScheduleScreen() {
           </FormScroll>
         )}
       </Loaded>
-      {week.data?.diary.hasHours && (
+      {week.data && (
         <ActionBar>
-          <Button icon="sparkles" label={text.plan.title} onPress={() => navigation.navigate('Plan')} grow />
+          <Button
+            look="tinted"
+            label={text.availability.title}
+            onPress={() => navigation.navigate('Availability')}
+            grow
+          />
+          {week.data.diary.hasHours && (
+            <Button
+              icon="sparkles"
+              label={text.plan.title}
+              onPress={() => navigation.navigate('Plan')}
+              grow
+            />
+          )}
         </ActionBar>
       )}
     </TabScreen>

@@ -35,6 +35,9 @@ export function JobDescription({ job, children }: PropsWithChildren<{ job: Job }
       >
         {job.title}
       </Words>
+      <Words kind="strong" color="quiet" style={{ marginTop: -SPACE.snug }}>
+        {job.studioName || text.common.deletedUser}
+      </Words>
       <JobTags job={job} />
       {children}
       <Card style={{ gap: SPACE.hair }}>

@@ -12,8 +12,7 @@ import { useAccount } from '@/features/account/use-account';
 import { useFormats, useNow } from '@/features/dates/clock-store';
 import { noticeText } from '@/features/notifications/notice.logic';
 import { useNotices, useReadingNotices } from '@/features/notifications/use-notices';
-import { countedSpan } from '@/features/timetable/classes.logic';
-import { describeSlots } from '@/features/timetable/slot-groups.logic';
+import { describeClasses } from '@/features/timetable/wording.logic';
 import { text } from '@/localization';
 
 import { openTarget, useRoutes } from '../routes';
@@ -47,7 +46,7 @@ export function NoticesScreen() {
               {isNew(notice) && <Tag tone="accent" label={text.notices.unread} />}
             </Inline>
             {notice.classes?.length ? (
-              <Fact icon="calendar-outline">{`${formats.shortRange(countedSpan(notice.classes))} · ${describeSlots(notice.classes, formats)}`}</Fact>
+              <Fact icon="calendar-outline">{describeClasses(notice.classes, formats)}</Fact>
             ) : null}
             <Words kind="caption" color="quiet">
               {formats.instant(notice.createdAt, now)}

@@ -15,7 +15,7 @@ import { isOpen, type Job } from '@/features/jobs/job.logic';
 import { useJob } from '@/features/jobs/use-jobs';
 import { useNotices } from '@/features/notifications/use-notices';
 import { intersect } from '@/features/timetable/class-sets.logic';
-import { describeAmount, describeDates } from '@/features/timetable/slot-groups.logic';
+import { describeAmount, describeDates } from '@/features/timetable/wording.logic';
 import { text } from '@/localization';
 
 import { type ScreenProps, useRoutes } from '../routes';

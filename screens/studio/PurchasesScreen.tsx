@@ -15,7 +15,7 @@ import { useJob, useStudioJobs } from '@/features/jobs/use-jobs';
 import { FeatureJob } from '@/features/purchases/components/FeatureJob';
 import { FEATURE_DAYS } from '@/features/purchases/purchase.logic';
 import { useUnusedPurchases } from '@/features/purchases/use-purchases';
-import { describeDates } from '@/features/timetable/slot-groups.logic';
+import { describeDates } from '@/features/timetable/wording.logic';
 import { text } from '@/localization';
 
 import type { ScreenProps } from '../routes';

@@ -57,6 +57,10 @@ it('opens a tapped push, from a cold start too, and only for its own account', a
   );
   phone.start();
   await phone.sees('Are you free for a short call');
+  const { handleNotification } = Notifications.setNotificationHandler.mock.lastCall[0];
+  const bannerFrom = async (senderId: string) =>
+    (await handleNotification(push(maya.id, { kind: 'message', senderId }).notification)).shouldShowBanner;
+  expect([await bannerFrom('hundred-co'), await bannerFrom(northlight.id)]).toEqual([false, true]);
   await phone.tap('Back');
   await phone.signOut();
   await waitFor(() => expect(Notifications.setBadgeCountAsync).toHaveBeenLastCalledWith(0));

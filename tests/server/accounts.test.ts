@@ -26,6 +26,7 @@ import {
   addJob,
   addMessage,
   addStudio,
+  hireInto,
   type Person,
   readJob,
   stored,
@@ -135,6 +136,7 @@ describe('support', () => {
       description: '',
       taken: [],
     });
+    expect(await hireInto(job, maya)).toEqual({ outcome: 'impossible', possible: [] });
     await takeDownAccount(studio.id);
     expect([(await getAuth().getUser(studio.id)).disabled, await stored(`studios/${studio.id}`)]).toEqual([
       true,

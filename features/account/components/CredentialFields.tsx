@@ -1,4 +1,7 @@
+import { useState } from 'react';
+
 import { TextField } from '@/components/fields/TextField';
+import { IconButton } from '@/components/primitives/IconButton';
 import type { FieldProps } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 
@@ -20,6 +23,7 @@ export function EmailField(props: Props) {
 }
 
 export function PasswordField({ isNew, ...props }: Props & { isNew?: boolean }) {
+  const [shown, setShown] = useState(false);
   return (
     <TextField
       {...props}
@@ -27,7 +31,15 @@ export function PasswordField({ isNew, ...props }: Props & { isNew?: boolean }) 
       hint={isNew ? text.account.passwordHint(MIN_PASSWORD_LENGTH) : undefined}
       autoComplete={isNew ? 'new-password' : 'current-password'}
       autoCapitalize="none"
-      secureTextEntry
+      autoCorrect={false}
+      secureTextEntry={!shown}
+      button={
+        <IconButton
+          icon={shown ? 'eye-off-outline' : 'eye-outline'}
+          label={shown ? text.account.hidePassword : text.account.showPassword}
+          onPress={() => setShown(!shown)}
+        />
+      }
     />
   );
 }

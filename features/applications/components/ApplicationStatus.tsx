@@ -7,9 +7,9 @@ import { Words } from '@/components/primitives/Words';
 import { BookedClasses } from '@/features/bookings/components/BookedClasses';
 import { useFormats, useNow } from '@/features/dates/clock-store';
 import { openClassSet } from '@/features/jobs/job-classes.logic';
-import { isOpen, type Job } from '@/features/jobs/job.logic';
+import type { Job } from '@/features/jobs/job.logic';
 import { intersect } from '@/features/timetable/class-sets.logic';
-import { describeAmount, describeSlots } from '@/features/timetable/slot-groups.logic';
+import { describeAmount, describeClasses } from '@/features/timetable/wording.logic';
 import { useAction } from '@/hooks/use-action';
 import { text } from '@/localization';
 import { ask } from '@/services/overlay-store';
@@ -27,7 +27,8 @@ export function ApplicationStatus({
   const formats = useFormats();
   const now = useNow();
   const words = text.applications;
-  const active = application.stage !== 'withdrawn' && job && isOpen(job, now);
+  // A studio can still book an offer after closing its job, but not after deleting its account.
+  const active = application.stage !== 'withdrawn' && job && job.studioName !== '';
   const offered = active ? intersect(application.offer, openClassSet(job, now)) : [];
 
   const withdrawal = useAction(async () => {
@@ -50,7 +51,7 @@ export function ApplicationStatus({
         <Fact icon="hourglass-outline">
           {application.offerLapsed
             ? words.lapsed
-            : `${words.offering(describeAmount(offered))}\n${describeSlots(offered, formats)}`}
+            : `${words.offering(describeAmount(offered))}\n${describeClasses(offered, formats)}`}
         </Fact>
       )}
       {children}

@@ -5,7 +5,7 @@ import { LinkRow } from '@/components/patterns/LinkRow';
 import { Section } from '@/components/patterns/Section';
 import { useFormats, useToday } from '@/features/dates/clock-store';
 import { placeLabel } from '@/features/places/place.logic';
-import { describeDates, describeSlots } from '@/features/timetable/slot-groups.logic';
+import { describeDates, describeSlots } from '@/features/timetable/wording.logic';
 import { datesOf } from '@/features/timetable/timetable.logic';
 import { text } from '@/localization';
 

@@ -7,7 +7,7 @@ import { Words } from '@/components/primitives/Words';
 import { useFormats, useNow } from '@/features/dates/clock-store';
 import { type ClassSet, upcoming } from '@/features/timetable/classes.logic';
 import { ClassPicker } from '@/features/timetable/components/ClassPicker';
-import { describeAmount, describeSlots } from '@/features/timetable/slot-groups.logic';
+import { describeAmount, describeClasses } from '@/features/timetable/wording.logic';
 import { useAction } from '@/hooks/use-action';
 import { useOnline } from '@/hooks/use-online';
 import { text } from '@/localization';
@@ -59,7 +59,7 @@ export function BookedClasses({ applicationId }: { applicationId: string }) {
     <Callout
       tone="accent"
       icon="checkmark-circle"
-      message={`${text.bookings.bookedFor(describeAmount(future))}\n${describeSlots(future, formats)}`}
+      message={`${text.bookings.bookedFor(describeAmount(future))}\n${describeClasses(future, formats)}`}
     >
       <Button look="bare" label={text.bookings.release} onPress={() => setReleasing(true)} />
       {releasing && <ReleaseSheet booking={booking} future={future} onClose={() => setReleasing(false)} />}

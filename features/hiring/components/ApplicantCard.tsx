@@ -1,10 +1,8 @@
-import { Fact } from '@/components/patterns/Fact';
 import { SwipeRow } from '@/components/patterns/SwipeRow';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
 import { Chip } from '@/components/primitives/Chip';
-import { Inline, Stack } from '@/components/primitives/Layout';
-import { Tag } from '@/components/primitives/Tag';
+import { Inline } from '@/components/primitives/Layout';
 import { Tappable } from '@/components/primitives/Tappable';
 import { Words } from '@/components/primitives/Words';
 import type { Tone } from '@/constants/tokens';
@@ -15,20 +13,17 @@ import {
   type StudioStage,
 } from '@/features/applications/application.logic';
 import { BookedClasses } from '@/features/bookings/components/BookedClasses';
-import { useBookings } from '@/features/bookings/use-bookings';
-import { useFormats, useNow } from '@/features/dates/clock-store';
 import type { Job } from '@/features/jobs/job.logic';
 import { InstructorSummary } from '@/features/resumes/components/InstructorSummary';
 import { useApplicantResume } from '@/features/resumes/use-resumes';
 import { useHiddenUsers } from '@/features/safety/use-blocks';
-import { isSubset, subtract } from '@/features/timetable/class-sets.logic';
-import { type ClassSet, upcoming } from '@/features/timetable/classes.logic';
-import { describeAmount, describeSlots } from '@/features/timetable/slot-groups.logic';
 import { useAction } from '@/hooks/use-action';
 import { text } from '@/localization';
 import { ask, showToast } from '@/services/overlay-store';
 
 import { moveStage } from '../hiring-source';
+import { usePossibleClasses } from '../use-hiring';
+import { ApplicantOffer } from './ApplicantOffer';
 
 const NEXT_STAGE: Partial<Record<Stage, StudioStage>> = {
   new: 'shortlisted',
@@ -40,46 +35,18 @@ const NEXT_STAGE: Partial<Record<Stage, StudioStage>> = {
 type Props = {
   job: Job;
   application: Application;
-  possible: ClassSet | undefined;
   onOpen(): void;
   onHire(name: string): void;
 };
 
-function OfferLine({ job, application, possible }: Pick<Props, 'job' | 'application' | 'possible'>) {
-  const formats = useFormats();
-  const booked = useBookings().data?.find(({ id }) => id === application.id)?.classes ?? [];
-  const offered = subtract(upcoming(application.offer, job.zone, useNow()), booked);
-  const words = text.hiring;
-  if (offered.length === 0)
-    return (
-      <Fact icon="calendar-outline">
-        {job.timetable !== null && booked.length === 0 && words.offersNothing}
-      </Fact>
-    );
-
-  const whole = possible && isSubset(offered, possible);
-  return (
-    <Stack gap="small" style={{ alignItems: 'flex-start' }}>
-      <Words color="quiet">{`${words.offers(describeAmount(offered))}\n${describeSlots(offered, formats)}`}</Words>
-      {application.offerLapsed ? (
-        <Tag label={words.lapsed} />
-      ) : (
-        possible && (
-          <Tag
-            tone={whole ? 'accent' : 'warning'}
-            label={whole ? words.allPossible : words.somePossible(describeAmount(possible))}
-          />
-        )
-      )}
-    </Stack>
-  );
-}
-
-export function ApplicantCard({ job, application, possible, onOpen, onHire }: Props) {
+export function ApplicantCard({ job, application, onOpen, onHire }: Props) {
   const hidden = useHiddenUsers().data?.includes(application.instructorId);
   const resume = useApplicantResume(application.instructorId, !hidden);
+  const possible = usePossibleClasses(job, application).data;
   const name = resume && !hidden ? resume.displayName : text.hiring.applicant;
   const words = text.hiring;
+
+  const withoutResume = resume === null ? words.noResume : text.common.loading;
 
   const move = useAction(async (stage: StudioStage) => {
     if (stage === 'hired') return onHire(name);
@@ -109,12 +76,12 @@ export function ApplicantCard({ job, application, possible, onOpen, onHire }: Pr
           </Tappable>
         ) : (
           <Words kind="strong" color="quiet">
-            {hidden ? words.unavailable : text.common.loading}
+            {hidden ? words.unavailable : withoutResume}
           </Words>
         )}
         {application.note && !hidden ? <Words>{application.note}</Words> : null}
         <BookedClasses applicationId={application.id} />
-        <OfferLine job={job} application={application} possible={possible} />
+        <ApplicantOffer job={job} application={application} possible={possible} />
         {application.stage === 'hired' && Boolean(possible?.length) && (
           <Button label={words.bookMore} onPress={() => onHire(name)} />
         )}

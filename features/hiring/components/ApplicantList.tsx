@@ -9,7 +9,6 @@ import { useApplicants } from '@/features/applications/use-applications';
 import type { Job } from '@/features/jobs/job.logic';
 import { text } from '@/localization';
 
-import { usePossibleClasses } from '../use-hiring';
 import { ApplicantCard } from './ApplicantCard';
 import { HireSheet } from './HireSheet';
 
@@ -19,7 +18,6 @@ export function ApplicantList({ job, header, onOpenResume }: Props) {
   const [stage, setStage] = useState(() => STUDIO_STAGES.find((option) => job.counts[option]) ?? 'new');
   const [hiring, setHiring] = useState<{ application: Application; name: string } | null>(null);
   const applicants = useApplicants(job.id, stage);
-  const possible = usePossibleClasses(job, applicants.data ?? []).data;
 
   return (
     <>
@@ -48,7 +46,6 @@ export function ApplicantList({ job, header, onOpenResume }: Props) {
           <ApplicantCard
             job={job}
             application={application}
-            possible={possible?.[application.instructorId]}
             onOpen={() => onOpenResume(application.instructorId)}
             onHire={(name) => setHiring({ application, name })}
           />

@@ -6,7 +6,7 @@ import { Calendar } from '@/features/calendar/components/Calendar';
 import { useCalendarPosition } from '@/features/calendar/use-calendar-position';
 import { useFormats, useNow } from '@/features/dates/clock-store';
 import { useAllMyOpenJobs } from '@/features/jobs/use-jobs';
-import { describeAmount } from '@/features/timetable/slot-groups.logic';
+import { describeAmount } from '@/features/timetable/wording.logic';
 import { allLoaded, mapLoaded } from '@/hooks/loadable.logic';
 import { text } from '@/localization';
 

@@ -9,7 +9,7 @@ import type { Job } from '@/features/jobs/job.logic';
 import { intersect } from '@/features/timetable/class-sets.logic';
 import type { ClassSet } from '@/features/timetable/classes.logic';
 import { ClassPicker } from '@/features/timetable/components/ClassPicker';
-import { describeAmount } from '@/features/timetable/slot-groups.logic';
+import { describeAmount } from '@/features/timetable/wording.logic';
 import { useAction } from '@/hooks/use-action';
 import { useOnline } from '@/hooks/use-online';
 import { text } from '@/localization';
@@ -23,10 +23,10 @@ type Props = { job: Job; application: Application; name: string; onClose(): void
 
 export function HireSheet({ job, application, name, onClose }: Props) {
   const online = useOnline();
-  const reviewed = usePossibleClasses(job, [application]);
+  const reviewed = usePossibleClasses(job, application);
   const [afterRefusal, setAfterRefusal] = useState<ClassSet | null>(null);
   const [chosen, setChosen] = useState<ClassSet | null>(null);
-  const possible = afterRefusal ?? reviewed.data?.[application.instructorId] ?? [];
+  const possible = afterRefusal ?? reviewed.data ?? [];
   const ticked = chosen ? intersect(chosen, possible) : possible;
   const alreadyHired = application.stage === 'hired';
   const words = text.hiring;

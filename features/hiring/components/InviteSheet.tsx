@@ -7,7 +7,7 @@ import { Inline } from '@/components/primitives/Layout';
 import { useAccount } from '@/features/account/use-account';
 import { useFormats } from '@/features/dates/clock-store';
 import { useStudioJobs } from '@/features/jobs/use-jobs';
-import { describeDates } from '@/features/timetable/slot-groups.logic';
+import { describeDates } from '@/features/timetable/wording.logic';
 import { text } from '@/localization';
 
 import { useContacts } from '../use-hiring';

@@ -2,7 +2,7 @@ import { Fact } from '@/components/patterns/Fact';
 import { Stack } from '@/components/primitives/Layout';
 import { useFormats, useNow } from '@/features/dates/clock-store';
 import { placeLabel } from '@/features/places/place.logic';
-import { describeDates, describeSlots } from '@/features/timetable/slot-groups.logic';
+import { describeDates, describeSlots } from '@/features/timetable/wording.logic';
 import { text } from '@/localization';
 
 import type { Job } from '../job.logic';

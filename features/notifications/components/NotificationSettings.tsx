@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Linking, Platform } from 'react-native';
 
 import { SwitchField } from '@/components/fields/SwitchField';
@@ -19,12 +20,21 @@ type SwitchName = Exclude<keyof Preferences, 'noticesReadAt'>;
 function PreferenceSwitch({ name, hint }: { name: SwitchName; hint?: string }) {
   const { userId } = useAccount();
   const preferences = usePreferences().data ?? DEFAULT_PREFERENCES;
-  const save = useAction((on: boolean) => savePreferences(userId, { [name]: on }));
+  // Shown until the stored value agrees, so that the switch does not spring back while it saves.
+  const [wanted, setWanted] = useState<boolean | null>(null);
+  if (wanted === preferences[name]) setWanted(null);
+  const save = useAction((on: boolean) => {
+    setWanted(on);
+    return savePreferences(userId, { [name]: on }).catch((error: unknown) => {
+      setWanted(null);
+      throw error;
+    });
+  });
   return (
     <SwitchField
       label={text.notices.switches[name]}
       hint={hint}
-      value={preferences[name]}
+      value={wanted ?? preferences[name]}
       onChange={save.run}
     />
   );

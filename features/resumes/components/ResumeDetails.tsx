@@ -45,7 +45,7 @@ export function ResumeDetails({ resume }: { resume: Resume }) {
         <Fact icon="people-outline">{resume.classTypes.map((type) => text.classTypes[type]).join(', ')}</Fact>
         <Fact icon="language-outline">{resume.languages.join(', ')}</Fact>
         <Fact icon="briefcase-outline">
-          {resume.jobTypesWanted.map((type) => text.jobTypes[type]).join(', ')}
+          {words.wants(resume.jobTypesWanted.map((type) => text.jobTypes[type]).join(', '))}
         </Fact>
         <Fact icon="time-outline">{resume.availability}</Fact>
       </Card>

@@ -15,7 +15,7 @@ import { Calendar } from '@/features/calendar/components/Calendar';
 import { useCalendarPosition } from '@/features/calendar/use-calendar-position';
 import { useFormats, useNow } from '@/features/dates/clock-store';
 import { rememberJob } from '@/features/jobs/use-jobs';
-import { describeDates } from '@/features/timetable/slot-groups.logic';
+import { describeDates } from '@/features/timetable/wording.logic';
 import { mapLoaded } from '@/hooks/loadable.logic';
 import { text } from '@/localization';
 
@@ -75,6 +75,7 @@ export function MySchedule({
           <Button look="bare" label={text.common.retry} onPress={openings.retry} />
         </Callout>
       )}
+      {nothingFits && diary?.hasHours && <Callout message={text.schedule.nothingFits} />}
       {openings.data?.cutShort && <Callout tone="warning" message={text.schedule.tooManyOpenings} />}
     </>
   );
@@ -118,7 +119,6 @@ export function MySchedule({
           {text.schedule.looking}
         </Words>
       )}
-      {nothingFits && diary?.hasHours && <Callout message={text.schedule.nothingFits} />}
       {editingDay && (
         <DaySheet
           availability={availability}

@@ -17,8 +17,8 @@ import { useFormats } from '@/features/dates/clock-store';
 import { type DateRange, datesIn } from '@/features/dates/days.logic';
 import type { Job } from '@/features/jobs/job.logic';
 import type { Resume } from '@/features/resumes/resume.logic';
-import { totalMinutes } from '@/features/timetable/classes.logic';
-import { describeSlots } from '@/features/timetable/slot-groups.logic';
+import { setOfClass, totalMinutes } from '@/features/timetable/classes.logic';
+import { describeClasses } from '@/features/timetable/wording.logic';
 import { text } from '@/localization';
 
 import type { Run } from '../runs.logic';
@@ -51,7 +51,7 @@ export function PlanProposal({ week, openings, resume, range, ...links }: Props)
   );
 
   function runRow({ id, job, weekday, classes }: Run<Job>) {
-    const detail = `${job.studioName}\n${describeSlots(classes, formats)}\n${text.common.classes(classes.length)}${job.payText && ` · ${job.payText}`}`;
+    const detail = `${job.studioName}\n${describeClasses(classes.flatMap(setOfClass), formats)}\n${text.common.classes(classes.length)}${job.payText && ` · ${job.payText}`}`;
     return (
       <Inline key={id} gap={null} testID="plan-run">
         <Tappable onPress={() => links.onOpenJob(job.id)} style={{ flex: 1 }}>

@@ -22,7 +22,7 @@ import {
   settledDate,
   spanOf,
 } from '../classes.logic';
-import { describeAmount } from '../slot-groups.logic';
+import { describeAmount } from '../wording.logic';
 
 const DATES_AT_FIRST = 16;
 

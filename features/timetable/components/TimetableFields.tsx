@@ -6,7 +6,7 @@ import { Button } from '@/components/primitives/Button';
 import { WhenField } from '@/features/dates/components/WhenField';
 import { text } from '@/localization';
 
-import { describeAmount } from '../slot-groups.logic';
+import { describeAmount } from '../wording.logic';
 import { checkTimetable, classSetOf, datedSchema } from '../timetable.logic';
 import { BLANK_GROUP, type DatedForm, type Rhythm, useTimetableEditor } from '../use-timetable-editor';
 import { DateRangeFields } from './DateRangeFields';

@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+import { z } from 'zod';
+
+import { useAccount } from '@/features/account/use-account';
+import { pushTargetSchema } from '@/features/notifications/notice.logic';
+import { onPushTapped, showPushesWhen } from '@/features/notifications/push-device';
+import { openTarget, type Routes, useRoutes } from '@/screens/routes';
+
+/** Undefined for a push that was meant for an earlier account on this phone. */
+const targetOf = (data: unknown, userId: string) =>
+  z.object({ userId: z.literal(userId), target: pushTargetSchema }).safeParse(data).data?.target;
+
+/** Opens a tapped push, and shows none for the conversation that is on screen. */
+export function usePushRouting() {
+  const navigation = useRoutes();
+  const { userId, role } = useAccount();
+
+  useEffect(
+    () =>
+      onPushTapped((data) => {
+        const target = targetOf(data, userId);
+        if (target) openTarget(navigation, target, role);
+      }),
+    [navigation, userId, role],
+  );
+
+  useEffect(
+    () =>
+      showPushesWhen((data) => {
+        const target = targetOf(data, userId);
+        const front = navigation.getState().routes.at(-1);
+        if (target?.kind !== 'message' || front?.name !== 'Thread') return target !== undefined;
+        return (front.params as Routes['Thread']).otherId !== target.senderId;
+      }),
+    [navigation, userId],
+  );
+}
