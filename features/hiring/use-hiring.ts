@@ -20,16 +20,16 @@ import { type FreeInstructor, whoIsFreeCall } from './hiring.logic';
 const MAX_CONTACTS = 1000;
 
 /** What the server could book of an offer now. Each caller asks afresh, and again when the offer or the cover changes. */
-export const usePossibleClasses = (job: Job, application: Application) =>
-  loadableOf(
-    useQuery({
-      queryKey: ['possible', useId(), job.taken, application.offer, application.offerLapsed],
-      queryFn: async () => (application.offer.length > 0 ? reviewOffer(application) : []),
-      placeholderData: keepPreviousData,
-      gcTime: 0,
-      meta: { fleeting: true },
-    }),
-  );
+export function usePossibleClasses(job: Job, application: Application) {
+  const result = useQuery({
+    queryKey: ['possible', useId(), job.taken, application.offer, application.offerLapsed],
+    queryFn: async () => (application.offer.length > 0 ? reviewOffer(application) : []),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+    meta: { fleeting: true },
+  });
+  return loadableOf(result);
+}
 
 export function useWhoIsFree(job: Job) {
   const result = useQuery({
