@@ -27,7 +27,7 @@ export function SwitchField({ label, hint, value, onChange, error }: Props) {
           <Caption title={label} detail={hint} />
         </Pressable>
         <Switch
-          aria-label={label}
+          accessibilityLabel={label}
           value={value}
           onValueChange={onChange}
           trackColor={{ false: palette.outline, true: palette.accent }}

@@ -18,7 +18,7 @@ export function Callout({ message, tone = 'info', icon = 'information-circle-out
     >
       <Inline>
         <Icon name={icon} color={color} />
-        <Words color={color} aria-live="polite" grow>
+        <Words color={color} accessibilityLiveRegion="polite" grow>
           {message}
         </Words>
       </Inline>

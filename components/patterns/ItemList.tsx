@@ -22,7 +22,7 @@ export function ListFooter({ list }: { list: PagedList<unknown> }) {
   const palette = usePalette();
   if (list.more === 'none') return null;
   if (list.more === 'loading')
-    return <ActivityIndicator color={palette.accent} aria-label={text.common.loading} />;
+    return <ActivityIndicator color={palette.accent} accessibilityLabel={text.common.loading} />;
   return <Button look="tinted" label={text.common.more[list.more]} onPress={list.loadMore} />;
 }
 

@@ -16,7 +16,7 @@ type Props = PropsWithChildren<{
 export function Stepper({ title, unit, onStep, atStart, atEnd, children }: Props) {
   return (
     <Inline gap={null}>
-      <Words kind="heading" role="heading" aria-live="polite" maxFontSizeMultiplier={1.4} grow>
+      <Words kind="heading" role="heading" accessibilityLiveRegion="polite" maxFontSizeMultiplier={1.4} grow>
         {title}
       </Words>
       {children}

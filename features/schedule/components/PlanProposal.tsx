@@ -83,7 +83,7 @@ export function PlanProposal({ week, openings, resume, range, ...links }: Props)
         ) : (
           <>
             <Stack gap={null}>
-              <Words kind="display" color="accent" aria-live="polite">
+              <Words kind="display" color="accent" accessibilityLiveRegion="polite">
                 {words.gain(text.common.duration(totalMinutes(runs)))}
               </Words>
               <Words color="quiet">

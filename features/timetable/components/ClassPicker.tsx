@@ -77,7 +77,7 @@ export function ClassPicker({ available, zone, value, onChange, suggested = avai
 
   return (
     <Stack gap="small">
-      <Words kind="strong" aria-live="polite">
+      <Words kind="strong" accessibilityLiveRegion="polite">
         {text.timetable.ticked(describeAmount(value))}
       </Words>
       <Fact icon="globe-outline">{classes[0] && formats.zoneNote(zone, classes[0].start)}</Fact>
