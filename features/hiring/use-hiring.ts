@@ -17,8 +17,6 @@ import { callServer } from '@/services/server-calls';
 import { reviewOffer } from './hiring-source';
 import { type FreeInstructor, whoIsFreeCall } from './hiring.logic';
 
-const MAX_CONTACTS = 1000;
-
 /** What the server could book of an offer now. Each caller asks afresh, and again when the offer or the cover changes. */
 export function usePossibleClasses(job: Job, application: Application) {
   const result = useQuery({
@@ -46,17 +44,12 @@ export function useWhoIsFree(job: Job) {
   return { list: useWithoutHidden(list, ({ id }) => id), total: result.data?.total ?? 0 };
 }
 
-/** This studio's invitations and applications, for one job or one instructor. */
-export function useContacts(field: 'jobId' | 'instructorId', id: string) {
+/** Whether she has an application or an invitation for this studio's job. A query, since the rules hide a missing document. */
+export function useHasContact(path: 'applications' | 'invitations', jobId: string, instructorId: string) {
   const where: Filter[] = [
     ['studioId', '==', useAccount().userId],
-    [field, '==', id],
+    ['jobId', '==', jobId],
+    ['instructorId', '==', instructorId],
   ];
-  const feedOf = (path: string) => [listFeed({ path, where, limit: MAX_CONTACTS }, invitationSchema)];
-  return {
-    invited: useLiveItems(feedOf('invitations')).data,
-    applied: useLiveItems(feedOf('applications')).data,
-  };
+  return Boolean(useLiveItems([listFeed({ path, where, limit: 1 }, invitationSchema)]).data?.length);
 }
-
-export type Contacts = ReturnType<typeof useContacts>;

@@ -9,7 +9,7 @@ import { Inline } from '@/components/primitives/Layout';
 import { Tag } from '@/components/primitives/Tag';
 import { Tappable } from '@/components/primitives/Tappable';
 import { InviteButton } from '@/features/hiring/components/InviteButton';
-import { useContacts, useWhoIsFree } from '@/features/hiring/use-hiring';
+import { useWhoIsFree } from '@/features/hiring/use-hiring';
 import type { Job } from '@/features/jobs/job.logic';
 import { useJob } from '@/features/jobs/use-jobs';
 import { InstructorSummary } from '@/features/resumes/components/InstructorSummary';
@@ -20,7 +20,6 @@ import { type ScreenProps, useRoutes } from '../routes';
 function FreeInstructors({ job }: { job: Job }) {
   const navigation = useRoutes();
   const { list, total } = useWhoIsFree(job);
-  const contacts = useContacts('jobId', job.id);
   return (
     <ItemList
       list={list}
@@ -52,7 +51,7 @@ function FreeInstructors({ job }: { job: Job }) {
                 label={text.hiring.freeFor(instructor.free, total)}
               />
             )}
-            <InviteButton jobId={job.id} instructorId={instructor.id} contacts={contacts} />
+            <InviteButton jobId={job.id} instructorId={instructor.id} />
           </Inline>
         </Card>
       )}

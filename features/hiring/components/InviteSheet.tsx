@@ -10,12 +10,10 @@ import { useStudioJobs } from '@/features/jobs/use-jobs';
 import { describeDates } from '@/features/timetable/wording.logic';
 import { text } from '@/localization';
 
-import { useContacts } from '../use-hiring';
 import { InviteButton } from './InviteButton';
 
 export function InviteSheet({ instructorId, onClose }: { instructorId: string; onClose(): void }) {
   const jobs = useStudioJobs(useAccount().userId, 'open');
-  const contacts = useContacts('instructorId', instructorId);
   const formats = useFormats();
   return (
     <Sheet title={text.hiring.chooseJob} onClose={onClose}>
@@ -27,7 +25,7 @@ export function InviteSheet({ instructorId, onClose }: { instructorId: string; o
             open.map((job) => (
               <Inline key={job.id}>
                 <Caption title={job.title} detail={describeDates(job, formats)} />
-                <InviteButton jobId={job.id} instructorId={instructorId} contacts={contacts} />
+                <InviteButton jobId={job.id} instructorId={instructorId} />
               </Inline>
             ))
           )
