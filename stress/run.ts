@@ -15,7 +15,7 @@ runScript(async () => {
       import('./messages'),
     ]);
 
-  const faults = [...(await runRaces(short ? 5 : 20)), ...(await runRandomOperations(short ? 60 : 600))];
+  const faults = [...(await runRaces(short ? 5 : 20)), ...(await runRandomOperations(short ? 60 : 800))];
   const audit = await auditBookings();
   const { outOfOrder, ...messages } = await sendThroughOutboxes(short ? 3 : 10, short ? 30 : 110);
   faults.push(...audit.doubleBooked, ...audit.inconsistent);
