@@ -22,7 +22,6 @@ export type EntryEditorProps<Entry> = {
 
 type Props<Entry> = Omit<FieldProps<Entry[]>, 'onChange'> & {
   onChange(entries: Entry[]): unknown;
-  onSaved?(entry: NoInfer<Entry>): void;
   /** Entries that fail this are kept, but not listed. */
   shows?(entry: Entry): boolean;
   addLabel: string;
@@ -34,7 +33,6 @@ type Props<Entry> = Omit<FieldProps<Entry[]>, 'onChange'> & {
 export function EntryList<Entry>({
   value,
   onChange,
-  onSaved,
   shows = () => true,
   error,
   addLabel,
@@ -46,7 +44,6 @@ export function EntryList<Entry>({
   async function save(entry: Entry, index: number) {
     await onChange(replacedAt(value, index, entry));
     setEditing(null);
-    onSaved?.(entry);
   }
 
   const remove = useAction(async (entry: Entry, index: number) => {

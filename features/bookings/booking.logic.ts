@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import type { Role } from '@/features/account/account.logic';
 import type { Entry } from '@/features/calendar/calendar.logic';
-import { zoneSchema } from '@/features/dates/date-schemas.logic';
 import { addDays, type DateRange } from '@/features/dates/days.logic';
+import { placeSchema } from '@/features/places/place.logic';
 import { classesIn, classSetSchema } from '@/features/timetable/classes.logic';
 import { idSchema } from '@/features/validation/rules.logic';
 import { text } from '@/localization';
@@ -20,7 +20,7 @@ export const bookingSchema = z.object({
   studioName: z.string(),
   instructorId: idSchema,
   instructorName: z.string(),
-  zone: zoneSchema,
+  ...placeSchema.pick({ lat: true, lng: true, zone: true }).shape,
   classes: classSetSchema,
 });
 

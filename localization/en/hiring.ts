@@ -47,9 +47,12 @@ export const bookings = {
   releaseHint: 'Select the classes to give up. They open again, and the other side is told.',
   releaseAmount: (amount: string) => `Release ${amount}`,
   released: (amount: string) => `Released ${amount}`,
-  awayQuestion: (amount: string) => ({
+  awayQuestion: (amount: string, bookings: string[]) => ({
     title: `You are booked for ${amount} then`,
-    body: 'Releasing tells the studio, so that it can find cover. Otherwise you are still expected.',
+    body: [
+      ...bookings,
+      'Releasing tells the studio, so that it can find cover. Otherwise you are still expected.',
+    ].join('\n\n'),
     confirm: 'Release',
     cancel: 'Stay booked',
   }),

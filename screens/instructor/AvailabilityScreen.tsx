@@ -8,12 +8,12 @@ import { Limits } from '@/features/availability/components/Limits';
 import { QuickStart } from '@/features/availability/components/QuickStart';
 import { WeeklyHours } from '@/features/availability/components/WeeklyHours';
 import { useAvailability } from '@/features/availability/use-availability';
-import { useReleaseWhenAway } from '@/features/bookings/use-bookings';
+import { useChangeOverBookings } from '@/features/bookings/use-change-over-bookings';
 import { allLoaded } from '@/hooks/loadable.logic';
 import { text } from '@/localization';
 
 export function AvailabilityScreen() {
-  const offerToRelease = useReleaseWhenAway();
+  const change = useChangeOverBookings();
   const waiting = useUnsentAvailability().edit !== null;
   return (
     <Screen
@@ -27,7 +27,10 @@ export function AvailabilityScreen() {
             {availability && (
               <>
                 <WeeklyHours availability={availability} />
-                <DatedEntries availability={availability} onAway={offerToRelease} />
+                <DatedEntries
+                  availability={availability}
+                  onChange={(changes) => change(availability, changes)}
+                />
                 <Limits availability={availability} />
               </>
             )}

@@ -9,21 +9,18 @@ import { describeDates, describeSlots } from '@/features/timetable/wording.logic
 import { datesOf } from '@/features/timetable/timetable.logic';
 import { text } from '@/localization';
 
-import type { Absence } from '../absence.logic';
 import type { Availability, Commitment } from '../availability.logic';
 import { describeWindows } from '../hours.logic';
-import { changeAvailability } from '../use-availability';
 import { CommitmentSheet, TimeOffSheet, TripSheet } from './DatedEntrySheets';
 import { DaySheet } from './DaySheet';
 
-type Props = { availability: Availability; onAway(absence: Absence): void };
+type Props = { availability: Availability; onChange(changes: Partial<Availability>): void };
 
-export function DatedEntries({ availability, onAway }: Props) {
+export function DatedEntries({ availability, onChange: change }: Props) {
   const formats = useFormats();
   const today = useToday();
   const [editedDate, setEditedDate] = useState<string | null>(null);
   const words = text.availability;
-  const change = (changes: Partial<Availability>) => changeAvailability(availability, changes);
   const overrides = availability.overrides
     .filter(({ date }) => date >= today)
     .sort((a, b) => (a.date < b.date ? -1 : 1));
@@ -39,7 +36,6 @@ export function DatedEntries({ availability, onAway }: Props) {
         <EntryList
           value={availability.commitments}
           onChange={(commitments) => change({ commitments })}
-          onSaved={(commitment) => onAway({ commitment, home: availability.home })}
           shows={(commitment) => datesOf(commitment).to >= today}
           addLabel={words.addCommitment}
           describe={describeCommitment}
@@ -50,7 +46,6 @@ export function DatedEntries({ availability, onAway }: Props) {
         <EntryList
           value={availability.timeOff}
           onChange={(timeOff) => change({ timeOff })}
-          onSaved={onAway}
           shows={({ to }) => to >= today}
           addLabel={words.addTimeOff}
           describe={(range) => ({ title: formats.range(range) })}
@@ -61,7 +56,6 @@ export function DatedEntries({ availability, onAway }: Props) {
         <EntryList
           value={availability.trips}
           onChange={(trips) => change({ trips })}
-          onSaved={onAway}
           shows={({ to }) => to >= today}
           addLabel={words.addTrip}
           describe={(trip) => ({ title: placeLabel(trip.place), detail: formats.range(trip) })}
@@ -82,7 +76,7 @@ export function DatedEntries({ availability, onAway }: Props) {
         <DaySheet
           availability={availability}
           date={editedDate}
-          onAway={onAway}
+          onChange={change}
           onClose={() => setEditedDate(null)}
         />
       )}

@@ -4,21 +4,25 @@ import { SwitchField } from '@/components/fields/SwitchField';
 import { FormSheet } from '@/components/patterns/FormSheet';
 import { Button } from '@/components/primitives/Button';
 import { useFormats } from '@/features/dates/clock-store';
-import { type DateRange, inRange, weekdayOf } from '@/features/dates/days.logic';
+import { inRange, weekdayOf } from '@/features/dates/days.logic';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 
 import { type Availability, type TimeWindow, windowsSchema } from '../availability.logic';
 import { describeWindows, weeklyWindows, withoutDayOff } from '../hours.logic';
-import { changeAvailability } from '../use-availability';
 import { WindowsField } from './WindowsField';
 
 const dayFormSchema = z.object({ windows: windowsSchema, off: z.boolean() });
 
-type Props = { availability: Availability; date: string; onAway(range: DateRange): void; onClose(): void };
+type Props = {
+  availability: Availability;
+  date: string;
+  onChange(changes: Partial<Availability>): void;
+  onClose(): void;
+};
 
 /** Changes one date's hours, or takes it off. */
-export function DaySheet({ availability, date, onAway, onClose }: Props) {
+export function DaySheet({ availability, date, onChange, onClose }: Props) {
   const formats = useFormats();
   const { hours, overrides, timeOff } = availability;
   const usual = weeklyWindows(hours, weekdayOf(date));
@@ -31,7 +35,7 @@ export function DaySheet({ availability, date, onAway, onClose }: Props) {
   function save({ windows, off }: typeof form.values) {
     const day = { from: date, to: date };
     const changedTimeOff = off ? [...timeOff, day] : withoutDayOff(timeOff, date);
-    changeAvailability(availability, {
+    onChange({
       overrides: [
         ...overrides.filter((override) => override.date !== date),
         ...(isUsual(windows) ? [] : [{ date, windows }]),
@@ -39,7 +43,6 @@ export function DaySheet({ availability, date, onAway, onClose }: Props) {
       timeOff: off === wasOff ? timeOff : changedTimeOff,
     });
     onClose();
-    if (off && !wasOff) onAway(day);
   }
 
   return (

@@ -10,7 +10,7 @@ import { SPACE } from '@/constants/tokens';
 import type { Availability } from '@/features/availability/availability.logic';
 import { DaySheet } from '@/features/availability/components/DaySheet';
 import { describeWindows } from '@/features/availability/hours.logic';
-import { useReleaseWhenAway } from '@/features/bookings/use-bookings';
+import { useChangeOverBookings } from '@/features/bookings/use-change-over-bookings';
 import { Calendar } from '@/features/calendar/components/Calendar';
 import { useCalendarPosition } from '@/features/calendar/use-calendar-position';
 import { useFormats, useNow } from '@/features/dates/clock-store';
@@ -40,7 +40,7 @@ export function MySchedule({
   const { range, date, view, today } = position;
   const week = useWeek(range.from);
   const openings = useOpenings(availability, range);
-  const offerToRelease = useReleaseWhenAway();
+  const change = useChangeOverBookings();
   const [editingDay, setEditingDay] = useState(false);
 
   // Her own classes are drawn without waiting for the openings.
@@ -123,7 +123,7 @@ export function MySchedule({
         <DaySheet
           availability={availability}
           date={date}
-          onAway={offerToRelease}
+          onChange={(changes) => change(availability, changes)}
           onClose={() => setEditingDay(false)}
         />
       )}

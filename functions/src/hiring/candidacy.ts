@@ -54,7 +54,7 @@ export function setBooked(
 
   const booking = db.doc(`bookings/${application.id}`);
   if (classes.length === 0) return void transaction.delete(booking);
-  const { id: jobId, title: jobTitle, studioId, studioName, zone } = job;
+  const { id: jobId, title: jobTitle, studioId, studioName, lat, lng, zone } = job;
   transaction.set(
     booking,
     {
@@ -62,6 +62,8 @@ export function setBooked(
       jobTitle,
       studioId,
       studioName,
+      lat,
+      lng,
       zone,
       instructorId: application.instructorId,
       ...names,
