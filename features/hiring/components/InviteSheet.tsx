@@ -23,8 +23,10 @@ export function InviteSheet({ instructorId, onClose }: { instructorId: string; o
             <EmptyState icon="briefcase-outline" {...text.hiring.noJobToInviteTo} />
           ) : (
             open.map((job) => (
-              <Inline key={job.id}>
-                <Caption title={job.title} detail={describeDates(job, formats)} />
+              <Inline key={job.id} wrap>
+                <Inline grow style={{ minWidth: '50%' }}>
+                  <Caption title={job.title} detail={describeDates(job, formats)} />
+                </Inline>
                 <InviteButton jobId={job.id} instructorId={instructorId} />
               </Inline>
             ))
