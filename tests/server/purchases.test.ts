@@ -20,6 +20,7 @@ const verifier = purchaseVerifier((name) => standIns[name].store);
 let studio: Person, job: Job, buyerToken: string;
 
 beforeEach(async () => {
+  standIns.apple.state.released = true;
   await clearDatabase();
   studio = await addStudio();
   job = await addJob(studio);
