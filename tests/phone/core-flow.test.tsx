@@ -21,7 +21,8 @@ async function signUp(role: string) {
   const email = `${role}${Date.now()}@example.com`;
   await phone.tap('Create account');
   await phone.fill({ 'E-mail address': email, Password: SAMPLE_PASSWORD });
-  await phone.tap(/^I accept/, 'Create account', role, 'Continue', /city: /i);
+  await phone.switchOn(/^I accept/);
+  await phone.tap('Create account', role, 'Continue', /city: /i);
   await phone.fill({ 'Search for a city': 'byron bay' });
   await phone.tap('Byron Bay');
   return email;

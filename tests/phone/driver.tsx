@@ -21,9 +21,7 @@ const first = <Found,>(wanted: Name, query: () => Found[]) =>
   });
 
 const control = (name: Name) =>
-  first(name, () =>
-    front().queryAllByRole(/^(button|checkbox|radio|switch|tab)$/, { name, disabled: false }),
-  );
+  first(name, () => front().queryAllByRole(/^(button|checkbox|radio|tab)$/, { name, disabled: false }));
 
 /** The whole app under a phone's preset, against the emulators. */
 export const phone = {
@@ -35,12 +33,10 @@ export const phone = {
   sees: (words: Name) => first(words, () => front().queryAllByText(words, { exact: false })),
   loaded: () => waitFor(() => expect(front().queryAllByRole('progressbar').length).toBe(0)),
   tab: async (name: string) => fireEvent.press(await screen.findByTestId(`tab-${name}`)),
-  async tapFirst(name: Name) {
-    const found = await control(name);
-    if (found.props.accessibilityRole === 'switch')
-      fireEvent(found, 'valueChange', !(found.props.value ?? found.props.on));
-    else fireEvent.press(found);
-  },
+  tapFirst: async (name: Name) => void fireEvent.press(await control(name)),
+  /** By its label, since the testing library does not know Android's switch by its role. */
+  switchOn: async (label: Name) =>
+    fireEvent(await first(label, () => front().queryAllByLabelText(label)), 'valueChange', true),
   async tap(...names: Name[]) {
     for (const name of names) await phone.tapFirst(name);
   },
