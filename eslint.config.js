@@ -6,6 +6,8 @@ const { readdirSync } = require('node:fs');
 const LAYERS = [
   'constants',
   'localization',
+  'utils',
+  'engine',
   'services',
   'hooks',
   'components',
@@ -14,22 +16,13 @@ const LAYERS = [
   'navigation',
 ];
 const FEATURES = [
-  'validation',
-  'teaching',
-  'dates',
   'places',
   'search',
   'account',
-  'photos',
   'safety',
-  'studios',
-  'resumes',
-  'timetable',
+  'profiles',
   'jobs',
-  'calendar',
   'availability',
-  'bookings',
-  'applications',
   'hiring',
   'schedule',
   'messaging',
@@ -45,6 +38,7 @@ const oneWay = (folders) =>
 const forbid = (regex, message) => ({
   'no-restricted-imports': ['error', { patterns: [{ regex, message }] }],
 });
+const PURE_MODULES = '@/(engine|utils|localization|constants/teaching)|.*\\.(logic|collection|json)$';
 const TESTS = ['**/*.test.*'];
 
 module.exports = defineConfig([
@@ -85,15 +79,28 @@ module.exports = defineConfig([
     ),
   },
   {
-    files: ['**/*.logic.ts'],
+    files: ['**/*.logic.ts', '**/*.collection.ts'],
     rules: forbid(
-      '^(?!zod$|moment$|moment-timezone/moment-timezone$|@/localization|.*\\.logic$|.*\\.json$)',
-      'Logic files also run on the server, so they import only other logic.',
+      `^(?!zod$|${PURE_MODULES})`,
+      'Logic also runs on the server, so it imports only other logic.',
+    ),
+  },
+  {
+    files: ['utils/**'],
+    ignores: TESTS,
+    rules: forbid('^(@?react|@?expo|firebase)', 'Helpers run on both the phone and the server.'),
+  },
+  {
+    files: ['engine/**'],
+    ignores: TESTS,
+    rules: forbid(
+      '^(?!\\.|@/constants/teaching|@/utils/(?!.*(schemas|formats)))',
+      'The engine has no wording, storage or screens.',
     ),
   },
   {
     files: ['functions/**'],
     ignores: TESTS,
-    rules: forbid('^@/(?!localization|.*\\.logic$)', 'The server shares only logic files with the app.'),
+    rules: forbid(`^(?=@/)(?!${PURE_MODULES})`, 'The server shares only logic files with the app.'),
   },
 ]);

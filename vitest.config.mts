@@ -16,7 +16,7 @@ export default defineConfig({
     projects: [
       project(
         'unit',
-        ['{components,constants,features,hooks,services}/**/*.test.ts', 'tests/unit/*.test.ts'],
+        ['{components,constants,engine,features,hooks,services,utils}/**/*.test.ts', 'tests/unit/*.test.ts'],
         { setupFiles: 'tests/support/seed.ts' },
       ),
       project('rules', ['tests/rules/*.test.ts']),

@@ -57,7 +57,7 @@ export const TONES = {
 
 export type Tone = keyof typeof TONES;
 
-export const SPACE = { hair: 4, small: 8, snug: 12, base: 16, roomy: 20, wide: 24, vast: 32 };
+export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
 export const CORNER = { small: 8, field: 12, card: 16, sheet: 20, pill: 999 };
 export const TOUCH_TARGET = 44;
 export const FIELD_HEIGHT = 56;

@@ -1,9 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { DAY } from '@/features/dates/days.logic';
+import { CITIES, SAMPLE_PASSWORD } from '@/dev/sample/people';
 import { CLOSED } from '@/features/jobs/job.logic';
 import { unreadPath } from '@/features/messaging/unread.logic';
-import { CITIES, SAMPLE_PASSWORD } from '@/dev/sample/people';
 import { dayOfWeek, MONDAY } from '@/tests/support/dates';
 import {
   addApplication,
@@ -17,6 +16,7 @@ import {
   stored,
   storedIn,
 } from '@/tests/support/world';
+import { DAY } from '@/utils/dates';
 
 import { iconBadge, test } from './support/fixtures';
 import { openThread, publishJob, sendApplication, startJob } from './support/steps';

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { getAuth } from 'firebase-admin/auth';
 
-import { JPEG_PREFIX } from '@/features/photos/photo.logic';
 import { SAMPLE_PASSWORD } from '@/dev/sample/people';
+import { JPEG_PREFIX } from '@/features/profiles/photo.logic';
 import { addInstructor, addMessage, addStudio, pushesTo, stored, storedIn } from '@/tests/support/world';
 
 import { test } from './support/fixtures';

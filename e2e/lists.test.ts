@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
 
-import { MINUTE } from '@/features/dates/days.logic';
-import { db } from '@/functions/src/database';
 import { withoutTriggers } from '@/dev/local/emulator-data';
 import { jobRecord } from '@/dev/sample/records';
+import { db } from '@/functions/src/database';
 import { block, dayOfWeek } from '@/tests/support/dates';
 import { addInstructor, addJob, addStudio } from '@/tests/support/world';
+import { MINUTE } from '@/utils/dates';
 
 import { test } from './support/fixtures';
 import { pickCalendarDate } from './support/steps';

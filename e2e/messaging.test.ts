@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 
-import { MINUTE } from '@/features/dates/days.logic';
+import { withoutTriggers } from '@/dev/local/emulator-data';
 import { threadIdOf } from '@/features/messaging/message.logic';
 import { registerDevice } from '@/functions/src/notifications/devices';
-import { withoutTriggers } from '@/dev/local/emulator-data';
 import { addInstructor, addMessage, addStudio, pushesTo, storedIn, unreadOf } from '@/tests/support/world';
+import { MINUTE } from '@/utils/dates';
 
 import { iconBadge, test } from './support/fixtures';
 import { openThread } from './support/steps';

@@ -1,12 +1,12 @@
 import { expect } from '@playwright/test';
 
-import { addDays, WEEKDAYS } from '@/features/dates/days.logic';
-import { dateIn } from '@/features/dates/zones.logic';
-import { countClasses } from '@/features/timetable/classes.logic';
 import { CITIES } from '@/dev/sample/people';
 import { weeklyAt } from '@/dev/sample/records';
+import { countClasses } from '@/engine/classes';
 import { block, dayOfWeek, MONDAY, only } from '@/tests/support/dates';
 import { addHire, addInstructor, addJob, addStudio, readJob, stored, storedIn } from '@/tests/support/world';
+import { addDays, WEEKDAYS } from '@/utils/dates';
+import { dateIn } from '@/utils/time-zones';
 
 import { test } from './support/fixtures';
 import { british, pickCalendarDate, sendApplication } from './support/steps';

@@ -2,9 +2,9 @@ import { hashKey, useQueries, useQuery, type UseQueryResult } from '@tanstack/re
 import { useState } from 'react';
 import { z } from 'zod';
 
-import { documentFeed, type Feed, listFeed } from '@/services/feeds';
 import { liveQuery, queryClient } from '@/services/query-cache';
 import type { QuerySpec } from '@/services/query.logic';
+import { documentSubscription, listSubscription, type Subscription } from '@/services/subscriptions';
 
 import { allLoaded, type Loadable, loadableOf, mapLoaded, type PagedList } from './loadable.logic';
 
@@ -16,7 +16,7 @@ const onlyResult = <Value>([result]: UseQueryResult<Value>[]) =>
 /** With no path there is nothing to read, and the answer is null. */
 export const useLiveDocument = <Item>(path: string | null, schema: z.ZodType<Item>): Loadable<Item | null> =>
   useQueries({
-    queries: (path ? [path] : []).map((one) => liveQuery(documentFeed(one, schema))),
+    queries: (path ? [path] : []).map((one) => liveQuery(documentSubscription(one, schema))),
     combine: onlyResult<Item | null>,
   });
 
@@ -27,15 +27,16 @@ const joinResults = <Item>(results: UseQueryResult<(Item | null)[] | Item | null
   );
 
 /** Everything that several lists or documents hold, as one list. */
-export const useLiveItems = <Item>(feeds: Feed<(Item | null)[] | Item | null>[]): Loadable<Item[]> =>
-  useQueries({ queries: feeds.map(liveQuery), combine: joinResults<Item> });
+export const useLiveItems = <Item>(
+  subscriptions: Subscription<(Item | null)[] | Item | null>[],
+): Loadable<Item[]> => useQueries({ queries: subscriptions.map(liveQuery), combine: joinResults<Item> });
 
 /** A live list that doubles its length for each further page, so that reading it all costs at most twice its size. */
 export function useLiveList<Item>(spec: QuerySpec, schema: z.ZodType<Item>): PagedList<Item> {
   const identity = hashKey([spec]);
   const [grown, setGrown] = useState({ identity, limit: spec.limit });
   const limit = grown.identity === identity ? grown.limit : spec.limit;
-  const feedOf = (length: number) => listFeed({ ...spec, limit: length }, schema);
+  const feedOf = (length: number) => listSubscription({ ...spec, limit: length }, schema);
 
   const current = loadableOf(useQuery(liveQuery(feedOf(limit))));
   const shorter =

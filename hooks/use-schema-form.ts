@@ -19,7 +19,7 @@ import { failureReason, failureText } from '@/services/failure.logic';
 export type FieldProps<Value> = { value: Value; onChange(value: Value): void; error?: string };
 
 /** Counts refused submissions, which is each field's cue to scroll its error into view. */
-export const useRefusals = create(() => 0);
+export const useFailedSubmits = create(() => 0);
 
 function firstMessage(error: unknown): string | undefined {
   if (typeof error !== 'object' || error === null) return undefined;
@@ -63,7 +63,7 @@ export function useSchemaForm<Values extends FieldValues>(
       form.reset(to);
     },
     /** Makes a handler that shows these refusals beside the field at fault, and passes any other failure on. */
-    blame: (fields: Partial<Record<FailureReason, Path<Values>>>) => (error: unknown) => {
+    catchFieldErrors: (fields: Partial<Record<FailureReason, Path<Values>>>) => (error: unknown) => {
       const field = fields[failureReason(error)];
       if (!field) throw error;
       form.setError(field, { type: 'refusal', message: failureText(error) });
@@ -77,7 +77,7 @@ export function useSchemaForm<Values extends FieldValues>(
     async validate<Clean extends FieldValues>(schema: z.ZodType<Clean, FieldValues>) {
       lastResolver.current = zodResolver(schema) as unknown as Resolver<Values>;
       if (await form.trigger()) return schema.parse(form.getValues());
-      useRefusals.setState((count) => count + 1);
+      useFailedSubmits.setState((count) => count + 1);
       return null;
     },
   };

@@ -4,14 +4,8 @@ import { type InfiniteData, skipToken, useInfiniteQuery } from '@tanstack/react-
 import { requireConnection } from '@/services/connectivity';
 import { listRows, parseRow } from '@/services/documents';
 import { queryClient } from '@/services/query-cache';
-import {
-  type Cursor,
-  type Page,
-  PAGE_SIZE,
-  type Search,
-  searchPage,
-  uniqueById,
-} from '@/services/query.logic';
+import { type Cursor, type Page, PAGE_SIZE, type Search, searchPage } from '@/services/query.logic';
+import { uniqueById } from '@/utils/lists';
 
 import { loadableOf, mapLoaded, type PagedList } from './loadable.logic';
 

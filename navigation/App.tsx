@@ -8,7 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashGuard } from '@/components/patterns/CrashGuard';
 import { OverlayHost } from '@/components/patterns/OverlayHost';
 import { followSession } from '@/features/account/session-store';
-import { useRunningClock } from '@/features/dates/clock-store';
+import { useRunningClock } from '@/hooks/use-clock';
 import { watchConnectivity } from '@/services/connectivity';
 import { queryClient } from '@/services/query-cache';
 

@@ -4,9 +4,9 @@ import { type Account, AccountContext, useAccount } from '@/features/account/use
 import { useAvailabilitySync } from '@/features/availability/use-availability';
 import { useMessageSync } from '@/features/messaging/use-message-sync';
 import { usePushRegistration } from '@/features/notifications/use-push';
+import { useMyStudio } from '@/features/profiles/use-studios';
 import { usePurchaseSync } from '@/features/purchases/use-purchases';
 import { useHiddenUsers } from '@/features/safety/use-blocks';
-import { useMyStudio } from '@/features/studios/use-studios';
 import { AvailabilityScreen } from '@/screens/instructor/AvailabilityScreen';
 import { PlanScreen } from '@/screens/instructor/PlanScreen';
 import { ResumeEditorScreen } from '@/screens/instructor/ResumeEditorScreen';

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { usePushFarewell } from '@/features/notifications/use-push';
+import { usePushCleanup } from '@/features/notifications/use-push';
 import { ResetPasswordScreen } from '@/screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { SignUpScreen } from '@/screens/auth/SignUpScreen';
@@ -10,7 +10,7 @@ import { closeAccountStorage } from '@/services/account-storage';
 import { GuardedStack, RouteStack } from './stack';
 
 export function SignedOut() {
-  usePushFarewell();
+  usePushCleanup();
   // Once the account's screens are gone, so that none of them reads anything again.
   useEffect(() => closeAccountStorage(), []);
   return (

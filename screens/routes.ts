@@ -1,10 +1,10 @@
 import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ClassSet } from '@/engine/classes';
 import type { Role } from '@/features/account/account.logic';
 import type { Job } from '@/features/jobs/job.logic';
 import type { PushTarget } from '@/features/notifications/notice.logic';
-import type { ClassSet } from '@/features/timetable/classes.logic';
 
 export type TabRoutes = Record<
   'Jobs' | 'Schedule' | 'Applications' | 'Talent' | 'Messages' | 'Profile',

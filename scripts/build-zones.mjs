@@ -1,4 +1,4 @@
-// Rebuilds features/dates/data/zones.json. Run `npm run build:zones` after updating moment-timezone.
+// Rebuilds utils/data/zones.json. Run `npm run build:zones` after updating moment-timezone.
 import moment from 'moment-timezone';
 import 'moment-timezone/moment-timezone-utils.js';
 import { writeFileSync } from 'node:fs';
@@ -14,6 +14,6 @@ const everyZone = {
 };
 
 writeFileSync(
-  'features/dates/data/zones.json',
+  'utils/data/zones.json',
   JSON.stringify(moment.tz.filterLinkPack(everyZone, FIRST_YEAR, new Date().getFullYear() + YEARS_AHEAD)),
 );

@@ -3,12 +3,12 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { reportProblem } from './crash-reports';
-import { CACHE_KEY, keepQueriesIn } from './kept-queries';
 import { queryClient } from './query-cache';
+import { CACHE_KEY, persistQueries } from './query-persistence';
 
 const stores: { load(): unknown; reset(): void }[] = [];
 let openUserId: string | null = null;
-let stopKeepingQueries = () => {};
+let stopPersistingQueries = () => {};
 
 const prefixOf = (userId: string | null) => `account/${userId}/`;
 
@@ -39,7 +39,7 @@ export function createAccountStore<State extends object>(name: string, initial: 
 export function closeAccountStorage() {
   if (openUserId) storageOf(openUserId).removeItem(CACHE_KEY).catch(reportProblem);
   openUserId = null;
-  stopKeepingQueries();
+  stopPersistingQueries();
   queryClient.clear();
   for (const store of stores) store.reset();
 }
@@ -47,8 +47,8 @@ export function closeAccountStorage() {
 export async function openAccountStorage(userId: string) {
   closeAccountStorage();
   openUserId = userId;
-  [stopKeepingQueries] = await Promise.all([
-    keepQueriesIn(storageOf(userId)),
+  [stopPersistingQueries] = await Promise.all([
+    persistQueries(storageOf(userId)),
     ...stores.map((store) => store.load()),
   ]);
 }

@@ -11,7 +11,7 @@ export type Question = {
 
 type Overlays = {
   toast: Toast | null;
-  question: (Question & { answer(yes: boolean): void }) | null;
+  question: (Question & { respond(yes: boolean): void }) | null;
   /** The app and each open sheet, in the order they opened. The last one shows the overlays. */
   hosts: string[];
 };
@@ -25,10 +25,10 @@ export const hideToast = (toast: Toast | null) =>
 
 export const ask = (question: Question) =>
   new Promise<boolean>((resolve) => {
-    useOverlays.getState().question?.answer(false);
-    const answer = (yes: boolean) => {
+    useOverlays.getState().question?.respond(false);
+    const respond = (yes: boolean) => {
       useOverlays.setState({ question: null });
       resolve(yes);
     };
-    useOverlays.setState({ question: { ...question, answer } });
+    useOverlays.setState({ question: { ...question, respond } });
   });

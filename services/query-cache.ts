@@ -2,7 +2,7 @@ import { hashKey, QueryClient, queryOptions } from '@tanstack/react-query';
 
 import { reconnectNow, requireConnection } from './connectivity';
 import { withDeadline } from './deadline';
-import type { Feed } from './feeds';
+import type { Subscription } from './subscriptions';
 
 const CACHE_LIFE = 21 * 24 * 60 * 60_000;
 
@@ -30,19 +30,19 @@ queryClient.getQueryCache().subscribe((event) => {
 });
 
 /** A query that one listener keeps fresh for as long as any component shows it. */
-export function liveQuery<Value>(feed: Feed<Value>) {
-  const hash = hashKey(feed.key);
+export function liveQuery<Value>(subscription: Subscription<Value>) {
+  const hash = hashKey(subscription.key);
   const listen = (resolve: (value: Value) => void, reject: (error: Error) => void) => {
     let answered = false;
-    const stop = feed.listen(
+    const stop = subscription.listen(
       (value) => {
         answered = true;
-        queryClient.setQueryData(feed.key, value);
+        queryClient.setQueryData(subscription.key, value);
         resolve(value);
       },
       (error) => {
         stopListening(hash);
-        if (answered) void queryClient.invalidateQueries({ queryKey: feed.key, exact: true });
+        if (answered) void queryClient.invalidateQueries({ queryKey: subscription.key, exact: true });
         reject(error);
       },
     );
@@ -50,13 +50,13 @@ export function liveQuery<Value>(feed: Feed<Value>) {
     listeners.set(hash, stop);
   };
   return queryOptions({
-    queryKey: feed.key,
+    queryKey: subscription.key,
     staleTime: () => (listeners.has(hash) ? Infinity : 0),
     async queryFn({ signal }) {
       signal.addEventListener('abort', () => stopListening(hash));
       await withDeadline(new Promise(listen));
       // A second value may have followed the first already.
-      return queryClient.getQueryData(feed.key) as Value;
+      return queryClient.getQueryData(subscription.key) as Value;
     },
   });
 }

@@ -1,12 +1,12 @@
 import moment from 'moment-timezone';
 
-import type { Booking } from '@/features/bookings/booking.logic';
-import { DATE_FORMAT, MINUTE } from '@/features/dates/days.logic';
+import type { ClassSet } from '@/engine/classes';
+import { classSetOf } from '@/engine/timetable';
+import type { Booking } from '@/features/hiring/booking.logic';
 import type { Job } from '@/features/jobs/job.logic';
-import type { ClassSet } from '@/features/timetable/classes.logic';
-import { classSetOf } from '@/features/timetable/timetable.logic';
 import { db } from '@/functions/src/database';
 import { storedIn } from '@/tests/support/world';
+import { DATE_FORMAT, MINUTE } from '@/utils/dates';
 
 const HORIZON = moment.utc().add(30, 'weeks').format(DATE_FORMAT);
 

@@ -5,13 +5,13 @@ import { type AddressInfo, connect, createServer } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
 import { createStore } from 'zustand/vanilla';
 
+import { LOOPBACK } from '@/dev/local/addresses';
 import { messageDeliverer } from '@/features/messaging/deliver-source';
 import { threadIdOf } from '@/features/messaging/message.logic';
 import { createOutboxSender, type Outgoing } from '@/features/messaging/outbox.logic';
-import { seededRandom } from '@/features/schedule/seeded-random.logic';
 import { db } from '@/functions/src/database';
-import { LOOPBACK } from '@/dev/local/addresses';
 import { addInstructor, addStudio } from '@/tests/support/world';
+import { seededRandom } from '@/utils/seeded-random';
 
 import { connectAs, FIRESTORE_PORT } from './client';
 import { times } from './operations';

@@ -1,12 +1,12 @@
 import { doc, serverTimestamp, updateDoc } from 'firebase/firestore';
 
-import { memo } from '@/features/dates/memo.logic';
-import { openClassSet } from '@/features/jobs/job-classes.logic';
+import { openClassSet } from '@/engine/openings';
+import { classSetOf } from '@/engine/timetable';
 import { type Job, jobFormOf } from '@/features/jobs/job.logic';
-import { classSetOf } from '@/features/timetable/timetable.logic';
 import { editJob } from '@/functions/src/jobs/edit-job';
 import { failureReason } from '@/services/failure.logic';
 import { applicationOf, hireInto, moveTo, type Person, releaseFrom } from '@/tests/support/world';
+import { memo } from '@/utils/memo';
 
 import { connectAs } from './client';
 

@@ -1,11 +1,11 @@
 import { setTimeout } from 'node:timers/promises';
 
-import { timeOfMinute } from '@/features/dates/days.logic';
-import type { Job } from '@/features/jobs/job.logic';
-import { classSetOf } from '@/features/timetable/timetable.logic';
 import { weeklyAt } from '@/dev/sample/records';
+import { classSetOf } from '@/engine/timetable';
+import type { Job } from '@/features/jobs/job.logic';
 import { block } from '@/tests/support/dates';
 import { addApplication, addInstructor, addJob, addStudio, type Person } from '@/tests/support/world';
+import { timeOfMinute } from '@/utils/dates';
 
 import { operations, times } from './operations';
 

@@ -1,10 +1,10 @@
-import { weeksFrom } from '@/features/dates/days.logic';
-import { pickerFrom, seededRandom } from '@/features/schedule/seeded-random.logic';
-import { within } from '@/features/timetable/classes.logic';
-import { classSetOf } from '@/features/timetable/timetable.logic';
 import { weeklyAt } from '@/dev/sample/records';
+import { within } from '@/engine/classes';
+import { classSetOf } from '@/engine/timetable';
 import { block, dayOfWeek } from '@/tests/support/dates';
 import { addApplication, addInstructor, addJob, addStudio, readJob } from '@/tests/support/world';
+import { weeksFrom } from '@/utils/dates';
+import { pickerFrom, seededRandom } from '@/utils/seeded-random';
 
 import { auditBookings } from './audit';
 import { operations, times } from './operations';

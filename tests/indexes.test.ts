@@ -1,10 +1,10 @@
 import { expect, it } from 'vitest';
 
+import { PROJECT } from '@/dev/local/addresses';
 import { jobListQuery } from '@/features/jobs/job-queries.logic';
-import { studioSearch } from '@/features/studios/studio.logic';
+import { studioSearch } from '@/features/profiles/studio.logic';
 import declared from '@/firestore.indexes.json';
 import { readerOf } from '@/functions/src/database';
-import { PROJECT } from '@/dev/local/addresses';
 
 type Field = { fieldPath: string; order?: string; arrayConfig?: string };
 

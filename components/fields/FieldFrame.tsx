@@ -3,16 +3,16 @@ import { type TextStyle, View, type ViewStyle } from 'react-native';
 
 import { CORNER, FIELD_HEIGHT, SPACE } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
-import { useRefusals } from '@/hooks/use-schema-form';
+import { useFailedSubmits } from '@/hooks/use-schema-form';
 
-import { Words } from '../primitives/Words';
+import { AppText } from '../primitives/AppText';
 import { RevealContext } from './FormScroll';
 
 export function useFieldBox(error?: string): ViewStyle & TextStyle {
   const palette = usePalette();
   return {
     minHeight: FIELD_HEIGHT,
-    paddingHorizontal: SPACE.snug,
+    paddingHorizontal: SPACE.md,
     borderRadius: CORNER.field,
     borderWidth: 1,
     borderColor: error ? palette.danger : palette.outline,
@@ -28,7 +28,7 @@ export function FieldFrame({
 }: PropsWithChildren<{ label?: string; hint?: string | null; error?: string }>) {
   const frame = useRef<View>(null);
   const reveal = useContext(RevealContext);
-  const refusal = useRefusals();
+  const refusal = useFailedSubmits();
   const hasError = Boolean(error);
 
   useEffect(() => {
@@ -38,20 +38,20 @@ export function FieldFrame({
   return (
     <View ref={frame} collapsable={false} style={{ gap: 6 }}>
       {label ? (
-        <Words kind="label" color="quiet">
+        <AppText kind="label" color="quiet">
           {label}
-        </Words>
+        </AppText>
       ) : null}
       {children}
       {error ? (
-        <Words kind="tag" color="danger" role="alert">
+        <AppText kind="tag" color="danger" role="alert">
           {error}
-        </Words>
+        </AppText>
       ) : null}
       {hint && !error ? (
-        <Words kind="caption" color="quiet">
+        <AppText kind="caption" color="quiet">
           {hint}
-        </Words>
+        </AppText>
       ) : null}
     </View>
   );

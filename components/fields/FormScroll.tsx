@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { SPACE } from '@/constants/tokens';
-import { useRefusals } from '@/hooks/use-schema-form';
+import { useFailedSubmits } from '@/hooks/use-schema-form';
 
 export const RevealContext = createContext((_field: View, _refusal: number) => {});
 
@@ -14,13 +14,13 @@ export function FormScroll({
 }: PropsWithChildren<{ liftedAboveKeyboard?: boolean }>) {
   const scroll = useRef<KeyboardAwareScrollViewRef>(null);
   const content = useRef<View>(null);
-  const lastRefusal = useRef(useRefusals.getState());
+  const lastRefusal = useRef(useFailedSubmits.getState());
 
   const reveal = useCallback((field: View, refusal: number) => {
     if (refusal === lastRefusal.current || !content.current) return;
     lastRefusal.current = refusal;
     field.measureLayout(content.current, (_left, top) =>
-      scroll.current?.scrollTo({ y: Math.max(0, top - SPACE.vast) }),
+      scroll.current?.scrollTo({ y: Math.max(0, top - SPACE.xxxl) }),
     );
   }, []);
 
@@ -28,14 +28,14 @@ export function FormScroll({
     <KeyboardAwareScrollView
       ref={scroll}
       enabled={!liftedAboveKeyboard}
-      bottomOffset={SPACE.vast}
+      bottomOffset={SPACE.xxxl}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
     >
       <View
         ref={content}
         collapsable={false}
-        style={{ gap: SPACE.base, padding: SPACE.base, paddingTop: SPACE.small }}
+        style={{ gap: SPACE.lg, padding: SPACE.lg, paddingTop: SPACE.sm }}
       >
         <RevealContext value={reveal}>{children}</RevealContext>
       </View>

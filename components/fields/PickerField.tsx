@@ -1,7 +1,7 @@
 import { Icon, type IconName } from '../primitives/Icon';
 import { Inline } from '../primitives/Layout';
 import { Tappable } from '../primitives/Tappable';
-import { Words } from '../primitives/Words';
+import { AppText } from '../primitives/AppText';
 import { FieldFrame, useFieldBox } from './FieldFrame';
 
 type Props = {
@@ -20,9 +20,9 @@ export function PickerField({ label, shown, placeholder, icon, onPress, hint, er
     <FieldFrame label={label} hint={hint} error={error}>
       <Tappable aria-label={`${label}: ${shown ?? placeholder}`} onPress={onPress} style={useFieldBox(error)}>
         <Inline>
-          <Words kind="input" color={shown ? 'ink' : 'quiet'} grow>
+          <AppText kind="input" color={shown ? 'ink' : 'quiet'} grow>
             {shown ?? placeholder}
-          </Words>
+          </AppText>
           <Icon name={icon} />
         </Inline>
       </Tappable>

@@ -17,7 +17,7 @@ export function SwitchField({ label, hint, value, onChange, error }: Props) {
   const palette = usePalette();
   return (
     <FieldFrame error={error}>
-      <Inline gap="snug">
+      <Inline gap="md">
         <Pressable
           accessible={false}
           tabIndex={-1}

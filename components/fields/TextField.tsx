@@ -56,7 +56,7 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  besideButton: { paddingRight: TOUCH_TARGET + SPACE.small },
-  button: { position: 'absolute', right: SPACE.hair },
-  tall: { minHeight: 120, maxHeight: 240, paddingVertical: SPACE.snug, textAlignVertical: 'top' },
+  besideButton: { paddingRight: TOUCH_TARGET + SPACE.sm },
+  button: { position: 'absolute', right: SPACE.xs },
+  tall: { minHeight: 120, maxHeight: 240, paddingVertical: SPACE.md, textAlignVertical: 'top' },
 });

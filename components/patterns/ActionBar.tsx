@@ -5,25 +5,25 @@ import { useOnline } from '@/hooks/use-online';
 import { usePalette } from '@/hooks/use-palette';
 
 import { Inline, Stack } from '../primitives/Layout';
-import { Words } from '../primitives/Words';
+import { AppText } from '../primitives/AppText';
 
 /** The main actions, below the scrolling content. `offlineNote` says why they are disabled without a connection. */
 export function ActionBar({ children, offlineNote }: PropsWithChildren<{ offlineNote?: string }>) {
   const online = useOnline();
   return (
     <Stack
-      gap="small"
+      gap="sm"
       style={{
-        paddingHorizontal: SPACE.base,
-        paddingVertical: SPACE.small,
+        paddingHorizontal: SPACE.lg,
+        paddingVertical: SPACE.sm,
         borderTopWidth: 1,
         borderColor: usePalette().line,
       }}
     >
       {offlineNote && !online ? (
-        <Words kind="tag" color="danger" centred>
+        <AppText kind="tag" color="danger" centred>
           {offlineNote}
-        </Words>
+        </AppText>
       ) : null}
       <Inline wrap>{children}</Inline>
     </Stack>

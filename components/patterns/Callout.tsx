@@ -5,7 +5,7 @@ import { usePalette } from '@/hooks/use-palette';
 
 import { Icon, type IconName } from '../primitives/Icon';
 import { Inline, Stack } from '../primitives/Layout';
-import { Words } from '../primitives/Words';
+import { AppText } from '../primitives/AppText';
 
 type Props = PropsWithChildren<{ message: string; tone?: Tone; icon?: IconName }>;
 
@@ -13,14 +13,14 @@ export function Callout({ message, tone = 'info', icon = 'information-circle-out
   const [color, tint] = TONES[tone];
   return (
     <Stack
-      gap="small"
-      style={{ padding: SPACE.snug, borderRadius: CORNER.field, backgroundColor: usePalette()[tint] }}
+      gap="sm"
+      style={{ padding: SPACE.md, borderRadius: CORNER.field, backgroundColor: usePalette()[tint] }}
     >
       <Inline>
         <Icon name={icon} color={color} />
-        <Words color={color} accessibilityLiveRegion="polite" grow>
+        <AppText color={color} accessibilityLiveRegion="polite" grow>
           {message}
-        </Words>
+        </AppText>
       </Inline>
       {children}
     </Stack>

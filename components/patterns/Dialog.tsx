@@ -9,7 +9,7 @@ import type { Question } from '@/services/overlay-store';
 import { Button } from '../primitives/Button';
 import { Card } from '../primitives/Card';
 import { Inline } from '../primitives/Layout';
-import { Words } from '../primitives/Words';
+import { AppText } from '../primitives/AppText';
 
 export function Dialog({
   title,
@@ -17,17 +17,17 @@ export function Dialog({
   confirm,
   cancel = text.common.cancel,
   destructive,
-  answer,
-}: Question & { answer(yes: boolean): void }) {
+  respond,
+}: Question & { respond(yes: boolean): void }) {
   useEffect(() => {
     Keyboard.dismiss();
     if (Platform.OS !== 'android') return;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      answer(false);
+      respond(false);
       return true;
     });
     return () => back.remove();
-  }, [answer]);
+  }, [respond]);
 
   return (
     <View
@@ -38,16 +38,16 @@ export function Dialog({
     >
       <ScrollView contentContainerStyle={styles.middle}>
         <Card>
-          <Words kind="heading" role="heading">
+          <AppText kind="heading" role="heading">
             {title}
-          </Words>
-          <Words color="quiet">{body}</Words>
+          </AppText>
+          <AppText color="quiet">{body}</AppText>
           <Inline wrap>
-            <Button look="bare" label={cancel} onPress={() => answer(false)} grow />
+            <Button look="bare" label={cancel} onPress={() => respond(false)} grow />
             <Button
               look={destructive ? 'danger' : 'filled'}
               label={confirm}
-              onPress={() => answer(true)}
+              onPress={() => respond(true)}
               grow
             />
           </Inline>
@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: 420,
-    padding: SPACE.wide,
+    padding: SPACE.xxl,
   },
 });

@@ -6,7 +6,7 @@ import { usePalette } from '@/hooks/use-palette';
 
 import { Icon, type IconName } from '../primitives/Icon';
 import { Stack } from '../primitives/Layout';
-import { Words } from '../primitives/Words';
+import { AppText } from '../primitives/AppText';
 
 export function EmptyState({
   icon,
@@ -19,19 +19,19 @@ export function EmptyState({
       <View style={[styles.circle, { backgroundColor: usePalette().accentTint }]}>
         <Icon name={icon} size={32} color="accent" />
       </View>
-      <Words kind="heading" role="heading" centred>
+      <AppText kind="heading" role="heading" centred>
         {title}
-      </Words>
-      <Words color="quiet" centred>
+      </AppText>
+      <AppText color="quiet" centred>
         {body}
-      </Words>
+      </AppText>
       <Stack style={{ minWidth: 160, maxWidth: '100%' }}>{children}</Stack>
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  whole: { alignItems: 'center', paddingHorizontal: SPACE.wide, paddingVertical: SPACE.vast },
+  whole: { alignItems: 'center', paddingHorizontal: SPACE.xxl, paddingVertical: SPACE.xxxl },
   circle: {
     width: 72,
     height: 72,

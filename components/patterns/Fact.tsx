@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Icon, type IconName } from '../primitives/Icon';
 import { Inline } from '../primitives/Layout';
-import { Words } from '../primitives/Words';
+import { AppText } from '../primitives/AppText';
 
 /** One line of detail beside its icon. Shows nothing when there is nothing to say. */
 export function Fact({ icon, children }: { icon: IconName; children: string | null | undefined | false }) {
@@ -12,9 +12,9 @@ export function Fact({ icon, children }: { icon: IconName; children: string | nu
       <View style={{ paddingTop: 2 }}>
         <Icon name={icon} size={16} />
       </View>
-      <Words color="quiet" grow>
+      <AppText color="quiet" grow>
         {children}
-      </Words>
+      </AppText>
     </Inline>
   );
 }

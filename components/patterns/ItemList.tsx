@@ -8,7 +8,7 @@ import { usePalette } from '@/hooks/use-palette';
 import { text } from '@/localization';
 
 import { Button } from '../primitives/Button';
-import { Words } from '../primitives/Words';
+import { AppText } from '../primitives/AppText';
 import { Loaded } from './Loaded';
 
 type Props<Item> = {
@@ -31,9 +31,9 @@ export function ItemList<Item extends { id: string }>({ list, renderItem, empty,
   const palette = usePalette();
   const refresh = useAction(() => list.refresh?.());
   const nothingYet = (
-    <Words color="quiet" centred>
+    <AppText color="quiet" centred>
       {text.common.nothingSoFar}
-    </Words>
+    </AppText>
   );
   return (
     <FlatList
@@ -57,7 +57,7 @@ export function ItemList<Item extends { id: string }>({ list, renderItem, empty,
       initialNumToRender={6}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ gap: SPACE.snug, padding: SPACE.base, paddingTop: SPACE.small }}
+      contentContainerStyle={{ gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.sm }}
     />
   );
 }

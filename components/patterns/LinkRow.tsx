@@ -16,7 +16,7 @@ type Props = {
 export function LinkRow({ title, detail, icon, leading, onPress }: Props) {
   return (
     <Tappable onPress={onPress}>
-      <Inline gap="snug">
+      <Inline gap="md">
         {icon ? <Icon name={icon} color="accent" size={22} /> : leading}
         <Caption title={title} detail={detail} />
         <Icon name="chevron-forward" size={18} />

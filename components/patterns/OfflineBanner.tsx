@@ -9,7 +9,7 @@ import { Callout } from './Callout';
 export function OfflineBanner() {
   if (useOnline()) return null;
   return (
-    <View role="alert" style={{ paddingHorizontal: SPACE.base, paddingBottom: SPACE.small }}>
+    <View role="alert" style={{ paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm }}>
       <Callout tone="danger" icon="cloud-offline-outline" message={text.common.offline} />
     </View>
   );

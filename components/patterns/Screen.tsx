@@ -6,7 +6,7 @@ import { text } from '@/localization';
 
 import { IconButton } from '../primitives/IconButton';
 import { Inline, Stack } from '../primitives/Layout';
-import { Words } from '../primitives/Words';
+import { AppText } from '../primitives/AppText';
 import { Backdrop } from './Backdrop';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -27,14 +27,14 @@ export function Screen({ title, place = 'pushed', actions, toolbar, children }: 
         gap={null}
         style={{
           minHeight: 56,
-          paddingLeft: place === 'pushed' ? SPACE.hair : SPACE.base,
-          paddingRight: SPACE.small,
+          paddingLeft: place === 'pushed' ? SPACE.xs : SPACE.lg,
+          paddingRight: SPACE.sm,
         }}
       >
         {place === 'pushed' && (
           <IconButton icon="chevron-back" label={text.common.back} onPress={navigation.goBack} />
         )}
-        <Words
+        <AppText
           kind={place === 'pushed' ? 'title' : 'display'}
           role="heading"
           maxFontSizeMultiplier={1.4}
@@ -42,12 +42,12 @@ export function Screen({ title, place = 'pushed', actions, toolbar, children }: 
           grow
         >
           {title}
-        </Words>
+        </AppText>
         {actions}
       </Inline>
       <OfflineBanner />
       {toolbar && (
-        <Stack gap="small" style={{ paddingHorizontal: SPACE.base, paddingBottom: SPACE.small }}>
+        <Stack gap="sm" style={{ paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm }}>
           {toolbar}
         </Stack>
       )}

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 
 import { Card } from '../primitives/Card';
 import { Stack } from '../primitives/Layout';
-import { Words } from '../primitives/Words';
+import { AppText } from '../primitives/AppText';
 
 export function Section({
   title,
@@ -12,10 +12,10 @@ export function Section({
   return (
     <Card>
       <Stack gap={null}>
-        <Words kind="heading" role="heading">
+        <AppText kind="heading" role="heading">
           {title}
-        </Words>
-        {hint ? <Words color="quiet">{hint}</Words> : null}
+        </AppText>
+        {hint ? <AppText color="quiet">{hint}</AppText> : null}
       </Stack>
       {children}
     </Card>

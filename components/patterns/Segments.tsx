@@ -5,7 +5,7 @@ import { usePalette } from '@/hooks/use-palette';
 
 import { Inline } from '../primitives/Layout';
 import { Tappable } from '../primitives/Tappable';
-import { Words } from '../primitives/Words';
+import { AppText } from '../primitives/AppText';
 
 type Props<Option> = {
   options: readonly Option[];
@@ -42,13 +42,13 @@ export function Segments<const Option extends string | number>({
             onPress={() => onChange(option)}
             style={[styles.segment, option === value && { backgroundColor: palette.accent }]}
           >
-            <Words kind="strong" color={color} centred>
+            <AppText kind="strong" color={color} centred>
               {(countOf ?? labelOf)(option)}
-            </Words>
+            </AppText>
             {countOf && (
-              <Words kind="tag" color={color} centred>
+              <AppText kind="tag" color={color} centred>
                 {labelOf(option)}
-              </Words>
+              </AppText>
             )}
           </Tappable>
         );
@@ -61,8 +61,8 @@ const styles = StyleSheet.create({
   capsule: { alignItems: 'stretch', borderRadius: TOUCH_TARGET / 2 + 1, borderWidth: 1 },
   segment: {
     flexGrow: 1,
-    paddingHorizontal: SPACE.small,
-    paddingVertical: SPACE.hair,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
     borderRadius: TOUCH_TARGET / 2,
   },
 });

@@ -12,7 +12,7 @@ import { ask, useOverlays } from '@/services/overlay-store';
 import { FormScroll } from '../fields/FormScroll';
 import { IconButton } from '../primitives/IconButton';
 import { Inline } from '../primitives/Layout';
-import { Words } from '../primitives/Words';
+import { AppText } from '../primitives/AppText';
 import { ActionBar } from './ActionBar';
 import { OverlayHost } from './OverlayHost';
 
@@ -36,7 +36,7 @@ export function Sheet({ title, onClose, actions, offlineNote, unsaved, tall, chi
 
   async function close() {
     const { question } = useOverlays.getState();
-    if (question) question.answer(false);
+    if (question) question.respond(false);
     else if (!unsaved || (await ask({ ...text.common.discardQuestion, destructive: true }))) onClose();
   }
 
@@ -57,7 +57,7 @@ export function Sheet({ title, onClose, actions, offlineNote, unsaved, tall, chi
             aria-hidden
             tabIndex={-1}
             onPress={close}
-            style={{ flexGrow: tall ? 0 : 1, minHeight: insets.top + SPACE.wide }}
+            style={{ flexGrow: tall ? 0 : 1, minHeight: insets.top + SPACE.xxl }}
           />
           <View
             style={[
@@ -67,9 +67,9 @@ export function Sheet({ title, onClose, actions, offlineNote, unsaved, tall, chi
             ]}
           >
             <Inline style={styles.header}>
-              <Words kind="title" role="heading" maxFontSizeMultiplier={1.4} numberOfLines={2} grow>
+              <AppText kind="title" role="heading" maxFontSizeMultiplier={1.4} numberOfLines={2} grow>
                 {title}
-              </Words>
+              </AppText>
               <IconButton icon="close" label={text.common.close} onPress={close} />
             </Inline>
             <FormScroll liftedAboveKeyboard>{children}</FormScroll>
@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: CORNER.sheet,
     borderTopRightRadius: CORNER.sheet,
   },
-  header: { paddingLeft: SPACE.base, paddingRight: SPACE.small, paddingTop: SPACE.snug },
+  header: { paddingLeft: SPACE.lg, paddingRight: SPACE.sm, paddingTop: SPACE.md },
 });

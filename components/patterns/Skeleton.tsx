@@ -14,7 +14,7 @@ export function Skeleton({ inset }: { inset?: boolean }) {
       accessible
       role="progressbar"
       aria-label={text.common.loading}
-      style={inset && { paddingHorizontal: SPACE.base, paddingTop: SPACE.small }}
+      style={inset && { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm }}
     >
       {[1, 2, 3].map((card) => (
         <Card key={card}>

@@ -12,7 +12,7 @@ import { Button } from '../primitives/Button';
 import { Icon } from '../primitives/Icon';
 import { IconButton } from '../primitives/IconButton';
 import { Inline } from '../primitives/Layout';
-import { Words } from '../primitives/Words';
+import { AppText } from '../primitives/AppText';
 
 const SECONDS_SHOWN = { success: 3, failure: 10 };
 
@@ -40,7 +40,7 @@ export function ToastBar({ toast }: { toast: Toast }) {
   return (
     <Inline role="alert" style={[styles.bar, look, !failed && styles.passive]}>
       <Icon name={failed ? 'alert-circle' : 'checkmark-circle'} color={color} />
-      <Words grow>{message}</Words>
+      <AppText grow>{message}</AppText>
       {retry && <Button look="tinted" label={text.common.retry} onPress={retry} />}
       {failed && <IconButton icon="close" label={text.common.dismiss} onPress={() => hideToast(toast)} />}
     </Inline>
@@ -50,14 +50,14 @@ export function ToastBar({ toast }: { toast: Toast }) {
 const styles = StyleSheet.create({
   bar: {
     position: 'absolute',
-    left: SPACE.base,
-    right: SPACE.base,
+    left: SPACE.lg,
+    right: SPACE.lg,
     minHeight: 52,
-    paddingLeft: SPACE.snug,
-    paddingVertical: SPACE.small,
+    paddingLeft: SPACE.md,
+    paddingVertical: SPACE.sm,
     borderWidth: 1,
     borderRadius: CORNER.card,
     boxShadow: SHADOW.raised,
   },
-  passive: { pointerEvents: 'none', paddingRight: SPACE.snug },
+  passive: { pointerEvents: 'none', paddingRight: SPACE.md },
 });

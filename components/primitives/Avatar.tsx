@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
 
 import { Icon } from './Icon';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 export const initialsOf = (name: string) =>
   name
@@ -28,9 +28,9 @@ export function Avatar({ name, image, size = 48 }: { name: string; image?: strin
       style={[shape, { alignItems: 'center', justifyContent: 'center', backgroundColor: palette.accentTint }]}
     >
       {name ? (
-        <Words kind={size > 60 ? 'display' : 'strong'} color="accent" allowFontScaling={false}>
+        <AppText kind={size > 60 ? 'display' : 'strong'} color="accent" allowFontScaling={false}>
           {initialsOf(name)}
-        </Words>
+        </AppText>
       ) : (
         <Icon name="person" size={size / 2} color="accent" />
       )}

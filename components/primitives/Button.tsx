@@ -5,7 +5,7 @@ import { usePalette } from '@/hooks/use-palette';
 
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 const LOOKS = {
   filled: { color: 'onAccent', fill: 'accent' },
@@ -41,9 +41,9 @@ export function Button({ label, onPress, look = 'filled', icon, busy, disabled, 
       ) : (
         icon && <Icon name={icon} size={18} color={color} />
       )}
-      <Words kind="strong" color={color} centred>
+      <AppText kind="strong" color={color} centred>
         {label}
-      </Words>
+      </AppText>
     </Tappable>
   );
 }
@@ -52,11 +52,11 @@ const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.small,
+    gap: SPACE.sm,
     minHeight: 46,
     maxWidth: '100%',
-    paddingHorizontal: SPACE.base,
-    paddingVertical: SPACE.hair,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.xs,
     borderRadius: CORNER.pill,
   },
 });

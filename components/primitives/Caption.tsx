@@ -1,17 +1,17 @@
 import { Stack } from './Layout';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 /** A title over a quieter line, filling the rest of a row. */
 export function Caption({ title, detail, lines }: { title: string; detail?: string | null; lines?: number }) {
   return (
     <Stack gap={null} grow>
-      <Words kind="strong" numberOfLines={lines}>
+      <AppText kind="strong" numberOfLines={lines}>
         {title}
-      </Words>
+      </AppText>
       {detail ? (
-        <Words color="quiet" numberOfLines={lines}>
+        <AppText color="quiet" numberOfLines={lines}>
           {detail}
-        </Words>
+        </AppText>
       ) : null}
     </Stack>
   );

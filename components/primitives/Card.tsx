@@ -28,8 +28,8 @@ export function Card({ children, testID, style: overrides, ...press }: Props) {
 
 const styles = StyleSheet.create({
   card: {
-    gap: SPACE.snug,
-    padding: SPACE.base,
+    gap: SPACE.md,
+    padding: SPACE.lg,
     borderRadius: CORNER.card,
     borderWidth: 1,
     boxShadow: SHADOW.resting,

@@ -5,7 +5,7 @@ import { usePalette } from '@/hooks/use-palette';
 
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 type Props = {
   label: string;
@@ -45,7 +45,7 @@ export function Chip({
       ]}
     >
       {shownIcon && <Icon name={shownIcon} size={16} color={color} />}
-      <Words color={color}>{label}</Words>
+      <AppText color={color}>{label}</AppText>
     </Tappable>
   );
 }
@@ -54,9 +54,9 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.hair,
+    gap: SPACE.xs,
     maxWidth: '100%',
-    paddingHorizontal: SPACE.snug,
+    paddingHorizontal: SPACE.md,
     borderRadius: CORNER.pill,
     borderWidth: 1.5,
   },

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { CORNER } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
 
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 export const badgeLabel = (count: number) => (count > 99 ? '99+' : String(count));
 
@@ -20,9 +20,9 @@ export function CountBadge({ count }: { count: number }) {
         backgroundColor: palette.accent,
       }}
     >
-      <Words kind="tag" color="onAccent" centred maxFontSizeMultiplier={1.3}>
+      <AppText kind="tag" color="onAccent" centred maxFontSizeMultiplier={1.3}>
         {badgeLabel(count)}
-      </Words>
+      </AppText>
     </View>
   );
 }

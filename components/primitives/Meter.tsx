@@ -4,16 +4,16 @@ import { CORNER } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
 
 import { Stack } from './Layout';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 export function Meter({ label, value, max }: { label: string; value: number; max: number }) {
   const palette = usePalette();
   const share = max > 0 ? Math.min(1, value / max) : 0;
   return (
-    <Stack gap="hair">
-      <Words kind="tag" color={value > max ? 'warning' : 'quiet'}>
+    <Stack gap="xs">
+      <AppText kind="tag" color={value > max ? 'warning' : 'quiet'}>
         {label}
-      </Words>
+      </AppText>
       <View
         aria-hidden
         style={{ borderRadius: CORNER.pill, overflow: 'hidden', backgroundColor: palette.line }}

@@ -3,25 +3,25 @@ import { usePalette } from '@/hooks/use-palette';
 
 import { Icon, type IconName } from './Icon';
 import { Inline } from './Layout';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 export function Tag({ label, tone = 'neutral', icon }: { label: string; tone?: Tone; icon?: IconName }) {
   const [color, tint] = TONES[tone];
   return (
     <Inline
-      gap="hair"
+      gap="xs"
       style={{
         maxWidth: '100%',
-        paddingHorizontal: SPACE.small,
+        paddingHorizontal: SPACE.sm,
         paddingVertical: 3,
         borderRadius: CORNER.small,
         backgroundColor: usePalette()[tint],
       }}
     >
       {icon && <Icon name={icon} size={13} color={color} />}
-      <Words kind="tag" color={color}>
+      <AppText kind="tag" color={color}>
         {label}
-      </Words>
+      </AppText>
     </Inline>
   );
 }

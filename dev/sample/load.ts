@@ -1,9 +1,9 @@
 import { getAuth } from 'firebase-admin/auth';
 import { readFileSync } from 'node:fs';
 
-import { dateIn } from '@/features/dates/zones.logic';
-import { JPEG_PREFIX } from '@/features/photos/photo.logic';
+import { JPEG_PREFIX } from '@/features/profiles/photo.logic';
 import { db, serverTime } from '@/functions/src/database';
+import { dateIn } from '@/utils/time-zones';
 
 import { withoutTriggers } from '../local/emulator-data';
 import { runScript } from '../local/processes';

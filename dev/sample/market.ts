@@ -1,9 +1,9 @@
+import { APPARATUS } from '@/constants/teaching';
+import type { Dated } from '@/engine/timetable';
 import { HOUR_PRESETS, PRESET_NAMES, withWindows } from '@/features/availability/hours.logic';
-import { addDays, DAY, weekdayOf, WEEKDAYS, weeksFrom } from '@/features/dates/days.logic';
 import type { JobForm } from '@/features/jobs/job.logic';
-import { pickerFrom, seededRandom } from '@/features/schedule/seeded-random.logic';
-import { APPARATUS } from '@/features/teaching/teaching.logic';
-import type { Dated } from '@/features/timetable/timetable.logic';
+import { addDays, DAY, weekdayOf, WEEKDAYS, weeksFrom } from '@/utils/dates';
+import { pickerFrom, seededRandom } from '@/utils/seeded-random';
 
 import { SAMPLE_INSTRUCTORS, SAMPLE_STUDIOS } from './people';
 import { availabilityRecord, jobRecord, resumeRecord, weeklyAt } from './records';

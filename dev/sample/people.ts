@@ -1,5 +1,5 @@
 import type { Place } from '@/features/places/place.logic';
-import { fold } from '@/features/validation/fold.logic';
+import { fold } from '@/utils/fold';
 
 export const SAMPLE_PASSWORD = 'pilates-demo';
 

@@ -1,18 +1,19 @@
-import { newApplication } from '@/features/applications/application.logic';
+import { JOB_TYPES } from '@/constants/teaching';
+import { classSetOf, type Dated } from '@/engine/timetable';
 import {
   type Availability,
   blankAvailability,
   storedAvailability,
 } from '@/features/availability/availability.logic';
 import { HOUR_PRESETS, withWindows } from '@/features/availability/hours.logic';
-import { OPEN_START, WEEKDAYS } from '@/features/dates/days.logic';
+import { newApplication } from '@/features/hiring/application.logic';
 import { blankJob } from '@/features/jobs/job-copies.logic';
 import { type JobForm, storedJobFields, UNTOUCHED_BY_SERVER } from '@/features/jobs/job.logic';
-import { BLANK_RESUME, type Resume, storedResume } from '@/features/resumes/resume.logic';
-import { storedStudio } from '@/features/studios/studio.logic';
-import { JOB_TYPES } from '@/features/teaching/teaching.logic';
-import { slotsOfGroups } from '@/features/timetable/slot-groups.logic';
-import { classSetOf, type Dated, DEFAULT_CLASS_MINUTES } from '@/features/timetable/timetable.logic';
+import { slotsOfGroups } from '@/features/jobs/slot-groups.logic';
+import { DEFAULT_CLASS_MINUTES } from '@/features/jobs/timetable.logic';
+import { BLANK_RESUME, type Resume, storedResume } from '@/features/profiles/resume.logic';
+import { storedStudio } from '@/features/profiles/studio.logic';
+import { OPEN_START, WEEKDAYS } from '@/utils/dates';
 
 import { CITIES } from './people';
 

@@ -1,14 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import type { StudioStage } from '@/features/applications/application.logic';
-import { NO_WAIVERS } from '@/features/applications/offer.logic';
+import { NO_CONFLICTS } from '@/engine/offers';
+import { openClassSet } from '@/engine/openings';
 import { HOUR_PRESETS, withWindows } from '@/features/availability/hours.logic';
-import { addDays, WEEKDAYS, weekOf, weeksFrom } from '@/features/dates/days.logic';
-import { openClassSet } from '@/features/jobs/job-classes.logic';
+import type { StudioStage } from '@/features/hiring/application.logic';
 import { jobSchema } from '@/features/jobs/job.logic';
 import { threadIdOf } from '@/features/messaging/message.logic';
 import { FEATURE_PRODUCT_ID } from '@/features/purchases/purchase.logic';
-import { pairId } from '@/features/validation/rules.logic';
 import { activeUser } from '@/functions/src/calls';
 import { db, readerOf, serverTime } from '@/functions/src/database';
 import { alertPublished } from '@/functions/src/hiring/alerts';
@@ -20,10 +18,12 @@ import { moveStage } from '@/functions/src/hiring/move-stage';
 import { announceMessage } from '@/functions/src/messaging/message-sent';
 import { recountUnread } from '@/functions/src/messaging/unread';
 import { registerDevice } from '@/functions/src/notifications/devices';
-import { storeNamed } from '@/dev/stand-ins/stores';
 import { purchaseVerifier } from '@/functions/src/purchases/verify-purchase';
 import { applyBlock } from '@/functions/src/safety/apply-block';
+import { addDays, WEEKDAYS, weekOf, weeksFrom } from '@/utils/dates';
+import { pairId } from '@/utils/ids';
 
+import { storeNamed } from '../stand-ins/stores';
 import { CITIES, SAMPLE_SIGN_INS } from './people';
 import { applicationRecord, availabilityRecord, weeklyAt } from './records';
 
@@ -80,7 +80,7 @@ const mayasWeek = (today: string) =>
 /** What the sample people have been doing, played through the server's own handlers. */
 export async function playStories(today: string) {
   await db.doc(`availability/${maya.id}`).set(mayasWeek(today));
-  await db.doc(`availability/${maya.id}/waivers/hundred-co-2`).set(NO_WAIVERS);
+  await db.doc(`availability/${maya.id}/waivers/hundred-co-2`).set(NO_CONFLICTS);
   await db.doc(`settings/${maya.id}`).set({ jobAlerts: true });
   await registerDevice.run({ token: 'ExponentPushToken[sample]' }, signedInAs(maya.id));
 

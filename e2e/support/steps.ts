@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 
-import { createFormats } from '@/features/dates/formats.logic';
+import { createFormats } from '@/utils/date-formats';
 
 import { Phone } from './phone';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { reason } from '@/features/validation/rules.logic';
 import { defineCall } from '@/services/call.logic';
+import { reason } from '@/utils/schemas';
 
 export const ROLES = ['instructor', 'studio'] as const;
 export type Role = (typeof ROLES)[number];

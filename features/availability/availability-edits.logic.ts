@@ -1,4 +1,4 @@
-import { rangesOverlap, WEEKDAYS } from '@/features/dates/days.logic';
+import { rangesOverlap, WEEKDAYS } from '@/utils/dates';
 
 import type { Availability } from './availability.logic';
 

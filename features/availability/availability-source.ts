@@ -1,10 +1,10 @@
 import pLimit from 'p-limit';
 
-import { DAY } from '@/features/dates/days.logic';
-import { dateIn } from '@/features/dates/zones.logic';
 import { documentAt, parseDocument, transact } from '@/services/documents';
-import { documentKey } from '@/services/feeds';
 import { queryClient } from '@/services/query-cache';
+import { documentKey } from '@/services/subscriptions';
+import { DAY } from '@/utils/dates';
+import { dateIn } from '@/utils/time-zones';
 
 import { applyEdit } from './availability-edits.logic';
 import { useUnsentAvailability } from './availability-store';

@@ -1,11 +1,13 @@
 import { z } from 'zod';
 
-import { dateSchema, endTimeSchema, timeSchema, weekdaySchema } from '@/features/dates/date-schemas.logic';
-import { type DateRange, rangesOverlap } from '@/features/dates/days.logic';
+import { circlesOfReach } from '@/engine/schedule';
+import { datesOf } from '@/engine/timetable';
+import { checkTimetable, datedSchema } from '@/features/jobs/timetable.logic';
 import { cellsCovering } from '@/features/places/cells.logic';
 import { chosenPlaceSchema, type Place, placeSchema } from '@/features/places/place.logic';
-import { checkTimetable, datedSchema, datesOf } from '@/features/timetable/timetable.logic';
-import { listSchema, reason, textSchema, wholeNumberSchema } from '@/features/validation/rules.logic';
+import { dateSchema, endTimeSchema, timeSchema, weekdaySchema } from '@/utils/date-schemas';
+import { type DateRange, rangesOverlap } from '@/utils/dates';
+import { listSchema, reason, textSchema, wholeNumberSchema } from '@/utils/schemas';
 
 export const DEFAULT_RADIUS_KM = 25;
 const DEFAULT_GAP_MINUTES = 30;
@@ -68,7 +70,6 @@ export const availabilitySchema = z
   );
 
 export type Availability = z.infer<typeof availabilitySchema>;
-export type TimeWindow = z.infer<typeof windowsSchema>[number];
 export type Trip = Availability['trips'][number];
 export type Commitment = z.infer<typeof commitmentSchema>;
 
@@ -93,13 +94,6 @@ export const withoutPastEntries = (availability: Availability, today: string): A
   trips: availability.trips.filter(({ to }) => to >= today),
   commitments: availability.commitments.filter((commitment) => datesOf(commitment).to >= today),
 });
-
-/** Her radius around home, and around each trip that is not over. */
-export const circlesOfReach = ({ home, trips, radiusKm }: Availability, today: string) =>
-  [home, ...trips.filter((trip) => trip.to >= today).map((trip) => trip.place)].map((centre) => ({
-    centre,
-    radiusKm,
-  }));
 
 /** `reach` holds the cells within her radius, at home and on trips, so that a job finds her in one query. */
 export function storedAvailability(availability: Availability, today: string) {

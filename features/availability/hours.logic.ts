@@ -1,8 +1,9 @@
-import { addDays, type DateRange, inRange } from '@/features/dates/days.logic';
-import type { Formats } from '@/features/dates/formats.logic';
+import type { TimeWindow } from '@/engine/schedule';
 import { text } from '@/localization';
+import type { Formats } from '@/utils/date-formats';
+import { addDays, type DateRange, inRange } from '@/utils/dates';
 
-import type { Availability, TimeWindow } from './availability.logic';
+import type { Availability } from './availability.logic';
 
 const MORNING = { from: '06:00', to: '13:00' };
 const EVENING = { from: '16:00', to: '21:30' };

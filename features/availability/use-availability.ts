@@ -1,14 +1,14 @@
 import { useEffect, useEffectEvent, useMemo } from 'react';
 
 import { useAccount } from '@/features/account/use-account';
-import { DAY, weekOf } from '@/features/dates/days.logic';
-import { dateIn } from '@/features/dates/zones.logic';
-import { samePoint } from '@/features/places/place.logic';
-import { useMyResume, useResume } from '@/features/resumes/use-resumes';
+import { useMyResume, useResume } from '@/features/profiles/use-resumes';
 import { allLoaded, type Loadable, mapLoaded } from '@/hooks/loadable.logic';
 import { useBackgroundTask } from '@/hooks/use-background-task';
 import { useLiveDocument } from '@/hooks/use-live';
 import { Refusal } from '@/services/failure.logic';
+import { DAY, weekOf } from '@/utils/dates';
+import { samePoint } from '@/utils/geo';
+import { dateIn } from '@/utils/time-zones';
 
 import { sendAvailability } from './availability-source';
 import { useUnsentAvailability } from './availability-store';

@@ -1,11 +1,11 @@
 import DataLoader from 'dataloader';
 
-import type { Application, StudioStage } from '@/features/applications/application.logic';
-import { memo } from '@/features/dates/memo.logic';
-import type { ClassSet } from '@/features/timetable/classes.logic';
+import type { ClassSet } from '@/engine/classes';
 import { PAGE_SIZE } from '@/services/query.logic';
 import { callServer } from '@/services/server-calls';
+import { memo } from '@/utils/memo';
 
+import type { Application, StudioStage } from './application.logic';
 import { hireCall, inviteCall, moveStageCall, reviewOffersCall } from './hiring.logic';
 
 export const moveStage = ({ jobId, instructorId }: Application, stage: Exclude<StudioStage, 'hired'>) =>

@@ -1,39 +1,15 @@
 import { z } from 'zod';
 
-import { type Application, STUDIO_STAGES } from '@/features/applications/application.logic';
-import { stillPossible, type Waivers } from '@/features/applications/offer.logic';
-import type { Diary } from '@/features/availability/diary.logic';
-import { addDays, OPEN_START } from '@/features/dates/days.logic';
-import { memo } from '@/features/dates/memo.logic';
-import { openClassSet, type Opening } from '@/features/jobs/job-classes.logic';
-import type { ResumeSummary } from '@/features/resumes/resume.logic';
-import { intersect, keepClasses } from '@/features/timetable/class-sets.logic';
-import { classesIn, type ClassSet, classSetSchema, crowds } from '@/features/timetable/classes.logic';
-import { idSchema } from '@/features/validation/rules.logic';
+import type { ClassSet } from '@/engine/classes';
+import { classSetSchema } from '@/features/jobs/class-set.logic';
+import type { ResumeSummary } from '@/features/profiles/resume.logic';
 import { defineCall } from '@/services/call.logic';
 import { PAGE_SIZE } from '@/services/query.logic';
+import { idSchema } from '@/utils/ids';
+
+import { STUDIO_STAGES } from './application.logic';
 
 export const MAX_FREE_INSTRUCTORS = 100;
-
-/** A clock change can push one of a job's classes onto the next. She cannot teach both, so the later goes. */
-function withoutOverlaps(set: ClassSet, zone: string) {
-  const upTo = memo((date: string) => classesIn(set, zone, { from: addDays(date, -1), to: date }));
-  return keepClasses(set, zone, OPEN_START, (time) =>
-    upTo(time.date).every((other) => !crowds(other, time) || other.date + other.at >= time.date + time.at),
-  );
-}
-
-export function bookableClasses(
-  job: Opening,
-  application: Application,
-  diary: Diary,
-  waivers: Waivers,
-  now: number,
-): ClassSet {
-  if (application.offerLapsed || application.stage === 'withdrawn') return [];
-  const offeredAndOpen = intersect(application.offer, openClassSet(job, now));
-  return withoutOverlaps(stillPossible(offeredAndOpen, job, diary, waivers), job.zone);
-}
 
 /** `free` is null when she has set no hours, or the job has no open class to count. */
 export type FreeInstructor = ResumeSummary & { free: number | null };

@@ -1,19 +1,19 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
 
+import { classSetOf } from '@/engine/timetable';
 import { useAccount } from '@/features/account/use-account';
-import { type Application, invitationSchema } from '@/features/applications/application.logic';
-import { MINUTE } from '@/features/dates/days.logic';
 import type { Job } from '@/features/jobs/job.logic';
 import { useWithoutHidden } from '@/features/safety/use-blocks';
-import { classSetOf } from '@/features/timetable/timetable.logic';
 import { loadableOf, mapLoaded, type PagedList } from '@/hooks/loadable.logic';
 import { useLiveItems } from '@/hooks/use-live';
-import { listFeed } from '@/services/feeds';
 import { refetchNow } from '@/services/query-cache';
 import type { Filter } from '@/services/query.logic';
 import { callServer } from '@/services/server-calls';
+import { listSubscription } from '@/services/subscriptions';
+import { MINUTE } from '@/utils/dates';
 
+import { type Application, invitationSchema } from './application.logic';
 import { reviewOffer } from './hiring-source';
 import { type FreeInstructor, whoIsFreeCall } from './hiring.logic';
 
@@ -24,7 +24,7 @@ export function usePossibleClasses(job: Job, application: Application) {
     queryFn: async () => (application.offer.length > 0 ? reviewOffer(application) : []),
     placeholderData: keepPreviousData,
     gcTime: 0,
-    meta: { fleeting: true },
+    meta: { persist: false },
   });
   return loadableOf(result);
 }
@@ -51,5 +51,5 @@ export function useHasContact(path: 'applications' | 'invitations', jobId: strin
     ['jobId', '==', jobId],
     ['instructorId', '==', instructorId],
   ];
-  return Boolean(useLiveItems([listFeed({ path, where, limit: 1 }, invitationSchema)]).data?.length);
+  return Boolean(useLiveItems([listSubscription({ path, where, limit: 1 }, invitationSchema)]).data?.length);
 }

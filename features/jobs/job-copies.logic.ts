@@ -1,7 +1,7 @@
-import { datesIn, weekdayOf } from '@/features/dates/days.logic';
+import { slotsOf } from '@/engine/class-sets';
+import { classesIn, type ClassSet, countedSpan } from '@/engine/classes';
 import { type Place, placeOf } from '@/features/places/place.logic';
-import { slotsOf } from '@/features/timetable/class-sets.logic';
-import { classesIn, type ClassSet, countedSpan } from '@/features/timetable/classes.logic';
+import { datesIn, weekdayOf } from '@/utils/dates';
 
 import { type Job, type JobForm, jobFormOf } from './job.logic';
 

@@ -2,12 +2,13 @@ import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
 
 import { createMemoryStore } from '@/bench/memory-store';
-import { MINUTE } from '@/features/dates/days.logic';
-import { distanceKm, distanceLabel, RADII_KM } from '@/features/places/place.logic';
 import { CITIES } from '@/dev/sample/people';
+import { distanceLabel, RADII_KM } from '@/features/places/place.logic';
 import { type Cursor, type Page, type Row, rowParser, searchPage } from '@/services/query.logic';
 import { block } from '@/tests/support/dates';
 import { jobRow, parsedJob } from '@/tests/support/jobs';
+import { MINUTE } from '@/utils/dates';
+import { distanceKm } from '@/utils/geo';
 
 import { inListOrder, type JobFilters, jobSearch } from './job-queries.logic';
 import type { Job } from './job.logic';

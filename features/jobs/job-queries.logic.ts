@@ -1,7 +1,8 @@
-import type { DateRange } from '@/features/dates/days.logic';
-import { type Circle, isInside, searchCells } from '@/features/places/cells.logic';
-import type { Apparatus, JobType } from '@/features/teaching/teaching.logic';
+import type { Apparatus, JobType } from '@/constants/teaching';
+import { searchCells } from '@/features/places/cells.logic';
 import { filterIf, PAGE_SIZE, type QuerySpec, type Search } from '@/services/query.logic';
+import type { DateRange } from '@/utils/dates';
+import { type Circle, isInside } from '@/utils/geo';
 
 import { isFeatured, isOpen, type Job, jobSchema } from './job.logic';
 

@@ -1,15 +1,15 @@
 import { describe, expect, it } from 'vitest';
 
-import { addDays } from '@/features/dates/days.logic';
-import { union } from '@/features/timetable/class-sets.logic';
-import { within } from '@/features/timetable/classes.logic';
-import { classSetOf } from '@/features/timetable/timetable.logic';
 import { CITIES } from '@/dev/sample/people';
 import { sampleJobForm, weeklyAt } from '@/dev/sample/records';
+import { union } from '@/engine/class-sets';
+import { within } from '@/engine/classes';
+import { coverOf, isCovered } from '@/engine/openings';
+import { classSetOf } from '@/engine/timetable';
 import { block, dayOfWeek, MONDAY, only } from '@/tests/support/dates';
 import { parsedJob, problemsWith } from '@/tests/support/jobs';
+import { addDays } from '@/utils/dates';
 
-import { coverOf, isCovered } from './job-classes.logic';
 import { coverJobFor } from './job-copies.logic';
 import { isOpen, type JobForm, newJobSchema } from './job.logic';
 

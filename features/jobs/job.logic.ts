@@ -1,14 +1,18 @@
 import { z } from 'zod';
 
-import { dayNumber } from '@/features/dates/days.logic';
-import { clockIn } from '@/features/dates/zones.logic';
+import { APPARATUS, JOB_TYPES } from '@/constants/teaching';
+import { upcoming } from '@/engine/classes';
+import { classSetOf, datesOf } from '@/engine/timetable';
 import { listingCells } from '@/features/places/cells.logic';
 import { placeSchema } from '@/features/places/place.logic';
-import { APPARATUS, JOB_TYPES } from '@/features/teaching/teaching.logic';
-import { classSetSchema, upcoming } from '@/features/timetable/classes.logic';
-import { checkTimetable, classSetOf, datedSchema, datesOf } from '@/features/timetable/timetable.logic';
-import { choicesSchema, idSchema, refuseField, textSchema } from '@/features/validation/rules.logic';
 import { defineCall } from '@/services/call.logic';
+import { dayNumber } from '@/utils/dates';
+import { idSchema } from '@/utils/ids';
+import { choicesSchema, refuseField, textSchema } from '@/utils/schemas';
+import { clockIn } from '@/utils/time-zones';
+
+import { classSetSchema } from './class-set.logic';
+import { checkTimetable, datedSchema } from './timetable.logic';
 
 export const JOB_LIMITS = { title: 80, description: 4000, payText: 120 };
 

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { idSchema, pairId, textSchema } from '@/features/validation/rules.logic';
 import { PAGE_SIZE, type QuerySpec } from '@/services/query.logic';
+import { idSchema, pairId } from '@/utils/ids';
+import { textSchema } from '@/utils/schemas';
 
 const MAX_MESSAGE_LENGTH = 2000;
 const PREVIEW_LENGTH = 160;

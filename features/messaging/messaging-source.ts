@@ -1,6 +1,6 @@
-import { pairId } from '@/features/validation/rules.logic';
 import { documentAt, transact } from '@/services/documents';
 import { firestore } from '@/services/firebase';
+import { pairId } from '@/utils/ids';
 
 import { messageDeliverer } from './deliver-source';
 import { useOutbox } from './messaging-store';

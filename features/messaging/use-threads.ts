@@ -2,14 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useAccount } from '@/features/account/use-account';
-import { useResume } from '@/features/resumes/use-resumes';
+import { useResume } from '@/features/profiles/use-resumes';
+import { useStudio } from '@/features/profiles/use-studios';
 import { useWithoutHidden } from '@/features/safety/use-blocks';
-import { useStudio } from '@/features/studios/use-studios';
 import { mapList } from '@/hooks/loadable.logic';
 import { useLiveDocument, useLiveList } from '@/hooks/use-live';
 import { useInForeground } from '@/hooks/use-online';
 import { text } from '@/localization';
-import { uniqueById } from '@/services/query.logic';
+import { uniqueById } from '@/utils/lists';
 
 import {
   messageSchema,

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
-import { stageSchema } from '@/features/applications/application.logic';
-import { classSetSchema, countClasses } from '@/features/timetable/classes.logic';
-import { idSchema } from '@/features/validation/rules.logic';
+import { countClasses } from '@/engine/classes';
+import { stageSchema } from '@/features/hiring/application.logic';
+import { classSetSchema } from '@/features/jobs/class-set.logic';
 import { text } from '@/localization';
 import { PAGE_SIZE, type QuerySpec } from '@/services/query.logic';
+import { idSchema } from '@/utils/ids';
 
 const kindSchema = z.enum([
   'stage',

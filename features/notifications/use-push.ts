@@ -14,7 +14,7 @@ const permission = queryOptions({
   queryKey: ['pushAllowed'],
   queryFn: isPushAllowed,
   networkMode: 'always',
-  meta: { fleeting: true },
+  meta: { persist: false },
 });
 
 export const usePushAllowed = () => useQuery(permission).data;
@@ -39,7 +39,7 @@ export function usePushRegistration() {
 }
 
 /** While nobody is signed in, the phone gives up the last account's pushes. */
-export function usePushFarewell() {
+export function usePushCleanup() {
   useBackgroundTask(forgetDevice, null);
   useEffect(() => void Promise.all([setIconBadge(0), clearDeliveredPushes()]).catch(reportProblem), []);
 }

@@ -1,6 +1,5 @@
-import { type Apparatus, APPARATUS } from '@/features/teaching/teaching.logic';
-
-import { distanceKm, EARTH_RADIUS_KM, type Point, RADIANS } from './place.logic';
+import { type Apparatus, APPARATUS } from '@/constants/teaching';
+import { type Circle, distanceKm, EARTH_RADIUS_KM, type Point, RADIANS } from '@/utils/geo';
 
 /** Cells per degree. firestore.rules builds the same tokens, to check them against the position. */
 const LEVELS = [1, 2, 4, 8, 16];
@@ -11,7 +10,6 @@ const WORLD = 'world';
 const MAX_QUERY_CELLS = 24;
 
 type Cell = { level: number; row: number; column: number };
-export type Circle = { centre: Point; radiusKm: number };
 
 const tokenOf = ({ level, row, column }: Cell) => `${level}:${row}:${column}`;
 const withApparatus = (cells: string[], piece: Apparatus) => cells.map((cell) => `${cell}|${piece}`);
@@ -94,6 +92,3 @@ export function searchCells(area: Circle | Circle[] | null, apparatus: Apparatus
   const cells = area ? cellsCovering([area].flat()) : [WORLD];
   return apparatus ? withApparatus(cells, apparatus) : cells;
 }
-
-export const isInside = (point: Point, circle: Circle | null) =>
-  !circle || distanceKm(circle.centre, point) <= circle.radiusKm;

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 
-import { isKnownZone } from '@/features/dates/zones.logic';
+import { isKnownZone } from '@/utils/time-zones';
 
 import { searchCities } from './city-search.logic';
 import { distanceLabel } from './place.logic';

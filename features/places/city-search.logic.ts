@@ -1,4 +1,4 @@
-import { fold } from '@/features/validation/fold.logic';
+import { fold } from '@/utils/fold';
 
 import { COUNTRY_NAMES, countryName, type Place } from './place.logic';
 

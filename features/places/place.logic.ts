@@ -1,13 +1,11 @@
 import { z } from 'zod';
 
-import { zoneSchema } from '@/features/dates/date-schemas.logic';
-import { reason, textSchema } from '@/features/validation/rules.logic';
 import { text } from '@/localization';
+import { zoneSchema } from '@/utils/date-schemas';
+import { reason, textSchema } from '@/utils/schemas';
 
 import countries from './data/countries.json';
 
-export const EARTH_RADIUS_KM = 6371;
-export const RADIANS = Math.PI / 180;
 export const RADII_KM = [10, 25, 50, 100];
 
 export const placeSchema = z.object({
@@ -24,8 +22,6 @@ export const chosenPlaceSchema = placeSchema
   .refine((place) => place !== null, reason('chooseCity'));
 
 export type Place = z.infer<typeof placeSchema>;
-export type Point = Pick<Place, 'lat' | 'lng'>;
-export type ZonedPoint = Point & Pick<Place, 'zone'>;
 
 export const placeOf = ({ city, country, lat, lng, zone }: Place): Place => ({
   city,
@@ -34,15 +30,6 @@ export const placeOf = ({ city, country, lat, lng, zone }: Place): Place => ({
   lng,
   zone,
 });
-
-export const samePoint = (a: Point, b: Point) => a.lat === b.lat && a.lng === b.lng;
-
-export function distanceKm(a: Point, b: Point) {
-  const north = Math.sin(((b.lat - a.lat) * RADIANS) / 2);
-  const east = Math.sin(((b.lng - a.lng) * RADIANS) / 2);
-  const haversine = north * north + Math.cos(a.lat * RADIANS) * Math.cos(b.lat * RADIANS) * east * east;
-  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, haversine)));
-}
 
 export function distanceLabel(km: number) {
   const tenths = km.toFixed(1);

@@ -6,11 +6,10 @@ import {
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 
-import { MINUTE } from '@/features/dates/days.logic';
 import { withDeadline } from '@/services/deadline';
 import { Refusal } from '@/services/failure.logic';
-
-import type { Point } from './place.logic';
+import { MINUTE } from '@/utils/dates';
+import type { Point } from '@/utils/geo';
 
 const RECENT_ENOUGH = 10 * MINUTE;
 const LONGEST_WAIT = 8000;

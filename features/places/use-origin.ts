@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { MINUTE } from '@/features/dates/days.logic';
 import type { Loadable } from '@/hooks/loadable.logic';
 import { text } from '@/localization';
 import { queryClient } from '@/services/query-cache';
+import { MINUTE } from '@/utils/dates';
+import { type Circle, distanceKm } from '@/utils/geo';
 
-import type { Circle } from './cells.logic';
-import { distanceKm, distanceLabel, type Place, placeLabel } from './place.logic';
+import { distanceLabel, type Place, placeLabel } from './place.logic';
 import { readPosition, requirePosition } from './position-source';
 
 /** Where distances are measured from: the phone's position, else the home city, else nowhere. */

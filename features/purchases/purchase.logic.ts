@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { idSchema } from '@/features/validation/rules.logic';
 import { defineCall } from '@/services/call.logic';
 import { PAGE_SIZE, type QuerySpec } from '@/services/query.logic';
+import { idSchema } from '@/utils/ids';
 
 export const FEATURE_PRODUCT_ID = 'feature_job_7_days';
 export const FEATURE_DAYS = 7;

@@ -4,8 +4,8 @@ import { useAccount } from '@/features/account/use-account';
 import { useBackgroundTask } from '@/hooks/use-background-task';
 import { useLiveItems } from '@/hooks/use-live';
 import { text } from '@/localization';
-import { listFeed } from '@/services/feeds';
 import { showToast } from '@/services/overlay-store';
+import { listSubscription } from '@/services/subscriptions';
 
 import { createBilling } from './purchase-source';
 import { usePendingPurchases } from './purchase-store';
@@ -22,7 +22,7 @@ export const useFeaturePrice = () =>
   useQuery({ queryKey: ['price'], queryFn: () => storeAdapter?.priceOf(FEATURE_PRODUCT_ID) ?? null }).data;
 
 export const useUnusedPurchases = () =>
-  useLiveItems([listFeed(unusedPurchasesQuery(useAccount().userId), purchaseSchema)]);
+  useLiveItems([listSubscription(unusedPurchasesQuery(useAccount().userId), purchaseSchema)]);
 
 /** Takes every paid purchase to the server: a new one, and any that closing the app or an outage left waiting. */
 export function usePurchaseSync() {

@@ -1,7 +1,7 @@
 import { serverTimestamp } from 'firebase/firestore';
 
-import { pairId } from '@/features/validation/rules.logic';
 import { documentAt, newDocumentId, transact } from '@/services/documents';
+import { pairId } from '@/utils/ids';
 
 import type { Block, ReportTarget } from './safety.logic';
 

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { idSchema, textSchema } from '@/features/validation/rules.logic';
 import { PAGE_SIZE, type QuerySpec } from '@/services/query.logic';
+import { idSchema } from '@/utils/ids';
+import { textSchema } from '@/utils/schemas';
 
 export const MAX_REPORT_LENGTH = 1000;
 

@@ -1,20 +1,21 @@
-import { type Application, type Invitation, isPending } from '@/features/applications/application.logic';
-import type { Diary, Routine } from '@/features/availability/diary.logic';
-import type { Fit } from '@/features/availability/fit.logic';
-import { bookedEntries, type Booking } from '@/features/bookings/booking.logic';
-import { type CalendarDay, entriesByDate, type Entry } from '@/features/calendar/calendar.logic';
-import { type DateRange, datesIn, inRange, rangesOverlap, sharedRange } from '@/features/dates/days.logic';
-import { openClasses, openClassSet } from '@/features/jobs/job-classes.logic';
+import { type ClassTime, hasClass } from '@/engine/classes';
+import type { Fit } from '@/engine/fit';
+import { standingOffer } from '@/engine/offers';
+import { openClasses } from '@/engine/openings';
+import type { Schedule, ScheduleAvailability } from '@/engine/schedule';
+import { datesOf } from '@/engine/timetable';
+import type { Application, Invitation } from '@/features/hiring/application.logic';
+import type { Booking } from '@/features/hiring/booking.logic';
 import { calendarJobsQuery } from '@/features/jobs/job-queries.logic';
 import type { Job } from '@/features/jobs/job.logic';
-import { isInside } from '@/features/places/cells.logic';
-import { intersect } from '@/features/timetable/class-sets.logic';
-import { type ClassTime, hasClass } from '@/features/timetable/classes.logic';
-import { datesOf } from '@/features/timetable/timetable.logic';
 import { text } from '@/localization';
+import { type DateRange, datesIn, inRange, rangesOverlap, sharedRange } from '@/utils/dates';
+import { isInside } from '@/utils/geo';
+
+import { bookedEntries, type CalendarDay, entriesByDate, type Entry } from './calendar.logic';
 
 type Sources = {
-  diary: Diary;
+  schedule: Schedule;
   fit: Fit;
   bookings: Booking[];
   jobs: Job[];
@@ -23,7 +24,7 @@ type Sources = {
 };
 
 /** One search for home, and one for each trip, over just the dates that she spends there. */
-export function openingsQueries({ home, trips, radiusKm }: Routine, range: DateRange) {
+export function openingsQueries({ home, trips, radiusKm }: ScheduleAvailability, range: DateRange) {
   const away = trips.filter((trip) => rangesOverlap(trip, range));
   const atHome = datesIn(range).filter((date) => !away.some((trip) => inRange(date, trip)));
   const [from, to] = [atHome[0], atHome.at(-1)];
@@ -31,14 +32,8 @@ export function openingsQueries({ home, trips, radiusKm }: Routine, range: DateR
   return stays.map((stay) => calendarJobsQuery({ centre: stay.place, radiusKm }, sharedRange(stay, range)));
 }
 
-/** What she has offered and could yet be booked for. */
-export const standingOffer = (application: Application, job: Job, now: number) =>
-  application.offerLapsed || !(isPending(application) || application.stage === 'hired')
-    ? []
-    : intersect(application.offer, openClassSet(job, now));
-
 export function scheduleDays(
-  { diary, fit, bookings, jobs, applications, invitations }: Sources,
+  { schedule, fit, bookings, jobs, applications, invitations }: Sources,
   range: DateRange,
   now: number,
 ): CalendarDay[] {
@@ -67,11 +62,11 @@ export function scheduleDays(
   const byDate = entriesByDate([
     ...bookedEntries(bookings, range, 'studioName'),
     ...dates
-      .flatMap((date) => diary.on(date).outside)
+      .flatMap((date) => schedule.on(date).outside)
       .map((time): Entry => ({
         kind: 'outside',
         time,
-        zone: diary.routine.home.zone,
+        zone: schedule.availability.home.zone,
         jobId: null,
         title: time.label || text.calendar.kinds.outside,
         detail: '',
@@ -79,15 +74,15 @@ export function scheduleDays(
     ...jobs.flatMap(entriesOf),
   ]);
   return dates.map((date) => {
-    const { off, place, windows } = diary.on(date);
+    const { off, place, windows } = schedule.on(date);
     return { date, off, zone: place.zone, windows, entries: byDate[date] ?? [] };
   });
 }
 
 /** Jobs with times to be agreed that run on a date, within her reach. */
-export function untimedJobsOn(date: string, jobs: Job[], diary: Diary) {
-  const { off, place } = diary.on(date);
-  const reach = { centre: place, radiusKm: diary.routine.radiusKm };
+export function untimedJobsOn(date: string, jobs: Job[], schedule: Schedule) {
+  const { off, place } = schedule.on(date);
+  const reach = { centre: place, radiusKm: schedule.availability.radiusKm };
   return off
     ? []
     : jobs.filter((job) => !job.timetable && inRange(date, datesOf(job)) && isInside(job, reach));

@@ -1,17 +1,17 @@
 import { useMemo } from 'react';
 
-import { useApplicationsToOpenJobs, useInvitations } from '@/features/applications/use-applications';
 import type { Availability } from '@/features/availability/availability.logic';
-import { useNow, useToday } from '@/features/dates/clock-store';
-import type { DateRange } from '@/features/dates/days.logic';
+import { useApplicationsToOpenJobs, useInvitations } from '@/features/hiring/use-applications';
 import { MAX_CALENDAR_JOBS } from '@/features/jobs/job-queries.logic';
 import { isOpen, jobSchema } from '@/features/jobs/job.logic';
 import { useJobsById } from '@/features/jobs/use-jobs';
 import { useHiddenUsers } from '@/features/safety/use-blocks';
 import { allLoaded, mapLoaded } from '@/hooks/loadable.logic';
+import { useNow, useToday } from '@/hooks/use-clock';
 import { useLiveItems } from '@/hooks/use-live';
-import { listFeed } from '@/services/feeds';
-import { uniqueById } from '@/services/query.logic';
+import { listSubscription } from '@/services/subscriptions';
+import type { DateRange } from '@/utils/dates';
+import { uniqueById } from '@/utils/lists';
 
 import { openingsQueries } from './schedule-days.logic';
 
@@ -23,7 +23,7 @@ export function useOpenings(availability: Availability | undefined, { from, to }
     () => (availability && !isPast ? openingsQueries(availability, { from, to }) : []),
     [availability, from, to, isPast],
   );
-  const nearby = useLiveItems(queries.map((query) => listFeed(query, jobSchema)));
+  const nearby = useLiveItems(queries.map((query) => listSubscription(query, jobSchema)));
   const applied = useApplicationsToOpenJobs();
   const invited = useInvitations();
   const hiddenUsers = useHiddenUsers();

@@ -1,23 +1,23 @@
 import { useEffect, useState } from 'react';
 
+import { NO_CONFLICTS } from '@/engine/offers';
+import { planInSteps } from '@/engine/planner/plan';
+import { planInputs, planObstacle } from '@/engine/planner/plan-inputs';
+import { offersFromPlan, type PlannedOffer } from '@/engine/planner/plan-offers';
+import type { PlanSetting, Run } from '@/engine/planner/runs';
 import { useAccount } from '@/features/account/use-account';
-import { applyTo } from '@/features/applications/application-source';
-import { noteFormSchema } from '@/features/applications/application.logic';
-import { NO_WAIVERS } from '@/features/applications/offer.logic';
-import type { DateRange } from '@/features/dates/days.logic';
+import { applyTo } from '@/features/hiring/application-source';
+import { noteFormSchema } from '@/features/hiring/application.logic';
 import type { Job } from '@/features/jobs/job.logic';
-import type { Resume } from '@/features/resumes/resume.logic';
+import type { Resume } from '@/features/profiles/resume.logic';
 import { useAction } from '@/hooks/use-action';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 import { failureText } from '@/services/failure.logic';
 import { showToast } from '@/services/overlay-store';
+import type { DateRange } from '@/utils/dates';
+import { runInSlices } from '@/utils/generators';
 
-import { planInputs, planObstacle } from './plan-inputs.logic';
-import { offersFromPlan, type PlannedOffer } from './plan-offers.logic';
-import { planInSteps } from './plan.logic';
-import type { PlanSetting, Run } from './runs.logic';
-import { runInSlices } from './steps.logic';
 import type { Openings } from './use-openings';
 import type { Week } from './use-week';
 
@@ -65,7 +65,7 @@ export function useApplyToAll({ runs, setting }: Pick<Proposed, 'runs' | 'settin
     const offers = unsent ?? (await runInSlices(offersFromPlan(runs, setting))) ?? [];
     const outcomes = await Promise.all(
       offers.map(({ job, offer }) =>
-        applyTo(job, userId, { ...written, offer, waivers: NO_WAIVERS }).then(
+        applyTo(job, userId, { ...written, offer, acceptedConflicts: NO_CONFLICTS }).then(
           () => [],
           (error: unknown) => [{ job, offer, problem: failureText(error) }],
         ),

@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 
+import { createFit, type Fit } from '@/engine/fit';
+import { createSchedule, type Schedule } from '@/engine/schedule';
 import type { Availability } from '@/features/availability/availability.logic';
-import { createDiary, type Diary } from '@/features/availability/diary.logic';
-import { createFit, type Fit } from '@/features/availability/fit.logic';
 import { useAvailability } from '@/features/availability/use-availability';
-import type { Booking } from '@/features/bookings/booking.logic';
-import { useBookings } from '@/features/bookings/use-bookings';
+import type { Booking } from '@/features/hiring/booking.logic';
+import { useBookings } from '@/features/hiring/use-bookings';
 import { allLoaded, type Loadable, mapLoaded } from '@/hooks/loadable.logic';
 
-export type Week = { availability: Availability; bookings: Booking[]; diary: Diary; fit: Fit };
+export type Week = { availability: Availability; bookings: Booking[]; schedule: Schedule; fit: Fit };
 
 /** Her availability and bookings, ready to judge fit. Null until she has a home city. */
 export function useWeek(from?: string): Loadable<Week | null> {
@@ -18,8 +18,8 @@ export function useWeek(from?: string): Loadable<Week | null> {
     () =>
       mapLoaded(allLoaded(stored, booked), ([availability, bookings]) => {
         if (!availability) return null;
-        const diary = createDiary(availability, bookings);
-        return { availability, bookings, diary, fit: createFit(diary) };
+        const schedule = createSchedule(availability, bookings);
+        return { availability, bookings, schedule, fit: createFit(schedule) };
       }),
     [stored, booked],
   );

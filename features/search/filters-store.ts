@@ -1,4 +1,4 @@
-import type { Apparatus, JobType } from '@/features/teaching/teaching.logic';
+import type { Apparatus, JobType } from '@/constants/teaching';
 import { createAccountStore } from '@/services/account-storage';
 
 export type Filters = {

@@ -19,7 +19,7 @@ export async function activeUser(reader: Reader, userId: string) {
 type Caller = NonNullable<Awaited<ReturnType<typeof activeUser>>>;
 
 /** Answers anyone, signed in or not. */
-export const answerAnyone = <Input, Output>(
+export const publicHandler = <Input, Output>(
   call: Call<Input, Output>,
   respond: (input: Input, signIn: SignIn) => Promise<Output>,
 ): Handler<Output> => ({
@@ -31,12 +31,12 @@ export const answerAnyone = <Input, Output>(
   },
 });
 
-export const answer = <Input, Output>(
+export const handler = <Input, Output>(
   call: Call<Input, Output>,
   roles: readonly Role[],
   respond: (input: Input, caller: Caller) => Promise<NoInfer<Output>>,
 ) =>
-  answerAnyone(call, async (input, signIn) => {
+  publicHandler(call, async (input, signIn) => {
     const caller = signIn && (await activeUser(readerOf(), signIn.uid));
     if (!caller || !roles.includes(caller.role)) throw new Refusal('denied');
     return respond(input, caller);

@@ -63,7 +63,7 @@ export async function readList<Item>(reader: Reader, spec: QuerySpec, schema: z.
 }
 
 /** Twenty studios may race for one instructor, so this tries more often than the SDK's five times. */
-export const atomically = <Result>(work: (transaction: Transaction, reader: Reader) => Promise<Result>) =>
+export const inTransaction = <Result>(work: (transaction: Transaction, reader: Reader) => Promise<Result>) =>
   db.runTransaction((transaction) => work(transaction, readerOf(transaction)), { maxAttempts: 12 });
 
 export const matching = (collection: string, fields: Record<string, unknown>) =>

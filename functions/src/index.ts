@@ -7,7 +7,7 @@ import {
 import { onSchedule } from 'firebase-functions/scheduler';
 import { runWith } from 'firebase-functions/v1';
 
-import { bookingSchema } from '@/features/bookings/booking.logic';
+import { bookingSchema } from '@/features/hiring/booking.logic';
 import { messageSchema } from '@/features/messaging/message.logic';
 import { noticeSchema } from '@/features/notifications/notice.logic';
 

@@ -15,7 +15,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const submit = useAction(async () => {
     const credentials = await form.validate(signInSchema);
     if (credentials)
-      await signIn(credentials).catch(form.blame({ wrongSignIn: 'password', badEmail: 'email' }));
+      await signIn(credentials).catch(form.catchFieldErrors({ wrongSignIn: 'password', badEmail: 'email' }));
   });
   return (
     <Screen title={text.account.signIn}>

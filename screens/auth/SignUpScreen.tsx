@@ -16,7 +16,7 @@ export function SignUpScreen() {
     const credentials = await form.validate(signUpSchema);
     if (credentials)
       await signUp(credentials).catch(
-        form.blame({ emailTaken: 'email', badEmail: 'email', weakPassword: 'password' }),
+        form.catchFieldErrors({ emailTaken: 'email', badEmail: 'email', weakPassword: 'password' }),
       );
   });
   return (

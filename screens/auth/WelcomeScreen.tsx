@@ -8,7 +8,7 @@ import { Caption } from '@/components/primitives/Caption';
 import { Card } from '@/components/primitives/Card';
 import { Icon } from '@/components/primitives/Icon';
 import { Inline, Stack } from '@/components/primitives/Layout';
-import { Words } from '@/components/primitives/Words';
+import { AppText } from '@/components/primitives/AppText';
 import { CORNER, SPACE } from '@/constants/tokens';
 import { text } from '@/localization';
 
@@ -28,8 +28,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         contentContainerStyle={{
           flexGrow: 1,
           justifyContent: 'center',
-          gap: SPACE.base,
-          padding: SPACE.wide,
+          gap: SPACE.lg,
+          padding: SPACE.xxl,
         }}
       >
         <Image
@@ -37,19 +37,19 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           accessibilityLabel={text.account.appName}
           style={{ width: 72, height: 72, borderRadius: CORNER.sheet }}
         />
-        <Words kind="display" role="heading">
+        <AppText kind="display" role="heading">
           {text.account.welcome}
-        </Words>
+        </AppText>
         <Card>
           {(['week', 'cover', 'booking'] as const).map((promise) => (
-            <Inline key={promise} gap="snug">
+            <Inline key={promise} gap="md">
               <Icon name={PROMISE_ICONS[promise]} color="accent" size={26} />
               <Caption {...text.account.promises[promise]} />
             </Inline>
           ))}
         </Card>
       </ScrollView>
-      <Stack gap="small" style={{ padding: SPACE.wide, paddingTop: 0 }}>
+      <Stack gap="sm" style={{ padding: SPACE.xxl, paddingTop: 0 }}>
         <Button label={text.account.signUp} onPress={() => navigation.navigate('SignUp')} />
         <Button look="tinted" label={text.account.signIn} onPress={() => navigation.navigate('SignIn')} />
       </Stack>

@@ -3,13 +3,13 @@ import { ItemList } from '@/components/patterns/ItemList';
 import { Button } from '@/components/primitives/Button';
 import { Inline } from '@/components/primitives/Layout';
 import { Tag } from '@/components/primitives/Tag';
-import type { Application, Invitation } from '@/features/applications/application.logic';
-import { ApplicationStatus } from '@/features/applications/components/ApplicationStatus';
-import { JobLink } from '@/features/applications/components/JobLink';
-import { useInvitations, useMyApplications } from '@/features/applications/use-applications';
+import type { Application, Invitation } from '@/features/hiring/application.logic';
+import { ApplicationStatus } from '@/features/hiring/components/ApplicationStatus';
+import { JobLink } from '@/features/hiring/components/JobLink';
+import { useInvitations, useMyApplications } from '@/features/hiring/use-applications';
 import { mapList } from '@/hooks/loadable.logic';
 import { text } from '@/localization';
-import { uniqueById } from '@/services/query.logic';
+import { uniqueById } from '@/utils/lists';
 
 import { useRoutes } from '../routes';
 import { TabScreen } from '../shared/TabScreen';

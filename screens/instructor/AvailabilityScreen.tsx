@@ -8,7 +8,7 @@ import { Limits } from '@/features/availability/components/Limits';
 import { QuickStart } from '@/features/availability/components/QuickStart';
 import { WeeklyHours } from '@/features/availability/components/WeeklyHours';
 import { useAvailability } from '@/features/availability/use-availability';
-import { useChangeOverBookings } from '@/features/bookings/use-change-over-bookings';
+import { useChangeOverBookings } from '@/features/schedule/use-change-over-bookings';
 import { allLoaded } from '@/hooks/loadable.logic';
 import { text } from '@/localization';
 

@@ -4,18 +4,18 @@ import { ActionBar } from '@/components/patterns/ActionBar';
 import { Callout } from '@/components/patterns/Callout';
 import { Section } from '@/components/patterns/Section';
 import { Button } from '@/components/primitives/Button';
-import { ApplicationStatus } from '@/features/applications/components/ApplicationStatus';
-import { OfferSheet } from '@/features/applications/components/OfferSheet';
-import { NO_WAIVERS } from '@/features/applications/offer.logic';
-import { useInvitations, useMyApplication, useMyWaivers } from '@/features/applications/use-applications';
-import { useNow } from '@/features/dates/clock-store';
-import { openClassSet } from '@/features/jobs/job-classes.logic';
+import { NO_CONFLICTS } from '@/engine/offers';
+import { openClassSet } from '@/engine/openings';
+import { ApplicationStatus } from '@/features/hiring/components/ApplicationStatus';
+import { OfferSheet } from '@/features/hiring/components/OfferSheet';
+import { useAcceptedConflicts, useInvitations, useMyApplication } from '@/features/hiring/use-applications';
 import { isOpen, type Job } from '@/features/jobs/job.logic';
 import { askForPush } from '@/features/notifications/use-push';
-import { useMyResume } from '@/features/resumes/use-resumes';
+import { useMyResume } from '@/features/profiles/use-resumes';
 import { FitSummary } from '@/features/schedule/components/FitSummary';
 import { useWeek } from '@/features/schedule/use-week';
 import { allLoaded } from '@/hooks/loadable.logic';
+import { useNow } from '@/hooks/use-clock';
 import { useOnline } from '@/hooks/use-online';
 import { text } from '@/localization';
 
@@ -29,11 +29,11 @@ export function JobForInstructor({ job }: { job: Job }) {
   const week = useWeek();
   const applied = useMyApplication(job.id);
   const application = applied.data ?? null;
-  const known = allLoaded(useMyResume(), week, useMyWaivers(application), applied);
+  const known = allLoaded(useMyResume(), week, useAcceptedConflicts(application), applied);
   const invited = useInvitations().data?.some(({ jobId }) => jobId === job.id);
   const [offering, setOffering] = useState(false);
   // Kept apart from `known`, which loads afresh when her application appears.
-  const [resume, , waivers] = known.data ?? [];
+  const [resume, , acceptedConflicts] = known.data ?? [];
   const words = text.applications;
   const amendable =
     application &&
@@ -79,9 +79,9 @@ export function JobForInstructor({ job }: { job: Job }) {
       {offering && week.data && (
         <OfferSheet
           job={job}
-          diary={week.data.diary}
+          schedule={week.data.schedule}
           application={application}
-          waivers={waivers ?? NO_WAIVERS}
+          acceptedConflicts={acceptedConflicts ?? NO_CONFLICTS}
           onSent={sent}
           onClose={() => setOffering(false)}
         />

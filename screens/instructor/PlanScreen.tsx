@@ -3,16 +3,16 @@ import { useState } from 'react';
 import { Loaded } from '@/components/patterns/Loaded';
 import { Screen } from '@/components/patterns/Screen';
 import { Segments } from '@/components/patterns/Segments';
-import { useToday } from '@/features/dates/clock-store';
-import { weeksFrom } from '@/features/dates/days.logic';
+import { COUNTED_WEEKS } from '@/engine/classes';
 import { askForPush } from '@/features/notifications/use-push';
-import { useMyResume } from '@/features/resumes/use-resumes';
+import { useMyResume } from '@/features/profiles/use-resumes';
 import { PlanProposal } from '@/features/schedule/components/PlanProposal';
 import { useOpenings } from '@/features/schedule/use-openings';
 import { useWeek } from '@/features/schedule/use-week';
-import { COUNTED_WEEKS } from '@/features/timetable/classes.logic';
 import { allLoaded } from '@/hooks/loadable.logic';
+import { useToday } from '@/hooks/use-clock';
 import { text } from '@/localization';
+import { weeksFrom } from '@/utils/dates';
 
 import type { ScreenProps } from '../routes';
 

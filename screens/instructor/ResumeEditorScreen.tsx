@@ -1,8 +1,8 @@
 import { Loaded } from '@/components/patterns/Loaded';
 import { Screen } from '@/components/patterns/Screen';
 import { askForPush } from '@/features/notifications/use-push';
-import { ResumeEditor } from '@/features/resumes/components/ResumeEditor';
-import { useMyResume } from '@/features/resumes/use-resumes';
+import { ResumeEditor } from '@/features/profiles/components/ResumeEditor';
+import { useMyResume } from '@/features/profiles/use-resumes';
 import { allLoaded } from '@/hooks/loadable.logic';
 import { text } from '@/localization';
 

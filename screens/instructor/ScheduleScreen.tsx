@@ -19,7 +19,7 @@ export function ScheduleScreen() {
       <Loaded from={allLoaded(week)}>
         {([own]) => (
           <FormScroll>
-            {!own?.diary.hasHours && <QuickStart availability={own?.availability ?? null} />}
+            {!own?.schedule.hasHours && <QuickStart availability={own?.availability ?? null} />}
             {own && (
               <MySchedule
                 availability={own.availability}
@@ -37,7 +37,7 @@ export function ScheduleScreen() {
             onPress={() => navigation.navigate('Availability')}
             grow
           />
-          {week.data.diary.hasHours && (
+          {week.data.schedule.hasHours && (
             <Button
               icon="sparkles"
               label={text.plan.title}

@@ -4,18 +4,18 @@ import { FormScroll } from '@/components/fields/FormScroll';
 import { Fact } from '@/components/patterns/Fact';
 import { LinkRow } from '@/components/patterns/LinkRow';
 import { Section } from '@/components/patterns/Section';
+import { AppText } from '@/components/primitives/AppText';
 import { Avatar } from '@/components/primitives/Avatar';
 import { Card } from '@/components/primitives/Card';
-import { Words } from '@/components/primitives/Words';
 import { SPACE } from '@/constants/tokens';
-import { useFormats } from '@/features/dates/clock-store';
-import { inRange } from '@/features/dates/days.logic';
+import { datesOf } from '@/engine/timetable';
 import { JobFacts } from '@/features/jobs/components/JobFacts';
 import { JobTags } from '@/features/jobs/components/JobTags';
 import type { Job } from '@/features/jobs/job.logic';
-import { apparatusLabel } from '@/features/teaching/teaching.logic';
-import { datesOf } from '@/features/timetable/timetable.logic';
+import { apparatusLabel } from '@/features/profiles/apparatus.logic';
+import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
+import { inRange } from '@/utils/dates';
 
 import { useRoutes } from '../routes';
 import { useMyOrigin } from './use-my-origin';
@@ -28,19 +28,19 @@ export function JobDescription({ job, children }: PropsWithChildren<{ job: Job }
   const skipped = job.timetable?.skip.filter((date) => inRange(date, datesOf(job))) ?? [];
   return (
     <FormScroll>
-      <Words
+      <AppText
         kind={job.title.length > LONG_TITLE ? 'title' : 'display'}
         role="heading"
         maxFontSizeMultiplier={1.4}
       >
         {job.title}
-      </Words>
-      <Words kind="strong" color="quiet" style={{ marginTop: -SPACE.snug }}>
+      </AppText>
+      <AppText kind="strong" color="quiet" style={{ marginTop: -SPACE.md }}>
         {job.studioName || text.common.deletedUser}
-      </Words>
+      </AppText>
       <JobTags job={job} />
       {children}
-      <Card style={{ gap: SPACE.hair }}>
+      <Card style={{ gap: SPACE.xs }}>
         <JobFacts job={job} where={useMyOrigin().describe(job)} />
         <Fact icon="barbell-outline">{apparatusLabel(job.apparatus)}</Fact>
         <Fact icon="calendar-clear-outline">
@@ -49,7 +49,7 @@ export function JobDescription({ job, children }: PropsWithChildren<{ job: Job }
       </Card>
       {job.description ? (
         <Section title={text.jobs.description}>
-          <Words selectable>{job.description}</Words>
+          <AppText selectable>{job.description}</AppText>
         </Section>
       ) : null}
       {job.studioName ? (

@@ -8,15 +8,15 @@ import { Stack } from '@/components/primitives/Layout';
 import { useAccount } from '@/features/account/use-account';
 import { JobCard } from '@/features/jobs/components/JobCard';
 import type { Job } from '@/features/jobs/job.logic';
+import { useJobSearch } from '@/features/jobs/use-job-search';
 import type { Origin } from '@/features/places/use-origin';
+import { StudioCard } from '@/features/profiles/components/StudioCard';
+import { useStudioSearch } from '@/features/profiles/use-studios';
 import { OpeningCard } from '@/features/schedule/components/OpeningCard';
-import { useJobSearch } from '@/features/schedule/use-job-search';
 import { useWeek } from '@/features/schedule/use-week';
 import { FilterBar } from '@/features/search/components/FilterBar';
 import { NoMatches } from '@/features/search/components/NoMatches';
 import { useFilters } from '@/features/search/filters-store';
-import { StudioCard } from '@/features/studios/components/StudioCard';
-import { useStudioSearch } from '@/features/studios/use-studios';
 import { text } from '@/localization';
 
 import { useRoutes } from '../routes';
@@ -28,7 +28,7 @@ function JobResults({ origin }: { origin: Origin }) {
   const teaches = useAccount().role === 'instructor';
   const week = useWeek();
   const jobs = useJobSearch(origin, week);
-  const needsHours = useFilters().fitsOnly && week.status === 'ready' && !week.data?.diary.hasHours;
+  const needsHours = useFilters().fitsOnly && week.status === 'ready' && !week.data?.schedule.hasHours;
 
   const header = (
     <Stack>

@@ -2,17 +2,17 @@ import { EmptyState } from '@/components/patterns/EmptyState';
 import { Fact } from '@/components/patterns/Fact';
 import { ItemList } from '@/components/patterns/ItemList';
 import { Screen } from '@/components/patterns/Screen';
+import { AppText } from '@/components/primitives/AppText';
 import { Caption } from '@/components/primitives/Caption';
 import { Card } from '@/components/primitives/Card';
 import { Inline } from '@/components/primitives/Layout';
 import { Tag } from '@/components/primitives/Tag';
-import { Words } from '@/components/primitives/Words';
 import { SPACE } from '@/constants/tokens';
 import { useAccount } from '@/features/account/use-account';
-import { useFormats, useNow } from '@/features/dates/clock-store';
+import { describeClasses } from '@/features/jobs/class-labels.logic';
 import { noticeText } from '@/features/notifications/notice.logic';
 import { useNotices, useReadingNotices } from '@/features/notifications/use-notices';
-import { describeClasses } from '@/features/timetable/wording.logic';
+import { useFormats, useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
 import { openTarget, useRoutes } from '../routes';
@@ -39,7 +39,7 @@ export function NoticesScreen() {
           <Card
             testID="notice"
             onPress={() => openTarget(navigation, notice, role)}
-            style={{ gap: SPACE.hair }}
+            style={{ gap: SPACE.xs }}
           >
             <Inline>
               <Caption title={notice.jobTitle} detail={noticeText(notice)} />
@@ -48,9 +48,9 @@ export function NoticesScreen() {
             {notice.classes?.length ? (
               <Fact icon="calendar-outline">{describeClasses(notice.classes, formats)}</Fact>
             ) : null}
-            <Words kind="caption" color="quiet">
+            <AppText kind="caption" color="quiet">
               {formats.instant(notice.createdAt, now)}
-            </Words>
+            </AppText>
           </Card>
         )}
       />

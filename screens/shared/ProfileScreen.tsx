@@ -1,20 +1,20 @@
 import { FormScroll } from '@/components/fields/FormScroll';
 import { LinkRow } from '@/components/patterns/LinkRow';
+import { AppText } from '@/components/primitives/AppText';
 import { Avatar } from '@/components/primitives/Avatar';
 import { Button } from '@/components/primitives/Button';
 import { Caption } from '@/components/primitives/Caption';
 import { Card } from '@/components/primitives/Card';
 import { Inline } from '@/components/primitives/Layout';
-import { Words } from '@/components/primitives/Words';
 import { SPACE } from '@/constants/tokens';
 import { signedInEmail } from '@/features/account/account-source';
 import { DeleteAccount } from '@/features/account/components/DeleteAccount';
 import { LegalLinks } from '@/features/account/components/LegalLinks';
 import { useAccount } from '@/features/account/use-account';
 import { NotificationSettings } from '@/features/notifications/components/NotificationSettings';
-import { ResumeStatus } from '@/features/resumes/components/ResumeStatus';
-import { useMyResume } from '@/features/resumes/use-resumes';
-import { useMyStudio } from '@/features/studios/use-studios';
+import { ResumeStatus } from '@/features/profiles/components/ResumeStatus';
+import { useMyResume } from '@/features/profiles/use-resumes';
+import { useMyStudio } from '@/features/profiles/use-studios';
 import { text } from '@/localization';
 
 import { useRoutes } from '../routes';
@@ -24,7 +24,7 @@ import { useSignOut } from './use-sign-out';
 function Identity({ name = '', image }: { name?: string; image?: string | null }) {
   const { role } = useAccount();
   return (
-    <Inline gap="snug">
+    <Inline gap="md">
       <Avatar name={name} image={image} size={56} />
       <Caption title={name || text.account.roles[role].title} detail={signedInEmail()} />
     </Inline>
@@ -97,7 +97,7 @@ export function ProfileScreen() {
   return (
     <TabScreen title={text.tabs.Profile}>
       <FormScroll>
-        <Card style={{ gap: SPACE.small }}>
+        <Card style={{ gap: SPACE.sm }}>
           {role === 'instructor' ? <InstructorLinks /> : <StudioLinks />}
           <LinkRow
             icon="ban-outline"
@@ -109,9 +109,9 @@ export function ProfileScreen() {
         <Button look="tinted" label={text.account.signOut} onPress={signOut.run} busy={signOut.busy} />
         <DeleteAccount />
         <LegalLinks pages={['support', 'terms', 'privacy']} />
-        <Words kind="caption" color="quiet" centred>
+        <AppText kind="caption" color="quiet" centred>
           {text.places.credit}
-        </Words>
+        </AppText>
       </FormScroll>
     </TabScreen>
   );

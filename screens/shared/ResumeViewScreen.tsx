@@ -7,11 +7,11 @@ import { Screen } from '@/components/patterns/Screen';
 import { Button } from '@/components/primitives/Button';
 import { useAccount } from '@/features/account/use-account';
 import { InviteSheet } from '@/features/hiring/components/InviteSheet';
-import { ResumeDetails } from '@/features/resumes/components/ResumeDetails';
-import { useResume } from '@/features/resumes/use-resumes';
+import { ResumeDetails } from '@/features/profiles/components/ResumeDetails';
+import { useResume } from '@/features/profiles/use-resumes';
+import { useMyStudio } from '@/features/profiles/use-studios';
 import { SafetyMenu } from '@/features/safety/components/SafetyMenu';
 import { useHiddenUsers } from '@/features/safety/use-blocks';
-import { useMyStudio } from '@/features/studios/use-studios';
 import { text } from '@/localization';
 
 import { type ScreenProps, useRoutes } from '../routes';

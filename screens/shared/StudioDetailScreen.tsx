@@ -6,25 +6,25 @@ import { ItemList } from '@/components/patterns/ItemList';
 import { LinkRow } from '@/components/patterns/LinkRow';
 import { Loaded } from '@/components/patterns/Loaded';
 import { Screen } from '@/components/patterns/Screen';
+import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
 import { Stack } from '@/components/primitives/Layout';
-import { Words } from '@/components/primitives/Words';
 import { useAccount } from '@/features/account/use-account';
-import { useNow } from '@/features/dates/clock-store';
 import { JobCard } from '@/features/jobs/components/JobCard';
 import { isOpen, type Job } from '@/features/jobs/job.logic';
 import { useStudioJobs } from '@/features/jobs/use-jobs';
-import { ProfileHeader } from '@/features/photos/components/ProfileHeader';
+import { apparatusLabel } from '@/features/profiles/apparatus.logic';
+import { ProfileHeader } from '@/features/profiles/components/ProfileHeader';
+import { type Studio, websiteUrl } from '@/features/profiles/studio.logic';
+import { useStudio } from '@/features/profiles/use-studios';
 import { SafetyMenu } from '@/features/safety/components/SafetyMenu';
 import { useHiddenUsers } from '@/features/safety/use-blocks';
 import { OpeningCard } from '@/features/schedule/components/OpeningCard';
 import { useWeek } from '@/features/schedule/use-week';
-import { type Studio, websiteUrl } from '@/features/studios/studio.logic';
-import { useStudio } from '@/features/studios/use-studios';
-import { apparatusLabel } from '@/features/teaching/teaching.logic';
 import { mapList } from '@/hooks/loadable.logic';
 import { useAction } from '@/hooks/use-action';
+import { useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
 import type { ScreenProps } from '../routes';
@@ -34,7 +34,7 @@ function About({ studio }: { studio: Studio }) {
   const url = websiteUrl(studio.website);
   const visit = useAction((address: string) => Linking.openURL(address));
   return (
-    <Stack gap="base">
+    <Stack gap="lg">
       <ProfileHeader
         userId={studio.id}
         name={studio.name}
@@ -43,16 +43,16 @@ function About({ studio }: { studio: Studio }) {
       />
       {(studio.about || url || studio.apparatus.length > 0) && (
         <Card>
-          {studio.about ? <Words selectable>{studio.about}</Words> : null}
+          {studio.about ? <AppText selectable>{studio.about}</AppText> : null}
           <Fact icon="barbell-outline">{apparatusLabel(studio.apparatus)}</Fact>
           {url !== null && (
             <LinkRow icon="globe-outline" title={studio.website} onPress={() => visit.run(url)} />
           )}
         </Card>
       )}
-      <Words kind="heading" role="heading">
+      <AppText kind="heading" role="heading">
         {text.studios.openJobs}
-      </Words>
+      </AppText>
     </Stack>
   );
 }
@@ -91,7 +91,7 @@ export function StudioDetailScreen({ route, navigation }: ScreenProps<'StudioDet
             <ItemList
               list={jobs}
               header={<About studio={found} />}
-              empty={<Words color="quiet">{text.studios.noOpenJobs}</Words>}
+              empty={<AppText color="quiet">{text.studios.noOpenJobs}</AppText>}
               renderItem={card}
             />
             {teaches && (

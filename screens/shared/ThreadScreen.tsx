@@ -69,11 +69,11 @@ export function ThreadScreen({ route, navigation }: ScreenProps<'Thread'>) {
             ListFooterComponent={<ListFooter list={messages} />}
             onEndReached={() => messages.more === 'available' && messages.loadMore()}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ gap: SPACE.snug, padding: SPACE.base }}
+            contentContainerStyle={{ gap: SPACE.md, padding: SPACE.lg }}
           />
         )}
         {closed ? (
-          <View style={{ padding: SPACE.base }}>
+          <View style={{ padding: SPACE.lg }}>
             <Callout tone="neutral" message={text.messages.closed} />
           </View>
         ) : (

@@ -1,8 +1,8 @@
 import { useAccount } from '@/features/account/use-account';
 import { useAvailability } from '@/features/availability/use-availability';
 import { useOrigin } from '@/features/places/use-origin';
-import { useResume } from '@/features/resumes/use-resumes';
-import { useStudio } from '@/features/studios/use-studios';
+import { useResume } from '@/features/profiles/use-resumes';
+import { useStudio } from '@/features/profiles/use-studios';
 import { allLoaded, mapLoaded } from '@/hooks/loadable.logic';
 
 /** Where this account's distances are measured from. */

@@ -1,5 +1,5 @@
 import { Screen } from '@/components/patterns/Screen';
-import { CoverCalendar } from '@/features/hiring/components/CoverCalendar';
+import { CoverCalendar } from '@/features/schedule/components/CoverCalendar';
 import { text } from '@/localization';
 
 import type { ScreenProps } from '../routes';

@@ -4,10 +4,10 @@ import { ActionBar } from '@/components/patterns/ActionBar';
 import { EmptyState } from '@/components/patterns/EmptyState';
 import { ItemList } from '@/components/patterns/ItemList';
 import { Segments } from '@/components/patterns/Segments';
+import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
-import { Words } from '@/components/primitives/Words';
 import { useAccount } from '@/features/account/use-account';
-import { STUDIO_STAGES } from '@/features/applications/application.logic';
+import { STUDIO_STAGES } from '@/features/hiring/application.logic';
 import { CoverMeter } from '@/features/jobs/components/CoverMeter';
 import { JobCard } from '@/features/jobs/components/JobCard';
 import type { Job } from '@/features/jobs/job.logic';
@@ -23,9 +23,9 @@ function StageCounts({ job }: { job: Job }) {
   );
   return (
     job.status !== 'draft' && (
-      <Words kind="strong" color={counts.length > 0 ? 'accent' : 'quiet'}>
+      <AppText kind="strong" color={counts.length > 0 ? 'accent' : 'quiet'}>
         {counts.join(' · ') || text.hiring.noApplicants}
-      </Words>
+      </AppText>
     )
   );
 }

@@ -9,13 +9,13 @@ import { Caption } from '@/components/primitives/Caption';
 import { Card } from '@/components/primitives/Card';
 import { Inline } from '@/components/primitives/Layout';
 import { useAccount } from '@/features/account/use-account';
-import { useFormats } from '@/features/dates/clock-store';
+import { describeDates } from '@/features/jobs/class-labels.logic';
 import type { Job } from '@/features/jobs/job.logic';
 import { useJob, useStudioJobs } from '@/features/jobs/use-jobs';
 import { FeatureJob } from '@/features/purchases/components/FeatureJob';
 import { FEATURE_DAYS } from '@/features/purchases/purchase.logic';
 import { useUnusedPurchases } from '@/features/purchases/use-purchases';
-import { describeDates } from '@/features/timetable/wording.logic';
+import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
 import type { ScreenProps } from '../routes';

@@ -1,7 +1,7 @@
 import { Loaded } from '@/components/patterns/Loaded';
 import { Screen } from '@/components/patterns/Screen';
-import { StudioProfileForm } from '@/features/studios/components/StudioProfileForm';
-import { useMyStudio } from '@/features/studios/use-studios';
+import { StudioProfileForm } from '@/features/profiles/components/StudioProfileForm';
+import { useMyStudio } from '@/features/profiles/use-studios';
 import { allLoaded } from '@/hooks/loadable.logic';
 import { text } from '@/localization';
 

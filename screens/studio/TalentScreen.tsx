@@ -1,7 +1,7 @@
 import { ItemList } from '@/components/patterns/ItemList';
 import { Card } from '@/components/primitives/Card';
-import { InstructorSummary } from '@/features/resumes/components/InstructorSummary';
-import { useTalentSearch } from '@/features/resumes/use-resumes';
+import { InstructorSummary } from '@/features/profiles/components/InstructorSummary';
+import { useTalentSearch } from '@/features/profiles/use-resumes';
 import { FilterBar } from '@/features/search/components/FilterBar';
 import { NoMatches } from '@/features/search/components/NoMatches';
 import { text } from '@/localization';

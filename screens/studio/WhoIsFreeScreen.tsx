@@ -12,7 +12,7 @@ import { InviteButton } from '@/features/hiring/components/InviteButton';
 import { useWhoIsFree } from '@/features/hiring/use-hiring';
 import type { Job } from '@/features/jobs/job.logic';
 import { useJob } from '@/features/jobs/use-jobs';
-import { InstructorSummary } from '@/features/resumes/components/InstructorSummary';
+import { InstructorSummary } from '@/features/profiles/components/InstructorSummary';
 import { text } from '@/localization';
 
 import { type ScreenProps, useRoutes } from '../routes';

@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
-import { createDiary } from '@/features/availability/diary.logic';
-import { createFit } from '@/features/availability/fit.logic';
-import { endTimeSchema, timeSchema, weekdaySchema, zoneSchema } from '@/features/dates/date-schemas.logic';
-import { weekdayOf } from '@/features/dates/days.logic';
-import { openClasses, type Opening } from '@/features/jobs/job-classes.logic';
-import { planInSteps } from '@/features/schedule/plan.logic';
-import { runAtOnce } from '@/features/schedule/steps.logic';
-import { classesIn, setOfClass } from '@/features/timetable/classes.logic';
-import { classSetOf } from '@/features/timetable/timetable.logic';
+import { classesIn, setOfClass } from '@/engine/classes';
+import { createFit } from '@/engine/fit';
+import { openClasses, type Opening } from '@/engine/openings';
+import { planInSteps } from '@/engine/planner/plan';
+import { createSchedule } from '@/engine/schedule';
+import { classSetOf } from '@/engine/timetable';
+import { endTimeSchema, timeSchema, weekdaySchema, zoneSchema } from '@/utils/date-schemas';
+import { weekdayOf } from '@/utils/dates';
+import { runAtOnce } from '@/utils/generators';
 
 const list = <Item extends z.ZodType>(item: Item) =>
   z
@@ -55,7 +55,7 @@ const datedOf = ({ startDate, endDate, weekly, skip }: z.infer<typeof pattern>) 
 });
 
 export function settingOf({ now, range, instructor }: ScheduleCase) {
-  const diary = createDiary(
+  const schedule = createSchedule(
     {
       ...instructor,
       commitments: instructor.commitments.map((commitment) => ({ ...datedOf(commitment), label: '' })),
@@ -66,7 +66,7 @@ export function settingOf({ now, range, instructor }: ScheduleCase) {
       classes: [{ day: weekdayOf(date), at, minutes, from: date, to: date, except: [] }],
     })),
   );
-  return { diary, fit: createFit(diary), range, now };
+  return { schedule, fit: createFit(schedule), range, now };
 }
 
 export const openingsOf = ({ jobs, range }: ScheduleCase) =>

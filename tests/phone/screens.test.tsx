@@ -5,7 +5,7 @@ import * as Notifications from 'expo-notifications';
 import { Modal } from 'react-native';
 
 import { CrashGuard } from '@/components/patterns/CrashGuard';
-import { Words } from '@/components/primitives/Words';
+import { AppText } from '@/components/primitives/AppText';
 import { instructorTour, signedOutTour, studioTour } from '@/e2e/support/tour';
 import { storeAdapter } from '@/features/purchases/store-adapter';
 import { text } from '@/localization';
@@ -81,7 +81,7 @@ it('reports a screen that crashes, and lets the user carry on', () => {
   const state = { broken: true };
   function Fragile() {
     if (state.broken) throw new Error('Broken');
-    return <Words>Working again</Words>;
+    return <AppText>Working again</AppText>;
   }
   render(
     <CrashGuard>

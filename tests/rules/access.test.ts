@@ -2,10 +2,10 @@ import { collection, getDocs, query, where } from 'firebase/firestore';
 import { dirname } from 'node:path/posix';
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { applicantsQuery } from '@/features/applications/application.logic';
+import { applicantsQuery } from '@/features/hiring/application.logic';
 import { studioJobsQuery } from '@/features/jobs/job-queries.logic';
 import { threadsQuery } from '@/features/messaging/message.logic';
-import { talentQuery } from '@/features/resumes/talent-search.logic';
+import { talentQuery } from '@/features/profiles/talent-search.logic';
 import { blocksQuery } from '@/features/safety/safety.logic';
 import type { Filter } from '@/services/query.logic';
 

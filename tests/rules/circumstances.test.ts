@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { WEEKDAYS } from '@/features/dates/days.logic';
-import { CLOSED, storedJobFields } from '@/features/jobs/job.logic';
-import { APPARATUS } from '@/features/teaching/teaching.logic';
+import { APPARATUS } from '@/constants/teaching';
 import { CITIES } from '@/dev/sample/people';
 import { resumeRecord, sampleJobForm, studioRecord } from '@/dev/sample/records';
+import { CLOSED, storedJobFields } from '@/features/jobs/job.logic';
 import { block } from '@/tests/support/dates';
+import { WEEKDAYS } from '@/utils/dates';
 
 import { JPEG, may, NOW, startOver, store, WRITTEN } from './setting';
 

@@ -13,9 +13,6 @@ import {
 import { readFileSync } from 'node:fs';
 import { afterAll } from 'vitest';
 
-import { NO_WAIVERS } from '@/features/applications/offer.logic';
-import { memo } from '@/features/dates/memo.logic';
-import { JPEG_PREFIX } from '@/features/photos/photo.logic';
 import {
   applicationRecord,
   availabilityRecord,
@@ -23,7 +20,10 @@ import {
   resumeRecord,
   studioRecord,
 } from '@/dev/sample/records';
+import { NO_CONFLICTS } from '@/engine/offers';
+import { JPEG_PREFIX } from '@/features/profiles/photo.logic';
 import { block } from '@/tests/support/dates';
+import { memo } from '@/utils/memo';
 
 setLogLevel('silent');
 const environment = await initializeTestEnvironment({
@@ -67,7 +67,7 @@ export const WRITTEN = {
     offeredAt: NOW,
   },
   'availability/maya': availabilityRecord(),
-  'availability/maya/waivers/open': NO_WAIVERS,
+  'availability/maya/waivers/open': NO_CONFLICTS,
   'threads/maya_north/messages/one': {
     clientId: 'one',
     threadId: 'maya_north',

@@ -1,13 +1,13 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { OPEN_END } from '@/features/dates/days.logic';
-import { CLOSED } from '@/features/jobs/job.logic';
-import { listingCells } from '@/features/places/cells.logic';
-import { resumeDraftSchema } from '@/features/resumes/resume.logic';
-import { classSetOf } from '@/features/timetable/timetable.logic';
 import { CITIES } from '@/dev/sample/people';
 import { weeklyAt } from '@/dev/sample/records';
+import { classSetOf } from '@/engine/timetable';
+import { CLOSED } from '@/features/jobs/job.logic';
+import { listingCells } from '@/features/places/cells.logic';
+import { resumeDraftSchema } from '@/features/profiles/resume.logic';
 import { block, MONDAY } from '@/tests/support/dates';
+import { OPEN_END } from '@/utils/dates';
 
 import { EARLIER, JPEG, may, NOW, startOver, WRITTEN } from './setting';
 

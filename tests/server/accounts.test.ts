@@ -2,8 +2,9 @@ import { getAuth } from 'firebase-admin/auth';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { clearDatabase } from '@/dev/local/emulator-data';
 import { type Job, jobFormOf } from '@/features/jobs/job.logic';
-import { JPEG_PREFIX } from '@/features/photos/photo.logic';
+import { JPEG_PREFIX } from '@/features/profiles/photo.logic';
 import { chooseRole } from '@/functions/src/account/choose-role';
 import { eraseAccount } from '@/functions/src/account/erase';
 import { db, serverTime } from '@/functions/src/database';
@@ -17,7 +18,6 @@ import { editJob } from '@/functions/src/jobs/edit-job';
 import { announceMessage } from '@/functions/src/messaging/message-sent';
 import { registerDevice } from '@/functions/src/notifications/devices';
 import { changeRole, newestReports, takeDownAccount, takeDownJob } from '@/functions/src/support';
-import { clearDatabase } from '@/dev/local/emulator-data';
 import { block } from '@/tests/support/dates';
 import {
   addBlock,

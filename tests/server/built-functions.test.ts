@@ -4,14 +4,13 @@ import { tmpdir } from 'node:os';
 import { dirname, join, resolve } from 'node:path';
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 
-import { addDays, MINUTE } from '@/features/dates/days.logic';
+import { clearDatabase } from '@/dev/local/emulator-data';
+import { CITIES } from '@/dev/sample/people';
 import { CLOSED } from '@/features/jobs/job.logic';
 import manifest from '@/functions/package.json';
 import { db } from '@/functions/src/database';
 import { followApplication } from '@/functions/src/hiring/application-changed';
 import { sweepJobs } from '@/functions/src/jobs/closing';
-import { clearDatabase } from '@/dev/local/emulator-data';
-import { CITIES } from '@/dev/sample/people';
 import { MONDAY } from '@/tests/support/dates';
 import {
   addApplication,
@@ -22,6 +21,7 @@ import {
   readJob,
   storedIn,
 } from '@/tests/support/world';
+import { addDays, MINUTE } from '@/utils/dates';
 
 // The folder as a deploy sees it: copied out alone, beside nothing but the packages that it declares.
 const folder = mkdtempSync(join(tmpdir(), 'functions '));

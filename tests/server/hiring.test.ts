@@ -1,22 +1,21 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { waiversFor, waiversPath } from '@/features/applications/offer.logic';
+import { clearDatabase } from '@/dev/local/emulator-data';
+import { CITIES } from '@/dev/sample/people';
+import { availabilityRecord, weeklyAt } from '@/dev/sample/records';
+import { subtract } from '@/engine/class-sets';
+import { countClasses, within } from '@/engine/classes';
+import { conflictsIn } from '@/engine/offers';
+import { coverOf } from '@/engine/openings';
+import { createSchedule } from '@/engine/schedule';
+import { classSetOf } from '@/engine/timetable';
 import type { Availability } from '@/features/availability/availability.logic';
-import { createDiary } from '@/features/availability/diary.logic';
-import { weeksFrom } from '@/features/dates/days.logic';
-import { coverOf } from '@/features/jobs/job-classes.logic';
+import { acceptedConflictsPath } from '@/features/hiring/application.logic';
 import { type Job, type JobForm, jobFormOf } from '@/features/jobs/job.logic';
-import { subtract } from '@/features/timetable/class-sets.logic';
-import { countClasses, within } from '@/features/timetable/classes.logic';
-import { classSetOf } from '@/features/timetable/timetable.logic';
-import { pairId } from '@/features/validation/rules.logic';
 import { db, serverTime } from '@/functions/src/database';
 import { reviewOffers } from '@/functions/src/hiring/bookable';
 import { sweepJobs } from '@/functions/src/jobs/closing';
 import { editJob } from '@/functions/src/jobs/edit-job';
-import { clearDatabase } from '@/dev/local/emulator-data';
-import { CITIES } from '@/dev/sample/people';
-import { availabilityRecord, weeklyAt } from '@/dev/sample/records';
 import { block, dayOfWeek, MONDAY, only } from '@/tests/support/dates';
 import {
   addApplication,
@@ -35,6 +34,8 @@ import {
   setAvailability,
   stored,
 } from '@/tests/support/world';
+import { weeksFrom } from '@/utils/dates';
+import { pairId } from '@/utils/ids';
 
 let maya: Person, studio: Person, job: Job;
 
@@ -108,8 +109,8 @@ describe('hiring', () => {
     const changes = { timeOff: [weeksFrom(MONDAY, 1)] };
     await setAvailability(maya, changes);
     await db
-      .doc(waiversPath(maya.id, job.id))
-      .set(waiversFor(classSetOf(job), job, createDiary(availabilityRecord(changes), [])));
+      .doc(acceptedConflictsPath(maya.id, job.id))
+      .set(conflictsIn(classSetOf(job), job, createSchedule(availabilityRecord(changes), [])));
     expect(await hireInto(job, maya)).toEqual({ outcome: 'hired' });
   });
 

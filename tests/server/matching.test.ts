@@ -1,18 +1,16 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { clearDatabase } from '@/dev/local/emulator-data';
+import { CITIES } from '@/dev/sample/people';
+import { within } from '@/engine/classes';
 import { HOUR_PRESETS, withWindows } from '@/features/availability/hours.logic';
-import { bookingSchema } from '@/features/bookings/booking.logic';
-import { WEEKDAYS, weeksFrom } from '@/features/dates/days.logic';
+import { bookingSchema } from '@/features/hiring/booking.logic';
 import type { Job } from '@/features/jobs/job.logic';
 import { DAILY_ALERT_LIMIT } from '@/features/notifications/preferences.logic';
-import { within } from '@/features/timetable/classes.logic';
-import { pairId } from '@/features/validation/rules.logic';
 import { db, readerOf, readOne } from '@/functions/src/database';
 import { alertFreed, alertPublished } from '@/functions/src/hiring/alerts';
 import { invite } from '@/functions/src/hiring/invite';
-import { WHO_IS_FREE_ALLOWANCE, whoIsFree } from '@/functions/src/hiring/who-is-free';
-import { clearDatabase } from '@/dev/local/emulator-data';
-import { CITIES } from '@/dev/sample/people';
+import { WHO_IS_FREE_LIMIT, whoIsFree } from '@/functions/src/hiring/who-is-free';
 import { block, dayOfWeek, MONDAY, only } from '@/tests/support/dates';
 import {
   addBlock,
@@ -24,6 +22,8 @@ import {
   type Person,
   releaseFrom,
 } from '@/tests/support/world';
+import { WEEKDAYS, weeksFrom } from '@/utils/dates';
+import { pairId } from '@/utils/ids';
 
 let studio: Person, job: Job;
 
@@ -78,7 +78,7 @@ describe('Who is free', () => {
   });
 
   it('is rate-limited', async () => {
-    for (let use = 0; use < WHO_IS_FREE_ALLOWANCE.uses; use++) await ask();
+    for (let use = 0; use < WHO_IS_FREE_LIMIT.uses; use++) await ask();
     await expect(ask()).rejects.toThrow('tooOften');
   });
 });

@@ -2,15 +2,15 @@ import { CompactSign } from 'jose';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { clearDatabase } from '@/dev/local/emulator-data';
 import { storeNamed as testStore } from '@/dev/stand-ins/stores';
-import { DAY } from '@/features/dates/days.logic';
 import { CLOSED, type Job } from '@/features/jobs/job.logic';
 import { FEATURE_PRODUCT_ID } from '@/features/purchases/purchase.logic';
 import { db } from '@/functions/src/database';
 import { openSignedByApple } from '@/functions/src/purchases/apple-signature';
 import { purchaseVerifier } from '@/functions/src/purchases/verify-purchase';
-import { clearDatabase } from '@/dev/local/emulator-data';
 import { addJob, addStudio, type Person, readJob, stored, storedIn } from '@/tests/support/world';
+import { DAY } from '@/utils/dates';
 
 import { appStoreStandIn, certificateChain, googlePlayStandIn } from './store-stand-ins';
 

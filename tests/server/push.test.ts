@@ -1,15 +1,13 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { HOUR } from '@/features/dates/days.logic';
+import { clearDatabase } from '@/dev/local/emulator-data';
 import { hiddenPath } from '@/features/safety/safety.logic';
-import { pairId } from '@/features/validation/rules.logic';
 import { db } from '@/functions/src/database';
 import { announceMessage } from '@/functions/src/messaging/message-sent';
 import { registerDevice } from '@/functions/src/notifications/devices';
 import { pushNotice } from '@/functions/src/notifications/push';
 import { checkPushReceipts } from '@/functions/src/notifications/receipts';
 import { applyBlock } from '@/functions/src/safety/apply-block';
-import { clearDatabase } from '@/dev/local/emulator-data';
 import {
   addBlock,
   addInstructor,
@@ -21,6 +19,8 @@ import {
   storedIn,
   unreadOf,
 } from '@/tests/support/world';
+import { HOUR } from '@/utils/dates';
+import { pairId } from '@/utils/ids';
 
 let maya: Person, studio: Person;
 

@@ -1,6 +1,6 @@
-import { addDays, weekOf } from '@/features/dates/days.logic';
-import { dateIn } from '@/features/dates/zones.logic';
 import { weeklyAt } from '@/dev/sample/records';
+import { addDays, weekOf } from '@/utils/dates';
+import { dateIn } from '@/utils/time-zones';
 
 /** Tests date everything from a Monday that is at least a week ahead, so that they pass on any day. */
 export const MONDAY = weekOf(addDays(dateIn('Europe/London', Date.now()), 14)).from;

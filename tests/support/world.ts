@@ -1,21 +1,5 @@
 import { randomBytes } from 'node:crypto';
 
-import type { Role } from '@/features/account/account.logic';
-import type { Availability } from '@/features/availability/availability.logic';
-import { openClassSet } from '@/features/jobs/job-classes.logic';
-import { type Job, type JobForm, jobSchema } from '@/features/jobs/job.logic';
-import { messageSchema, threadIdOf } from '@/features/messaging/message.logic';
-import { totalUnread, unreadCounts, unreadPath } from '@/features/messaging/unread.logic';
-import { noticeSchema, noticesQuery, noticeText } from '@/features/notifications/notice.logic';
-import type { Resume } from '@/features/resumes/resume.logic';
-import type { ClassSet } from '@/features/timetable/classes.logic';
-import { fold } from '@/features/validation/fold.logic';
-import { pairId } from '@/features/validation/rules.logic';
-import { db, readerOf, readList, serverTime } from '@/functions/src/database';
-import { hire } from '@/functions/src/hiring/hire';
-import { moveStage } from '@/functions/src/hiring/move-stage';
-import { releaseClasses } from '@/functions/src/hiring/release';
-import { applyBlock } from '@/functions/src/safety/apply-block';
 import { addAccount } from '@/dev/sample/accounts';
 import { CITIES } from '@/dev/sample/people';
 import {
@@ -25,6 +9,22 @@ import {
   resumeRecord,
   studioRecord,
 } from '@/dev/sample/records';
+import type { ClassSet } from '@/engine/classes';
+import { openClassSet } from '@/engine/openings';
+import type { Role } from '@/features/account/account.logic';
+import type { Availability } from '@/features/availability/availability.logic';
+import { type Job, type JobForm, jobSchema } from '@/features/jobs/job.logic';
+import { messageSchema, threadIdOf } from '@/features/messaging/message.logic';
+import { totalUnread, unreadCounts, unreadPath } from '@/features/messaging/unread.logic';
+import { noticeSchema, noticesQuery, noticeText } from '@/features/notifications/notice.logic';
+import type { Resume } from '@/features/profiles/resume.logic';
+import { db, readerOf, readList, serverTime } from '@/functions/src/database';
+import { hire } from '@/functions/src/hiring/hire';
+import { moveStage } from '@/functions/src/hiring/move-stage';
+import { releaseClasses } from '@/functions/src/hiring/release';
+import { applyBlock } from '@/functions/src/safety/apply-block';
+import { fold } from '@/utils/fold';
+import { pairId } from '@/utils/ids';
 
 // Puts people and jobs straight into the emulator, for the server, phone, browser and stress tests.
 

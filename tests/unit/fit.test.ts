@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { spawnSync } from 'node:child_process';
 import { describe, expect, it } from 'vitest';
 
-import { OBSTACLES } from '@/features/availability/fit.logic';
+import { OBSTACLES } from '@/engine/fit';
 import { answerFit } from '@/scripts/cases/answers';
 
 import cases from '../cases/fit.json';

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { weeksFrom } from '@/features/dates/days.logic';
-import { offersFromPlan } from '@/features/schedule/plan-offers.logic';
-import { planInSteps } from '@/features/schedule/plan.logic';
-import { collide, roomUnderCap, weekNumber } from '@/features/schedule/runs.logic';
-import { runAtOnce, runInSlices } from '@/features/schedule/steps.logic';
-import { byStart, classesIn, totalMinutes } from '@/features/timetable/classes.logic';
+import { byStart, classesIn, totalMinutes } from '@/engine/classes';
+import { planInSteps } from '@/engine/planner/plan';
+import { offersFromPlan } from '@/engine/planner/plan-offers';
+import { collide, roomUnderCap, weekNumber } from '@/engine/planner/runs';
 import { answerPlan, caseSchema, openingsOf, settingOf } from '@/scripts/cases/answers';
+import { weeksFrom } from '@/utils/dates';
+import { runAtOnce, runInSlices } from '@/utils/generators';
 
 import cases from '../cases/plan.json';
 import { anyCase } from './schedule-arbitraries';
@@ -47,7 +47,7 @@ describe('the planner', () => {
     fc.assert(
       fc.property(anyCase({ crowded: true }), (input) => {
         const setting = settingOf(input);
-        const { diary, fit, range } = setting;
+        const { schedule, fit, range } = setting;
         const runs = runAtOnce(planInSteps(openingsOf(input), setting));
         const offered = runAtOnce(offersFromPlan(runs, setting))
           .flatMap(({ job, offer }) =>
@@ -58,9 +58,9 @@ describe('the planner', () => {
           fit(time.job)(time) !== 'free' ||
           offered
             .slice(index + 1, index + 3)
-            .some((next) => collide(time, next, time.job.studioId === next.job.studioId, diary)) ||
+            .some((next) => collide(time, next, time.job.studioId === next.job.studioId, schedule)) ||
           totalMinutes(offered.filter(({ date }) => weekNumber(date) === weekNumber(time.date))) >
-            roomUnderCap(diary)(time.date);
+            roomUnderCap(schedule)(time.date);
 
         expect(totalMinutes(offered.filter(({ date }) => date <= range.to))).toBe(totalMinutes(runs));
         expect(offered.filter(breaksRule)).toEqual([]);

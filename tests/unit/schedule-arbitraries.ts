@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { addDays, HOUR, timeOfMinute, WEEKDAYS, weeksFrom } from '@/features/dates/days.logic';
 import type { ScheduleCase } from '@/scripts/cases/answers';
+import { addDays, HOUR, timeOfMinute, WEEKDAYS, weeksFrom } from '@/utils/dates';
 
 const ZONES = [
   'Europe/London',

@@ -1,8 +1,8 @@
 import moment from 'moment-timezone';
 
-import type { DateRange } from '@/features/dates/days.logic';
-import { distanceKm, type Point } from '@/features/places/place.logic';
 import type { ScheduleCase } from '@/scripts/cases/answers';
+import type { DateRange } from '@/utils/dates';
+import { distanceKm, type Point } from '@/utils/geo';
 
 // The rules of docs/scheduling.md, written the slow and obvious way, to check the app's logic against.
 

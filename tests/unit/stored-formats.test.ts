@@ -1,19 +1,22 @@
 import { expect, it } from 'vitest';
 
 import { userSchema } from '@/features/account/account.logic';
-import { applicationSchema, invitationSchema } from '@/features/applications/application.logic';
-import { waiversSchema } from '@/features/applications/offer.logic';
 import { availabilitySchema } from '@/features/availability/availability.logic';
-import { bookingSchema } from '@/features/bookings/booking.logic';
+import {
+  acceptedConflictsSchema,
+  applicationSchema,
+  invitationSchema,
+} from '@/features/hiring/application.logic';
+import { bookingSchema } from '@/features/hiring/booking.logic';
 import { jobSchema } from '@/features/jobs/job.logic';
 import { messageSchema, threadSchema } from '@/features/messaging/message.logic';
 import { unreadSchema } from '@/features/messaging/unread.logic';
 import { noticeSchema } from '@/features/notifications/notice.logic';
 import { preferencesSchema } from '@/features/notifications/preferences.logic';
+import { resumeSchema } from '@/features/profiles/resume.logic';
+import { studioSchema } from '@/features/profiles/studio.logic';
 import { purchaseSchema } from '@/features/purchases/purchase.logic';
-import { resumeSchema } from '@/features/resumes/resume.logic';
 import { blockSchema, hiddenSchema } from '@/features/safety/safety.logic';
-import { studioSchema } from '@/features/studios/studio.logic';
 
 import released from '../cases/format-1.json';
 
@@ -35,7 +38,7 @@ const SCHEMAS = {
   bookings: bookingSchema,
   invitations: invitationSchema,
   availability: availabilitySchema,
-  waivers: waiversSchema,
+  waivers: acceptedConflictsSchema,
   threads: threadSchema,
   messages: messageSchema,
   notices: noticeSchema,

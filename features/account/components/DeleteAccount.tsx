@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Sheet } from '@/components/patterns/Sheet';
 import { Button } from '@/components/primitives/Button';
-import { Words } from '@/components/primitives/Words';
+import { AppText } from '@/components/primitives/AppText';
 import { useAction } from '@/hooks/use-action';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
@@ -15,7 +15,8 @@ function DeleteAccountSheet({ onClose }: { onClose(): void }) {
   const form = useSchemaForm({ password: '' });
   const submit = useAction(async () => {
     const entered = await form.validate(passwordFormSchema);
-    if (entered) await deleteAccount(entered.password).catch(form.blame({ wrongPassword: 'password' }));
+    if (entered)
+      await deleteAccount(entered.password).catch(form.catchFieldErrors({ wrongPassword: 'password' }));
   });
   return (
     <Sheet
@@ -31,7 +32,7 @@ function DeleteAccountSheet({ onClose }: { onClose(): void }) {
         />
       }
     >
-      <Words>{text.account.deleteWarning}</Words>
+      <AppText>{text.account.deleteWarning}</AppText>
       <PasswordField {...form.field('password')} />
     </Sheet>
   );

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { EntryList } from '@/components/patterns/EntryList';
 import { LinkRow } from '@/components/patterns/LinkRow';
 import { Section } from '@/components/patterns/Section';
-import { useFormats, useToday } from '@/features/dates/clock-store';
+import { datesOf } from '@/engine/timetable';
+import { describeDates, describeSlots } from '@/features/jobs/class-labels.logic';
 import { placeLabel } from '@/features/places/place.logic';
-import { describeDates, describeSlots } from '@/features/timetable/wording.logic';
-import { datesOf } from '@/features/timetable/timetable.logic';
+import { useFormats, useToday } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
 import type { Availability, Commitment } from '../availability.logic';

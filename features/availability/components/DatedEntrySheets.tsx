@@ -1,15 +1,15 @@
+import { DateTimeField } from '@/components/fields/DateTimeField';
 import { FieldPair } from '@/components/fields/FieldPair';
 import { TextField } from '@/components/fields/TextField';
 import type { EntryEditorProps } from '@/components/patterns/EntryList';
 import { FormSheet } from '@/components/patterns/FormSheet';
-import { useToday } from '@/features/dates/clock-store';
-import { WhenField } from '@/features/dates/components/WhenField';
-import { type DateRange, later } from '@/features/dates/days.logic';
+import { TimetableFields } from '@/features/jobs/components/TimetableFields';
 import { CityField } from '@/features/places/components/CityField';
 import type { Place } from '@/features/places/place.logic';
-import { TimetableFields } from '@/features/timetable/components/TimetableFields';
+import { useToday } from '@/hooks/use-clock';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
+import { type DateRange, later } from '@/utils/dates';
 
 import {
   type Commitment,
@@ -31,14 +31,14 @@ function RangeFields({
   const { from, to } = form.values;
   return (
     <FieldPair>
-      <WhenField
+      <DateTimeField
         mode="date"
         label={text.availability.firstDay}
         value={from}
         onChange={(date) => form.set({ from: date, to: later(date, to) })}
         error={form.errorOf('from')}
       />
-      <WhenField
+      <DateTimeField
         mode="date"
         label={text.availability.lastDay}
         value={to}

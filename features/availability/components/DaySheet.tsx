@@ -3,12 +3,13 @@ import { z } from 'zod';
 import { SwitchField } from '@/components/fields/SwitchField';
 import { FormSheet } from '@/components/patterns/FormSheet';
 import { Button } from '@/components/primitives/Button';
-import { useFormats } from '@/features/dates/clock-store';
-import { inRange, weekdayOf } from '@/features/dates/days.logic';
+import type { TimeWindow } from '@/engine/schedule';
+import { useFormats } from '@/hooks/use-clock';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
+import { inRange, weekdayOf } from '@/utils/dates';
 
-import { type Availability, type TimeWindow, windowsSchema } from '../availability.logic';
+import { type Availability, windowsSchema } from '../availability.logic';
 import { describeWindows, weeklyWindows, withoutDayOff } from '../hours.logic';
 import { WindowsField } from './WindowsField';
 

@@ -1,9 +1,9 @@
 import { LinkRow } from '@/components/patterns/LinkRow';
 import { Section } from '@/components/patterns/Section';
-import { useFormats } from '@/features/dates/clock-store';
-import { WEEKDAYS } from '@/features/dates/days.logic';
 import { CityField } from '@/features/places/components/CityField';
+import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
+import { WEEKDAYS } from '@/utils/dates';
 
 import { type Availability, blankAvailability } from '../availability.logic';
 import { describeWindows, HOUR_PRESETS, PRESET_NAMES, withWindows } from '../hours.logic';

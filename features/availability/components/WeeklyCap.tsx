@@ -5,9 +5,9 @@ import { ParsedField } from '@/components/fields/ParsedField';
 import { parseWholeNumber } from '@/components/fields/whole-number.logic';
 import { FormSheet } from '@/components/patterns/FormSheet';
 import { LinkRow } from '@/components/patterns/LinkRow';
-import { wholeNumberSchema } from '@/features/validation/rules.logic';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
+import { wholeNumberSchema } from '@/utils/schemas';
 
 import type { Availability } from '../availability.logic';
 import { changeAvailability } from '../use-availability';

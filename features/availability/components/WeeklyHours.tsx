@@ -5,10 +5,10 @@ import { AnyOfField } from '@/components/fields/ChoiceFields';
 import { FormSheet } from '@/components/patterns/FormSheet';
 import { LinkRow } from '@/components/patterns/LinkRow';
 import { Section } from '@/components/patterns/Section';
-import { useFormats } from '@/features/dates/clock-store';
-import { weekdaySchema } from '@/features/dates/date-schemas.logic';
+import { useFormats } from '@/hooks/use-clock';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
+import { weekdaySchema } from '@/utils/date-schemas';
 
 import { type Availability, windowsSchema } from '../availability.logic';
 import { describeWindows, weeklyWindows, withWindows } from '../hours.logic';

@@ -1,15 +1,16 @@
+import { DateTimeField } from '@/components/fields/DateTimeField';
 import { FieldPair } from '@/components/fields/FieldPair';
 import { RemovableRow } from '@/components/fields/RemovableRow';
 import { removedAt, replacedAt } from '@/components/fields/list-edits.logic';
+import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
 import { Chip } from '@/components/primitives/Chip';
 import { Inline, Stack } from '@/components/primitives/Layout';
-import { Words } from '@/components/primitives/Words';
-import { WhenField } from '@/features/dates/components/WhenField';
+import type { TimeWindow } from '@/engine/schedule';
 import type { FieldProps } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 
-import { MAX_WINDOWS_A_DAY, type TimeWindow } from '../availability.logic';
+import { MAX_WINDOWS_A_DAY } from '../availability.logic';
 import { HOUR_PRESETS, PRESET_NAMES } from '../hours.logic';
 
 const MIDNIGHT = '00:00';
@@ -34,13 +35,13 @@ export function WindowsField({ value, onChange, error }: FieldProps<TimeWindow[]
             onRemove={() => onChange(removedAt(value, index))}
           >
             <FieldPair>
-              <WhenField
+              <DateTimeField
                 mode="time"
                 label={text.common.from}
                 value={window.from}
                 onChange={(from) => change({ from })}
               />
-              <WhenField
+              <DateTimeField
                 mode="time"
                 label={text.common.to}
                 value={window.to === END_OF_DAY ? MIDNIGHT : window.to}
@@ -51,7 +52,7 @@ export function WindowsField({ value, onChange, error }: FieldProps<TimeWindow[]
           </RemovableRow>
         );
       })}
-      {value.length === 0 && <Words color="quiet">{words.noHours}</Words>}
+      {value.length === 0 && <AppText color="quiet">{words.noHours}</AppText>}
       {value.length < MAX_WINDOWS_A_DAY && (
         <Button
           look="tinted"

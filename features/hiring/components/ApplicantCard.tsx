@@ -1,29 +1,24 @@
 import { SwipeRow } from '@/components/patterns/SwipeRow';
+import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
 import { Chip } from '@/components/primitives/Chip';
 import { Inline } from '@/components/primitives/Layout';
 import { Tappable } from '@/components/primitives/Tappable';
-import { Words } from '@/components/primitives/Words';
 import type { Tone } from '@/constants/tokens';
-import {
-  type Application,
-  type Stage,
-  STUDIO_STAGES,
-  type StudioStage,
-} from '@/features/applications/application.logic';
-import { BookedClasses } from '@/features/bookings/components/BookedClasses';
 import type { Job } from '@/features/jobs/job.logic';
-import { InstructorSummary } from '@/features/resumes/components/InstructorSummary';
-import { useApplicantResume } from '@/features/resumes/use-resumes';
+import { InstructorSummary } from '@/features/profiles/components/InstructorSummary';
+import { useApplicantResume } from '@/features/profiles/use-resumes';
 import { useHiddenUsers } from '@/features/safety/use-blocks';
 import { useAction } from '@/hooks/use-action';
 import { text } from '@/localization';
 import { ask, showToast } from '@/services/overlay-store';
 
+import { type Application, type Stage, STUDIO_STAGES, type StudioStage } from '../application.logic';
 import { moveStage } from '../hiring-source';
 import { usePossibleClasses } from '../use-hiring';
 import { ApplicantOffer } from './ApplicantOffer';
+import { BookedClasses } from './BookedClasses';
 
 const NEXT_STAGE: Partial<Record<Stage, StudioStage>> = {
   new: 'shortlisted',
@@ -75,17 +70,17 @@ export function ApplicantCard({ job, application, onOpen, onHire }: Props) {
             <InstructorSummary resume={resume} />
           </Tappable>
         ) : (
-          <Words kind="strong" color="quiet">
+          <AppText kind="strong" color="quiet">
             {hidden ? words.unavailable : withoutResume}
-          </Words>
+          </AppText>
         )}
-        {application.note && !hidden ? <Words>{application.note}</Words> : null}
+        {application.note && !hidden ? <AppText>{application.note}</AppText> : null}
         <BookedClasses applicationId={application.id} />
         <ApplicantOffer job={job} application={application} possible={possible} />
         {application.stage === 'hired' && Boolean(possible?.length) && (
           <Button label={words.bookMore} onPress={() => onHire(name)} />
         )}
-        <Inline wrap gap="hair">
+        <Inline wrap gap="xs">
           {STUDIO_STAGES.filter((stage) => stage !== application.stage).map((stage) => (
             <Chip
               key={stage}

@@ -4,11 +4,11 @@ import { EmptyState } from '@/components/patterns/EmptyState';
 import { ItemList } from '@/components/patterns/ItemList';
 import { Segments } from '@/components/patterns/Segments';
 import { Stack } from '@/components/primitives/Layout';
-import { type Application, STUDIO_STAGES } from '@/features/applications/application.logic';
-import { useApplicants } from '@/features/applications/use-applications';
 import type { Job } from '@/features/jobs/job.logic';
 import { text } from '@/localization';
 
+import { type Application, STUDIO_STAGES } from '../application.logic';
+import { useApplicants } from '../use-applications';
 import { ApplicantCard } from './ApplicantCard';
 import { HireSheet } from './HireSheet';
 

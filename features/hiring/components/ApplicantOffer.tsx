@@ -1,17 +1,18 @@
 import type { ComponentProps } from 'react';
 
 import { Fact } from '@/components/patterns/Fact';
+import { AppText } from '@/components/primitives/AppText';
 import { Stack } from '@/components/primitives/Layout';
 import { Tag } from '@/components/primitives/Tag';
-import { Words } from '@/components/primitives/Words';
-import type { Application } from '@/features/applications/application.logic';
-import { useBookings } from '@/features/bookings/use-bookings';
-import { useFormats, useNow } from '@/features/dates/clock-store';
+import { isSubset, subtract } from '@/engine/class-sets';
+import { type ClassSet, upcoming } from '@/engine/classes';
+import { describeAmount, describeClasses } from '@/features/jobs/class-labels.logic';
 import type { Job } from '@/features/jobs/job.logic';
-import { isSubset, subtract } from '@/features/timetable/class-sets.logic';
-import { type ClassSet, upcoming } from '@/features/timetable/classes.logic';
-import { describeAmount, describeClasses } from '@/features/timetable/wording.logic';
+import { useFormats, useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
+
+import type { Application } from '../application.logic';
+import { useBookings } from '../use-bookings';
 
 const words = text.hiring;
 
@@ -39,8 +40,8 @@ export function ApplicantOffer(props: Props) {
       </Fact>
     );
   return (
-    <Stack gap="small" style={{ alignItems: 'flex-start' }}>
-      <Words color="quiet">{`${words.offers(describeAmount(offered))}\n${describeClasses(offered, formats)}`}</Words>
+    <Stack gap="sm" style={{ alignItems: 'flex-start' }}>
+      <AppText color="quiet">{`${words.offers(describeAmount(offered))}\n${describeClasses(offered, formats)}`}</AppText>
       <Tag {...standingOf(offered, props)} />
     </Stack>
   );

@@ -4,18 +4,18 @@ import { Callout } from '@/components/patterns/Callout';
 import { Loaded } from '@/components/patterns/Loaded';
 import { Sheet } from '@/components/patterns/Sheet';
 import { Button } from '@/components/primitives/Button';
-import type { Application } from '@/features/applications/application.logic';
+import { intersect } from '@/engine/class-sets';
+import type { ClassSet } from '@/engine/classes';
+import { describeAmount } from '@/features/jobs/class-labels.logic';
+import { ClassPicker } from '@/features/jobs/components/ClassPicker';
 import type { Job } from '@/features/jobs/job.logic';
-import { intersect } from '@/features/timetable/class-sets.logic';
-import type { ClassSet } from '@/features/timetable/classes.logic';
-import { ClassPicker } from '@/features/timetable/components/ClassPicker';
-import { describeAmount } from '@/features/timetable/wording.logic';
 import { useAction } from '@/hooks/use-action';
 import { useOnline } from '@/hooks/use-online';
 import { text } from '@/localization';
 import { Refusal } from '@/services/failure.logic';
 import { showToast } from '@/services/overlay-store';
 
+import type { Application } from '../application.logic';
 import { hireFor } from '../hiring-source';
 import { usePossibleClasses } from '../use-hiring';
 

@@ -5,9 +5,9 @@ import { Sheet } from '@/components/patterns/Sheet';
 import { Caption } from '@/components/primitives/Caption';
 import { Inline } from '@/components/primitives/Layout';
 import { useAccount } from '@/features/account/use-account';
-import { useFormats } from '@/features/dates/clock-store';
+import { describeDates } from '@/features/jobs/class-labels.logic';
 import { useStudioJobs } from '@/features/jobs/use-jobs';
-import { describeDates } from '@/features/timetable/wording.logic';
+import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
 import { InviteButton } from './InviteButton';

@@ -1,9 +1,9 @@
 import { Meter } from '@/components/primitives/Meter';
-import { useNow } from '@/features/dates/clock-store';
-import { COUNTED_WEEKS } from '@/features/timetable/classes.logic';
+import { COUNTED_WEEKS } from '@/engine/classes';
+import { coverOf } from '@/engine/openings';
+import { useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
-import { coverOf } from '../job-classes.logic';
 import type { Job } from '../job.logic';
 
 export function CoverMeter({ job }: { job: Job }) {

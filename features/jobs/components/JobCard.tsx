@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 
 import { Card } from '@/components/primitives/Card';
 import { Stack } from '@/components/primitives/Layout';
-import { Words } from '@/components/primitives/Words';
+import { AppText } from '@/components/primitives/AppText';
 import { text } from '@/localization';
 
 import type { Job } from '../job.logic';
@@ -26,8 +26,8 @@ export function JobCard({ job, onPress, where, tags, showStudio = true, children
   return (
     <Card onPress={open} testID="job-card">
       <Stack gap={null}>
-        <Words kind="heading">{job.title}</Words>
-        {showStudio && <Words color="quiet">{job.studioName || text.common.deletedUser}</Words>}
+        <AppText kind="heading">{job.title}</AppText>
+        {showStudio && <AppText color="quiet">{job.studioName || text.common.deletedUser}</AppText>}
       </Stack>
       <JobTags job={job}>{tags}</JobTags>
       <JobFacts job={job} where={where} />

@@ -1,3 +1,4 @@
+import { ApparatusField } from '@/components/fields/ApparatusField';
 import { OneOfField } from '@/components/fields/ChoiceFields';
 import { FormScroll } from '@/components/fields/FormScroll';
 import { TextField } from '@/components/fields/TextField';
@@ -6,15 +7,14 @@ import { DraftNotice } from '@/components/patterns/DraftNotice';
 import { Section } from '@/components/patterns/Section';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
+import { JOB_TYPES } from '@/constants/teaching';
 import { CityField } from '@/features/places/components/CityField';
-import { ApparatusField } from '@/features/teaching/components/ApparatusField';
-import { JOB_TYPES } from '@/features/teaching/teaching.logic';
-import { TimetableFields } from '@/features/timetable/components/TimetableFields';
 import { useOnline } from '@/hooks/use-online';
 import { text } from '@/localization';
 
 import { type Job, JOB_LIMITS } from '../job.logic';
 import { type JobStart, useJobEditor } from '../use-job-editor';
+import { TimetableFields } from './TimetableFields';
 
 export function JobEditor({ start, onDone }: { start: JobStart; onDone(status: Job['status']): void }) {
   const online = useOnline();

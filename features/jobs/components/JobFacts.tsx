@@ -1,10 +1,10 @@
 import { Fact } from '@/components/patterns/Fact';
 import { Stack } from '@/components/primitives/Layout';
-import { useFormats, useNow } from '@/features/dates/clock-store';
 import { placeLabel } from '@/features/places/place.logic';
-import { describeDates, describeSlots } from '@/features/timetable/wording.logic';
+import { useFormats, useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
+import { describeDates, describeSlots } from '../class-labels.logic';
 import type { Job } from '../job.logic';
 
 export function JobFacts({ job, where = placeLabel(job) }: { job: Job; where?: string }) {
@@ -13,7 +13,7 @@ export function JobFacts({ job, where = placeLabel(job) }: { job: Job; where?: s
   const times =
     job.timetable && [describeSlots(job.timetable.weekly, formats), zoneNote].filter(Boolean).join(' · ');
   return (
-    <Stack gap="hair">
+    <Stack gap="xs">
       <Fact icon="location-outline">{where}</Fact>
       <Fact icon="calendar-outline">{describeDates(job, formats)}</Fact>
       <Fact icon="time-outline">{times ?? text.timetable.toBeAgreed}</Fact>

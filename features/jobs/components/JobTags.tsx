@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 
 import { Inline } from '@/components/primitives/Layout';
 import { Tag } from '@/components/primitives/Tag';
-import { useNow } from '@/features/dates/clock-store';
+import { useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
 import { isFeatured, isOpen, type Job } from '../job.logic';

@@ -29,7 +29,7 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent(): voi
   });
 
   return (
-    <View style={{ paddingHorizontal: SPACE.base, paddingVertical: SPACE.small }}>
+    <View style={{ paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm }}>
       <FieldFrame error={error}>
         <Inline>
           <TextInput
@@ -55,5 +55,5 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent(): voi
 }
 
 const styles = StyleSheet.create({
-  input: { flex: 1, minHeight: TOUCH_TARGET, maxHeight: 140, paddingVertical: SPACE.small },
+  input: { flex: 1, minHeight: TOUCH_TARGET, maxHeight: 140, paddingVertical: SPACE.sm },
 });

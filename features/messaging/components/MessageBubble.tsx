@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
 import { Inline, Stack } from '@/components/primitives/Layout';
 import { Tappable } from '@/components/primitives/Tappable';
-import { Words } from '@/components/primitives/Words';
 import { CORNER, SHADOW, SPACE } from '@/constants/tokens';
-import { useFormats, useNow } from '@/features/dates/clock-store';
+import { useFormats, useNow } from '@/hooks/use-clock';
 import { useOnline } from '@/hooks/use-online';
 import { usePalette } from '@/hooks/use-palette';
 import { text } from '@/localization';
@@ -18,15 +18,15 @@ function Delivery({ outgoing }: { outgoing: Outgoing }) {
   const online = useOnline();
   if (!outgoing.refused)
     return (
-      <Words kind="caption" color="quiet">
+      <AppText kind="caption" color="quiet">
         {online ? text.messages.sending : text.messages.waiting}
-      </Words>
+      </AppText>
     );
   return (
     <Inline wrap gap={null} style={{ justifyContent: 'flex-end' }}>
-      <Words kind="tag" color="danger" role="alert">
+      <AppText kind="tag" color="danger" role="alert">
         {text.messages.refused}
-      </Words>
+      </AppText>
       <Button look="bare" label={text.common.retry} onPress={() => resendMessage(outgoing)} />
       <Button look="bare" label={text.messages.discard} onPress={() => discardMessage(outgoing)} />
     </Inline>
@@ -39,29 +39,29 @@ export function MessageBubble({ bubble, onReport }: { bubble: Bubble; onReport()
   const now = useNow();
   const look = [styles.bubble, { backgroundColor: bubble.mine ? palette.accent : palette.card }];
   return (
-    <Stack gap="hair" testID="message" style={{ alignItems: bubble.mine ? 'flex-end' : 'flex-start' }}>
+    <Stack gap="xs" testID="message" style={{ alignItems: bubble.mine ? 'flex-end' : 'flex-start' }}>
       {bubble.mine ? (
         <View style={look}>
-          <Words color="onAccent" selectable>
+          <AppText color="onAccent" selectable>
             {bubble.text}
-          </Words>
+          </AppText>
         </View>
       ) : (
         <Tappable style={look} onLongPress={onReport} accessibilityHint={text.messages.reportHint}>
-          <Words>{bubble.text}</Words>
+          <AppText>{bubble.text}</AppText>
         </Tappable>
       )}
       {bubble.outgoing ? (
         <Delivery outgoing={bubble.outgoing} />
       ) : (
-        <Words kind="caption" color="quiet">
+        <AppText kind="caption" color="quiet">
           {formats.instant(bubble.sentAt, now)}
-        </Words>
+        </AppText>
       )}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  bubble: { maxWidth: '85%', padding: SPACE.snug, borderRadius: CORNER.card, boxShadow: SHADOW.resting },
+  bubble: { maxWidth: '85%', padding: SPACE.md, borderRadius: CORNER.card, boxShadow: SHADOW.resting },
 });

@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Sheet } from '@/components/patterns/Sheet';
+import { AppText } from '@/components/primitives/AppText';
 import { Avatar } from '@/components/primitives/Avatar';
 import { Button } from '@/components/primitives/Button';
 import { Caption } from '@/components/primitives/Caption';
 import { Card } from '@/components/primitives/Card';
 import { CountBadge } from '@/components/primitives/CountBadge';
 import { Inline, Stack } from '@/components/primitives/Layout';
-import { Words } from '@/components/primitives/Words';
 import { useAccount } from '@/features/account/use-account';
-import { useFormats, useNow } from '@/features/dates/clock-store';
+import { useFormats, useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
 import { otherMember, type Thread } from '../message.logic';
@@ -39,13 +39,13 @@ export function ThreadRow({ thread, onOpen }: { thread: Thread; onOpen(otherId: 
         onLongPress={() => setMenuOpen(true)}
         accessibilityHint={text.messages.holdHint}
       >
-        <Inline gap="snug">
+        <Inline gap="md">
           <Avatar name={deleted ? '' : name} image={photoUrl} />
           <Caption title={name} detail={thread.lastText} lines={1} />
-          <Stack gap="hair" style={{ alignItems: 'flex-end', maxWidth: '35%' }}>
-            <Words kind="caption" color="quiet">
+          <Stack gap="xs" style={{ alignItems: 'flex-end', maxWidth: '35%' }}>
+            <AppText kind="caption" color="quiet">
               {thread.lastMessageAt ? formats.instant(thread.lastMessageAt, now) : text.messages.unsent}
-            </Words>
+            </AppText>
             {count > 0 && (
               <View role="img" aria-label={text.messages.unread(count)}>
                 <CountBadge count={count} />

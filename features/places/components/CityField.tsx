@@ -5,7 +5,7 @@ import { TextField } from '@/components/fields/TextField';
 import { LinkRow } from '@/components/patterns/LinkRow';
 import { Sheet } from '@/components/patterns/Sheet';
 import { Stack } from '@/components/primitives/Layout';
-import { Words } from '@/components/primitives/Words';
+import { AppText } from '@/components/primitives/AppText';
 import { text } from '@/localization';
 
 import { type CityList, searchCities } from '../city-search.logic';
@@ -37,7 +37,7 @@ function CitySheet({
         maxLength={100}
       />
 
-      <Stack gap="small">
+      <Stack gap="sm">
         {cities.map((city) => (
           <LinkRow
             key={`${city.city} ${city.lat} ${city.lng}`}
@@ -46,12 +46,12 @@ function CitySheet({
             onPress={() => onPick(placeOf(city))}
           />
         ))}
-        {wanted.trim() !== '' && cities.length === 0 && <Words color="quiet">{text.places.noCity}</Words>}
+        {wanted.trim() !== '' && cities.length === 0 && <AppText color="quiet">{text.places.noCity}</AppText>}
       </Stack>
 
-      <Words kind="caption" color="quiet">
+      <AppText kind="caption" color="quiet">
         {text.places.credit}
-      </Words>
+      </AppText>
     </Sheet>
   );
 }

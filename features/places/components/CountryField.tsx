@@ -31,7 +31,7 @@ export function CountryField({ value, onChange }: FieldProps<string | null>) {
   }
   const found = searchCountries(typed).slice(0, MAX_SUGGESTIONS);
   return (
-    <Stack gap="small">
+    <Stack gap="sm">
       <TextField
         label={text.places.country}
         placeholder={text.places.anyCountry}

@@ -1,8 +1,8 @@
 import { Callout } from '@/components/patterns/Callout';
 import { Button } from '@/components/primitives/Button';
-import { useFormats, useNow } from '@/features/dates/clock-store';
 import { isFeatured, isOpen, type Job } from '@/features/jobs/job.logic';
 import { useAction } from '@/hooks/use-action';
+import { useFormats, useNow } from '@/hooks/use-clock';
 import { useOnline } from '@/hooks/use-online';
 import { text } from '@/localization';
 import { showToast } from '@/services/overlay-store';

@@ -1,16 +1,16 @@
 import { TextField } from '@/components/fields/TextField';
 import { Callout } from '@/components/patterns/Callout';
 import { Sheet } from '@/components/patterns/Sheet';
+import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
 import { Caption } from '@/components/primitives/Caption';
 import { Inline } from '@/components/primitives/Layout';
-import { Words } from '@/components/primitives/Words';
-import { MAX_NOTE_LENGTH } from '@/features/applications/application.logic';
+import type { PlanSetting, Run } from '@/engine/planner/runs';
+import { MAX_NOTE_LENGTH } from '@/features/hiring/application.logic';
 import type { Job } from '@/features/jobs/job.logic';
 import { useOnline } from '@/hooks/use-online';
 import { text } from '@/localization';
 
-import type { PlanSetting, Run } from '../runs.logic';
 import { useApplyToAll } from '../use-plan';
 
 type Props = { runs: Run<Job>[]; setting: PlanSetting; onSent(): void; onClose(): void };
@@ -38,7 +38,7 @@ export function ApplyToAllSheet({ onSent, onClose, ...plan }: Props) {
           ))}
         </Callout>
       )}
-      <Words color="quiet">{text.plan.offerHint}</Words>
+      <AppText color="quiet">{text.plan.offerHint}</AppText>
       <TextField
         label={text.applications.note}
         hint={text.applications.noteHint}

@@ -1,17 +1,18 @@
 import type { ComponentProps } from 'react';
 
+import { AppText } from '@/components/primitives/AppText';
 import { Inline, Stack } from '@/components/primitives/Layout';
 import { Tag } from '@/components/primitives/Tag';
-import { Words } from '@/components/primitives/Words';
-import { type FitTally, OBSTACLES, tallyFit } from '@/features/availability/fit.logic';
-import { useNow } from '@/features/dates/clock-store';
-import { openClasses } from '@/features/jobs/job-classes.logic';
+import { COUNTED_WEEKS } from '@/engine/classes';
+import { type FitTally, OBSTACLES, tallyFit } from '@/engine/fit';
+import { openClasses } from '@/engine/openings';
+import { missingApparatus } from '@/engine/skills';
 import { isOpen, type Job } from '@/features/jobs/job.logic';
-import { distanceKm } from '@/features/places/place.logic';
-import { useMyResume } from '@/features/resumes/use-resumes';
-import { apparatusLabel, missingApparatus } from '@/features/teaching/teaching.logic';
-import { COUNTED_WEEKS } from '@/features/timetable/classes.logic';
+import { apparatusLabel } from '@/features/profiles/apparatus.logic';
+import { useMyResume } from '@/features/profiles/use-resumes';
+import { useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
+import { distanceKm } from '@/utils/geo';
 
 import type { Week } from '../use-week';
 
@@ -38,7 +39,7 @@ export function FitSummary({ job, week }: Props) {
   const missing = resume?.apparatus.length ? missingApparatus(job, resume) : [];
   if (!job.timetable && missing.length === 0) return null;
   const tally = week && tallyFit(openClasses(job, now), week.fit(job));
-  const hasHours = week?.diary.hasHours ?? false;
+  const hasHours = week?.schedule.hasHours ?? false;
   const nearHome = week && distanceKm(week.availability.home, job) <= week.availability.radiusKm;
   const wording = { ...text.fit.reasons, far: text.fit.reasons[nearHome ? 'away' : 'far'] };
   const reasons = OBSTACLES.flatMap((obstacle) =>
@@ -46,15 +47,15 @@ export function FitSummary({ job, week }: Props) {
   );
 
   return (
-    <Stack gap="hair">
+    <Stack gap="xs">
       <Inline wrap>
         {job.timetable && <Tag {...headlineOf(tally, hasHours, job.endDate ? null : COUNTED_WEEKS)} />}
         {missing.length > 0 && <Tag tone="warning" label={text.fit.needs(apparatusLabel(missing))} />}
       </Inline>
       {reasons.length > 0 && (
-        <Words kind="caption" color="quiet">
+        <AppText kind="caption" color="quiet">
           {reasons.join(' · ')}
-        </Words>
+        </AppText>
       )}
     </Stack>
   );

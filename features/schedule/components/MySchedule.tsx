@@ -3,25 +3,25 @@ import { useMemo, useState } from 'react';
 import { Callout } from '@/components/patterns/Callout';
 import { LinkRow } from '@/components/patterns/LinkRow';
 import { Section } from '@/components/patterns/Section';
+import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
-import { Words } from '@/components/primitives/Words';
 import { SPACE } from '@/constants/tokens';
 import type { Availability } from '@/features/availability/availability.logic';
 import { DaySheet } from '@/features/availability/components/DaySheet';
 import { describeWindows } from '@/features/availability/hours.logic';
-import { useChangeOverBookings } from '@/features/bookings/use-change-over-bookings';
-import { Calendar } from '@/features/calendar/components/Calendar';
-import { useCalendarPosition } from '@/features/calendar/use-calendar-position';
-import { useFormats, useNow } from '@/features/dates/clock-store';
+import { describeDates } from '@/features/jobs/class-labels.logic';
 import { rememberJob } from '@/features/jobs/use-jobs';
-import { describeDates } from '@/features/timetable/wording.logic';
 import { mapLoaded } from '@/hooks/loadable.logic';
+import { useFormats, useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
 import { scheduleDays, untimedJobsOn } from '../schedule-days.logic';
+import { useCalendarPosition } from '../use-calendar-position';
+import { useChangeOverBookings } from '../use-change-over-bookings';
 import { useOpenings } from '../use-openings';
 import { useWeek } from '../use-week';
+import { Calendar } from './Calendar';
 import { WeekLoad } from './WeekLoad';
 
 const NO_OPENINGS = { jobs: [], applications: [], invitations: [] };
@@ -51,10 +51,10 @@ export function MySchedule({
       ),
     [week, openings, range, now],
   );
-  const diary = week.data?.diary;
+  const schedule = week.data?.schedule;
   const untimed =
-    diary && date >= today
-      ? untimedJobsOn(date, openings.data?.jobs ?? [], diary).slice(0, UNTIMED_SHOWN)
+    schedule && date >= today
+      ? untimedJobsOn(date, openings.data?.jobs ?? [], schedule).slice(0, UNTIMED_SHOWN)
       : [];
   const nothingFits =
     openings.data &&
@@ -69,23 +69,27 @@ export function MySchedule({
 
   const summary = (
     <>
-      {diary && <WeekLoad diary={diary} shown={view === 'week' ? position.week : { from: date, to: date }} />}
+      {schedule && (
+        <WeekLoad schedule={schedule} shown={view === 'week' ? position.week : { from: date, to: date }} />
+      )}
       {openings.status === 'failed' && (
         <Callout tone="warning" message={text.schedule.openingsFailed}>
           <Button look="bare" label={text.common.retry} onPress={openings.retry} />
         </Callout>
       )}
-      {nothingFits && diary?.hasHours && <Callout message={text.schedule.nothingFits} />}
+      {nothingFits && schedule?.hasHours && <Callout message={text.schedule.nothingFits} />}
       {openings.data?.cutShort && <Callout tone="warning" message={text.schedule.tooManyOpenings} />}
     </>
   );
-  const hours = diary && (
-    <Card style={{ paddingVertical: SPACE.small }}>
+  const hours = schedule && (
+    <Card style={{ paddingVertical: SPACE.sm }}>
       <LinkRow
         icon="time-outline"
         title={text.schedule.changeHours}
         detail={
-          diary.on(date).off ? text.calendar.kinds.off : describeWindows(diary.on(date).windows, formats)
+          schedule.on(date).off
+            ? text.calendar.kinds.off
+            : describeWindows(schedule.on(date).windows, formats)
         }
         onPress={() => setEditingDay(true)}
       />
@@ -115,9 +119,9 @@ export function MySchedule({
         belowDay={untimedList}
       />
       {openings.status === 'loading' && (
-        <Words color="quiet" role="progressbar" aria-label={text.schedule.looking} centred>
+        <AppText color="quiet" role="progressbar" aria-label={text.schedule.looking} centred>
           {text.schedule.looking}
-        </Words>
+        </AppText>
       )}
       {editingDay && (
         <DaySheet

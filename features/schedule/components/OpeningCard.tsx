@@ -1,5 +1,5 @@
 import { Tag } from '@/components/primitives/Tag';
-import { useApplicationsToOpenJobs } from '@/features/applications/use-applications';
+import { useApplicationsToOpenJobs } from '@/features/hiring/use-applications';
 import { JobCard } from '@/features/jobs/components/JobCard';
 import type { Job } from '@/features/jobs/job.logic';
 import { text } from '@/localization';

@@ -5,23 +5,23 @@ import { ActionBar } from '@/components/patterns/ActionBar';
 import { EmptyState } from '@/components/patterns/EmptyState';
 import { Section } from '@/components/patterns/Section';
 import { Skeleton } from '@/components/patterns/Skeleton';
+import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
 import { Caption } from '@/components/primitives/Caption';
 import { Card } from '@/components/primitives/Card';
 import { IconButton } from '@/components/primitives/IconButton';
 import { Inline, Stack } from '@/components/primitives/Layout';
 import { Tappable } from '@/components/primitives/Tappable';
-import { Words } from '@/components/primitives/Words';
+import { setOfClass, totalMinutes } from '@/engine/classes';
+import type { Run } from '@/engine/planner/runs';
 import { WeeklyCap } from '@/features/availability/components/WeeklyCap';
-import { useFormats } from '@/features/dates/clock-store';
-import { type DateRange, datesIn } from '@/features/dates/days.logic';
+import { describeClasses } from '@/features/jobs/class-labels.logic';
 import type { Job } from '@/features/jobs/job.logic';
-import type { Resume } from '@/features/resumes/resume.logic';
-import { setOfClass, totalMinutes } from '@/features/timetable/classes.logic';
-import { describeClasses } from '@/features/timetable/wording.logic';
+import type { Resume } from '@/features/profiles/resume.logic';
+import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
+import { type DateRange, datesIn } from '@/utils/dates';
 
-import type { Run } from '../runs.logic';
 import type { Openings } from '../use-openings';
 import { useProposal } from '../use-plan';
 import type { Week } from '../use-week';
@@ -83,16 +83,16 @@ export function PlanProposal({ week, openings, resume, range, ...links }: Props)
         ) : (
           <>
             <Stack gap={null}>
-              <Words kind="display" color="accent" accessibilityLiveRegion="polite">
+              <AppText kind="display" color="accent" accessibilityLiveRegion="polite">
                 {words.gain(text.common.duration(totalMinutes(runs)))}
-              </Words>
-              <Words color="quiet">
+              </AppText>
+              <AppText color="quiet">
                 {words.makeUp(
                   runs.flatMap((run) => run.classes).length,
                   new Set(runs.map(({ job }) => job.studioId)).size,
                   text.common.duration(Math.round((7 * totalMinutes(runs)) / datesIn(range).length)),
                 )}
-              </Words>
+              </AppText>
             </Stack>
             <PlanWeek week={week} openings={openings} runs={runs} range={range} onOpenJob={links.onOpenJob} />
             <Section title={words.inPlan} hint={words.dropHint}>

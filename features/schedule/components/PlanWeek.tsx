@@ -2,19 +2,19 @@ import { useState } from 'react';
 
 import { Sheet } from '@/components/patterns/Sheet';
 import { Stack } from '@/components/primitives/Layout';
-import { entriesByDate, type Entry } from '@/features/calendar/calendar.logic';
-import { DayList } from '@/features/calendar/components/DayList';
-import { Stepper } from '@/features/calendar/components/Stepper';
-import { WeekGrid } from '@/features/calendar/components/WeekGrid';
-import { useFormats, useNow } from '@/features/dates/clock-store';
-import { addDays, type DateRange, earlier, weekOf } from '@/features/dates/days.logic';
+import { byStart } from '@/engine/classes';
+import { fullestWeek, type Run } from '@/engine/planner/runs';
 import type { Job } from '@/features/jobs/job.logic';
-import { byStart } from '@/features/timetable/classes.logic';
+import { useFormats, useNow } from '@/hooks/use-clock';
+import { addDays, type DateRange, earlier, weekOf } from '@/utils/dates';
 
-import { fullestWeek, type Run } from '../runs.logic';
+import { entriesByDate, type Entry } from '../calendar.logic';
 import { scheduleDays } from '../schedule-days.logic';
 import type { Openings } from '../use-openings';
 import type { Week } from '../use-week';
+import { DayList } from './DayList';
+import { Stepper } from './Stepper';
+import { WeekGrid } from './WeekGrid';
 import { WeekLoad } from './WeekLoad';
 
 type Props = {
@@ -54,7 +54,7 @@ export function PlanWeek({ week, openings, runs, range, onOpenJob }: Props) {
   const opened = days.find((day) => day.date === openedDate);
 
   return (
-    <Stack gap="small">
+    <Stack gap="sm">
       <Stepper
         title={formats.shortRange(shown)}
         unit="week"
@@ -62,7 +62,7 @@ export function PlanWeek({ week, openings, runs, range, onOpenJob }: Props) {
         atStart={shown.from <= range.from}
         atEnd={shown.to >= range.to}
       />
-      <WeekLoad diary={week.diary} shown={shown} planned={runs.flatMap((run) => run.classes)} />
+      <WeekLoad schedule={week.schedule} shown={shown} planned={runs.flatMap((run) => run.classes)} />
       <WeekGrid days={days} onOpenJob={onOpenJob} onOpenDay={setOpenedDate} />
       {opened && (
         <Sheet title={formats.longDay(opened.date)} onClose={() => setOpenedDate(null)}>

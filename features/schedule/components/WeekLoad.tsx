@@ -1,20 +1,20 @@
+import { AppText } from '@/components/primitives/AppText';
 import { Meter } from '@/components/primitives/Meter';
-import { Words } from '@/components/primitives/Words';
-import type { Diary } from '@/features/availability/diary.logic';
-import { useFormats } from '@/features/dates/clock-store';
-import { addDays, type DateRange, earlier, inRange, weekOf } from '@/features/dates/days.logic';
-import { type ClassTime, totalMinutes } from '@/features/timetable/classes.logic';
+import { type ClassTime, totalMinutes } from '@/engine/classes';
+import type { Schedule } from '@/engine/schedule';
+import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
+import { addDays, type DateRange, earlier, inRange, weekOf } from '@/utils/dates';
 
-type Props = { diary: Diary; shown: DateRange; planned?: ClassTime[] };
+type Props = { schedule: Schedule; shown: DateRange; planned?: ClassTime[] };
 
 /** Hours against her cap, for the Monday-to-Sunday week that holds most of the dates shown. */
-export function WeekLoad({ diary, shown, planned = [] }: Props) {
+export function WeekLoad({ schedule, shown, planned = [] }: Props) {
   const formats = useFormats();
   const { duration } = text.common;
   const week = weekOf(earlier(addDays(shown.from, 3), shown.to));
-  const cap = diary.routine.weeklyCapMinutes;
-  const booked = diary.minutesInWeekOf(week.from);
+  const cap = schedule.availability.weeklyCapMinutes;
+  const booked = schedule.minutesInWeekOf(week.from);
   const added = totalMinutes(planned.filter(({ date }) => inRange(date, week)));
   const load = text.schedule.load(
     duration(booked),
@@ -26,8 +26,8 @@ export function WeekLoad({ diary, shown, planned = [] }: Props) {
   return cap ? (
     <Meter label={label} value={booked + added} max={cap} />
   ) : (
-    <Words kind="tag" color="quiet">
+    <AppText kind="tag" color="quiet">
       {label}
-    </Words>
+    </AppText>
   );
 }

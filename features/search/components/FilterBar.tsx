@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Chip } from '@/components/primitives/Chip';
 import { Inline, Stack } from '@/components/primitives/Layout';
-import { Words } from '@/components/primitives/Words';
+import { AppText } from '@/components/primitives/AppText';
 import { countryName } from '@/features/places/place.logic';
 import type { Origin } from '@/features/places/use-origin';
 import { text } from '@/localization';
@@ -23,7 +23,7 @@ export function FilterBar({ origin, offered }: { origin: Origin; offered: Option
   const summary = active.join(', ') || text.filters.worldwide;
 
   return (
-    <Stack gap="small">
+    <Stack gap="sm">
       <Inline wrap>
         <Chip
           icon="options-outline"
@@ -43,9 +43,9 @@ export function FilterBar({ origin, offered }: { origin: Origin; offered: Option
         )}
       </Inline>
       {origin.settled && (
-        <Words kind="caption" color="quiet">
+        <AppText kind="caption" color="quiet">
           {origin.note}
-        </Words>
+        </AppText>
       )}
       {open && <FilterSheet origin={origin} offered={offered} onClose={() => setOpen(false)} />}
     </Stack>

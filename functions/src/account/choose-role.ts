@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { chooseRoleCall, type Role, userSchema } from '@/features/account/account.logic';
 import { Refusal } from '@/services/failure.logic';
 
-import { answerAnyone } from '../calls';
-import { atomically, db, readOne, serverTime } from '../database';
+import { publicHandler } from '../calls';
+import { inTransaction, db, readOne, serverTime } from '../database';
 
 export const newUser = (authId: string, email: string, role: Role) => ({
   authId,
@@ -15,9 +15,9 @@ export const newUser = (authId: string, email: string, role: Role) => ({
   deletedAt: null,
 });
 
-export const chooseRole = answerAnyone(chooseRoleCall, async ({ role }, signIn) => {
+export const chooseRole = publicHandler(chooseRoleCall, async ({ role }, signIn) => {
   if (!signIn) throw new Refusal('denied');
-  await atomically(async (transaction, reader) => {
+  await inTransaction(async (transaction, reader) => {
     const path = `users/${signIn.uid}`;
     const user = await readOne(reader, path, userSchema);
     if (!user) transaction.create(db.doc(path), newUser(signIn.uid, signIn.token.email ?? '', role));

@@ -1,7 +1,7 @@
 import { ROLES } from '@/features/account/account.logic';
 import { CLOSED } from '@/features/jobs/job.logic';
 
-import { atomically, db, deleteAll, matching, serverTime, updateAll } from '../database';
+import { inTransaction, db, deleteAll, matching, serverTime, updateAll } from '../database';
 import { releaseEverything } from '../hiring/release';
 import { refreshNameCopies } from './name-copies';
 
@@ -23,7 +23,7 @@ export async function eraseProfile(userId: string) {
 /** Safe to repeat. The mark comes first, because it is what stops a surviving token. */
 export async function eraseAccount(userId: string) {
   const user = db.doc(`users/${userId}`);
-  await atomically(async (transaction) => {
+  await inTransaction(async (transaction) => {
     const deletedAt = (await transaction.get(user)).get('deletedAt') ?? serverTime;
     transaction.set(user, { role: null, purchaseToken: null, deletedAt });
   });

@@ -1,9 +1,9 @@
-import { resumeSchema } from '@/features/resumes/resume.logic';
-import { studioSchema } from '@/features/studios/studio.logic';
+import { resumeSchema } from '@/features/profiles/resume.logic';
+import { studioSchema } from '@/features/profiles/studio.logic';
 import type { Reader } from '@/services/query.logic';
 
 import { activeUser } from '../calls';
-import { atomically, db, forEachMatch, matching, readOne } from '../database';
+import { db, forEachMatch, inTransaction, matching, readOne } from '../database';
 
 /** The name and picture that others see, or null for a deleted account. A draft résumé shows neither. */
 export async function publicFace(reader: Reader, userId: string) {
@@ -36,7 +36,7 @@ export async function refreshNameCopies(userId: string) {
   for (const [query, fieldsOf] of copies) {
     // Read with each write, so that a slow rename cannot put back a name that deletion has erased.
     await forEachMatch(query, ({ ref }) =>
-      atomically(async (transaction, reader) =>
+      inTransaction(async (transaction, reader) =>
         transaction.update(ref, fieldsOf(await publicFace(reader, userId))),
       ),
     );

@@ -1,30 +1,30 @@
-import type { Booking } from '@/features/bookings/booking.logic';
-import { DAY } from '@/features/dates/days.logic';
-import { openClassSet } from '@/features/jobs/job-classes.logic';
+import { intersect, subtract } from '@/engine/class-sets';
+import { classesIn, type ClassSet, countedSpan } from '@/engine/classes';
+import { openClassSet } from '@/engine/openings';
+import type { Booking } from '@/features/hiring/booking.logic';
 import { isOpen, type Job, jobSchema } from '@/features/jobs/job.logic';
 import { DAILY_ALERT_LIMIT, preferencesSchema } from '@/features/notifications/preferences.logic';
-import { intersect, subtract } from '@/features/timetable/class-sets.logic';
-import { classesIn, type ClassSet, countedSpan } from '@/features/timetable/classes.logic';
-import { chunksOf } from '@/services/query.logic';
+import { DAY } from '@/utils/dates';
+import { chunksOf } from '@/utils/lists';
 
-import { spendAllowance } from '../account/allowance';
-import { atomically, readerOf, readOne } from '../database';
+import { inTransaction, readerOf, readOne } from '../database';
 import { notify, wasNotified } from '../notifications/notify';
-import { canDeal } from '../safety/blocked';
+import { consumeRateLimit } from '../rate-limits';
+import { canContact } from '../safety/blocked';
 import { findMatches } from './matches';
 
-const ALLOWANCE = { name: 'alerts', uses: DAILY_ALERT_LIMIT, period: DAY };
+const RATE_LIMIT = { name: 'alerts', uses: DAILY_ALERT_LIMIT, period: DAY };
 const ALERTS_AT_ONCE = 25;
 
 const alertOne = (userId: string, job: Job, id: string) =>
-  atomically(async (transaction, reader) => {
+  inTransaction(async (transaction, reader) => {
     const [repeated, allowed, preferences] = await Promise.all([
       wasNotified(transaction, userId, id),
-      canDeal(reader, userId, job.studioId),
+      canContact(reader, userId, job.studioId),
       readOne(reader, `settings/${userId}`, preferencesSchema),
     ]);
     if (repeated || !allowed || preferences?.jobAlerts === false) return;
-    if (await spendAllowance(transaction, userId, ALLOWANCE))
+    if (await consumeRateLimit(transaction, userId, RATE_LIMIT))
       notify(transaction, userId, job, { id, kind: 'opening' });
   });
 

@@ -1,11 +1,11 @@
 import type { DocumentData } from 'firebase-admin/firestore';
 
-import { STUDIO_STAGES } from '@/features/applications/application.logic';
+import { STUDIO_STAGES } from '@/features/hiring/application.logic';
 
 import { activeUser } from '../calls';
-import { atomically, db, matching } from '../database';
+import { db, inTransaction, matching } from '../database';
 import { notify, wasNotified } from '../notifications/notify';
-import { canDeal } from '../safety/blocked';
+import { canContact } from '../safety/blocked';
 
 /** What the instructor did, if this change was hers. Only her own writes move `offeredAt`. */
 function instructorAction(before?: DocumentData, after?: DocumentData) {
@@ -16,7 +16,7 @@ function instructorAction(before?: DocumentData, after?: DocumentData) {
 }
 
 const recountStages = (jobId: string) =>
-  atomically(async (transaction) => {
+  inTransaction(async (transaction) => {
     const job = await transaction.get(db.doc(`jobs/${jobId}`));
     const counts = await Promise.all(
       STUDIO_STAGES.map(async (stage) => [
@@ -35,11 +35,11 @@ export async function followApplication(
   const { jobId, studioId, instructorId } = after ?? before ?? {};
   const kind = instructorAction(before, after);
   if (kind) {
-    await atomically(async (transaction, reader) => {
+    await inTransaction(async (transaction, reader) => {
       const id = `${kind}_${eventId}`;
       const [repeated, reachable, instructor, [job]] = await Promise.all([
         wasNotified(transaction, studioId, id),
-        canDeal(reader, studioId, instructorId),
+        canContact(reader, studioId, instructorId),
         activeUser(reader, instructorId),
         reader.get([`jobs/${jobId}`]),
       ]);

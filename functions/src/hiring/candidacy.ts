@@ -1,14 +1,15 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { applicationSchema } from '@/features/applications/application.logic';
-import { bookingSchema } from '@/features/bookings/booking.logic';
-import { isCovered } from '@/features/jobs/job-classes.logic';
+import { subtract, union } from '@/engine/class-sets';
+import { type ClassSet, spanOf } from '@/engine/classes';
+import { isCovered } from '@/engine/openings';
+import { applicationSchema } from '@/features/hiring/application.logic';
+import { bookingSchema } from '@/features/hiring/booking.logic';
+import { classSetSchema } from '@/features/jobs/class-set.logic';
 import { jobSchema } from '@/features/jobs/job.logic';
-import { subtract, union } from '@/features/timetable/class-sets.logic';
-import { type ClassSet, classSetSchema, spanOf } from '@/features/timetable/classes.logic';
-import { pairId } from '@/features/validation/rules.logic';
 import { Refusal } from '@/services/failure.logic';
 import type { Reader } from '@/services/query.logic';
+import { pairId } from '@/utils/ids';
 
 import { db, parseRow } from '../database';
 

@@ -1,21 +1,21 @@
+import { isSubset, union } from '@/engine/class-sets';
 import { hireCall } from '@/features/hiring/hiring.logic';
-import { resumeSchema } from '@/features/resumes/resume.logic';
-import { isSubset, union } from '@/features/timetable/class-sets.logic';
+import { resumeSchema } from '@/features/profiles/resume.logic';
 import { Refusal } from '@/services/failure.logic';
 
-import { answer } from '../calls';
-import { atomically, readOne, serverTime } from '../database';
+import { handler } from '../calls';
+import { inTransaction, readOne, serverTime } from '../database';
 import { notify } from '../notifications/notify';
-import { canDeal } from '../safety/blocked';
+import { canContact } from '../safety/blocked';
 import { readBookable } from './bookable';
 import { ownCandidacy, setBooked } from './candidacy';
 
 /** Books exactly the confirmed classes, or changes nothing. The transaction covers the job and her bookings. */
-export const hire = answer(hireCall, ['studio'], (input, caller) =>
-  atomically(async (transaction, reader) => {
+export const hire = handler(hireCall, ['studio'], (input, caller) =>
+  inTransaction(async (transaction, reader) => {
     const [candidacy, allowed, resume] = await Promise.all([
       ownCandidacy(reader, input, caller.id),
-      canDeal(reader, caller.id, input.instructorId),
+      canContact(reader, caller.id, input.instructorId),
       readOne(reader, `resumes/${input.instructorId}`, resumeSchema),
     ]);
     const { job, application, booked, applicationRef } = candidacy;

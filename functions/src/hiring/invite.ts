@@ -1,23 +1,23 @@
-import { DAY } from '@/features/dates/days.logic';
 import { inviteCall } from '@/features/hiring/hiring.logic';
-import { pairId } from '@/features/validation/rules.logic';
 import { Refusal } from '@/services/failure.logic';
+import { DAY } from '@/utils/dates';
+import { pairId } from '@/utils/ids';
 
-import { spendAllowance } from '../account/allowance';
-import { answer } from '../calls';
-import { atomically, db, serverTime } from '../database';
+import { handler } from '../calls';
+import { db, inTransaction, serverTime } from '../database';
 import { ownOpenJob } from '../jobs/own-job';
 import { notify } from '../notifications/notify';
-import { canDeal } from '../safety/blocked';
+import { consumeRateLimit } from '../rate-limits';
+import { canContact } from '../safety/blocked';
 
-const ALLOWANCE = { name: 'invitations', uses: 300, period: DAY };
+const RATE_LIMIT = { name: 'invitations', uses: 300, period: DAY };
 
-export const invite = answer(inviteCall, ['studio'], ({ jobId, instructorId }, caller) =>
-  atomically(async (transaction, reader) => {
+export const invite = handler(inviteCall, ['studio'], ({ jobId, instructorId }, caller) =>
+  inTransaction(async (transaction, reader) => {
     const id = pairId(jobId, instructorId);
     const [job, allowed, [invitation, application, resume, viewer]] = await Promise.all([
       ownOpenJob(reader, jobId, caller.id),
-      canDeal(reader, caller.id, instructorId),
+      canContact(reader, caller.id, instructorId),
       reader.get([
         `invitations/${id}`,
         `applications/${id}`,
@@ -29,7 +29,7 @@ export const invite = answer(inviteCall, ['studio'], ({ jobId, instructorId }, c
       throw new Refusal('personUnavailable');
     if (invitation) return;
     if (application) throw new Refusal('sheApplied');
-    if (!(await spendAllowance(transaction, caller.id, ALLOWANCE))) throw new Refusal('tooOften');
+    if (!(await consumeRateLimit(transaction, caller.id, RATE_LIMIT))) throw new Refusal('tooOften');
 
     transaction.create(db.doc(`invitations/${id}`), {
       jobId,

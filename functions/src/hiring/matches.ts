@@ -1,35 +1,38 @@
+import type { ClassTime } from '@/engine/classes';
+import { createFit, tallyFit } from '@/engine/fit';
+import { countedRange } from '@/engine/openings';
+import { type BookingTimes, createSchedule, type ScheduleAvailability } from '@/engine/schedule';
+import { suits } from '@/engine/skills';
 import {
   availabilitySchema,
   blankAvailability,
   DEFAULT_RADIUS_KM,
 } from '@/features/availability/availability.logic';
-import { createDiary, type Engagement, type Routine } from '@/features/availability/diary.logic';
-import { createFit, tallyFit } from '@/features/availability/fit.logic';
-import { bookingSchema, bookingsOfManyQuery } from '@/features/bookings/booking.logic';
-import { datesIn, later, weeksFrom } from '@/features/dates/days.logic';
-import { dateIn } from '@/features/dates/zones.logic';
-import { countedRange } from '@/features/jobs/job-classes.logic';
+import { bookingSchema, bookingsOfManyQuery } from '@/features/hiring/booking.logic';
 import type { Job } from '@/features/jobs/job.logic';
-import { cellsAt, isInside } from '@/features/places/cells.logic';
-import { type Resume, resumeSchema } from '@/features/resumes/resume.logic';
-import { talentQuery } from '@/features/resumes/talent-search.logic';
-import { suits } from '@/features/teaching/teaching.logic';
-import type { ClassTime } from '@/features/timetable/classes.logic';
-import { chunksOf, type Reader } from '@/services/query.logic';
+import { cellsAt } from '@/features/places/cells.logic';
+import { type Resume, resumeSchema } from '@/features/profiles/resume.logic';
+import { talentQuery } from '@/features/profiles/talent-search.logic';
+import type { Reader } from '@/services/query.logic';
+import { datesIn, later, weeksFrom } from '@/utils/dates';
+import { isInside } from '@/utils/geo';
+import { chunksOf } from '@/utils/lists';
+import { dateIn } from '@/utils/time-zones';
 
 import { parseRow, readList } from '../database';
 
 const MAX_IN_REACH = 10_000;
 const IDS_PER_QUERY = 30;
 
-type Present = { resume: Resume; routine: Routine };
+type Present = { resume: Resume; routine: ScheduleAvailability };
 
 /** Whether she is within her radius of the job, and not off, on any of the dates. */
-function isAround(routine: Routine, job: Job, dates: string[]) {
-  const diary = createDiary(routine, []);
+function isAround(routine: ScheduleAvailability, job: Job, dates: string[]) {
+  const schedule = createSchedule(routine, []);
   return dates.some(
     (date) =>
-      !diary.on(date).off && isInside(job, { centre: diary.on(date).place, radiusKm: routine.radiusKm }),
+      !schedule.on(date).off &&
+      isInside(job, { centre: schedule.on(date).place, radiusKm: routine.radiusKm }),
   );
 }
 
@@ -41,21 +44,21 @@ function datesThatMatter(job: Job, classes: ClassTime[]) {
 
 async function countFree(reader: Reader, present: Present[], job: Job, classes: ClassTime[]) {
   const countable =
-    classes.length > 0 ? present.filter(({ routine }) => createDiary(routine, []).hasHours) : [];
+    classes.length > 0 ? present.filter(({ routine }) => createSchedule(routine, []).hasHours) : [];
   const [firstDate = ''] = classes.map(({ date }) => date).sort();
-  const engagements = new Map<string, Engagement[]>(countable.map(({ resume }) => [resume.id, []]));
+  const bookings = new Map<string, BookingTimes[]>(countable.map(({ resume }) => [resume.id, []]));
   const lists = await Promise.all(
-    chunksOf([...engagements.keys()], IDS_PER_QUERY).map((ids) =>
+    chunksOf([...bookings.keys()], IDS_PER_QUERY).map((ids) =>
       readList(reader, bookingsOfManyQuery(ids, firstDate), bookingSchema),
     ),
   );
-  for (const booking of lists.flat()) engagements.get(booking.instructorId)?.push(booking);
+  for (const booking of lists.flat()) bookings.get(booking.instructorId)?.push(booking);
 
   return present.map(({ resume, routine }) => {
-    const booked = engagements.get(resume.id);
+    const booked = bookings.get(resume.id);
     return {
       resume,
-      free: booked ? tallyFit(classes, createFit(createDiary(routine, booked))(job)).free : null,
+      free: booked ? tallyFit(classes, createFit(createSchedule(routine, booked))(job)).free : null,
     };
   });
 }
@@ -82,8 +85,8 @@ export async function findMatches(
     audience === 'studio' ? readList(reader, { ...nearby, limit: MAX_IN_REACH }, resumeSchema) : [],
   ]);
 
-  const inReach = new Map<string, Routine>();
-  const consider = (id: string, routine: Routine) => {
+  const inReach = new Map<string, ScheduleAvailability>();
+  const consider = (id: string, routine: ScheduleAvailability) => {
     if (isAround(routine, job, dates)) inReach.set(id, routine);
   };
   for (const row of reaching) {

@@ -1,19 +1,19 @@
+import { subtract } from '@/engine/class-sets';
+import { upcoming } from '@/engine/classes';
 import { moveStageCall } from '@/features/hiring/hiring.logic';
-import { subtract } from '@/features/timetable/class-sets.logic';
-import { upcoming } from '@/features/timetable/classes.logic';
 import { Refusal } from '@/services/failure.logic';
 
-import { answer } from '../calls';
-import { atomically, serverTime } from '../database';
+import { handler } from '../calls';
+import { inTransaction, serverTime } from '../database';
 import { notify } from '../notifications/notify';
-import { canDeal } from '../safety/blocked';
+import { canContact } from '../safety/blocked';
 import { ownCandidacy, setBooked } from './candidacy';
 
-export const moveStage = answer(moveStageCall, ['studio'], ({ stage, ...key }, caller) =>
-  atomically(async (transaction, reader) => {
+export const moveStage = handler(moveStageCall, ['studio'], ({ stage, ...key }, caller) =>
+  inTransaction(async (transaction, reader) => {
     const [candidacy, reachable] = await Promise.all([
       ownCandidacy(reader, key, caller.id),
-      canDeal(reader, caller.id, key.instructorId),
+      canContact(reader, caller.id, key.instructorId),
     ]);
     const { job, application, booked, applicationRef } = candidacy;
     if (application.stage === 'withdrawn') throw new Refusal('withdrawn');

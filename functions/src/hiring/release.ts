@@ -1,12 +1,12 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { intersect, subtract } from '@/engine/class-sets';
+import { type ClassSet, upcoming } from '@/engine/classes';
 import { type Role, ROLES } from '@/features/account/account.logic';
-import { releaseCall } from '@/features/bookings/booking.logic';
-import { intersect, subtract } from '@/features/timetable/class-sets.logic';
-import { type ClassSet, upcoming } from '@/features/timetable/classes.logic';
+import { releaseCall } from '@/features/hiring/booking.logic';
 
-import { answer } from '../calls';
-import { atomically, forEachMatch, matching } from '../database';
+import { handler } from '../calls';
+import { forEachMatch, inTransaction, matching } from '../database';
 import { notify } from '../notifications/notify';
 import { type Candidacy, ownCandidacy, readCandidacy, setBooked } from './candidacy';
 
@@ -22,8 +22,8 @@ function release(transaction: Transaction, candidacy: Candidacy, classes: ClassS
   });
 }
 
-export const releaseClasses = answer(releaseCall, ROLES, (input, caller) =>
-  atomically(async (transaction, reader) =>
+export const releaseClasses = handler(releaseCall, ROLES, (input, caller) =>
+  inTransaction(async (transaction, reader) =>
     release(transaction, await ownCandidacy(reader, input, caller.id), input.classes, caller.role),
   ),
 );
@@ -31,7 +31,7 @@ export const releaseClasses = answer(releaseCall, ROLES, (input, caller) =>
 /** Releases the future classes of every booking with these fields, as blocking and deletion do. */
 export const releaseEverything = (fields: Record<string, string>, by: Role) =>
   forEachMatch(matching('bookings', fields), (booking) =>
-    atomically(async (transaction, reader) => {
+    inTransaction(async (transaction, reader) => {
       const candidacy = await readCandidacy(reader, {
         jobId: booking.get('jobId'),
         instructorId: booking.get('instructorId'),

@@ -1,28 +1,28 @@
-import { HOUR } from '@/features/dates/days.logic';
+import { openClasses } from '@/engine/openings';
 import { type FreeInstructor, MAX_FREE_INSTRUCTORS, whoIsFreeCall } from '@/features/hiring/hiring.logic';
-import { openClasses } from '@/features/jobs/job-classes.logic';
-import { summaryOf } from '@/features/resumes/resume.logic';
+import { summaryOf } from '@/features/profiles/resume.logic';
 import { hiddenPath, hiddenSchema } from '@/features/safety/safety.logic';
 import { Refusal } from '@/services/failure.logic';
+import { HOUR } from '@/utils/dates';
 
-import { spendAllowance } from '../account/allowance';
-import { answer } from '../calls';
-import { atomically, readerOf, readOne } from '../database';
+import { handler } from '../calls';
+import { inTransaction, readerOf, readOne } from '../database';
 import { ownOpenJob } from '../jobs/own-job';
+import { consumeRateLimit } from '../rate-limits';
 import { findMatches } from './matches';
 
 /** Keeps a studio from mapping someone's week by editing a job and asking again. */
-export const WHO_IS_FREE_ALLOWANCE = { name: 'whoIsFree', uses: 30, period: HOUR };
+export const WHO_IS_FREE_LIMIT = { name: 'whoIsFree', uses: 30, period: HOUR };
 
 const bestFirst = (a: FreeInstructor, b: FreeInstructor) =>
   (b.free ?? 0) - (a.free ?? 0) || b.yearsTeaching - a.yearsTeaching || (a.id < b.id ? -1 : 1);
 
-export const whoIsFree = answer(whoIsFreeCall, ['studio'], async ({ jobId }, caller) => {
+export const whoIsFree = handler(whoIsFreeCall, ['studio'], async ({ jobId }, caller) => {
   const reader = readerOf();
   const [job, hidden, allowed] = await Promise.all([
     ownOpenJob(reader, jobId, caller.id),
     readOne(reader, hiddenPath(caller.id), hiddenSchema),
-    atomically((transaction) => spendAllowance(transaction, caller.id, WHO_IS_FREE_ALLOWANCE)),
+    inTransaction((transaction) => consumeRateLimit(transaction, caller.id, WHO_IS_FREE_LIMIT)),
   ]);
   if (!allowed) throw new Refusal('tooOften');
 

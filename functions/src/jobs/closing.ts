@@ -1,14 +1,14 @@
-import { DAY } from '@/features/dates/days.logic';
-import { dateIn, isKnownZone } from '@/features/dates/zones.logic';
 import { CLOSED, closingTime } from '@/features/jobs/job.logic';
+import { DAY } from '@/utils/dates';
+import { dateIn, isKnownZone } from '@/utils/time-zones';
 
-import { atomically, forEachMatch, matching, updateAll } from '../database';
+import { forEachMatch, inTransaction, matching, updateAll } from '../database';
 
 /** Each job is read again inside a transaction, in case it was extended or featured anew since the query. */
 export async function sweepJobs(now: number) {
   const latestEnded = dateIn('Pacific/Kiritimati', now - DAY);
   await forEachMatch(matching('jobs', { status: 'open' }).where('lastDate', '<=', latestEnded), ({ ref }) =>
-    atomically(async (transaction) => {
+    inTransaction(async (transaction) => {
       const { endDate = null, zone = '' } = (await transaction.get(ref)).data() ?? {};
       if (closingTime({ endDate, zone: isKnownZone(zone) ? zone : 'UTC' }) <= now)
         transaction.update(ref, CLOSED);
@@ -17,7 +17,7 @@ export async function sweepJobs(now: number) {
   await forEachMatch(
     matching('jobs', { featured: true }).where('featuredUntil', '<=', new Date(now)),
     ({ ref }) =>
-      atomically(async (transaction) => {
+      inTransaction(async (transaction) => {
         if ((await transaction.get(ref)).get('featuredUntil').toMillis() <= now)
           transaction.update(ref, { featured: false });
       }),

@@ -1,19 +1,20 @@
-import { applicationSchema, isPending } from '@/features/applications/application.logic';
-import { isCovered } from '@/features/jobs/job-classes.logic';
+import { isSubset, subtract } from '@/engine/class-sets';
+import { upcoming } from '@/engine/classes';
+import { isPending } from '@/engine/offers';
+import { isCovered } from '@/engine/openings';
+import { classSetOf } from '@/engine/timetable';
+import { applicationSchema } from '@/features/hiring/application.logic';
 import { editJobCall, storedJobFields } from '@/features/jobs/job.logic';
-import { samePoint } from '@/features/places/place.logic';
-import { isSubset, subtract } from '@/features/timetable/class-sets.logic';
-import { upcoming } from '@/features/timetable/classes.logic';
-import { classSetOf } from '@/features/timetable/timetable.logic';
 import { Refusal } from '@/services/failure.logic';
+import { samePoint } from '@/utils/geo';
 
-import { answer } from '../calls';
-import { atomically, db, matching, parseSnapshot } from '../database';
+import { handler } from '../calls';
+import { db, inTransaction, matching, parseSnapshot } from '../database';
 import { notify } from '../notifications/notify';
 import { ownOpenJob } from './own-job';
 
-export const editJob = answer(editJobCall, ['studio'], ({ jobId, job: form }, caller) =>
-  atomically(async (transaction, reader) => {
+export const editJob = handler(editJobCall, ['studio'], ({ jobId, job: form }, caller) =>
+  inTransaction(async (transaction, reader) => {
     const now = Date.now();
     const job = await ownOpenJob(reader, jobId, caller.id);
     const [applications, bookings] = await Promise.all([

@@ -8,13 +8,13 @@ import {
 import { text } from '@/localization';
 
 import { publicFace } from '../account/name-copies';
-import { atomically, db, readList } from '../database';
+import { inTransaction, db, readList } from '../database';
 import { pushTo } from '../notifications/push';
 import { recountUnread } from './unread';
 
 /** The first message is what creates a thread, so that one written offline needs nothing else. */
 const refreshThread = (threadId: string) =>
-  atomically(async (transaction, reader) => {
+  inTransaction(async (transaction, reader) => {
     const memberIds = threadId.split('_');
     const [[newest], faces] = await Promise.all([
       readList(reader, { ...messagesQuery(threadId), limit: 1 }, messageSchema),

@@ -2,15 +2,15 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { otherMember } from '@/features/messaging/message.logic';
 import { unreadPath } from '@/features/messaging/unread.logic';
-import { pairId } from '@/features/validation/rules.logic';
+import { pairId } from '@/utils/ids';
 
 import { activeUser } from '../calls';
-import { atomically, db, matching } from '../database';
+import { db, inTransaction, matching } from '../database';
 import { areBlocked } from '../safety/blocked';
 
 /** Counts afresh and never adds, so a repeated or late trigger does no harm. */
 export const recountUnread = (threadId: string, userId: string) =>
-  atomically(async (transaction, reader) => {
+  inTransaction(async (transaction, reader) => {
     const senderId = otherMember(threadId, userId);
     const [user, blocked, marker] = await Promise.all([
       activeUser(reader, userId),

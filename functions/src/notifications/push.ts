@@ -3,7 +3,6 @@ import type { DocumentReference } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
 import pRetry from 'p-retry';
 
-import { DAY, MINUTE } from '@/features/dates/days.logic';
 import { totalUnread, unreadCounts, unreadPath, unreadSchema } from '@/features/messaging/unread.logic';
 import { type Notice, noticeText, type PushTarget } from '@/features/notifications/notice.logic';
 import {
@@ -11,8 +10,9 @@ import {
   preferencesSchema,
   PUSH_CHANNEL,
 } from '@/features/notifications/preferences.logic';
+import { DAY, MINUTE } from '@/utils/dates';
 
-import { atomically, db, matching, readerOf, readOne } from '../database';
+import { db, inTransaction, matching, readerOf, readOne } from '../database';
 import { pushService } from './push-service';
 
 /** Longer than a trigger can run, so an older claim belongs to one that died. */
@@ -23,7 +23,7 @@ type Push = { key: string; title: string; body: string; target: PushTarget };
 
 /** True if this run is the one to send. Throws, for a later retry, while another run is at it. */
 const claim = (delivery: DocumentReference) =>
-  atomically(async (transaction) => {
+  inTransaction(async (transaction) => {
     const earlier = (await transaction.get(delivery)).data();
     if (earlier?.done) return false;
     if (earlier && earlier.claimedAt.toMillis() > Date.now() - CLAIM_LIFE)

@@ -1,7 +1,7 @@
 import { Expo } from 'expo-server-sdk';
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { MINUTE } from '@/features/dates/days.logic';
+import { MINUTE } from '@/utils/dates';
 
 import { db } from '../database';
 import { settleFailure } from './push';

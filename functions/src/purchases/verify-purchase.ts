@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
 
-import { DAY } from '@/features/dates/days.logic';
 import { isFeatured, isOpen, jobSchema } from '@/features/jobs/job.logic';
 import {
   FEATURE_DAYS,
@@ -9,20 +8,21 @@ import {
   type Verification,
   verifyPurchaseCall,
 } from '@/features/purchases/purchase.logic';
+import { DAY } from '@/utils/dates';
 
-import { answer } from '../calls';
-import { atomically, db, readOne } from '../database';
+import { handler } from '../calls';
+import { db, inTransaction, readOne } from '../database';
 import type { Stores } from './store';
 
 /** Asks the store every time, so that a purchase refunded while it waited cannot be used. */
 export const purchaseVerifier = (storeNamed: Stores) =>
-  answer(verifyPurchaseCall, ['studio'], async ({ jobId, ...receipt }, caller) => {
+  handler(verifyPurchaseCall, ['studio'], async ({ jobId, ...receipt }, caller) => {
     const store = storeNamed(receipt.store);
     const sale = await store.lookUp(receipt.storeTransactionId);
     if (sale.state === 'pending') return 'pending';
     const path = `purchases/${receipt.store}_${createHash('sha256').update(receipt.storeTransactionId).digest('hex')}`;
 
-    const outcome = await atomically(async (transaction, reader): Promise<Verification> => {
+    const outcome = await inTransaction(async (transaction, reader): Promise<Verification> => {
       const now = Date.now();
       const known = await readOne(reader, path, purchaseSchema);
       if (sale.state !== 'paid') {

@@ -4,14 +4,14 @@ import { threadIdOf } from '@/features/messaging/message.logic';
 import { hiddenPath } from '@/features/safety/safety.logic';
 
 import { activeUser } from '../calls';
-import { atomically, db } from '../database';
+import { inTransaction, db } from '../database';
 import { releaseEverything } from '../hiring/release';
 import { recountUnread } from '../messaging/unread';
 import { areBlocked } from './blocked';
 
 /** Works from what is stored now, since a block's and an unblock's events can arrive in either order. */
 export async function applyBlock(blockerId: string, blockedId: string) {
-  const { blocked, blocker } = await atomically(async (transaction, reader) => {
+  const { blocked, blocker } = await inTransaction(async (transaction, reader) => {
     const [blocked, blocker, other] = await Promise.all([
       areBlocked(reader, blockerId, blockedId),
       activeUser(reader, blockerId),

@@ -1,5 +1,5 @@
-import { pairId } from '@/features/validation/rules.logic';
 import type { Reader } from '@/services/query.logic';
+import { pairId } from '@/utils/ids';
 
 import { activeUser } from '../calls';
 
@@ -8,7 +8,7 @@ export async function areBlocked(reader: Reader, a: string, b: string) {
 }
 
 /** Whether both accounts still exist, and neither has blocked the other. */
-export async function canDeal(reader: Reader, a: string, b: string) {
+export async function canContact(reader: Reader, a: string, b: string) {
   const [blocked, ...users] = await Promise.all([
     areBlocked(reader, a, b),
     activeUser(reader, a),

@@ -1,0 +1,37 @@
+import { type DateRange, later, weeksFrom } from '@/utils/dates';
+import type { ZonedPoint } from '@/utils/geo';
+import { dateIn } from '@/utils/time-zones';
+
+import { subtract } from './class-sets';
+import { classesIn, type ClassSet, COUNTED_WEEKS, hasClass, upcoming } from './classes';
+import { classSetOf, type Dated } from './timetable';
+
+/** The part of a job that scheduling needs. */
+export type Opening = Dated & ZonedPoint & { id: string; studioId: string; taken: ClassSet };
+
+/** Classes that start after now, and that nobody is booked for. */
+export const openClassSet = (job: Opening, now: number) =>
+  subtract(upcoming(classSetOf(job), job.zone, now), job.taken);
+
+/** The dates over which fit and cover are counted: all of them, or the next eight weeks of an open-ended job. */
+export function countedRange(job: Opening, now: number): DateRange {
+  const today = dateIn(job.zone, now);
+  const from = job.startDate ?? today;
+  return job.endDate ? { from, to: job.endDate } : weeksFrom(later(from, today), COUNTED_WEEKS);
+}
+
+export const openClasses = (job: Opening, now: number, range = countedRange(job, now)) =>
+  classesIn(openClassSet(job, now), job.zone, range);
+
+/** A class that passed with nobody booked can no longer be covered, so it counts on neither side. */
+export function coverOf(job: Opening, now: number) {
+  const classes = classesIn(classSetOf(job), job.zone, countedRange(job, now));
+  const covered = classes.filter((time) => hasClass(job.taken, time, time.date)).length;
+  return { covered, total: covered + openClasses(job, now).length };
+}
+
+export const isCovered = (job: Opening, now: number) =>
+  job.endDate !== null &&
+  job.timetable !== null &&
+  job.taken.length > 0 &&
+  openClassSet(job, now).length === 0;

@@ -1,0 +1,64 @@
+import { describe, expect, it } from 'vitest';
+
+import { CITIES } from '@/dev/sample/people';
+import { applicationRecord, availabilityRecord, resumeRecord } from '@/dev/sample/records';
+import type { Availability } from '@/features/availability/availability.logic';
+import { HOUR_PRESETS, withWindows } from '@/features/availability/hours.logic';
+import { type Application, applicationSchema } from '@/features/hiring/application.logic';
+import type { Job } from '@/features/jobs/job.logic';
+import { resumeSchema } from '@/features/profiles/resume.logic';
+import { block, MONDAY } from '@/tests/support/dates';
+import { parsedJob } from '@/tests/support/jobs';
+import { weeksFrom } from '@/utils/dates';
+import { runAtOnce } from '@/utils/generators';
+
+import { planInSteps } from './plan';
+import { planInputs, planObstacle } from './plan-inputs';
+
+const resume = resumeSchema.parse({ ...resumeRecord('maya'), id: 'maya' });
+const noon = parsedJob('noon', block([2], ['12:00'], 4));
+
+function planFor(jobs: Job[], changes: Partial<Availability> = {}, applications: Application[] = []) {
+  const sources = { availability: availabilityRecord(changes), bookings: [], jobs, applications };
+  const { candidates, setting } = planInputs(sources, resume, weeksFrom(MONDAY, 8), Date.now());
+  const runs = runAtOnce(planInSteps(candidates, setting));
+  return runs.length > 0 ? runs.map(({ id }) => id) : planObstacle(candidates, jobs, setting);
+}
+
+describe('Fill my schedule', () => {
+  it.each<[string, Partial<Availability>]>([
+    ['hours', { hours: withWindows([], [2], HOUR_PRESETS.evenings) }],
+    ['radius', { home: CITIES.basel }],
+    ['busy', { timeOff: [weeksFrom(MONDAY, 8)] }],
+    ['cap', { weeklyCapMinutes: 60, commitments: [{ label: '', ...block([1], ['07:00']) }] }],
+  ])('says when %s stands in the way', (obstacle, changes) =>
+    expect(planFor([noon], changes)).toBe(obstacle),
+  );
+
+  it('leaves out a job whose apparatus she does not teach', () => {
+    expect(planFor([{ ...noon, apparatus: ['cadillac'] }])).toBe('unsuited');
+  });
+
+  it.each([
+    ['shortlisted', 'busy'],
+    ['declined', ['rival/2']],
+  ])('treats a %s offer accordingly', (stage, outcome) => {
+    const application = applicationSchema.parse({
+      ...applicationRecord(noon, 'maya'),
+      id: 'one',
+      createdAt: 1,
+      stage,
+    });
+    expect(planFor([noon, parsedJob('rival', block([2], ['12:30'], 4))], {}, [application])).toEqual(outcome);
+  });
+
+  it('prefers fewer studios among plans of equal length', () => {
+    const thursday = block([4], ['12:00'], 4);
+    const jobs = [
+      noon,
+      parsedJob('another', thursday),
+      parsedJob('same', thursday, { studioId: noon.studioId }),
+    ];
+    expect(planFor(jobs)).toEqual(['noon/2', 'same/4']);
+  });
+});

@@ -1,0 +1,10 @@
+import type { Apparatus, JobType } from '@/constants/teaching';
+
+export type Skills = { apparatus: Apparatus[]; jobTypesWanted: JobType[] };
+export type Needs = { apparatus: Apparatus[]; type: JobType };
+
+export const missingApparatus = (job: Needs, instructor: Skills) =>
+  job.apparatus.filter((piece) => !instructor.apparatus.includes(piece));
+
+export const suits = (job: Needs, instructor: Skills) =>
+  instructor.jobTypesWanted.includes(job.type) && missingApparatus(job, instructor).length === 0;

@@ -1,7 +1,0 @@
-import type { ClassSet } from '@/features/timetable/classes.logic';
-import { callServer } from '@/services/server-calls';
-
-import { type Booking, releaseCall } from './booking.logic';
-
-export const releaseClasses = ({ jobId, instructorId }: Booking, classes: ClassSet) =>
-  callServer(releaseCall, { jobId, instructorId, classes });

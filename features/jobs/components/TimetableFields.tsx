@@ -1,0 +1,87 @@
+import { OneOfField } from '@/components/fields/ChoiceFields';
+import { DateTimeField } from '@/components/fields/DateTimeField';
+import { FieldFrame } from '@/components/fields/FieldFrame';
+import { removedAt, replacedAt } from '@/components/fields/list-edits.logic';
+import { Callout } from '@/components/patterns/Callout';
+import { Button } from '@/components/primitives/Button';
+import { classSetOf } from '@/engine/timetable';
+import { text } from '@/localization';
+
+import { describeAmount } from '../class-labels.logic';
+import { checkTimetable, datedSchema } from '../timetable.logic';
+import { BLANK_GROUP, type DatedForm, type Rhythm, useTimetableEditor } from '../use-timetable-editor';
+import { DateRangeFields } from './DateRangeFields';
+import { SkippedDates } from './SkippedDates';
+import { SlotGroupFields } from './SlotGroupFields';
+
+const completeSchema = datedSchema.superRefine(checkTimetable);
+
+type Props = { form: DatedForm; rhythms: Rhythm[]; mayBeOpen: boolean; onOnce?(): void };
+
+export function TimetableFields({ form, rhythms, mayBeOpen, onOnce }: Props) {
+  const { rhythm, groups, update } = useTimetableEditor(form);
+  const { timetable, startDate } = form.values;
+  const complete = completeSchema.safeParse(form.values).data;
+
+  function chooseRhythm(chosen: Rhythm) {
+    update({ rhythm: chosen });
+    if (chosen === 'once') onOnce?.();
+  }
+
+  return (
+    <>
+      <OneOfField
+        label={text.timetable.rhythm}
+        hint={rhythm === 'agreed' ? text.timetable.agreedHint : null}
+        options={rhythms}
+        labelOf={(option) => text.timetable.rhythms[option]}
+        value={rhythm}
+        onChange={chooseRhythm}
+      />
+      {rhythm === 'once' ? (
+        <DateTimeField
+          mode="date"
+          label={text.common.date}
+          value={startDate}
+          onChange={(date) => update({ date })}
+          error={form.errorOf('startDate') ?? form.errorOf('endDate')}
+        />
+      ) : (
+        <DateRangeFields form={form} mayBeOpen={mayBeOpen} />
+      )}
+      {timetable && (
+        <>
+          {groups.map((group, index) => (
+            <SlotGroupFields
+              key={index}
+              group={group}
+              showDays={rhythm === 'weekly'}
+              onChange={(changed) => update({ groups: replacedAt(groups, index, changed) })}
+              onRemove={groups.length > 1 ? () => update({ groups: removedAt(groups, index) }) : undefined}
+            />
+          ))}
+          {form.errorOf('timetable') ? <FieldFrame error={form.errorOf('timetable')} /> : null}
+          {rhythm === 'weekly' && (
+            <Button
+              look="bare"
+              icon="add"
+              label={text.timetable.addGroup}
+              onPress={() => update({ groups: [...groups, BLANK_GROUP] })}
+            />
+          )}
+          {rhythm === 'weekly' &&
+            timetable.weekly.length > 0 &&
+            datedSchema.safeParse(form.values).success && (
+              <SkippedDates
+                dated={form.values}
+                onChange={(skip) => form.set({ timetable: { ...timetable, skip } })}
+              />
+            )}
+          {complete && (
+            <Callout tone="accent" icon="calendar-outline" message={describeAmount(classSetOf(complete))} />
+          )}
+        </>
+      )}
+    </>
+  );
+}

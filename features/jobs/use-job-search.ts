@@ -1,0 +1,57 @@
+import type { Fit } from '@/engine/fit';
+import { openClasses } from '@/engine/openings';
+import {
+  type BookingTimes,
+  circlesOfReach,
+  type Schedule,
+  type ScheduleAvailability,
+} from '@/engine/schedule';
+import type { Origin } from '@/features/places/use-origin';
+import { useWithoutHidden } from '@/features/safety/use-blocks';
+import { useFilters } from '@/features/search/filters-store';
+import { type Loadable, mapList } from '@/hooks/loadable.logic';
+import { useNow, useToday } from '@/hooks/use-clock';
+import { useSearch } from '@/hooks/use-search';
+import type { Search } from '@/services/query.logic';
+
+import { inListOrder, jobListQuery, jobSearch } from './job-queries.logic';
+import { isOpen, type Job } from './job.logic';
+
+type InstructorWeek = {
+  availability: ScheduleAvailability;
+  bookings: BookingTimes[];
+  schedule: Schedule;
+  fit: Fit;
+};
+
+/** The Jobs list: the filters, the order, and "Fits my schedule". */
+export function useJobSearch(origin: Origin, week: Loadable<InstructorWeek | null>) {
+  const { radiusKm, type, country, apparatus, fitsOnly } = useFilters();
+  const now = useNow();
+  const today = useToday();
+  const judged = fitsOnly && week.data?.schedule.hasHours ? week.data : null;
+  const filters = { type, country, apparatus };
+
+  function fits(job: Job) {
+    const judge = judged?.fit(job);
+    return !judge || openClasses(job, now).some((time) => judge(time) === 'free');
+  }
+
+  function search(): Search<Job> {
+    const chosen = jobSearch({ ...filters, circle: origin.circle(radiusKm) });
+    const keep = (job: Job) => chosen.keep(job) && fits(job);
+    if (!judged || origin.circle(radiusKm)) return { ...chosen, keep };
+    // Nothing beyond her reach can fit, so a worldwide search need not read it.
+    return { ...chosen, keep, query: jobListQuery(filters, circlesOfReach(judged.availability, today)) };
+  }
+
+  const ready = origin.settled && !(fitsOnly && week.status === 'loading');
+  const key = ['jobs', origin.key(radiusKm), filters, judged && [judged.availability, judged.bookings]];
+  const list = useWithoutHidden(useSearch(key, ready ? search : null), (job) => job.studioId);
+  return mapList(list, (jobs) =>
+    inListOrder(
+      jobs.filter((job) => isOpen(job, now)),
+      now,
+    ),
+  );
+}

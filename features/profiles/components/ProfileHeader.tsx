@@ -1,0 +1,33 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { AppText } from '@/components/primitives/AppText';
+import { Avatar } from '@/components/primitives/Avatar';
+import { Stack } from '@/components/primitives/Layout';
+import { liveQuery } from '@/services/query-cache';
+import { documentSubscription } from '@/services/subscriptions';
+import { MINUTE } from '@/utils/dates';
+
+import { photoSchema } from '../photo.logic';
+
+type Props = { userId: string; name: string; thumbnail: string | null; tagline: string };
+
+/** Shows the thumbnail until the full picture arrives. */
+export function ProfileHeader({ userId, name, thumbnail, tagline }: Props) {
+  const photo = useQuery({
+    ...liveQuery(documentSubscription(`photos/${userId}`, photoSchema)),
+    enabled: thumbnail !== null,
+    gcTime: MINUTE,
+    meta: { persist: false },
+  });
+  return (
+    <Stack gap="sm" style={{ alignItems: 'center' }}>
+      <Avatar name={name} image={thumbnail && (photo.data?.image ?? thumbnail)} size={104} />
+      <AppText kind="title" role="heading" centred>
+        {name}
+      </AppText>
+      <AppText color="quiet" centred>
+        {tagline}
+      </AppText>
+    </Stack>
+  );
+}

@@ -1,0 +1,116 @@
+import { classesIn, type ClassTime } from '@/engine/classes';
+import type { Role } from '@/features/account/account.logic';
+import type { Booking } from '@/features/hiring/booking.logic';
+import { text } from '@/localization';
+import { type DateRange, DAY, dayNumber, MINUTE, minuteOfDay } from '@/utils/dates';
+import { clockIn } from '@/utils/time-zones';
+
+/** In the order in which they are listed. */
+export const ENTRY_KINDS = [
+  'booked',
+  'outside',
+  'planned',
+  'offered',
+  'invited',
+  'uncovered',
+  'opening',
+] as const;
+type EntryKind = (typeof ENTRY_KINDS)[number];
+export type Mark = EntryKind | 'off';
+
+export type Entry = {
+  kind: EntryKind;
+  time: ClassTime;
+  zone: string;
+  title: string;
+  detail: string;
+  jobId: string | null;
+};
+
+export type CalendarDay = {
+  date: string;
+  off: boolean;
+  /** The zone of the time axis. Without one, each class is drawn at its own wall-clock time. */
+  zone: string | null;
+  windows: { from: string; to: string }[];
+  entries: Entry[];
+};
+
+/** Classes of one kind that are drawn as one shape. `from` and `to` are minutes of the day. */
+export type Stretch = { kind: EntryKind; from: number; to: number; entries: Entry[] };
+
+const DAY_MINUTES = 24 * 60;
+const BACK_TO_BACK_MINUTES = 15;
+const SHORTEST_AXIS_HOURS = 6;
+
+export function entriesByDate(entries: Entry[]) {
+  const byDate: Record<string, Entry[]> = {};
+  for (const entry of [...entries].sort((a, b) => a.time.start - b.time.start))
+    (byDate[entry.time.date] ??= []).push(entry);
+  return byDate;
+}
+
+export const marksOf = ({ off, entries }: CalendarDay): Mark[] => [
+  ...(off ? (['off'] as const) : []),
+  ...ENTRY_KINDS.filter((kind) => entries.some((entry) => entry.kind === kind)),
+];
+
+/** Joins the stretches of each group that come nearer than `slack` minutes. */
+function joinNear(stretches: Stretch[], groupOf: (stretch: Stretch) => string, slack: number) {
+  const latest = new Map<string, Stretch>();
+  return stretches
+    .sort((a, b) => a.from - b.from)
+    .filter((stretch) => {
+      const previous = latest.get(groupOf(stretch));
+      if (!previous || stretch.from >= previous.to + slack) return latest.set(groupOf(stretch), stretch);
+      previous.to = Math.max(previous.to, stretch.to);
+      previous.entries.push(...stretch.entries);
+      return false;
+    });
+}
+
+/** One job's back-to-back classes merge, then whatever overlaps within a kind, so that thirty openings stay readable. */
+export function stretchesOf({ date, zone, entries }: CalendarDay) {
+  const single = entries.map((entry): Stretch => {
+    const minute = (clockIn(zone ?? entry.zone).wall(entry.time.start) - dayNumber(date) * DAY) / MINUTE;
+    const from = Math.min(Math.max(minute, 0), DAY_MINUTES - 30);
+    return { kind: entry.kind, from, to: Math.min(from + entry.time.minutes, DAY_MINUTES), entries: [entry] };
+  });
+  const blocks = joinNear(single, (one) => `${one.kind} ${one.entries[0]?.jobId}`, BACK_TO_BACK_MINUTES + 1);
+  return joinNear(blocks, ({ kind }) => kind, 0);
+}
+
+/** The whole hours that a week's axis needs. */
+export function axisHours(days: CalendarDay[]) {
+  const spans = days.flatMap((day) => [
+    ...stretchesOf(day),
+    ...day.windows.map(({ from, to }) => ({ from: minuteOfDay(from), to: minuteOfDay(to) })),
+  ]);
+  const first = spans.length > 0 ? Math.floor(Math.min(...spans.map(({ from }) => from)) / 60) : 9;
+  const last = Math.ceil(Math.max(0, ...spans.map(({ to }) => to)) / 60);
+  const length = Math.max(last - first, SHORTEST_AXIS_HOURS);
+  return Array.from({ length }, (_, index) => Math.min(first, 24 - length) + index);
+}
+
+/** One row for each job's classes of a kind: what she must teach first, then the rest, each by time. */
+export function rowsOfDay({ entries }: CalendarDay) {
+  const rows = new Map<string, Entry & { id: string; times: ClassTime[] }>();
+  for (const entry of entries) {
+    const id = [entry.kind, entry.jobId, entry.title, entry.detail].join('/');
+    if (!rows.get(id)?.times.push(entry.time)) rows.set(id, { ...entry, id, times: [entry.time] });
+  }
+  return [...rows.values()].sort((a, b) => Number(a.kind === 'opening') - Number(b.kind === 'opening'));
+}
+
+/** `otherSide` is the name that goes beside each class. */
+export const bookedEntries = (bookings: Booking[], range: DateRange, otherSide: `${Role}Name`) =>
+  bookings.flatMap(({ classes, zone, jobId, jobTitle: title, [otherSide]: name }) =>
+    classesIn(classes, zone, range).map((time): Entry => ({
+      kind: 'booked',
+      time,
+      zone,
+      jobId,
+      title,
+      detail: name || text.common.deletedUser,
+    })),
+  );

@@ -1,0 +1,43 @@
+import { FormScroll } from '@/components/fields/FormScroll';
+import { LinkRow } from '@/components/patterns/LinkRow';
+import { Section } from '@/components/patterns/Section';
+import { useBookings } from '@/features/hiring/use-bookings';
+import { describeAmount } from '@/features/jobs/class-labels.logic';
+import { useAllMyOpenJobs } from '@/features/jobs/use-jobs';
+import { allLoaded, mapLoaded } from '@/hooks/loadable.logic';
+import { useFormats, useNow } from '@/hooks/use-clock';
+import { text } from '@/localization';
+
+import { coverDays, nextUncovered } from '../cover-days.logic';
+import { useCalendarPosition } from '../use-calendar-position';
+import { Calendar } from './Calendar';
+
+const SOONEST_SHOWN = 20;
+
+export function CoverCalendar({ onOpenJob }: { onOpenJob(jobId: string): void }) {
+  const formats = useFormats();
+  const now = useNow();
+  const position = useCalendarPosition('month');
+  const jobs = useAllMyOpenJobs();
+  const days = mapLoaded(allLoaded(jobs, useBookings(position.range.from)), (loaded) =>
+    coverDays(...loaded, position.range, now),
+  );
+  const uncovered = nextUncovered(jobs.data ?? [], now).slice(0, SOONEST_SHOWN);
+  return (
+    <FormScroll>
+      <Calendar position={position} days={days} onOpenJob={onOpenJob} />
+      {jobs.data && (
+        <Section title={text.hiring.stillOpen} hint={uncovered.length === 0 ? text.hiring.nothingOpen : null}>
+          {uncovered.map(({ job, next, open }) => (
+            <LinkRow
+              key={job.id}
+              title={`${formats.day(next.date)}, ${formats.time(next.at)}`}
+              detail={`${job.title} · ${describeAmount(open)}`}
+              onPress={() => onOpenJob(job.id)}
+            />
+          ))}
+        </Section>
+      )}
+    </FormScroll>
+  );
+}

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+
+import { AppText } from '@/components/primitives/AppText';
+import { Button } from '@/components/primitives/Button';
+import { Caption } from '@/components/primitives/Caption';
+import { Card } from '@/components/primitives/Card';
+import { Inline, Stack } from '@/components/primitives/Layout';
+import { Tag } from '@/components/primitives/Tag';
+import { SPACE } from '@/constants/tokens';
+import { useFormats } from '@/hooks/use-clock';
+import { text } from '@/localization';
+
+import { type CalendarDay, rowsOfDay } from '../calendar.logic';
+import { MARK_LOOKS } from './Marks';
+
+const ROWS_AT_ONCE = 30;
+
+export function DayList({ day, onOpenJob }: { day: CalendarDay; onOpenJob(jobId: string): void }) {
+  const formats = useFormats();
+  const [shown, setShown] = useState(ROWS_AT_ONCE);
+  const rows = rowsOfDay(day);
+  if (rows.length === 0) return <AppText color="quiet">{text.calendar.noClasses}</AppText>;
+  return (
+    <Stack gap="sm">
+      {rows.slice(0, shown).map(({ id, kind, jobId, title, detail, times, time, zone }) => (
+        <Card
+          key={id}
+          testID="day-entry"
+          onPress={jobId ? () => onOpenJob(jobId) : undefined}
+          style={{ gap: SPACE.xs, paddingVertical: SPACE.md }}
+        >
+          <Inline wrap style={{ justifyContent: 'space-between' }}>
+            <AppText kind="tag" color="quiet">
+              {[
+                times.map(({ at, minutes }) => formats.span(at, minutes)).join(', '),
+                formats.zoneNote(zone, time.start),
+              ]
+                .filter(Boolean)
+                .join(' · ')}
+            </AppText>
+            <Tag {...MARK_LOOKS[kind]} label={text.calendar.kinds[kind]} />
+          </Inline>
+          <Inline>
+            <Caption title={title} detail={detail} />
+          </Inline>
+        </Card>
+      ))}
+      {rows.length > shown && (
+        <Button
+          look="tinted"
+          label={text.common.more.available}
+          onPress={() => setShown(shown + ROWS_AT_ONCE)}
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,42 @@
+import { byStart, classesIn, spanOf } from '@/engine/classes';
+import { openClasses, openClassSet } from '@/engine/openings';
+import type { Booking } from '@/features/hiring/booking.logic';
+import type { Job } from '@/features/jobs/job.logic';
+import { type DateRange, datesIn } from '@/utils/dates';
+
+import { bookedEntries, type CalendarDay, entriesByDate, type Entry } from './calendar.logic';
+
+/** A studio's classes: who teaches each, and which are still open. */
+export function coverDays(jobs: Job[], bookings: Booking[], range: DateRange, now: number): CalendarDay[] {
+  const byDate = entriesByDate([
+    ...bookedEntries(bookings, range, 'instructorName'),
+    ...jobs.flatMap((job) =>
+      openClasses(job, now, range).map((time): Entry => ({
+        kind: 'uncovered',
+        time,
+        zone: job.zone,
+        jobId: job.id,
+        title: job.title,
+        detail: '',
+      })),
+    ),
+  ]);
+  return datesIn(range).map((date) => ({
+    date,
+    off: false,
+    zone: null,
+    windows: [],
+    entries: byDate[date] ?? [],
+  }));
+}
+
+/** Each job's next open class, the soonest first. */
+export const nextUncovered = (jobs: Job[], now: number) =>
+  jobs
+    .flatMap((job) => {
+      const open = openClassSet(job, now);
+      const { from } = spanOf(open);
+      const [next] = classesIn(open, job.zone, { from, to: from }).sort(byStart);
+      return next ? [{ job, next, open }] : [];
+    })
+    .sort((a, b) => byStart(a.next, b.next));
