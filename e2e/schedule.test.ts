@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { CITIES } from '@/dev/sample/people';
 import { weeklyAt } from '@/dev/sample/records';
-import { countClasses } from '@/engine/classes';
+import { countClasses } from '@/engine/class-sets';
 import { block, dayOfWeek, MONDAY, only } from '@/tests/support/dates';
 import { addHire, addInstructor, addJob, addStudio, readJob, stored, storedIn } from '@/tests/support/world';
 import { addDays, WEEKDAYS } from '@/utils/dates';

@@ -3,8 +3,9 @@ import { describe, expect, it } from 'vitest';
 
 import { addDays, weeksFrom } from '@/utils/dates';
 
-import { filterClasses, intersect, isSubset, subtract, union } from './class-sets';
+import { intersect, isSubset, normalize, subtract, union } from './class-sets';
 import { classesIn, type ClassSet } from './classes';
+import { filterClasses } from './filter-classes';
 
 const date = fc.nat(150).map((offset) => addDays('2027-01-04', offset));
 const anySet = fc.array(
@@ -42,7 +43,7 @@ describe('sets of classes', () => {
       fc.property(
         anySet,
         anySet,
-        (a, b) => void expect(union(subtract(a, b), intersect(a, b))).toEqual(union(a, [])),
+        (a, b) => void expect(union(subtract(a, b), intersect(a, b))).toEqual(normalize(a)),
       ),
     );
   });
@@ -50,7 +51,11 @@ describe('sets of classes', () => {
   it('keep just the classes that pass a test, open-ended ones included', () => {
     fc.assert(
       fc.property(anySet, date, (set, off) => {
-        const kept = filterClasses(set, 'UTC', off, (time) => time.date !== off);
+        const kept = filterClasses(set, 'UTC', Date.parse('2027-01-04'), {
+          changeDates: [off],
+          zones: [],
+          passes: (time) => time.date !== off,
+        });
         expect(listed(kept)).toEqual(listed(set).filter((one) => !one.startsWith(off)));
       }),
     );

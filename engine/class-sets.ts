@@ -1,108 +1,63 @@
-import { addDays, dateOfDay, dayNumber, earlier, later, OPEN_END, OPEN_START } from '@/utils/dates';
+import { dayNumber } from '@/utils/dates';
+import { intersectIntervals, type Interval, subtractIntervals } from '@/utils/intervals';
+import { groupBy } from '@/utils/lists';
+import { memo } from '@/utils/memo';
 
-import {
-  classesIn,
-  type ClassSet,
-  type ClassTime,
-  firstDayOn,
-  hasAnyClass,
-  type Series,
-  settledDate,
-  type Slot,
-  slotKey,
-} from './classes';
+import { type ClassSet, type ClassTime, hasAnyClass, type Slot, slotKey } from './classes';
+import { seriesOf, weeksOf } from './slot-weeks';
 
-/** A longer break starts a new series, so that exceptions never outgrow the classes. */
-const LONGEST_BREAK_DAYS = 8 * 7;
-
-/** 53 weeks hold every clock change of any pair of zones. */
-export const YEAR_DAYS = 53 * 7;
-
-function bySlot(set: ClassSet) {
-  const groups = new Map<string, Series[]>();
-  for (const series of set) {
-    const key = slotKey(series);
-    if (!groups.get(key)?.push(series)) groups.set(key, [series]);
-  }
-  return groups;
-}
-
-function daysOf(set: ClassSet, lastDate: string) {
-  const days = new Set<number>();
-  for (const series of set) {
-    const except = new Set(series.except);
-    const last = dayNumber(earlier(series.to ?? OPEN_END, lastDate));
-    for (let day = firstDayOn(series.day, series.from); day <= last; day += 7) {
-      if (!except.has(dateOfDay(day))) days.add(day);
-    }
-  }
-  return days;
-}
-
-function seriesOfDays({ day: weekday, at, minutes }: Slot, sortedDays: number[], endless: boolean) {
-  const set: ClassSet = [];
-  let current: Series | undefined;
-  let previous = -Infinity;
-  for (const day of sortedDays) {
-    if (current && day - previous <= LONGEST_BREAK_DAYS) {
-      for (let missed = previous + 7; missed < day; missed += 7) current.except.push(dateOfDay(missed));
-    } else {
-      set.push((current = { day: weekday, at, minutes, from: dateOfDay(day), to: null, except: [] }));
-    }
-    current.to = dateOfDay(day);
-    previous = day;
-  }
-  if (current && endless) current.to = null;
-  return set;
-}
-
-export const slotsOf = (classes: Slot[]): Slot[] =>
-  [...new Map(classes.map(({ day, at, minutes }) => [slotKey({ day, at, minutes }), { day, at, minutes }]))]
+/** Each slot once, in the order of the week. */
+export function slotsOf(classes: Slot[]): Slot[] {
+  const byKey = new Map(classes.map((slot) => [slotKey(slot), slot]));
+  return [...byKey]
     .sort(([a], [b]) => (a < b ? -1 : 1))
-    .map(([, slot]) => slot);
+    .map(([, { day, at, minutes }]) => ({ day, at, minutes }));
+}
+
+/** Makes a function that gives the weeks in which a set has a slot. */
+export function weeksBySlot(set: ClassSet) {
+  const seriesByKey = groupBy(set, slotKey);
+  const weeksByKey = memo((key: string) => weeksOf(seriesByKey.get(key) ?? []));
+  return (slot: Slot) => weeksByKey(slotKey(slot));
+}
+
+function combine(
+  a: ClassSet,
+  b: ClassSet,
+  operation: (a: Interval[], b: Interval[]) => Interval[],
+): ClassSet {
+  const weeksInA = weeksBySlot(a);
+  const weeksInB = weeksBySlot(b);
+  return slotsOf([...a, ...b]).flatMap((slot) => seriesOf(slot, operation(weeksInA(slot), weeksInB(slot))));
+}
 
 /** The same classes always come out as the same series, in the same order. */
-function combine(a: ClassSet, b: ClassSet, keep: (inA: boolean, inB: boolean) => boolean): ClassSet {
-  const [slotsOfA, slotsOfB] = [bySlot(a), bySlot(b)];
-  return slotsOf([...a, ...b]).flatMap((slot) => {
-    const [left, right] = [slotsOfA.get(slotKey(slot)) ?? [], slotsOfB.get(slotKey(slot)) ?? []];
-    // The first class after both have settled stands for all later ones.
-    const steadyDay = firstDayOn(slot.day, addDays(settledDate([...left, ...right]), 1));
-    const [inA, inB] = [daysOf(left, dateOfDay(steadyDay)), daysOf(right, dateOfDay(steadyDay))];
-    const days = [...new Set([...inA, ...inB])]
-      .filter((day) => keep(inA.has(day), inB.has(day)))
-      .sort((x, y) => x - y);
-    return seriesOfDays(slot, days, days.at(-1) === steadyDay);
-  });
-}
+export const normalize = (set: ClassSet) => combine(set, [], (weeks) => weeks);
 
-export const union = (a: ClassSet, b: ClassSet) => combine(a, b, (inA, inB) => inA || inB);
+export const union = (a: ClassSet, b: ClassSet) => normalize([...a, ...b]);
 
-export const intersect = (a: ClassSet, b: ClassSet) => combine(a, b, (inA, inB) => inA && inB);
+export const intersect = (a: ClassSet, b: ClassSet) => combine(a, b, intersectIntervals);
 
 export const subtract = (a: ClassSet, b: ClassSet) =>
-  b.length === 0 ? a.filter(hasAnyClass) : combine(a, b, (inA, inB) => inA && !inB);
+  b.length === 0 ? a.filter(hasAnyClass) : combine(a, b, subtractIntervals);
 
 export const isSubset = (part: ClassSet, whole: ClassSet) => subtract(part, whole).length === 0;
 
-/**
- * The classes that pass a test whose answers repeat weekly after `testSettles`, clock changes aside.
- * An open-ended slot stays open-ended only if it passes for a whole year from then.
- */
-export function filterClasses(
-  set: ClassSet,
-  zone: string,
-  testSettles: string,
-  passes: (time: ClassTime) => boolean,
-): ClassSet {
-  const settled = later(settledDate(set), testSettles);
-  const range = { from: OPEN_START, to: addDays(settled, YEAR_DAYS) };
-  const groups = bySlot(set);
-  return slotsOf(set).flatMap((slot) => {
-    const all = classesIn(groups.get(slotKey(slot)) ?? [], zone, range);
-    const kept = all.filter(passes);
-    const steady = (classes: ClassTime[]) => classes.filter(({ date }) => date > settled).length;
-    const days = kept.map(({ date }) => dayNumber(date)).sort((x, y) => x - y);
-    return seriesOfDays(slot, days, steady(all) > 0 && steady(kept) === steady(all));
-  });
+export const sameClasses = (a: ClassSet, b: ClassSet) => isSubset(a, b) && isSubset(b, a);
+
+/** Like `hasClass`, for asking one large set about many classes. */
+export function classLookup(set: ClassSet) {
+  const weeksIn = weeksBySlot(set);
+  return (time: ClassTime) => {
+    const day = dayNumber(time.date);
+    return weeksIn(time).some(({ start, end }) => start <= day && day < end);
+  };
+}
+
+/** Null when there is no last class. */
+export function countClasses(set: ClassSet) {
+  const days = slotsOf(set)
+    .flatMap(weeksBySlot(set))
+    .reduce((sum, { start, end }) => sum + end - start, 0);
+  return days === Infinity ? null : days / 7;
 }

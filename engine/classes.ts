@@ -4,13 +4,13 @@ import {
   type DateRange,
   dayNumber,
   earlier,
+  firstDayOn,
   later,
   MINUTE,
   minuteOfDay,
   OPEN_END,
   OPEN_START,
   sharedRange,
-  weekdayOfDay,
   weeksFrom,
 } from '@/utils/dates';
 import { clockIn, dateIn } from '@/utils/time-zones';
@@ -26,40 +26,35 @@ export type ClassTime = Slot & { date: string; start: number; end: number };
 
 export const slotKey = (slot: Slot) => `${slot.day} ${slot.at} ${slot.minutes}`;
 
-/** The first day number, on or after a date, that falls on a weekday. */
-export function firstDayOn(weekday: number, from: string) {
-  const day = dayNumber(from);
-  return day + ((weekday - weekdayOfDay(day) + 7) % 7);
+export function classOn(dayNumber: number, { day, at, minutes }: Slot, zone: string): ClassTime {
+  const start = clockIn(zone).instant(dayNumber, minuteOfDay(at));
+  return { day, at, minutes, date: dateOfDay(dayNumber), start, end: start + minutes * MINUTE };
 }
-
-export const byStart = (a: { start: number }, b: { start: number }) => a.start - b.start;
 
 /** The classes whose local date is in the range, series by series. */
 export function classesIn(set: ClassSet, zone: string, range: DateRange) {
-  const { instant } = clockIn(zone);
   const classes: ClassTime[] = [];
-  for (const { day: weekday, at, minutes, from, to, except } of set) {
-    const minute = minuteOfDay(at);
-    const last = dayNumber(earlier(to ?? OPEN_END, range.to));
-    for (let day = firstDayOn(weekday, later(from, range.from)); day <= last; day += 7) {
-      const date = dateOfDay(day);
-      if (except.includes(date)) continue;
-      const start = instant(day, minute);
-      classes.push({ day: weekday, at, minutes, date, start, end: start + minutes * MINUTE });
+  for (const series of set) {
+    const last = dayNumber(earlier(series.to ?? OPEN_END, range.to));
+    for (let day = firstDayOn(series.day, later(series.from, range.from)); day <= last; day += 7) {
+      const time = classOn(day, series, zone);
+      if (!series.except.includes(time.date)) classes.push(time);
     }
   }
   return classes;
 }
 
-export const hasClass = (set: ClassSet, slot: Slot, date: string) =>
+/** For a date that falls on the series' weekday. */
+export const runsOn = ({ from, to, except }: Series, date: string) =>
+  from <= date && date <= (to ?? OPEN_END) && !except.includes(date);
+
+export const hasClass = (set: ClassSet, time: ClassTime) =>
   set.some(
     (series) =>
-      series.day === slot.day &&
-      series.at === slot.at &&
-      series.minutes === slot.minutes &&
-      series.from <= date &&
-      date <= (series.to ?? OPEN_END) &&
-      !series.except.includes(date),
+      series.day === time.day &&
+      series.at === time.at &&
+      series.minutes === time.minutes &&
+      runsOn(series, time.date),
   );
 
 function firstDateOf(series: Series) {
@@ -100,13 +95,12 @@ export const COUNTED_WEEKS = 8;
 export const countedSpan = (set: ClassSet) =>
   isOpenEnded(set) ? weeksFrom(spanOf(set).from, COUNTED_WEEKS) : spanOf(set);
 
-/** Null when there is no last class. */
-export const countClasses = (set: ClassSet) =>
-  isOpenEnded(set) ? null : classesIn(set, 'UTC', spanOf(set)).length;
+/** Every date on which a series starts, ends or misses a class. */
+export const changeDatesOf = (set: ClassSet) =>
+  set.flatMap(({ from, to, except }) => [from, to ?? from, ...except]);
 
 /** After this date, every week of the set is the same. */
-export const settledDate = (set: ClassSet) =>
-  set.reduce((date, { from, to, except }) => except.reduce(later, later(date, to ?? from)), OPEN_START);
+export const settledDate = (set: ClassSet) => changeDatesOf(set).reduce(later, OPEN_START);
 
 export const setOfClass = ({ day, at, minutes, date }: ClassTime): ClassSet => [
   { day, at, minutes, from: date, to: date, except: [] },
@@ -114,7 +108,3 @@ export const setOfClass = ({ day, at, minutes, date }: ClassTime): ClassSet => [
 
 export const totalMinutes = (classes: { minutes: number }[]) =>
   classes.reduce((sum, { minutes }) => sum + minutes, 0);
-
-/** Whether two spans of time come closer than a gap, in milliseconds. With no gap, whether they overlap. */
-export const overlaps = (a: { start: number; end: number }, b: { start: number; end: number }, gap = 0) =>
-  a.start < b.end + gap && b.start < a.end + gap;

@@ -1,33 +1,22 @@
 import { DAY, dayNumber, MINUTE } from '@/utils/dates';
 import { distanceKm, type ZonedPoint } from '@/utils/geo';
+import { type Interval, joinIntervals, overlaps } from '@/utils/intervals';
 import { memo } from '@/utils/memo';
 import { clockIn } from '@/utils/time-zones';
 
-import { byStart, type ClassTime, overlaps } from './classes';
+import type { ClassTime } from './classes';
 import type { Schedule } from './schedule';
 
 /** A class gets the first of these that applies. */
 export const OBSTACLES = ['off', 'far', 'clash', 'travel', 'hours'] as const;
 export type Obstacle = (typeof OBSTACLES)[number];
-type Verdict = Obstacle | 'free';
+export type Verdict = Obstacle | 'free';
 
 /** Where a class is taught, and for whom. */
 export type Venue = ZonedPoint & { studioId: string };
 
-type Span = { start: number; end: number };
-
 /** Zones lie up to 26 hours apart, so one zone's date can meet another's from two days away. */
 const NEARBY_DAYS = [-2, -1, 0, 1, 2];
-
-function joinSpans(spans: Span[]) {
-  const joined: Span[] = [];
-  for (const { start, end } of spans.sort(byStart)) {
-    const last = joined.at(-1);
-    if (last && start <= last.end) last.end = Math.max(last.end, end);
-    else joined.push({ start, end });
-  }
-  return joined;
-}
 
 /** The one judge of fit, for the calendar, the job cards, the planner and the server. */
 export function createFit(schedule: Schedule) {
@@ -39,14 +28,14 @@ export function createFit(schedule: Schedule) {
     memo((date: string) => {
       const day = dayNumber(date);
       const midnight = clockIn(zone).instant(day, 0);
-      const reachable = (span: Span) => overlaps(span, { start: midnight, end: midnight + 2 * DAY }, gap);
+      const reachable = (span: Interval) => overlaps(span, { start: midnight, end: midnight + 2 * DAY }, gap);
       const days = NEARBY_DAYS.map((offset) => schedule.dayAt(day + offset));
       const { off, place } = schedule.dayAt(day);
       return {
         off,
         place,
         busy: days.flatMap(({ busy }) => busy).filter(reachable),
-        windows: joinSpans(days.flatMap(({ windows }) => windows).filter(reachable)),
+        windows: joinIntervals(days.flatMap(({ windows }) => windows).filter(reachable)),
       };
     }),
   );

@@ -5,7 +5,7 @@ import { availabilityRecord } from '@/dev/sample/records';
 import { block, MONDAY } from '@/tests/support/dates';
 import { weeksFrom } from '@/utils/dates';
 
-import { countClasses } from './classes';
+import { countClasses } from './class-sets';
 import { missedAfterChange } from './missed-classes';
 import { classSetOf } from './timetable';
 

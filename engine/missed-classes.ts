@@ -1,35 +1,34 @@
-import { later } from '@/utils/dates';
 import { distanceKm } from '@/utils/geo';
 
-import { filterClasses } from './class-sets';
 import { type ClassTime, upcoming } from './classes';
+import { filterClasses } from './filter-classes';
 import { createFit, type Venue } from './fit';
-import { type BookingTimes, createSchedule, type ScheduleAvailability } from './schedule';
+import { type BookingTimes, createSchedule, type Schedule, type ScheduleAvailability } from './schedule';
 
-type BookedAt = BookingTimes & Venue;
-
-function circumstances(availability: ScheduleAvailability, booking: BookedAt) {
-  const schedule = createSchedule(availability, []);
-  const judge = createFit(schedule)(booking);
-  const at = (time: ClassTime) => ({
+function circumstancesAt(venue: Venue, schedule: Schedule) {
+  const judge = createFit(schedule)(venue);
+  return (time: ClassTime) => ({
     off: schedule.on(time.date).off,
-    km: distanceKm(schedule.on(time.date).place, booking),
+    km: distanceKm(schedule.on(time.date).place, venue),
     clash: judge(time, ['off', 'far']) === 'clash',
   });
-  return { at, settledDate: schedule.settledDate };
 }
 
 /** The booked classes that a change newly puts in her time off, out of her reach, or under a class elsewhere. */
 export function missedAfterChange(
-  booking: BookedAt,
+  booking: BookingTimes & Venue,
   before: ScheduleAvailability,
   after: ScheduleAvailability,
   now: number,
 ) {
-  const [old, next] = [circumstances(before, booking), circumstances(after, booking)];
-  const future = upcoming(booking.classes, booking.zone, now);
-  return filterClasses(future, booking.zone, later(old.settledDate, next.settledDate), (time) => {
-    const [was, is] = [old.at(time), next.at(time)];
-    return (is.off && !was.off) || (is.clash && !was.clash) || is.km > Math.max(was.km, after.radiusKm);
+  const [oldSchedule, newSchedule] = [createSchedule(before, []), createSchedule(after, [])];
+  const [earlierAt, laterAt] = [circumstancesAt(booking, oldSchedule), circumstancesAt(booking, newSchedule)];
+  return filterClasses(upcoming(booking.classes, booking.zone, now), booking.zone, now, {
+    changeDates: [...oldSchedule.changeDates, ...newSchedule.changeDates],
+    zones: [...oldSchedule.zones, ...newSchedule.zones],
+    passes(time) {
+      const [was, is] = [earlierAt(time), laterAt(time)];
+      return (is.off && !was.off) || (is.clash && !was.clash) || is.km > Math.max(was.km, after.radiusKm);
+    },
   });
 }

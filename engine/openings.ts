@@ -26,7 +26,7 @@ export const openClasses = (job: Opening, now: number, range = countedRange(job,
 /** A class that passed with nobody booked can no longer be covered, so it counts on neither side. */
 export function coverOf(job: Opening, now: number) {
   const classes = classesIn(classSetOf(job), job.zone, countedRange(job, now));
-  const covered = classes.filter((time) => hasClass(job.taken, time, time.date)).length;
+  const covered = classes.filter((time) => hasClass(job.taken, time)).length;
   return { covered, total: covered + openClasses(job, now).length };
 }
 

@@ -3,17 +3,19 @@ import {
   type DateRange,
   dayNumber,
   inRange,
-  later,
   minuteOfDay,
   weekdayOfDay,
   weekOf,
 } from '@/utils/dates';
 import type { ZonedPoint } from '@/utils/geo';
+import { groupBy, unique } from '@/utils/lists';
 import { memo } from '@/utils/memo';
 import { clockIn } from '@/utils/time-zones';
 
-import { classesIn, type ClassSet, type ClassTime, settledDate, totalMinutes } from './classes';
+import { changeDatesOf, classOn, type ClassSet, type ClassTime, runsOn, totalMinutes } from './classes';
 import { classSetOf, type Dated } from './timetable';
+
+export type TimeWindow = { from: string; to: string };
 
 /** The part of her availability that decides fit. */
 export type ScheduleAvailability = {
@@ -28,64 +30,86 @@ export type ScheduleAvailability = {
   commitments: (Dated & { label: string })[];
 };
 
-export type TimeWindow = { from: string; to: string };
-
 /** Classes that she owes a studio: a booking or, for the planner, a pending offer. */
 export type BookingTimes = { studioId: string; zone: string; classes: ClassSet };
 
-/** A class that she teaches. Outside the app, it has no studio. */
-type BusyTime = ClassTime & { studioId: string | null };
+/** A class that she teaches. Outside the app, it has a label and no studio. */
+type BusyTime = ClassTime & { studioId: string | null; label: string };
+
+export const hasHours = ({ hours, overrides }: ScheduleAvailability) =>
+  hours.length > 0 || overrides.some(({ windows }) => windows.length > 0);
+
+export function whereaboutsOn(date: string, { home, timeOff, trips }: ScheduleAvailability) {
+  const trip = trips.find((range) => inRange(date, range));
+  return {
+    off: timeOff.some((range) => inRange(date, range)),
+    away: Boolean(trip),
+    place: trip?.place ?? home,
+  };
+}
+
+/** Her radius around home, and around each trip that is not over. */
+export function circlesOfReach({ home, trips, radiusKm }: ScheduleAvailability, today: string) {
+  const destinations = trips.filter((trip) => trip.to >= today).map((trip) => trip.place);
+  return [home, ...destinations].map((centre) => ({ centre, radiusKm }));
+}
+
+function busySeriesOf({ commitments, home }: ScheduleAvailability, bookings: BookingTimes[]) {
+  const outside = commitments.flatMap((commitment) =>
+    classSetOf(commitment).map((series) => ({
+      series,
+      zone: home.zone,
+      studioId: null,
+      label: commitment.label,
+    })),
+  );
+  const booked = bookings.flatMap(({ classes, zone, studioId }) =>
+    classes.map((series) => ({ series, zone, studioId, label: '' })),
+  );
+  return [...outside, ...booked];
+}
 
 /** Reads her availability and bookings date by date. Each date is worked out once, when first asked for. */
 export function createSchedule(availability: ScheduleAvailability, bookings: BookingTimes[]) {
+  const { home, hours, timeOff, trips } = availability;
   const overrides = new Map(availability.overrides.map(({ date, windows }) => [date, windows]));
-  const commitments = availability.commitments.map((commitment) => ({
-    label: commitment.label,
-    classes: classSetOf(commitment),
-  }));
+  const busySeries = busySeriesOf(availability, bookings);
+  const busyByWeekday = groupBy(busySeries, ({ series }) => series.day);
 
   const dayAt = memo((day: number) => {
-    const date = dateOfDay(day);
-    const only = { from: date, to: date };
-    const off = availability.timeOff.some((range) => inRange(date, range));
-    const trip = availability.trips.find((range) => inRange(date, range));
-    const place = trip?.place ?? availability.home;
+    const [date, weekday] = [dateOfDay(day), weekdayOfDay(day)];
+    const { off, away, place } = whereaboutsOn(date, availability);
+
     const { instant } = clockIn(place.zone);
-    const hours = off
-      ? []
-      : (overrides.get(date) ?? availability.hours.filter((window) => window.day === weekdayOfDay(day)));
-    const outside = (off || trip ? [] : commitments).flatMap(({ label, classes }) =>
-      classesIn(classes, availability.home.zone, only).map((time) => ({ ...time, label, studioId: null })),
-    );
-    const booked = bookings.flatMap(({ studioId, zone, classes }) =>
-      classesIn(classes, zone, only).map((time) => ({ ...time, studioId })),
-    );
-    const windows = hours.map(({ from, to }) => ({
+    const wanted = off ? [] : (overrides.get(date) ?? hours.filter((window) => window.day === weekday));
+    const windows = wanted.map(({ from, to }) => ({
       from,
       to,
       start: instant(day, minuteOfDay(from)),
       end: instant(day, minuteOfDay(to)),
     }));
-    const busy: BusyTime[] = [...outside, ...booked];
-    return { off, place, windows, outside, busy };
-  });
 
-  const lastDates = [
-    ...[...availability.timeOff, ...availability.trips].map((range) => range.to),
-    ...overrides.keys(),
-  ];
+    const busy: BusyTime[] = [];
+    for (const { series, zone, studioId, label } of busyByWeekday.get(weekday) ?? []) {
+      const paused = studioId === null && (off || away);
+      if (!paused && runsOn(series, date))
+        busy.push(Object.assign(classOn(day, series, zone), { studioId, label }));
+    }
+    return { off, place, windows, busy };
+  });
 
   return {
     availability,
     dayAt,
     on: (date: string) => dayAt(dayNumber(date)),
-    hasHours:
-      availability.hours.length > 0 || availability.overrides.some(({ windows }) => windows.length > 0),
-    /** After this date, all her weeks are the same. */
-    settledDate: lastDates.reduce(
-      later,
-      settledDate([...commitments, ...bookings].flatMap(({ classes }) => classes)),
-    ),
+    hasHours: hasHours(availability),
+    /** Between these dates all her weeks are the same, until the clocks change in one of `zones`. */
+    changeDates: unique([
+      ...[...timeOff, ...trips].flatMap(({ from, to }) => [from, to]),
+      ...overrides.keys(),
+      ...changeDatesOf(busySeries.map(({ series }) => series)),
+    ]),
+    zones: unique([home, ...trips.map(({ place }) => place), ...bookings].map(({ zone }) => zone)),
     /** What counts against her cap in a date's Monday-to-Sunday week. */
     minutesInWeekOf(date: string) {
       const monday = dayNumber(weekOf(date).from);
@@ -95,10 +119,3 @@ export function createSchedule(availability: ScheduleAvailability, bookings: Boo
 }
 
 export type Schedule = ReturnType<typeof createSchedule>;
-
-/** Her radius around home, and around each trip that is not over. */
-export const circlesOfReach = ({ home, trips, radiusKm }: ScheduleAvailability, today: string) =>
-  [home, ...trips.filter((trip) => trip.to >= today).map((trip) => trip.place)].map((centre) => ({
-    centre,
-    radiusKm,
-  }));

@@ -1,4 +1,4 @@
-import { type DateRange, minuteOfDay, OPEN_END, OPEN_START } from '@/utils/dates';
+import { type DateRange, minuteOfDay, OPEN_END, OPEN_START, weekdayOf } from '@/utils/dates';
 
 import type { ClassSet, Slot } from './classes';
 
@@ -26,7 +26,7 @@ export function classSetOf({ startDate, endDate, timetable }: Dated): ClassSet {
     minutes,
     from,
     to: endDate,
-    except: timetable.skip,
+    except: timetable.skip.filter((date) => weekdayOf(date) === day),
   }));
 }
 

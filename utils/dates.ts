@@ -5,6 +5,9 @@ import { memo } from './memo';
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
+/** A year, in whole weeks. */
+export const YEAR_DAYS = 53 * 7;
+export const MAX_YEARS_AHEAD = 5;
 export const DATE_FORMAT = 'YYYY-MM-DD';
 
 /** Monday is 1. */
@@ -65,3 +68,11 @@ export const minuteOfDay = memo((time: string) => Number(time.slice(0, 2)) * 60 
 
 export const timeOfMinute = (minute: number) =>
   [Math.floor(minute / 60), minute % 60].map((part) => String(part).padStart(2, '0')).join(':');
+
+/** The first day number, on or after a date, that falls on a weekday. */
+export function firstDayOn(weekday: number, from: string) {
+  const day = dayNumber(from);
+  return day + ((weekday - weekdayOfDay(day) + 7) % 7);
+}
+
+export const lastAllowedDate = (now: number) => dateOfDay(Math.floor(now / DAY) + MAX_YEARS_AHEAD * 366);

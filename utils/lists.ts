@@ -6,3 +6,16 @@ export const chunksOf = <Item>(items: Item[], size: number) =>
 export const uniqueById = <Item extends { id: string }>(items: Item[]) => [
   ...new Map(items.map((item) => [item.id, item])).values(),
 ];
+
+export const unique = <Item>(items: Item[]) => [...new Set(items)];
+
+export function groupBy<Item, Key>(items: Item[], keyOf: (item: Item) => Key) {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}

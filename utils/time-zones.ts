@@ -37,3 +37,8 @@ export const clockIn = memo((name: string) => {
 
 export const dateIn = (zone: string, instant: number) =>
   dateOfDay(Math.floor(clockIn(zone).wall(instant) / DAY));
+
+/** The day numbers, in UTC, on which a zone's clocks change. */
+export const clockChangeDays = memo((name: string) =>
+  (moment.tz.zone(name)?.untils ?? []).filter(Number.isFinite).map((instant) => Math.floor(instant / DAY)),
+);

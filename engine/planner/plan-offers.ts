@@ -1,15 +1,8 @@
-import { addDays, dayNumber, OPEN_START } from '@/utils/dates';
+import { addDays, dayNumber, OPEN_START, YEAR_DAYS } from '@/utils/dates';
+import { byStart } from '@/utils/intervals';
 
-import { subtract, YEAR_DAYS } from '../class-sets';
-import {
-  byStart,
-  classesIn,
-  type ClassSet,
-  type ClassTime,
-  setOfClass,
-  slotKey,
-  totalMinutes,
-} from '../classes';
+import { subtract } from '../class-sets';
+import { classesIn, type ClassSet, type ClassTime, setOfClass, slotKey, totalMinutes } from '../classes';
 import { openClassSet, type Opening } from '../openings';
 import { collide, type PlanSetting, roomUnderCap, type Run, weekNumber } from './runs';
 

@@ -1,8 +1,9 @@
 import { type DateRange, dayNumber, MINUTE, weekOf } from '@/utils/dates';
 import { distanceKm } from '@/utils/geo';
+import { byStart, overlaps } from '@/utils/intervals';
 import { memo } from '@/utils/memo';
 
-import { byStart, type ClassTime, overlaps, totalMinutes } from '../classes';
+import { type ClassTime, totalMinutes } from '../classes';
 import type { Fit } from '../fit';
 import { openClasses, type Opening } from '../openings';
 import type { Schedule } from '../schedule';

@@ -1,5 +1,5 @@
-import { slotsOf, union } from '@/engine/class-sets';
-import { type ClassSet, countClasses, type Slot, spanOf } from '@/engine/classes';
+import { countClasses, normalize, slotsOf } from '@/engine/class-sets';
+import { type ClassSet, type Slot, spanOf } from '@/engine/classes';
 import type { Dated } from '@/engine/timetable';
 import { text } from '@/localization';
 import type { Formats } from '@/utils/date-formats';
@@ -34,7 +34,7 @@ export function describeAmount(set: ClassSet) {
 
 /** The weekly times, over a line that runs from the first class to the last. */
 export function describeClasses(set: ClassSet, formats: Formats) {
-  const { from, to } = spanOf(union(set, []));
+  const { from, to } = spanOf(normalize(set));
   const dates = describeDates({ startDate: from, endDate: to === OPEN_END ? null : to }, formats);
   return `${describeSlots(set, formats)}\n${dates}`;
 }

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { CITIES } from '@/dev/sample/people';
 import { sampleJobForm, weeklyAt } from '@/dev/sample/records';
-import { union } from '@/engine/class-sets';
+import { normalize, union } from '@/engine/class-sets';
 import { within } from '@/engine/classes';
 import { coverOf, isCovered } from '@/engine/openings';
 import { classSetOf } from '@/engine/timetable';
@@ -58,6 +58,6 @@ describe('a job’s life', () => {
     const job = parsedJob('closed', block([2, 4], ['18:00']));
     const released = [1, 3].flatMap((week) => within(classSetOf(job), only(dayOfWeek(week, 2))));
     const cover = newJobSchema.parse(coverJobFor(job, released));
-    expect(union(classSetOf(cover), [])).toEqual(union(released, []));
+    expect(union(classSetOf(cover), [])).toEqual(normalize(released));
   });
 });

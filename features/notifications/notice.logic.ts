@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { countClasses } from '@/engine/classes';
+import { countClasses } from '@/engine/class-sets';
 import { stageSchema } from '@/features/hiring/application.logic';
 import { classSetSchema } from '@/features/jobs/class-set.logic';
 import { text } from '@/localization';

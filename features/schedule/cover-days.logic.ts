@@ -1,8 +1,9 @@
-import { byStart, classesIn, spanOf } from '@/engine/classes';
+import { classesIn, spanOf } from '@/engine/classes';
 import { openClasses, openClassSet } from '@/engine/openings';
 import type { Booking } from '@/features/hiring/booking.logic';
 import type { Job } from '@/features/jobs/job.logic';
 import { type DateRange, datesIn } from '@/utils/dates';
+import { byStart } from '@/utils/intervals';
 
 import { bookedEntries, type CalendarDay, entriesByDate, type Entry } from './calendar.logic';
 

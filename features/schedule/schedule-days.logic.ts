@@ -46,7 +46,7 @@ export function scheduleDays(
     const offer = application ? standingOffer(application, job, now) : [];
     const judge = fit(job);
     const kindOf = (time: ClassTime) => {
-      if (hasClass(offer, time, time.date)) return 'offered';
+      if (hasClass(offer, time)) return 'offered';
       if (invited.has(job.id)) return 'invited';
       return judge(time) === 'free' ? 'opening' : null;
     };
@@ -62,7 +62,8 @@ export function scheduleDays(
   const byDate = entriesByDate([
     ...bookedEntries(bookings, range, 'studioName'),
     ...dates
-      .flatMap((date) => schedule.on(date).outside)
+      .flatMap((date) => schedule.on(date).busy)
+      .filter(({ studioId }) => studioId === null)
       .map((time): Entry => ({
         kind: 'outside',
         time,

@@ -3,8 +3,8 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { clearDatabase } from '@/dev/local/emulator-data';
 import { CITIES } from '@/dev/sample/people';
 import { availabilityRecord, weeklyAt } from '@/dev/sample/records';
-import { subtract } from '@/engine/class-sets';
-import { countClasses, within } from '@/engine/classes';
+import { countClasses, subtract } from '@/engine/class-sets';
+import { within } from '@/engine/classes';
 import { conflictsIn } from '@/engine/offers';
 import { coverOf } from '@/engine/openings';
 import { createSchedule } from '@/engine/schedule';
@@ -110,7 +110,7 @@ describe('hiring', () => {
     await setAvailability(maya, changes);
     await db
       .doc(acceptedConflictsPath(maya.id, job.id))
-      .set(conflictsIn(classSetOf(job), job, createSchedule(availabilityRecord(changes), [])));
+      .set(conflictsIn(classSetOf(job), job, createSchedule(availabilityRecord(changes), []), Date.now()));
     expect(await hireInto(job, maya)).toEqual({ outcome: 'hired' });
   });
 

@@ -1,13 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { byStart, classesIn, totalMinutes } from '@/engine/classes';
+import { classesIn, totalMinutes } from '@/engine/classes';
 import { planInSteps } from '@/engine/planner/plan';
 import { offersFromPlan } from '@/engine/planner/plan-offers';
 import { collide, roomUnderCap, weekNumber } from '@/engine/planner/runs';
 import { answerPlan, caseSchema, openingsOf, settingOf } from '@/scripts/cases/answers';
 import { weeksFrom } from '@/utils/dates';
 import { runAtOnce, runInSlices } from '@/utils/generators';
+import { byStart } from '@/utils/intervals';
 
 import cases from '../cases/plan.json';
 import { anyCase } from './schedule-arbitraries';

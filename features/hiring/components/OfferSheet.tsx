@@ -50,10 +50,12 @@ export function OfferSheet({
   const standing = application && !application.offerLapsed ? application.offer : null;
 
   const open = useMemo(() => openClassSet(job, now), [job, now]);
-  const free = useMemo(() => freeClasses(open, job, schedule), [open, job, schedule]);
+  const free = useMemo(() => freeClasses(open, job, schedule, now), [open, job, schedule, now]);
   const judge = useMemo(() => createFit(schedule)(job), [schedule, job]);
   const [ticked, setTicked] = useState(() =>
-    application ? stillPossible(intersect(application.offer, open), job, schedule, acceptedConflicts) : free,
+    application
+      ? stillPossible(intersect(application.offer, open), job, schedule, acceptedConflicts, now)
+      : free,
   );
   const form = useSchemaForm({ note: '' });
 
@@ -63,7 +65,7 @@ export function OfferSheet({
     // Classes that are no longer open, her booked ones among them, stay in the offer.
     const proposal = {
       offer: union(ticked, subtract(standing ?? [], open)),
-      acceptedConflicts: conflictsIn(ticked, job, schedule),
+      acceptedConflicts: conflictsIn(ticked, job, schedule, now),
     };
     if (application) await amendOffer(application, proposal);
     else if (!(await applyTo(job, userId, { ...proposal, ...written }))) throw new Refusal('alreadyApplied');

@@ -8,7 +8,6 @@ import { Inline, Stack } from '@/components/primitives/Layout';
 import { SPACE } from '@/constants/tokens';
 import { subtract, union } from '@/engine/class-sets';
 import {
-  byStart,
   classesIn,
   type ClassSet,
   type ClassTime,
@@ -21,6 +20,7 @@ import { useFormats } from '@/hooks/use-clock';
 import type { FieldProps } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 import { addDays, earlier } from '@/utils/dates';
+import { byStart } from '@/utils/intervals';
 
 import { describeAmount } from '../class-labels.logic';
 
@@ -61,7 +61,7 @@ export function ClassPicker({ available, zone, value, onChange, suggested = avai
   }
 
   function classChip(time: ClassTime) {
-    const ticked = hasClass(value, time, time.date);
+    const ticked = hasClass(value, time);
     const label = [formats.time(time.at), noteOf?.(time)].filter(Boolean).join(' · ');
     return (
       <Chip

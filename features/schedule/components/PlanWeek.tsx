@@ -2,11 +2,11 @@ import { useState } from 'react';
 
 import { Sheet } from '@/components/patterns/Sheet';
 import { Stack } from '@/components/primitives/Layout';
-import { byStart } from '@/engine/classes';
 import { fullestWeek, type Run } from '@/engine/planner/runs';
 import type { Job } from '@/features/jobs/job.logic';
 import { useFormats, useNow } from '@/hooks/use-clock';
 import { addDays, type DateRange, earlier, weekOf } from '@/utils/dates';
+import { byStart } from '@/utils/intervals';
 
 import { entriesByDate, type Entry } from '../calendar.logic';
 import { scheduleDays } from '../schedule-days.logic';

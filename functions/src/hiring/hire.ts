@@ -1,4 +1,4 @@
-import { isSubset, union } from '@/engine/class-sets';
+import { isSubset, normalize, union } from '@/engine/class-sets';
 import { hireCall } from '@/features/hiring/hiring.logic';
 import { resumeSchema } from '@/features/profiles/resume.logic';
 import { Refusal } from '@/services/failure.logic';
@@ -22,7 +22,7 @@ export const hire = handler(hireCall, ['studio'], (input, caller) =>
     if (application.stage === 'withdrawn') throw new Refusal('withdrawn');
     if (!allowed) throw new Refusal('personUnavailable');
 
-    const classes = union(input.classes, []);
+    const classes = normalize(input.classes);
     const alreadyHired = application.stage === 'hired';
     if (alreadyHired && isSubset(classes, booked)) return { outcome: 'unchanged' as const };
 
