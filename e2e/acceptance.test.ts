@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
+import { readJob } from '@/dev/sample/documents';
 import { CITIES, SAMPLE_PASSWORD } from '@/dev/sample/people';
 import { CLOSED } from '@/features/jobs/job.logic';
-import { unreadPath } from '@/features/messaging/unread.logic';
 import { dayOfWeek, MONDAY } from '@/tests/support/dates';
 import {
   addApplication,
@@ -12,7 +12,6 @@ import {
   addStudio,
   freshId,
   pushesTo,
-  readJob,
   stored,
   storedIn,
 } from '@/tests/support/world';
@@ -107,7 +106,7 @@ test('acceptance 7: Clear all badges clears the threads, the tab and the icon', 
   await expect(badges).toHaveCount(0);
   await expect(phone.page.getByTestId('tab-Messages')).toHaveAccessibleName('Messages');
   await iconBadge(phone).toBe(0);
-  await expect.poll(async () => (await stored(unreadPath(maya.id)))?.threads).toEqual({});
+  await expect.poll(async () => (await stored(`users/${maya.id}/state/unread`))?.threads).toEqual({});
 });
 
 test('acceptance 8: a message sent offline waits, then goes exactly once', async ({ openPhone }) => {

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { getAuth } from 'firebase-admin/auth';
 
 import { SAMPLE_PASSWORD } from '@/dev/sample/people';
-import { JPEG_PREFIX } from '@/features/profiles/photo.logic';
+import { JPEG_PREFIX } from '@/features/profiles/photo.collection';
 import { addInstructor, addMessage, addStudio, pushesTo, stored, storedIn } from '@/tests/support/world';
 
 import { test } from './support/fixtures';

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { withoutTriggers } from '@/dev/local/emulator-data';
+import { readJob } from '@/dev/sample/documents';
 import { CLOSED } from '@/features/jobs/job.logic';
 import { db } from '@/functions/src/database';
 import { block, dayOfWeek, MONDAY } from '@/tests/support/dates';
@@ -12,7 +13,6 @@ import {
   addStudio,
   freshId,
   noticesOf,
-  readJob,
   storedIn,
 } from '@/tests/support/world';
 

@@ -1,10 +1,11 @@
 import { expect } from '@playwright/test';
 
+import { readJob } from '@/dev/sample/documents';
 import { CITIES } from '@/dev/sample/people';
 import { weeklyAt } from '@/dev/sample/records';
 import { countClasses } from '@/engine/class-sets';
 import { block, dayOfWeek, MONDAY, only } from '@/tests/support/dates';
-import { addHire, addInstructor, addJob, addStudio, readJob, stored, storedIn } from '@/tests/support/world';
+import { addHire, addInstructor, addJob, addStudio, stored, storedIn } from '@/tests/support/world';
 import { addDays, WEEKDAYS } from '@/utils/dates';
 import { dateIn } from '@/utils/time-zones';
 

@@ -3,7 +3,7 @@ import { overlaps } from '@/utils/intervals';
 import { memo } from '@/utils/memo';
 
 import { classLookup, intersect } from './class-sets';
-import { changeDatesOf, classesIn, type ClassSet, type ClassTime } from './classes';
+import { changeDatesOf, classesIn, slotKey, type ClassSet, type ClassTime } from './classes';
 import { filterClasses } from './filter-classes';
 import { createFit, type Obstacle, type Venue, type Verdict } from './fit';
 import { openClassSet, type Opening } from './openings';

@@ -1,7 +1,7 @@
-import type { Apparatus, JobType } from '@/constants/teaching';
+import type { Apparatus } from '@/constants/teaching';
 
-export type Skills = { apparatus: Apparatus[]; jobTypesWanted: JobType[] };
-export type Needs = { apparatus: Apparatus[]; type: JobType };
+export type Skills = { apparatus: Apparatus[]; jobTypesWanted: string[] };
+export type Needs = { apparatus: Apparatus[]; type: string };
 
 export const missingApparatus = (job: Needs, instructor: Skills) =>
   job.apparatus.filter((piece) => !instructor.apparatus.includes(piece));

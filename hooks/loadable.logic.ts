@@ -1,19 +1,7 @@
-import { Refusal } from '@/services/failure.logic';
-
 export type Loadable<Data> =
   | { status: 'loading'; data?: undefined }
   | { status: 'failed'; data?: undefined; error: unknown; retry(): void }
   | { status: 'ready'; data: Data };
-
-type QueryResult<Data> = { data: Data | undefined; error: unknown; fetchStatus: string; refetch(): unknown };
-
-/** What the device already holds wins over a failed refresh. */
-export function loadableOf<Data>({ data, error, fetchStatus, refetch }: QueryResult<Data>): Loadable<Data> {
-  if (data !== undefined) return { status: 'ready', data };
-  const retry = () => void refetch();
-  if (fetchStatus === 'paused') return { status: 'failed', error: new Refusal('offline'), retry };
-  return error && fetchStatus === 'idle' ? { status: 'failed', error, retry } : { status: 'loading' };
-}
 
 export function allLoaded<const Parts extends unknown[]>(
   ...parts: { [Index in keyof Parts]: Loadable<Parts[Index]> }
@@ -30,6 +18,8 @@ export const mapLoaded = <From, To>(loadable: Loadable<From>, convert: (data: Fr
 export type PagedList<Item> = Loadable<Item[]> & {
   /** `stalled` means that the last read found too little, so the next one waits to be asked for. */
   more: 'none' | 'available' | 'loading' | 'stalled' | 'failed';
+  /** How many entries this build could not read. */
+  unreadable?: number;
   loadMore(): void;
   refresh?(): Promise<unknown>;
 };

@@ -2,29 +2,40 @@ import { hashKey } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { createAccountStore } from '@/services/account-storage';
+import { useDrafts } from '@/services/drafts-store';
+import { applyEdit, changesAnything, editBetween, type Edit, type Mergers } from '@/utils/edits';
 
 import { useSchemaForm } from './use-schema-form';
 
-export const useDrafts = createAccountStore<Record<string, FieldValues | undefined>>('drafts', {});
+/**
+ * A form whose unsaved changes stay on the device until they are saved or discarded. Only the changes are
+ * kept, so every other field follows what is saved, from this phone or another.
+ */
+export function useDraftForm<Values extends FieldValues>(
+  key: string,
+  saved: Values,
+  mergers?: Mergers<NoInfer<Values>>,
+) {
+  const storedDraft = () => useDrafts.getState()[key] as Edit<Values> | undefined;
+  const [restored, setRestored] = useState(() => storedDraft() !== undefined);
 
-/** A form whose unsaved edits stay on the device until they are saved or discarded. */
-export function useDraftForm<Values extends FieldValues>(key: string, saved: Values) {
-  const savedHash = hashKey([saved]);
-  const [restored, setRestored] = useState(() => useDrafts.getState()[key]);
-  const form = useSchemaForm<Values>({ ...saved, ...restored }, (values) =>
-    useDrafts.setState({ [key]: hashKey([values]) === savedHash ? undefined : values }),
-  );
+  function savedWithDraft() {
+    const draft = storedDraft();
+    return draft ? applyEdit(saved, draft, mergers) : saved;
+  }
 
-  // A form may open on the device's old copy. Saving that would undo the newer one.
-  const followSaved = useEffectEvent(() => {
-    if (!useDrafts.getState()[key]) form.reset(saved);
+  const form = useSchemaForm<Values>(savedWithDraft(), (values) => {
+    const draft = editBetween(saved, values);
+    useDrafts.setState({ [key]: changesAnything(draft) ? draft : undefined });
   });
+
+  const savedHash = hashKey([saved]);
+  const followSaved = useEffectEvent(() => form.reset(savedWithDraft()));
   useEffect(() => followSaved(), [savedHash]);
 
   function forgetDraft() {
     useDrafts.setState({ [key]: undefined });
-    setRestored(undefined);
+    setRestored(false);
   }
 
   function discard() {
@@ -34,11 +45,11 @@ export function useDraftForm<Values extends FieldValues>(key: string, saved: Val
 
   /** Call before saving. The function it returns forgets the draft, unless more was typed meanwhile. */
   function markDraft() {
-    const marked = useDrafts.getState()[key];
+    const marked = storedDraft();
     return () => {
-      if (useDrafts.getState()[key] === marked) forgetDraft();
+      if (storedDraft() === marked) forgetDraft();
     };
   }
 
-  return { ...form, restored: restored !== undefined, markDraft, discard };
+  return { ...form, restored, markDraft, discard };
 }

@@ -1,56 +1,47 @@
-import { hashKey, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
-import { z } from 'zod';
+import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
-import { liveQuery, queryClient } from '@/services/query-cache';
+import type { DocumentSpec } from '@/services/collection.logic';
+import { failureReason } from '@/services/failure.logic';
+import { liveQuery } from '@/services/live-query';
 import type { QuerySpec } from '@/services/query.logic';
-import { documentSubscription, listSubscription, type Subscription } from '@/services/subscriptions';
+import { documentSubscription, listSubscription, type ListResult } from '@/services/subscriptions';
 
-import { allLoaded, type Loadable, loadableOf, mapLoaded, type PagedList } from './loadable.logic';
+import { allLoaded, mapLoaded, type Loadable } from './loadable.logic';
+import { loadableOf } from './query-result';
 
 const NOTHING = { status: 'ready', data: null } as const;
 
 const onlyResult = <Value>([result]: UseQueryResult<Value>[]) =>
   result ? loadableOf<Value>(result) : NOTHING;
 
-/** With no path there is nothing to read, and the answer is null. */
-export const useLiveDocument = <Item>(path: string | null, schema: z.ZodType<Item>): Loadable<Item | null> =>
+/** With no document named there is nothing to read, and the answer is null. */
+export const useLiveDocument = <Item>(spec: DocumentSpec<Item> | null): Loadable<Item | null> =>
   useQueries({
-    queries: (path ? [path] : []).map((one) => liveQuery(documentSubscription(one, schema))),
+    queries: (spec ? [spec] : []).map((one) => liveQuery(documentSubscription(one))),
     combine: onlyResult<Item | null>,
   });
 
-const joinResults = <Item>(results: UseQueryResult<(Item | null)[] | Item | null>[]) =>
-  mapLoaded(
-    allLoaded(...results.map(loadableOf)),
-    (values) => values.flat().filter((item) => item !== null) as Item[],
-  );
+function joinDocuments<Item>(results: UseQueryResult<Item | null>[]) {
+  const readable = results.filter(({ error }) => failureReason(error) !== 'unreadable');
+  return mapLoaded(allLoaded(...readable.map(loadableOf)), (items) => items.filter((item) => item !== null));
+}
 
-/** Everything that several lists or documents hold, as one list. */
-export const useLiveItems = <Item>(
-  subscriptions: Subscription<(Item | null)[] | Item | null>[],
-): Loadable<Item[]> => useQueries({ queries: subscriptions.map(liveQuery), combine: joinResults<Item> });
+/** Those of several documents that exist and can be read. */
+export const useLiveDocuments = <Item>(specs: DocumentSpec<Item>[]): Loadable<Item[]> =>
+  useQueries({
+    queries: specs.map((spec) => liveQuery(documentSubscription(spec))),
+    combine: joinDocuments<Item>,
+  });
 
-/** A live list that doubles its length for each further page, so that reading it all costs at most twice its size. */
-export function useLiveList<Item>(spec: QuerySpec, schema: z.ZodType<Item>): PagedList<Item> {
-  const identity = hashKey([spec]);
-  const [grown, setGrown] = useState({ identity, limit: spec.limit });
-  const limit = grown.identity === identity ? grown.limit : spec.limit;
-  const feedOf = (length: number) => listSubscription({ ...spec, limit: length }, schema);
+const allResults = <Item>(results: UseQueryResult<ListResult<Item>>[]) =>
+  allLoaded(...results.map(loadableOf));
 
-  const current = loadableOf(useQuery(liveQuery(feedOf(limit))));
-  const shorter =
-    limit > spec.limit ? queryClient.getQueryData<(Item | null)[]>(feedOf(limit / 2).key) : undefined;
-  const present = (items: (Item | null)[]) => items.filter((item) => item !== null);
+export const useLiveQueries = <Item>(specs: QuerySpec<Item>[]): Loadable<ListResult<Item>[]> =>
+  useQueries({ queries: specs.map((spec) => liveQuery(listSubscription(spec))), combine: allResults<Item> });
 
-  if (shorter && current.status === 'failed')
-    return { status: 'ready', data: present(shorter), more: 'failed', loadMore: current.retry };
-  const loadMore = () => setGrown({ identity, limit: limit * 2 });
-  if (shorter && current.status === 'loading')
-    return { status: 'ready', data: present(shorter), more: 'loading', loadMore };
-  return {
-    ...mapLoaded(current, present),
-    more: current.data?.length === limit ? 'available' : 'none',
-    loadMore,
-  };
+/** For a query whose limit is high enough to need no paging. */
+export function useLiveItems<Item>(spec: QuerySpec<Item>): Loadable<Item[]> {
+  const results = useLiveQueries([spec]);
+  return useMemo(() => mapLoaded(results, (lists) => lists.flatMap(({ items }) => items)), [results]);
 }

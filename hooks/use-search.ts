@@ -1,50 +1,59 @@
-import { useIsFocused } from '@react-navigation/native';
-import { type InfiniteData, skipToken, useInfiniteQuery } from '@tanstack/react-query';
+import { hashKey } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
-import { requireConnection } from '@/services/connectivity';
-import { listRows, parseRow } from '@/services/documents';
-import { queryClient } from '@/services/query-cache';
-import { type Cursor, type Page, PAGE_SIZE, type Search, searchPage } from '@/services/query.logic';
-import { uniqueById } from '@/utils/lists';
+import { firstGoal, nextGoal, nextLimit, type Search } from '@/services/search.logic';
+import { listSubscription } from '@/services/subscriptions';
 
-import { loadableOf, mapLoaded, type PagedList } from './loadable.logic';
+import { mapLoaded, type PagedList } from './loadable.logic';
+import { useGrowingList } from './use-live-list';
 
-/** Coming back to a list refreshes it, but a longer list costs more to read, so it stays fresh for longer. */
-const FRESH_PER_ITEM = 3000;
-
-/** Pages through a search. `key` must name everything that decides its results. */
-export function useSearch<Item extends { id: string }>(
+/** A live search, which reads on until it has a page of matches. `key` must name everything that decides them. */
+export function useSearch<Item>(
   key: unknown[],
-  search: (() => Search<Item>) | null,
+  createSearch: () => Search<Item>,
+  ready: boolean,
 ): PagedList<Item> {
-  const queryKey = ['search', ...key];
-  const result = useInfiniteQuery({
-    queryKey,
-    queryFn: search ? ({ pageParam }) => searchPage(listRows, parseRow, search(), pageParam) : skipToken,
-    initialPageParam: null as Cursor | null,
-    getNextPageParam: (page: Page<Item>) => page.next,
+  const identity = hashKey([key, ready]);
 
-    enabled: useIsFocused(),
-    staleTime: ({ state }) => (state.data?.pages.flatMap((page) => page.items).length ?? 0) * FRESH_PER_ITEM,
-  });
-
-  function more() {
-    if (result.isFetchingNextPage) return 'loading';
-    if (result.isFetchNextPageError) return 'failed';
-    if (!result.hasNextPage || result.isPaused) return 'none';
-    return (result.data?.pages.at(-1)?.items.length ?? 0) < PAGE_SIZE ? 'stalled' : 'available';
+  function start() {
+    const search = createSearch();
+    return { identity, search, goal: firstGoal(search) };
   }
 
-  async function refresh() {
-    requireConnection();
-    queryClient.setQueryData<InfiniteData<Page<Item>>>(
-      queryKey,
-      (data) => data && { pages: data.pages.slice(0, 1), pageParams: [null] },
-    );
-    await result.refetch({ throwOnError: true });
+  const [latest, setLatest] = useState(start);
+  const current = latest.identity === identity ? latest : start();
+  if (current !== latest) setLatest(current);
+  const { search, goal } = current;
+
+  const subscription = { ...listSubscription(search.query), key: ['search', identity] };
+  const { loaded, more, growTo, refresh } = useGrowingList(subscription, ready);
+  const read = loaded.data;
+  const matches = useMemo(() => read?.items.filter(search.keep) ?? [], [read, search]);
+
+  const neededLimit = read && more === 'available' ? nextLimit(goal, read, matches.length) : null;
+  const readOn = useEffectEvent(growTo);
+  useEffect(() => {
+    if (neededLimit) readOn(neededLimit);
+  }, [neededLimit, identity]);
+
+  function loadMore() {
+    if (!read) return;
+    const further = nextGoal(search, read.limit, matches.length);
+    setLatest({ ...current, goal: further });
+    growTo(nextLimit(further, read, matches.length) ?? read.limit);
   }
 
-  // An item that moved between two reads can be on two pages.
-  const list = mapLoaded(loadableOf(result), ({ pages }) => uniqueById(pages.flatMap((page) => page.items)));
-  return { ...list, more: more(), loadMore: () => void result.fetchNextPage(), refresh };
+  function moreMatches() {
+    if (more !== 'available') return more;
+    if (neededLimit) return 'loading';
+    return matches.length < goal.matches ? 'stalled' : 'available';
+  }
+
+  return {
+    ...mapLoaded(loaded, () => matches),
+    unreadable: read?.unreadable,
+    more: moreMatches(),
+    loadMore,
+    refresh,
+  };
 }

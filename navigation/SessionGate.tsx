@@ -7,8 +7,10 @@ import { Button } from '@/components/primitives/Button';
 import { signOutAndWipe } from '@/features/account/account-source';
 import { useSession } from '@/features/account/session-store';
 import { useStoredUser } from '@/features/account/use-account';
+import { useUpdateNeeded } from '@/features/account/use-update-needed';
 import { text } from '@/localization';
 import { RoleChoiceScreen } from '@/screens/auth/RoleChoiceScreen';
+import { UpdateScreen } from '@/screens/shared/UpdateScreen';
 import { reportProblem } from '@/services/crash-reports';
 
 import { SignedIn } from './SignedIn';
@@ -20,6 +22,7 @@ const PROFILE_EDITORS = { instructor: 'ResumeEditor', studio: 'StudioEditor' } a
 
 function AccountGate({ userId }: { userId: string }) {
   const user = useStoredUser(userId);
+  const update = useUpdateNeeded();
   const [isNew, setNew] = useState(false);
   if (user.data === null && !isNew) setNew(true);
 
@@ -29,6 +32,8 @@ function AccountGate({ userId }: { userId: string }) {
   useEffect(() => {
     if (deleted) void leaveDeletedAccount();
   }, [deleted]);
+
+  if (update) return <UpdateScreen userId={userId} url={update.url} />;
 
   if (user.data === null) {
     return (

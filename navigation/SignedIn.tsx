@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 
-import { type Account, AccountContext, useAccount } from '@/features/account/use-account';
+import { AccountContext, useAccount, type Account } from '@/features/account/use-account';
 import { useAvailabilitySync } from '@/features/availability/use-availability';
 import { useMessageSync } from '@/features/messaging/use-message-sync';
 import { usePushRegistration } from '@/features/notifications/use-push';
 import { useMyStudio } from '@/features/profiles/use-studios';
+import { useVisibilitySync } from '@/features/profiles/use-visibility';
 import { usePurchaseSync } from '@/features/purchases/use-purchases';
 import { useHiddenUsers } from '@/features/safety/use-blocks';
 import { AvailabilityScreen } from '@/screens/instructor/AvailabilityScreen';
@@ -28,6 +29,7 @@ import { GuardedStack, RouteStack } from './stack';
 
 function InstructorSync() {
   useAvailabilitySync();
+  useVisibilitySync();
   return null;
 }
 

@@ -1,9 +1,9 @@
-import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { ClassSet } from '@/engine/classes';
 import type { Role } from '@/features/account/account.logic';
-import type { Job } from '@/features/jobs/job.logic';
+import type { Job } from '@/features/jobs/job.collection';
 import type { PushTarget } from '@/features/notifications/notice.logic';
 
 export type TabRoutes = Record<

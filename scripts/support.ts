@@ -8,6 +8,8 @@ const USAGE = `Usage: npm run support -- --project ID COMMAND
   role EMAIL instructor|studio   Change a role, erasing the old role's profile
   take-down-job JOB_ID           Close a job, blank its text and release its classes
   take-down-account USER_ID      Disable a sign-in and erase its account
+  migrate                        Bring the stored data to this release's format
+  min-version VERSION [URL]      Ask older apps to be updated, from that address
 
 A project whose id starts with "demo-" means the running demo.`;
 
@@ -16,7 +18,7 @@ async function run() {
     options: { project: { type: 'string' } },
     allowPositionals: true,
   });
-  const [command, subject, newRole] = positionals;
+  const [command, subject, value] = positionals;
   if (!values.project) throw new Error(USAGE);
   if (values.project.startsWith('demo-')) {
     const { localPorts, pointAt } = await import('@/dev/local/addresses');
@@ -25,13 +27,15 @@ async function run() {
   process.env.GCLOUD_PROJECT = values.project;
 
   const support = await import('@/functions/src/support');
-  const role = ROLES.find((name) => name === newRole?.toLowerCase());
+  const role = ROLES.find((name) => name === value?.toLowerCase());
   // As JSON, so that a reporter's text cannot drive the terminal.
   if (command === 'reports')
     return (await support.newestReports()).forEach((report) => console.log(JSON.stringify(report)));
   if (command === 'role' && subject && role) await support.changeRole(subject, role);
   else if (command === 'take-down-job' && subject) await support.takeDownJob(subject);
   else if (command === 'take-down-account' && subject) await support.takeDownAccount(subject);
+  else if (command === 'migrate') await (await import('@/functions/src/migrations/migrate')).migrate();
+  else if (command === 'min-version' && subject) await support.setMinVersion(subject, value ?? null);
   else throw new Error(USAGE);
   console.log('Done.');
 }

@@ -1,10 +1,11 @@
-import { hashKey, QueryClient, queryOptions } from '@tanstack/react-query';
+import { QueryClient } from '@tanstack/react-query';
 
-import { reconnectNow, requireConnection } from './connectivity';
-import { withDeadline } from './deadline';
-import type { Subscription } from './subscriptions';
+import { DAY } from '@/utils/dates';
 
-const CACHE_LIFE = 21 * 24 * 60 * 60_000;
+import { checkConnection, reconnectNow, requireConnection } from './connectivity';
+import { failureReason } from './failure.logic';
+
+const CACHE_LIFE = 21 * DAY;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -13,56 +14,20 @@ export const queryClient = new QueryClient({
   },
 });
 
-const listeners = new Map<string, () => void>();
-
-function stopListening(hash: string) {
-  listeners.get(hash)?.();
-  listeners.delete(hash);
-}
-
 queryClient.getQueryCache().subscribe((event) => {
-  const { type, query } = event;
+  if (event.type !== 'updated') return;
+  const { action, query } = event;
   const { fetchStatus, errorUpdatedAt, dataUpdatedAt } = query.state;
-  const starting = type === 'updated' && event.action.type === 'fetch' && fetchStatus === 'fetching';
-  if (starting && errorUpdatedAt > dataUpdatedAt) reconnectNow();
-  if (type === 'removed' || (type === 'observerRemoved' && query.getObserversCount() === 0))
-    stopListening(query.queryHash);
-});
 
-/** A query that one listener keeps fresh for as long as any component shows it. */
-export function liveQuery<Value>(subscription: Subscription<Value>) {
-  const hash = hashKey(subscription.key);
-  const listen = (resolve: (value: Value) => void, reject: (error: Error) => void) => {
-    let answered = false;
-    const stop = subscription.listen(
-      (value) => {
-        answered = true;
-        queryClient.setQueryData(subscription.key, value);
-        resolve(value);
-      },
-      (error) => {
-        stopListening(hash);
-        if (answered) void queryClient.invalidateQueries({ queryKey: subscription.key, exact: true });
-        reject(error);
-      },
-    );
-    stopListening(hash);
-    listeners.set(hash, stop);
-  };
-  return queryOptions({
-    queryKey: subscription.key,
-    staleTime: () => (listeners.has(hash) ? Infinity : 0),
-    async queryFn({ signal }) {
-      signal.addEventListener('abort', () => stopListening(hash));
-      await withDeadline(new Promise(listen));
-      // A second value may have followed the first already.
-      return queryClient.getQueryData(subscription.key) as Value;
-    },
-  });
-}
+  const wentUnanswered = action.type === 'error' && failureReason(action.error) === 'unreachable';
+  if (wentUnanswered) void checkConnection();
+
+  const isRetry = action.type === 'fetch' && fetchStatus === 'fetching' && errorUpdatedAt > dataUpdatedAt;
+  if (isRetry) reconnectNow();
+});
 
 /** For pull to refresh, which must end even when offline. */
 export async function refetchNow(result: { refetch(options: { throwOnError: true }): Promise<unknown> }) {
-  requireConnection();
+  await requireConnection();
   await result.refetch({ throwOnError: true });
 }

@@ -1,51 +1,49 @@
 import { onSnapshot } from 'firebase/firestore';
-import { z } from 'zod';
 
-import { documentAt, parseDocument, queryOf } from './documents';
+import type { DocumentSpec } from './collection.logic';
+import { documentRef, parseOrSkip, queryOf, rowOfSnapshot } from './documents';
+import { failureReason, Refusal } from './failure.logic';
+import type { Subscription } from './live-query';
 import type { QuerySpec } from './query.logic';
-
-/** Something to listen to, and the key under which its last value is kept. */
-export type Subscription<Value> = {
-  key: unknown[];
-  listen(next: (value: Value) => void, fail: (error: Error) => void): () => void;
-};
 
 // Firestore's own cache starts empty, so its snapshots would wipe out what the device has kept.
 const WITH_SOURCE = { includeMetadataChanges: true };
 
-export const documentKey = (path: string) => ['document', path];
+export const documentKey = ({ path }: DocumentSpec) => ['document', path];
 
-/** A document that is missing, malformed or closed to this user is null. */
-export const documentSubscription = <Item>(
-  path: string,
-  schema: z.ZodType<Item>,
-): Subscription<Item | null> => ({
-  key: documentKey(path),
+/** A missing document is null. An unreadable or forbidden one fails, unless it is of a kind that may be hidden. */
+export const documentSubscription = <Item>(spec: DocumentSpec<Item>): Subscription<Item | null> => ({
+  key: documentKey(spec),
   listen: (next, fail) =>
     onSnapshot(
-      documentAt(path),
+      documentRef(spec),
       WITH_SOURCE,
       (snapshot) => {
-        if (!snapshot.metadata.fromCache && !snapshot.metadata.hasPendingWrites)
-          next(parseDocument(schema, snapshot));
+        if (snapshot.metadata.fromCache || snapshot.metadata.hasPendingWrites) return;
+        const item = parseOrSkip(spec.schema, rowOfSnapshot(snapshot));
+        if (item === null && snapshot.exists()) fail(new Refusal('unreadable'));
+        else next(item);
       },
-      (error) => (error.code === 'permission-denied' ? next(null) : fail(error)),
+      (error) => (spec.mayBeHidden && failureReason(error) === 'denied' ? next(null) : fail(error)),
     ),
 });
 
-export const listSubscription = <Item>(
-  spec: QuerySpec,
-  schema: z.ZodType<Item>,
-): Subscription<(Item | null)[]> => ({
-  key: ['list', spec],
-  listen(next, fail) {
+/** What a query returned. `isFull` means that it reached its limit, so there may be more. */
+export type ListResult<Item> = { items: Item[]; unreadable: number; limit: number; isFull: boolean };
+
+export const listSubscription = <Item>(spec: QuerySpec<Item>): Subscription<ListResult<Item>> => ({
+  key: ['list', spec.path, spec.where, spec.orderBy, spec.limit],
+  listen(next, fail, limit = spec.limit) {
     const parsed = new Map<string, Item | null>();
     return onSnapshot(
-      queryOf(spec),
+      queryOf({ ...spec, limit }),
       WITH_SOURCE,
       (snapshot) => {
-        for (const { doc } of snapshot.docChanges()) parsed.set(doc.id, parseDocument(schema, doc));
-        if (!snapshot.metadata.fromCache) next(snapshot.docs.map(({ id }) => parsed.get(id) ?? null));
+        for (const { doc } of snapshot.docChanges())
+          parsed.set(doc.id, parseOrSkip(spec.schema, rowOfSnapshot(doc)));
+        if (snapshot.metadata.fromCache) return;
+        const items = snapshot.docs.map(({ id }) => parsed.get(id) ?? null).filter((item) => item !== null);
+        next({ items, unreadable: snapshot.size - items.length, limit, isFull: snapshot.size === limit });
       },
       fail,
     );

@@ -1,72 +1,57 @@
-import moment from 'moment-timezone';
+import { setTimeout } from 'node:timers/promises';
 
-import type { ClassSet } from '@/engine/classes';
-import { classSetOf } from '@/engine/timetable';
-import type { Booking } from '@/features/hiring/booking.logic';
-import type { Job } from '@/features/jobs/job.logic';
-import { db } from '@/functions/src/database';
-import { storedIn } from '@/tests/support/world';
-import { DATE_FORMAT, MINUTE } from '@/utils/dates';
+import { STUDIO_STAGES } from '@/features/hiring/application.collection';
+import { MINUTE } from '@/utils/dates';
 
-const HORIZON = moment.utc().add(30, 'weeks').format(DATE_FORMAT);
+import { auditBookings } from './audit-bookings';
+import { findAcrossBlock, findLeftAfterDeletion } from './audit-safety';
+import { deletedPeople } from './operations';
+import { readStoredData, type StoredData } from './stored-data';
 
-/** Spelt out with moment alone, so that the audit shares no logic with what it checks. */
-function spellOut(set: ClassSet) {
-  return set.flatMap(({ day, at, minutes, from, to, except }) => {
-    const classes: string[] = [];
-    for (
-      const week = moment.utc(from).isoWeekday(day);
-      week.format(DATE_FORMAT) <= (to ?? HORIZON);
-      week.add(1, 'week')
-    ) {
-      const date = week.format(DATE_FORMAT);
-      if (date >= from && !except.includes(date)) classes.push(`${date} ${at}/${minutes}`);
-    }
-    return classes;
-  });
+/** How long the triggers get to catch up, on a busy machine. */
+const SETTLING_TIME = 3 * MINUTE;
+
+/** What all the audits of this run have found. */
+export const findings = {
+  doubleBooked: new Set<string>(),
+  outsideOffer: new Set<string>(),
+  acrossBlock: new Set<string>(),
+  leftAfterDeletion: new Set<string>(),
+  inconsistent: new Set<string>(),
+};
+
+function record(found: Partial<Record<keyof typeof findings, string[]>>) {
+  for (const [name, faults] of Object.entries(found)) {
+    for (const fault of faults) findings[name as keyof typeof findings].add(fault);
+  }
 }
 
-export async function auditBookings() {
-  const [jobs, applications, stored] = await Promise.all([
-    db.collection('jobs').get(),
-    storedIn('applications'),
-    storedIn('bookings'),
-  ]);
-  const classes = (stored as Booking[]).flatMap(({ jobId, instructorId, zone, classes: set }) =>
-    spellOut(set).map((name) => {
-      const [wallTime = '', minutes] = name.split('/');
-      const start = moment.tz(wallTime, zone).valueOf();
-      return { jobId, instructorId, name, start, end: start + Number(minutes) * MINUTE };
-    }),
-  );
+function findWrongCounts({ jobs, applications }: StoredData) {
+  const count = (jobId: string, stage: string) =>
+    applications.filter((one) => one.jobId === jobId && one.stage === stage && !one.blocked).length;
+  return jobs
+    .filter((job) => STUDIO_STAGES.some((stage) => (job.counts[stage] ?? 0) !== count(job.id, stage)))
+    .map((job) => `The counts of ${job.id} disagree with its applications.`);
+}
 
-  const doubleBooked = classes
-    .filter((one, index) =>
-      classes
-        .slice(0, index)
-        .some(
-          (other) =>
-            (one.jobId === other.jobId || one.instructorId === other.instructorId) &&
-            one.start < other.end &&
-            other.start < one.end,
-        ),
-    )
-    .map(({ name, jobId }) => `${name} of ${jobId} is double-booked.`);
+/** Waits for the triggers to do their part, then records what is still wrong. A double booking counts at any moment. */
+export async function audit() {
+  const failedAlready = Object.values(findings).some((found) => found.size > 0);
+  const deadline = Date.now() + (failedAlready ? 0 : SETTLING_TIME);
+  for (;;) {
+    const data = await readStoredData();
+    const { doubleBooked, ...ofBookings } = auditBookings(data);
+    record({ doubleBooked });
 
-  const inconsistent = jobs.docs.flatMap((snapshot) => {
-    const job = snapshot.data() as Job;
-    const booked = classes.filter(({ jobId }) => jobId === snapshot.id);
-    const timetable = spellOut(classSetOf(job));
-    const hired = applications.filter(({ jobId, stage }) => jobId === snapshot.id && stage === 'hired');
-    const agrees =
-      String(booked.map(({ name }) => name).sort()) === String(spellOut(job.taken).sort()) &&
-      booked.every(
-        ({ name, instructorId }) =>
-          timetable.includes(name) && hired.some((one) => one.instructorId === instructorId),
-      );
-    return agrees
-      ? []
-      : `The bookings of ${snapshot.id} disagree with its taken classes, timetable or stages.`;
-  });
-  return { doubleBooked, inconsistent };
+    const ofTriggers = {
+      acrossBlock: findAcrossBlock(data),
+      leftAfterDeletion: findLeftAfterDeletion(data, deletedPeople),
+      inconsistent: findWrongCounts(data),
+    };
+    if (Object.values(ofTriggers).flat().length === 0 || Date.now() >= deadline) {
+      record(ofBookings);
+      return record(ofTriggers);
+    }
+    await setTimeout(300);
+  }
 }

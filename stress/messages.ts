@@ -1,16 +1,17 @@
-import { terminate } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { type AddressInfo, connect, createServer } from 'node:net';
+import { connect, createServer, type AddressInfo } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
+
+import { terminate } from 'firebase/firestore';
 import { createStore } from 'zustand/vanilla';
 
 import { LOOPBACK } from '@/dev/local/addresses';
 import { messageDeliverer } from '@/features/messaging/deliver-source';
-import { threadIdOf } from '@/features/messaging/message.logic';
+import { messagesCollection } from '@/features/messaging/message.collection';
 import { createOutboxSender, type Outgoing } from '@/features/messaging/outbox.logic';
-import { db } from '@/functions/src/database';
-import { addInstructor, addStudio } from '@/tests/support/world';
+import { matching } from '@/functions/src/database';
+import { addInstructor, addMessage, addStudio } from '@/tests/support/world';
 import { seededRandom } from '@/utils/seeded-random';
 
 import { connectAs, FIRESTORE_PORT } from './client';
@@ -39,16 +40,17 @@ async function openFlakyLink(random: () => number) {
 
 async function converse(count: number, random: () => number) {
   const [sender, studio, port] = await Promise.all([addInstructor(), addStudio(), openFlakyLink(random)]);
-  const threadId = threadIdOf(sender.id, studio.id);
+  // The studio writes first, which lifts the limit on unanswered messages.
+  const { threadId } = await addMessage(studio, sender);
   const unwritten = Array.from({ length: count }, (_, index): Outgoing => ({
     clientId: randomUUID(),
     threadId,
     text: String(index),
-    refused: false,
+    refusal: null,
   }));
 
   // Each turn is one life of the app, which is killed in the middle of sending.
-  for (let disk: Outgoing[] = []; unwritten.length > 0 || disk.some(({ refused }) => !refused);) {
+  for (let disk: Outgoing[] = []; unwritten.length > 0 || disk.some(({ refusal }) => !refusal);) {
     const firestore = connectAs(sender.id, port);
     disk.push(...unwritten.splice(0, 12));
     const outbox = createStore(() => ({ messages: disk }));
@@ -60,9 +62,10 @@ async function converse(count: number, random: () => number) {
     if (random() < 0.75) disk = outbox.getState().messages;
   }
 
-  const arrived = (await db.collection(`threads/${threadId}/messages`).orderBy('sentAt').get()).docs.map(
-    (one) => Number(one.get('text')),
-  );
+  const stored = await matching(messagesCollection.under({ threadId })).orderBy('sentAt').get();
+  const arrived = stored.docs
+    .filter((one) => one.get('senderId') === sender.id)
+    .map((one) => Number(one.get('text')));
   const distinct = new Set(arrived).size;
   return {
     messages: count,

@@ -4,12 +4,21 @@ import { PROJECT } from '@/dev/local/addresses';
 import { jobListQuery } from '@/features/jobs/job-queries.logic';
 import { studioSearch } from '@/features/profiles/studio.logic';
 import declared from '@/firestore.indexes.json';
-import { readerOf } from '@/functions/src/database';
+import { readerOf } from '@/functions/src/reading';
 
 type Field = { fieldPath: string; order?: string; arrayConfig?: string };
 
 /** Only ever compared for equality, which Firestore answers without a composite index. */
-const EQUALITY_FIELDS = ['instructorId', 'jobId', 'jobOpen', 'stage', 'status', 'studioId', 'userId'];
+const EQUALITY_FIELDS = [
+  'blocked',
+  'instructorId',
+  'jobId',
+  'jobOpen',
+  'stage',
+  'status',
+  'studioId',
+  'userId',
+];
 
 const nameOf = (collection: string, fields: Field[]) =>
   `${collection}: ${fields.map((field) => `${field.fieldPath} ${field.order ?? field.arrayConfig}`).join(', ')}`;
@@ -31,7 +40,7 @@ it('declares an index for every query that the tests ran, and for every mix of f
     for (const type of [null, 'seasonal'] as const)
       await readerOf().list(jobListQuery({ apparatus: null, country, type }, null));
   }
-  const needed = (await Promise.all([PROJECT, 'demo-server', 'demo-stress'].map(neededIn))).flat();
+  const needed = (await Promise.all([PROJECT, 'demo-server'].map(neededIn))).flat();
   const known = declared.indexes.map(({ collectionGroup, fields }) => nameOf(collectionGroup, fields));
   expect(needed.length).toBeGreaterThanOrEqual(6);
   expect(needed.filter((index) => !known.includes(index))).toEqual([]);

@@ -1,23 +1,35 @@
 import { z } from 'zod';
 
-import { DAY, OPEN_START } from './dates';
+import { DAY, MAX_YEARS_AHEAD, OPEN_START } from './dates';
 import { reason } from './schemas';
 import { isKnownZone } from './time-zones';
 
-const MAX_YEARS_AHEAD = 5;
+/** Class sets are worked out a little past the last date that can be chosen. */
+const STORED_YEARS_AHEAD = MAX_YEARS_AHEAD + 2;
 
-export const dateSchema = z.iso
-  .date(reason('chooseDate'))
-  .refine((date) => date >= OPEN_START, reason('chooseDate'))
-  .refine(
-    (date) => Date.parse(date) < Date.now() + MAX_YEARS_AHEAD * 366 * DAY,
-    reason('tooFarAhead', MAX_YEARS_AHEAD),
-  );
+// These abort, so that no later check computes with something that is not a date, a time or a zone.
+const orAbort = (error: string) => ({ error, abort: true });
 
-export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, reason('chooseTime'));
+export const anyDateSchema = z.iso.date(orAbort(reason('chooseDate')));
 
-export const endTimeSchema = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, reason('chooseTime'));
+const dateWithin = (years: number) =>
+  anyDateSchema
+    .refine((date) => date >= OPEN_START, orAbort(reason('chooseDate')))
+    .refine(
+      (date) => Date.parse(date) < Date.now() + years * 366 * DAY,
+      orAbort(reason('tooFarAhead', years)),
+    );
+
+export const dateSchema = dateWithin(MAX_YEARS_AHEAD);
+export const storedDateSchema = dateWithin(STORED_YEARS_AHEAD);
+
+export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, orAbort(reason('chooseTime')));
+export const endTimeSchema = z
+  .string()
+  .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, orAbort(reason('chooseTime')));
 
 export const weekdaySchema = z.int().min(1).max(7);
 
-export const zoneSchema = z.string().max(60).refine(isKnownZone);
+export const zoneSchema = z.string().refine(isKnownZone, orAbort(reason('unknownZone')));
+
+export const pastInstantSchema = z.date().refine((date) => date.getTime() <= Date.now());

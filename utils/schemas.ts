@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import type { Reason } from '@/localization/en/validation';
 
+import type { Edit } from './edits';
+
 /** Schemas give reason codes, with a limit after a colon; the catalogue turns them into sentences. */
 export const reason = (code: Reason, limit?: number) => (limit === undefined ? code : `${code}:${limit}`);
 
@@ -27,4 +29,20 @@ export const choicesSchema = <const Options extends readonly string[]>(options: 
 
 export function refuseField(context: z.RefinementCtx, path: (string | number)[], code: Reason) {
   context.addIssue({ code: 'custom', path, message: reason(code) });
+}
+
+/** For readers: a list without the entries that this build does not understand. */
+export const knownEntries = <Entry>(entry: z.ZodType<Entry>) =>
+  z
+    .array(entry.optional().catch(undefined))
+    .transform((entries) => entries.filter((one) => one !== undefined));
+
+/** For readers: one of the options, or 'other' for a choice that a newer build added. */
+export const knownChoice = <const Options extends readonly string[]>(options: Options) =>
+  z.string().transform((value): Options[number] | 'other' => (options.includes(value) ? value : 'other'));
+
+/** An edit as a call receives it. With a base that is not valid, the edited fields replace what is stored. */
+export function editSchema<Values>(writable: z.ZodObject & z.ZodType<Values>) {
+  const fields = writable.partial();
+  return z.object({ base: fields.catch({}), edited: fields }) as z.ZodType<Edit<Values>>;
 }

@@ -8,7 +8,10 @@ import { memo } from './memo';
 moment.tz.load(zoneTable);
 
 export const guessZone = () => moment.tz.guess();
-export const isKnownZone = (zone: string) => moment.tz.zone(zone) !== null;
+// Looking a name up in moment itself throws for one such as "constructor".
+const ZONE_NAMES = new Set(moment.tz.names().map((name) => name.toLowerCase()));
+
+export const isKnownZone = (zone: string) => ZONE_NAMES.has(zone.toLowerCase());
 
 /** Searches the zone's offset table once per day, and again only on a day when the clocks change. */
 function offsetsByDay(lookUp: (time: number) => number) {

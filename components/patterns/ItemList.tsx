@@ -7,9 +7,11 @@ import { useAction } from '@/hooks/use-action';
 import { usePalette } from '@/hooks/use-palette';
 import { text } from '@/localization';
 
-import { Button } from '../primitives/Button';
 import { AppText } from '../primitives/AppText';
+import { Button } from '../primitives/Button';
+import { Stack } from '../primitives/Layout';
 import { Loaded } from './Loaded';
+import { UnreadableNotice } from './UnreadableNotice';
 
 type Props<Item> = {
   list: PagedList<Item>;
@@ -46,7 +48,12 @@ export function ItemList<Item extends { id: string }>({ list, renderItem, empty,
           {() => (list.more === 'none' ? empty : nothingYet)}
         </Loaded>
       }
-      ListFooterComponent={<ListFooter list={list} />}
+      ListFooterComponent={
+        <Stack>
+          <UnreadableNotice count={list.unreadable} />
+          <ListFooter list={list} />
+        </Stack>
+      }
       onEndReached={() => list.more === 'available' && list.loadMore()}
       onEndReachedThreshold={0.5}
       refreshControl={

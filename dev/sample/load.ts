@@ -1,8 +1,15 @@
-import { getAuth } from 'firebase-admin/auth';
 import { readFileSync } from 'node:fs';
 
-import { JPEG_PREFIX } from '@/features/profiles/photo.logic';
-import { db, serverTime } from '@/functions/src/database';
+import { getAuth } from 'firebase-admin/auth';
+
+import { availabilityCollection } from '@/features/availability/availability.collection';
+import { jobsCollection } from '@/features/jobs/job.collection';
+import { JPEG_PREFIX, photosCollection } from '@/features/profiles/photo.collection';
+import { resumesCollection } from '@/features/profiles/resume.collection';
+import { studiosCollection } from '@/features/profiles/studio.collection';
+import { db, refOf, serverTime } from '@/functions/src/database';
+import { formatCollection } from '@/functions/src/migrations/format.collection';
+import { CURRENT_FORMAT, migrate } from '@/functions/src/migrations/migrate';
 import { dateIn } from '@/utils/time-zones';
 
 import { withoutTriggers } from '../local/emulator-data';
@@ -24,18 +31,19 @@ async function loadMarket() {
   const batch = db.batch();
   for (const { id, ...studio } of sampleStudios) {
     await addAccount(id, 'studio', emailOf(id));
-    batch.set(db.doc(`studios/${id}`), studioRecord(id, studio));
+    batch.set(refOf(studiosCollection.doc({ userId: id })), studioRecord(id, studio));
   }
   for (const { id, resume, availability } of sampleInstructors(today)) {
     await addAccount(id, 'instructor', emailOf(id));
-    batch.set(db.doc(`resumes/${id}`), resume);
-    if (availability) batch.set(db.doc(`availability/${id}`), availability);
+    batch.set(refOf(resumesCollection.doc({ userId: id })), resume);
+    if (availability) batch.set(refOf(availabilityCollection.doc({ userId: id })), availability);
   }
-  for (const { id, record } of sampleJobs(today)) batch.set(db.doc(`jobs/${id}`), record);
+  for (const { id, record } of sampleJobs(today)) batch.set(refOf(jobsCollection.doc({ jobId: id })), record);
 
   const logo = JPEG_PREFIX + readFileSync('dev/sample/logo.jpg', 'base64');
-  batch.update(db.doc(`studios/${SAMPLE_SIGN_INS.studio.id}`), { logoUrl: logo });
-  batch.set(db.doc(`photos/${SAMPLE_SIGN_INS.studio.id}`), { image: logo });
+  batch.update(refOf(studiosCollection.doc({ userId: SAMPLE_SIGN_INS.studio.id })), { logoUrl: logo });
+  batch.set(refOf(photosCollection.doc({ userId: SAMPLE_SIGN_INS.studio.id })), { image: logo });
+  batch.set(refOf(formatCollection.doc({})), { version: CURRENT_FORMAT });
   await batch.commit();
   await playStories(today);
 }
@@ -44,7 +52,8 @@ runScript(async () => {
   if (!process.env.FIRESTORE_EMULATOR_HOST)
     throw new Error('Sample data is for the emulators only. Run npm run demo.');
   const marker = db.doc('demo/sampleData');
-  if ((await marker.get()).exists) return;
+  // Data that an earlier release saved is brought up to date.
+  if ((await marker.get()).exists) return migrate();
   await withoutTriggers(loadMarket);
   await marker.set({ loadedAt: serverTime });
 });

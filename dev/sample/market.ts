@@ -1,7 +1,7 @@
 import { APPARATUS } from '@/constants/teaching';
 import type { Dated } from '@/engine/timetable';
 import { HOUR_PRESETS, PRESET_NAMES, withWindows } from '@/features/availability/hours.logic';
-import type { JobForm } from '@/features/jobs/job.logic';
+import type { JobForm } from '@/features/jobs/job.collection';
 import { addDays, DAY, weekdayOf, WEEKDAYS, weeksFrom } from '@/utils/dates';
 import { pickerFrom, seededRandom } from '@/utils/seeded-random';
 

@@ -1,17 +1,16 @@
 import { JOB_TYPES } from '@/constants/teaching';
 import { classSetOf, type Dated } from '@/engine/timetable';
-import {
-  type Availability,
-  blankAvailability,
-  storedAvailability,
-} from '@/features/availability/availability.logic';
+import type { Availability } from '@/features/availability/availability.collection';
+import { blankAvailability, storedAvailability } from '@/features/availability/availability.logic';
 import { HOUR_PRESETS, withWindows } from '@/features/availability/hours.logic';
 import { newApplication } from '@/features/hiring/application.logic';
 import { blankJob } from '@/features/jobs/job-copies.logic';
-import { type JobForm, storedJobFields, UNTOUCHED_BY_SERVER } from '@/features/jobs/job.logic';
+import type { JobForm } from '@/features/jobs/job.collection';
+import { storedJobFields, UNTOUCHED_BY_SERVER } from '@/features/jobs/job.logic';
 import { slotsOfGroups } from '@/features/jobs/slot-groups.logic';
 import { DEFAULT_CLASS_MINUTES } from '@/features/jobs/timetable.logic';
-import { BLANK_RESUME, type Resume, storedResume } from '@/features/profiles/resume.logic';
+import type { Resume } from '@/features/profiles/resume.collection';
+import { BLANK_RESUME, storedResumeFields } from '@/features/profiles/resume.logic';
 import { storedStudio } from '@/features/profiles/studio.logic';
 import { OPEN_START, WEEKDAYS } from '@/utils/dates';
 
@@ -30,22 +29,21 @@ export const studioRecord = (id: string, form: Partial<Parameters<typeof storedS
   });
 
 export const resumeRecord = (
-  id: string,
-  { status = 'published', ...form }: Partial<Omit<Resume, 'id'>> = {},
+  userId: string,
+  { status = 'published', visible = true, ...form }: Partial<Omit<Resume, 'id'>> = {},
 ) => ({
-  ...storedResume(
-    id,
-    {
-      ...BLANK_RESUME,
-      displayName: 'Maya Okafor',
-      headline: 'Reformer and mat teacher',
-      apparatus: ['mat', 'reformer'],
-      jobTypesWanted: [...JOB_TYPES],
-      place: CITIES.london,
-      ...form,
-    },
-    status,
-  ),
+  ...storedResumeFields({
+    ...BLANK_RESUME,
+    displayName: 'Maya Okafor',
+    headline: 'Reformer and mat teacher',
+    apparatus: ['mat', 'reformer'],
+    jobTypesWanted: [...JOB_TYPES],
+    place: CITIES.london,
+    ...form,
+  }),
+  userId,
+  status,
+  visible,
   updatedAt: new Date(),
 });
 

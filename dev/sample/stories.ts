@@ -1,14 +1,18 @@
-import { randomUUID } from 'node:crypto';
-
 import { NO_CONFLICTS } from '@/engine/offers';
 import { openClassSet } from '@/engine/openings';
+import { availabilityCollection } from '@/features/availability/availability.collection';
 import { HOUR_PRESETS, withWindows } from '@/features/availability/hours.logic';
-import type { StudioStage } from '@/features/hiring/application.logic';
-import { jobSchema } from '@/features/jobs/job.logic';
-import { threadIdOf } from '@/features/messaging/message.logic';
+import {
+  acceptedConflictsCollection,
+  applicationsCollection,
+  type StudioStage,
+} from '@/features/hiring/application.collection';
+import { readMarkersCollection } from '@/features/messaging/message.collection';
+import { settingsCollection } from '@/features/notifications/settings.collection';
 import { FEATURE_PRODUCT_ID } from '@/features/purchases/purchase.logic';
-import { activeUser } from '@/functions/src/calls';
-import { db, readerOf, serverTime } from '@/functions/src/database';
+import { blocksCollection, reportsCollection } from '@/features/safety/safety.collection';
+import { activeUser } from '@/functions/src/account/active-user';
+import { refOf, serverTime } from '@/functions/src/database';
 import { alertPublished } from '@/functions/src/hiring/alerts';
 import { followApplication } from '@/functions/src/hiring/application-changed';
 import { reviewOffers } from '@/functions/src/hiring/bookable';
@@ -19,11 +23,12 @@ import { announceMessage } from '@/functions/src/messaging/message-sent';
 import { recountUnread } from '@/functions/src/messaging/unread';
 import { registerDevice } from '@/functions/src/notifications/devices';
 import { purchaseVerifier } from '@/functions/src/purchases/verify-purchase';
+import { readerOf } from '@/functions/src/reading';
 import { applyBlock } from '@/functions/src/safety/apply-block';
 import { addDays, WEEKDAYS, weekOf, weeksFrom } from '@/utils/dates';
-import { pairId } from '@/utils/ids';
 
 import { storeNamed } from '../stand-ins/stores';
+import { readJob, storeMessage } from './documents';
 import { CITIES, SAMPLE_SIGN_INS } from './people';
 import { applicationRecord, availabilityRecord, weeklyAt } from './records';
 
@@ -31,7 +36,7 @@ const { instructor: maya, studio: northlight } = SAMPLE_SIGN_INS;
 const signedInAs = (uid: string) => ({ uid, token: {} });
 
 async function apply(instructorId: string, jobId: string, stage: StudioStage, days = WEEKDAYS) {
-  const job = jobSchema.parse((await readerOf().get([`jobs/${jobId}`]))[0]);
+  const job = await readJob(jobId);
   const offer = openClassSet(job, Date.now()).filter(({ day }) => days.includes(day));
   const application = applicationRecord(
     job,
@@ -39,8 +44,9 @@ async function apply(instructorId: string, jobId: string, stage: StudioStage, da
     offer,
     'I teach nearby and would love to take these on.',
   );
-  await db.doc(`applications/${pairId(jobId, instructorId)}`).set(application);
-  await followApplication(undefined, application, randomUUID());
+  const stored = refOf(applicationsCollection.doc({ jobId, instructorId }));
+  await stored.set(application);
+  await followApplication({ after: await stored.get() });
 
   const studio = signedInAs(job.studioId);
   if (stage !== 'hired') return moveStage.run({ jobId, instructorId, stage }, studio);
@@ -49,20 +55,11 @@ async function apply(instructorId: string, jobId: string, stage: StudioStage, da
 }
 
 async function say(senderId: string, recipientId: string, words: string) {
-  const message = {
-    clientId: randomUUID(),
-    threadId: threadIdOf(senderId, recipientId),
-    senderId,
-    text: words,
-    sentAt: new Date(),
-  };
-  const { clientId, threadId, sentAt } = message;
-  await db.doc(`threads/${threadId}/messages/${clientId}`).set(message);
-  await db
-    .doc(`readMarkers/${pairId(threadId, senderId)}`)
-    .set({ threadId, userId: senderId, lastReadAt: sentAt });
-  await recountUnread(threadId, senderId);
-  await announceMessage({ ...message, id: clientId, sentAt: sentAt.getTime() });
+  const message = await storeMessage(senderId, recipientId, words);
+  const marker = { threadId: message.threadId, userId: senderId };
+  await refOf(readMarkersCollection.doc(marker)).set({ ...marker, lastReadAt: new Date(message.sentAt) });
+  await recountUnread(message.threadId, senderId);
+  await announceMessage(message);
 }
 
 const mayasWeek = (today: string) =>
@@ -79,9 +76,11 @@ const mayasWeek = (today: string) =>
 
 /** What the sample people have been doing, played through the server's own handlers. */
 export async function playStories(today: string) {
-  await db.doc(`availability/${maya.id}`).set(mayasWeek(today));
-  await db.doc(`availability/${maya.id}/waivers/hundred-co-2`).set(NO_CONFLICTS);
-  await db.doc(`settings/${maya.id}`).set({ jobAlerts: true });
+  await refOf(availabilityCollection.doc({ userId: maya.id })).set(mayasWeek(today));
+  await refOf(acceptedConflictsCollection.doc({ instructorId: maya.id, jobId: 'hundred-co-2' })).set(
+    NO_CONFLICTS,
+  );
+  await refOf(settingsCollection.doc({ userId: maya.id })).set({ jobAlerts: true });
   await registerDevice.run({ token: 'ExponentPushToken[sample]' }, signedInAs(maya.id));
 
   const [leaveCover, weekends] = [`${northlight.id}-0`, `${northlight.id}-1`];
@@ -107,9 +106,9 @@ export async function playStories(today: string) {
     blockedName: 'Ben Calder',
     createdAt: serverTime,
   };
-  await db.doc(`blocks/${pairId(block.blockerId, block.blockedId)}`).set(block);
+  await refOf(blocksCollection.doc(block)).set(block);
   await applyBlock(block.blockerId, block.blockedId);
-  await db.collection('reports').add({
+  await refOf(reportsCollection.doc({ reportId: 'sample' })).set({
     reporterId: northlight.id,
     targetType: 'user',
     targetId: block.blockedId,

@@ -10,7 +10,7 @@ const refusal = (error: string) => ({ status: 'error', message: error, details: 
 
 /**
  * Answers as Expo's push service documents. GET /sent lists what it accepted. A word in a token chooses a
- * failure: "dead" in the ticket, "gone" in the receipt, and "busy" or "limited" for the first try only.
+ * failure: "dead" in the ticket, "gone" in the receipt, and "busy", "limited" or "silent" for the first try only.
  */
 export function pushStandIn(): RequestListener {
   const accepted = new Map<string, PushMessage>();
@@ -47,6 +47,7 @@ export function pushStandIn(): RequestListener {
     if (!body || request.url !== '/--/api/v2/push/send')
       return reply(400, { errors: [{ code: 'VALIDATION_ERROR', message: 'Bad request' }] });
     const messages = [body].flat() as PushMessage[];
+    if (messages.some((message) => failsFirstTime(message, 'silent'))) return;
     if (messages.some((message) => failsFirstTime(message, 'busy')))
       return reply(503, { errors: [{ code: 'INTERNAL_SERVER_ERROR', message: 'Try later' }] });
     return reply(200, { data: messages.map(ticketFor) });

@@ -2,11 +2,11 @@ import { describe, expect, it } from 'vitest';
 
 import { CITIES } from '@/dev/sample/people';
 import { applicationRecord, availabilityRecord, resumeRecord } from '@/dev/sample/records';
-import type { Availability } from '@/features/availability/availability.logic';
+import type { Availability } from '@/features/availability/availability.collection';
 import { HOUR_PRESETS, withWindows } from '@/features/availability/hours.logic';
-import { type Application, applicationSchema } from '@/features/hiring/application.logic';
-import type { Job } from '@/features/jobs/job.logic';
-import { resumeSchema } from '@/features/profiles/resume.logic';
+import { applicationSchema, type Application } from '@/features/hiring/application.collection';
+import type { Job } from '@/features/jobs/job.collection';
+import { resumeSchema } from '@/features/profiles/resume.collection';
 import { block, MONDAY } from '@/tests/support/dates';
 import { parsedJob } from '@/tests/support/jobs';
 import { weeksFrom } from '@/utils/dates';
@@ -46,6 +46,7 @@ describe('Fill my schedule', () => {
     const application = applicationSchema.parse({
       ...applicationRecord(noon, 'maya'),
       id: 'one',
+      offeredAt: 1,
       createdAt: 1,
       stage,
     });

@@ -8,14 +8,6 @@ export type Role = (typeof ROLES)[number];
 
 export const MIN_PASSWORD_LENGTH = 8;
 
-export const userSchema = z.object({
-  id: z.string(),
-  role: z.enum(ROLES).nullable(),
-  /** Given to the app stores with a purchase, to tie it to this account. */
-  purchaseToken: z.string().nullable(),
-  deletedAt: z.number().nullable(),
-});
-
 const email = z
   .string()
   .trim()

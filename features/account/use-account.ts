@@ -2,7 +2,8 @@ import { createContext, useContext } from 'react';
 
 import { useLiveDocument } from '@/hooks/use-live';
 
-import { type Role, userSchema } from './account.logic';
+import type { Role } from './account.logic';
+import { usersCollection } from './user.collection';
 
 export type Account = { userId: string; role: Role; purchaseToken: string };
 
@@ -14,5 +15,4 @@ export function useAccount() {
   return account;
 }
 
-export const useStoredUser = (userId: string | null) =>
-  useLiveDocument(userId && `users/${userId}`, userSchema);
+export const useStoredUser = (userId: string) => useLiveDocument(usersCollection.doc({ userId }));

@@ -1,14 +1,14 @@
 import pLimit from 'p-limit';
 
-import { documentAt, parseDocument, transact } from '@/services/documents';
+import { parseRow } from '@/services/documents';
 import { queryClient } from '@/services/query-cache';
+import { callServer } from '@/services/server-calls';
 import { documentKey } from '@/services/subscriptions';
-import { DAY } from '@/utils/dates';
-import { dateIn } from '@/utils/time-zones';
+import { editBetween } from '@/utils/edits';
 
-import { applyEdit } from './availability-edits.logic';
 import { useUnsentAvailability } from './availability-store';
-import { availabilitySchema, storedAvailability } from './availability.logic';
+import { availabilityCollection } from './availability.collection';
+import { saveAvailabilityCall } from './availability.logic';
 
 const oneAtATime = pLimit(1);
 
@@ -16,18 +16,15 @@ export const sendAvailability = (userId: string) =>
   oneAtATime(async () => {
     const { edit } = useUnsentAvailability.getState();
     if (!edit) return;
-    const path = `availability/${userId}`;
-    const saved = await transact(async (transaction) => {
-      const merged = applyEdit(
-        parseDocument(availabilitySchema, await transaction.get(documentAt(path))),
-        edit,
-      );
-      transaction.set(documentAt(path), storedAvailability(merged, dateIn('UTC', Date.now() - DAY)));
-      return merged;
+    const saved = await callServer(saveAvailabilityCall, {
+      edit: editBetween(edit.base, edit.edited),
+      home: edit.edited.home,
     });
+
     const latest = useUnsentAvailability.getState().edit;
     if (!latest) return;
-    queryClient.setQueryData(documentKey(path), saved);
+    const document = availabilityCollection.doc({ userId });
+    queryClient.setQueryData(documentKey(document), parseRow(document.schema, { ...saved, id: userId }));
     useUnsentAvailability.setState({
       edit: latest === edit ? null : { base: edit.edited, edited: latest.edited },
     });

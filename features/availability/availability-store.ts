@@ -1,8 +1,8 @@
 import { createAccountStore } from '@/services/account-storage';
 
-import type { AvailabilityEdit } from './availability-edits.logic';
+import type { Availability } from './availability.collection';
 
-/** Edits wait here, on the device, until the server holds them. */
+/** Her availability as she last edited it, and as it stood before. It waits here until the server holds it. */
 export const useUnsentAvailability = createAccountStore('availability', {
-  edit: null as AvailabilityEdit | null,
+  edit: null as { base: Availability; edited: Availability } | null,
 });

@@ -3,15 +3,12 @@ import { describe, expect, it } from 'vitest';
 import { CITIES } from '@/dev/sample/people';
 import { dayOfWeek, MONDAY, only } from '@/tests/support/dates';
 import { problemsWith } from '@/tests/support/jobs';
+import { editBetween } from '@/utils/edits';
 
-import { applyEdit } from './availability-edits.logic';
-import {
-  availabilitySchema,
-  blankAvailability,
-  timeOffSchema,
-  tripFormSchema,
-  windowsSchema,
-} from './availability.logic';
+import { applyAvailabilityEdit } from './availability-edits.logic';
+import { fitWithinLimits } from './availability-limits.logic';
+import { timeOffSchema, tripFormSchema, windowsSchema } from './availability.collection';
+import { blankAvailability } from './availability.logic';
 import { HOUR_PRESETS, withoutDayOff, withWindows } from './hours.logic';
 
 const base = blankAvailability(CITIES.london);
@@ -32,10 +29,13 @@ describe('availability', () => {
 
   it('holds 1,000 dated entries and no more', () => {
     const full = { ...base, timeOff: Array(1000).fill(only(MONDAY)) };
-    expect(problemsWith(availabilitySchema, full)).toEqual({});
-    expect(problemsWith(availabilitySchema, { ...full, trips: [trip] })).toEqual({
-      form: 'That is more than the limit of 1000.',
-    });
+    expect(fitWithinLimits(full, base, Date.now())).toBe(full);
+    expect(() => fitWithinLimits({ ...full, trips: [trip] }, full, Date.now())).toThrow('availabilityFull');
+  });
+
+  it('makes room at the limit by dropping what is over', () => {
+    const full = { ...base, timeOff: Array(1000).fill(only('2020-01-01')) };
+    expect(fitWithinLimits({ ...full, trips: [trip] }, full, Date.now())).toEqual({ ...base, trips: [trip] });
   });
 
   it('splits time off around a day that she takes back', () => {
@@ -49,15 +49,12 @@ describe('availability', () => {
 describe('an edit made offline', () => {
   const [kept, removed, mine, theirs] = [1, 2, 3, 4].map((day) => only(dayOfWeek(2, day)));
   const before = { ...base, timeOff: [kept, removed] };
-  const edit = {
-    base: before,
-    edited: {
-      ...before,
-      radiusKm: 50,
-      timeOff: [kept, mine],
-      hours: withWindows([], [1], HOUR_PRESETS.mornings),
-    },
-  };
+  const edit = editBetween(before, {
+    ...before,
+    radiusKm: 50,
+    timeOff: [kept, mine],
+    hours: withWindows([], [1], HOUR_PRESETS.mornings),
+  });
   const stored = {
     ...before,
     gapMinutes: 60,
@@ -66,7 +63,7 @@ describe('an edit made offline', () => {
   };
 
   it('keeps what another device stored meanwhile', () => {
-    expect(applyEdit(stored, edit)).toMatchObject({
+    expect(applyAvailabilityEdit(stored, edit)).toMatchObject({
       radiusKm: 50,
       gapMinutes: 60,
       timeOff: [kept, mine, theirs],
@@ -75,6 +72,8 @@ describe('an edit made offline', () => {
   });
 
   it('changes nothing more when it is sent twice', () => {
-    expect(applyEdit(applyEdit(stored, edit), edit)).toEqual(applyEdit(stored, edit));
+    expect(applyAvailabilityEdit(applyAvailabilityEdit(stored, edit), edit)).toEqual(
+      applyAvailabilityEdit(stored, edit),
+    );
   });
 });

@@ -1,9 +1,9 @@
 import type { TimeWindow } from '@/engine/schedule';
 import { text } from '@/localization';
 import type { Formats } from '@/utils/date-formats';
-import { addDays, type DateRange, inRange } from '@/utils/dates';
+import { addDays, inRange, type DateRange } from '@/utils/dates';
 
-import type { Availability } from './availability.logic';
+import type { Availability } from './availability.collection';
 
 const MORNING = { from: '06:00', to: '13:00' };
 const EVENING = { from: '16:00', to: '21:30' };

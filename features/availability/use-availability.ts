@@ -2,35 +2,33 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 
 import { useAccount } from '@/features/account/use-account';
 import { useMyResume, useResume } from '@/features/profiles/use-resumes';
-import { allLoaded, type Loadable, mapLoaded } from '@/hooks/loadable.logic';
+import { allLoaded, mapLoaded, type Loadable } from '@/hooks/loadable.logic';
 import { useBackgroundTask } from '@/hooks/use-background-task';
 import { useLiveDocument } from '@/hooks/use-live';
-import { Refusal } from '@/services/failure.logic';
-import { DAY, weekOf } from '@/utils/dates';
+import { failureReason, failureText, Refusal } from '@/services/failure.logic';
+import { showToast } from '@/services/overlay-store';
+import { editBetween } from '@/utils/edits';
 import { samePoint } from '@/utils/geo';
-import { dateIn } from '@/utils/time-zones';
 
+import { fitWithinLimits } from './availability-limits.logic';
 import { sendAvailability } from './availability-source';
 import { useUnsentAvailability } from './availability-store';
-import {
-  type Availability,
-  availabilitySchema,
-  blankAvailability,
-  withoutPastEntries,
-} from './availability.logic';
+import { availabilityCollection, availabilitySchema, type Availability } from './availability.collection';
+import { defaultAvailability } from './availability.logic';
 
 /** What she has stored, with unsent edits on top. Null until she has a home city, here or in her résumé. */
 export function useAvailability(): Loadable<Availability | null> {
   const { userId, role } = useAccount();
   const instructorId = role === 'instructor' ? userId : null;
-  const stored = useLiveDocument(instructorId && `availability/${instructorId}`, availabilitySchema);
+  const stored = useLiveDocument(instructorId ? availabilityCollection.doc({ userId }) : null);
   const resume = useResume(instructorId);
   const { edit } = useUnsentAvailability();
   return useMemo(() => {
-    if (edit) return { status: 'ready', data: edit.edited };
+    const unreadable = stored.status === 'failed' && failureReason(stored.error) === 'unreadable';
+    if (edit && !unreadable) return { status: 'ready', data: edit.edited };
     return mapLoaded(
       allLoaded(stored, resume),
-      ([availability, own]) => availability ?? (own?.place ? blankAvailability(own.place) : null),
+      ([availability, own]) => availability ?? defaultAvailability(own),
     );
   }, [stored, resume, edit]);
 }
@@ -38,20 +36,25 @@ export function useAvailability(): Loadable<Availability | null> {
 /** Saves on the device at once. `useAvailabilitySync` takes it to the server. */
 export function changeAvailability(current: Availability, changes: Partial<Availability>) {
   const { edit } = useUnsentAvailability.getState();
-  const wanted = { ...(edit?.edited ?? current), ...changes };
-  const thisWeek = weekOf(dateIn(wanted.home.zone, Date.now() - DAY));
-  const edited =
-    availabilitySchema.safeParse(wanted).data ??
-    availabilitySchema.safeParse(withoutPastEntries(wanted, thisWeek.from)).data;
-  if (!edited) throw new Refusal('availabilityFull');
-  useUnsentAvailability.setState({ edit: { base: edit?.base ?? availabilitySchema.parse(current), edited } });
+  const before = edit?.edited ?? current;
+  const edited = fitWithinLimits({ ...before, ...changes }, before, Date.now());
+  // A change that the server would refuse must not be queued, where it would hold up every later one.
+  if (!availabilitySchema.partial().safeParse(editBetween(before, edited).edited).success)
+    throw new Refusal('badRequest');
+  useUnsentAvailability.setState({ edit: { base: edit?.base ?? current, edited } });
 }
 
 export function useAvailabilitySync() {
   const { userId } = useAccount();
   const availability = useAvailability().data;
-  const home = useMyResume().data?.place;
-  useBackgroundTask(() => sendAvailability(userId), useUnsentAvailability().edit);
+  const home = defaultAvailability(useMyResume().data)?.home;
+
+  // Two phones' edits can together pass a limit. Hers then waits until she removes something.
+  function explainRefusal(error: unknown) {
+    if (failureReason(error) !== 'availabilityFull') throw error;
+    showToast({ message: failureText(error), failed: true });
+  }
+  useBackgroundTask(() => sendAvailability(userId).catch(explainRefusal), useUnsentAvailability().edit);
 
   // Her home is her résumé's city, once it has one.
   const followHome = useEffectEvent(() => {

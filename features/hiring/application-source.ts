@@ -1,52 +1,68 @@
 import { serverTimestamp } from 'firebase/firestore';
 
+import { sameClasses } from '@/engine/class-sets';
 import type { ClassSet } from '@/engine/classes';
 import type { AcceptedConflicts } from '@/engine/offers';
-import type { Job } from '@/features/jobs/job.logic';
-import { documentAt, transact } from '@/services/documents';
+import type { Job } from '@/features/jobs/job.collection';
+import { documentRef } from '@/services/documents';
 import { Refusal } from '@/services/failure.logic';
-import { pairId } from '@/utils/ids';
+import { writeOnce } from '@/services/writes';
 
-import { acceptedConflictsPath, type Application, newApplication } from './application.logic';
+import {
+  acceptedConflictsCollection,
+  applicationsCollection,
+  type Application,
+} from './application.collection';
+import { newApplication } from './application.logic';
 
 type Proposal = { offer: ClassSet; acceptedConflicts: AcceptedConflicts };
 
-/** Resolves to false, and changes nothing, if she has applied already. */
-export const applyTo = (
+/** An application that is there already counts as this one if it says the same, as after a lost answer. */
+export function applyTo(
   job: Job,
   instructorId: string,
   { note, offer, acceptedConflicts }: Proposal & { note: string },
-) =>
-  transact(async (transaction) => {
-    const application = await transaction.get(documentAt(`applications/${pairId(job.id, instructorId)}`));
-    if (application.exists()) return false;
-    const times = {
+) {
+  const ids = { jobId: job.id, instructorId };
+  const document = applicationsCollection.doc(ids);
+  const isDone = (stored: Application | null) =>
+    stored !== null &&
+    stored.stage !== 'withdrawn' &&
+    stored.note === note &&
+    sameClasses(stored.offer, offer);
+
+  return writeOnce({ document, isDone }, (transaction, stored) => {
+    if (stored) throw new Refusal('alreadyApplied');
+    transaction.set(documentRef(document), {
+      ...newApplication(job, instructorId, { note, offer }),
       createdAt: serverTimestamp(),
       stageChangedAt: serverTimestamp(),
       offeredAt: serverTimestamp(),
-    };
-    transaction.set(application.ref, { ...newApplication(job, instructorId, { note, offer }), ...times });
-    transaction.set(documentAt(acceptedConflictsPath(instructorId, job.id)), acceptedConflicts);
-    return true;
-  });
-
-export const amendOffer = (
-  { id, instructorId, jobId }: Application,
-  { offer, acceptedConflicts }: Proposal,
-) =>
-  transact(async (transaction) => {
-    transaction.update(documentAt(`applications/${id}`), {
-      offer,
-      offerLapsed: false,
-      offeredAt: serverTimestamp(),
     });
-    transaction.set(documentAt(acceptedConflictsPath(instructorId, jobId)), acceptedConflicts);
+    transaction.set(documentRef(acceptedConflictsCollection.doc(ids)), acceptedConflicts);
   });
+}
 
-export const withdraw = ({ id }: Application) =>
-  transact(async (transaction) => {
-    const application = await transaction.get(documentAt(`applications/${id}`));
-    if (application.get('stage') === 'hired') throw new Refusal('alreadyHired');
-    if (application.get('stage') !== 'withdrawn')
-      transaction.update(application.ref, { stage: 'withdrawn', stageChangedAt: serverTimestamp() });
+export function amendOffer(application: Application, { offer, acceptedConflicts }: Proposal) {
+  const document = applicationsCollection.doc(application);
+  const isDone = (stored: Application | null) =>
+    stored !== null &&
+    stored.offeredAt > application.offeredAt &&
+    !stored.offerLapsed &&
+    sameClasses(stored.offer, offer);
+
+  return writeOnce({ document, isDone }, (transaction) => {
+    transaction.update(documentRef(document), { offer, offerLapsed: false, offeredAt: serverTimestamp() });
+    transaction.set(documentRef(acceptedConflictsCollection.doc(application)), acceptedConflicts, {
+      merge: true,
+    });
   });
+}
+
+export function withdraw(application: Application) {
+  const document = applicationsCollection.doc(application);
+  return writeOnce({ document, isDone: (stored) => stored?.stage === 'withdrawn' }, (transaction, stored) => {
+    if (stored?.stage === 'hired') throw new Refusal('alreadyHired');
+    transaction.update(documentRef(document), { stage: 'withdrawn', stageChangedAt: serverTimestamp() });
+  });
+}

@@ -2,35 +2,24 @@ import { z } from 'zod';
 
 import type { Role } from '@/features/account/account.logic';
 import { classSetSchema } from '@/features/jobs/class-set.logic';
-import { placeSchema } from '@/features/places/place.logic';
 import { defineCall } from '@/services/call.logic';
-import type { Filter, QuerySpec } from '@/services/query.logic';
+import type { Filter } from '@/services/query.logic';
 import { addDays } from '@/utils/dates';
 import { idSchema } from '@/utils/ids';
 
-export const MAX_CURRENT_BOOKINGS = 2000;
+import { bookingSchema, bookingsCollection } from './booking.collection';
 
-export const bookingSchema = z.object({
-  id: z.string(),
-  jobId: idSchema,
-  jobTitle: z.string(),
-  studioId: idSchema,
-  studioName: z.string(),
-  instructorId: idSchema,
-  instructorName: z.string(),
-  ...placeSchema.pick({ lat: true, lng: true, zone: true }).shape,
-  classes: classSetSchema,
-});
+export const MAX_CURRENT_BOOKINGS = 2000;
 
 export type Booking = z.infer<typeof bookingSchema>;
 
 /** Two days' margin takes in classes that another zone dates earlier, or that run past midnight. */
-const bookingsFrom = (from: string, whose: Filter, limit: number): QuerySpec => ({
-  path: 'bookings',
-  where: [whose, ['lastDate', '>=', addDays(from, -2)]],
-  orderBy: [['lastDate', 'desc']],
-  limit,
-});
+const bookingsFrom = (from: string, whose: Filter, limit: number) =>
+  bookingsCollection.query({
+    where: [whose, ['lastDate', '>=', addDays(from, -2)]],
+    orderBy: [['lastDate', 'desc']],
+    limit,
+  });
 
 export const bookingsQuery = (role: Role, userId: string, from: string) =>
   bookingsFrom(from, [`${role}Id`, '==', userId], MAX_CURRENT_BOOKINGS);

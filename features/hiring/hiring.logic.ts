@@ -7,7 +7,7 @@ import { defineCall } from '@/services/call.logic';
 import { PAGE_SIZE } from '@/services/query.logic';
 import { idSchema } from '@/utils/ids';
 
-import { STUDIO_STAGES } from './application.logic';
+import { STUDIO_STAGES } from './application.collection';
 
 export const MAX_FREE_INSTRUCTORS = 100;
 

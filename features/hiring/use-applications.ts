@@ -3,44 +3,35 @@ import { useMemo } from 'react';
 import { useAccount } from '@/features/account/use-account';
 import { useHiddenUsers } from '@/features/safety/use-blocks';
 import { allLoaded, mapLoaded } from '@/hooks/loadable.logic';
-import { useLiveDocument, useLiveItems, useLiveList } from '@/hooks/use-live';
-import { listSubscription } from '@/services/subscriptions';
-import { pairId } from '@/utils/ids';
+import { useLiveDocument, useLiveItems } from '@/hooks/use-live';
+import { useLiveList } from '@/hooks/use-live-list';
 
 import {
-  acceptedConflictsPath,
-  acceptedConflictsSchema,
-  applicantsQuery,
+  acceptedConflictsCollection,
+  applicationsCollection,
+  invitationsCollection,
   type Application,
-  applicationSchema,
-  applicationsQuery,
-  invitationSchema,
-  onOpenJobsQuery,
   type StudioStage,
-} from './application.logic';
+} from './application.collection';
+import { applicantsQuery, applicationsQuery, onOpenJobs } from './application.logic';
 
-export const useMyApplications = () => useLiveList(applicationsQuery(useAccount().userId), applicationSchema);
+export const useMyApplications = () => useLiveList(applicationsQuery(useAccount().userId));
 
 export const useMyApplication = (jobId: string) =>
-  useLiveDocument(`applications/${pairId(jobId, useAccount().userId)}`, applicationSchema);
+  useLiveDocument(applicationsCollection.doc({ jobId, instructorId: useAccount().userId }));
 
 export const useAcceptedConflicts = (application: Application | null) =>
-  useLiveDocument(
-    application && acceptedConflictsPath(application.instructorId, application.jobId),
-    acceptedConflictsSchema,
-  );
+  useLiveDocument(application && acceptedConflictsCollection.doc(application));
 
 export const useApplicationsToOpenJobs = () =>
-  useLiveItems([listSubscription(onOpenJobsQuery('applications', useAccount().userId), applicationSchema)]);
+  useLiveItems(applicationsCollection.query(onOpenJobs(useAccount().userId)));
 
 export const useApplicants = (jobId: string, stage: StudioStage) =>
-  useLiveList(applicantsQuery(useAccount().userId, jobId, stage), applicationSchema);
+  useLiveList(applicantsQuery(useAccount().userId, jobId, stage));
 
 /** Invitations to open jobs that she has not yet applied to, newest first. */
 export function useInvitations() {
-  const invitations = useLiveItems([
-    listSubscription(onOpenJobsQuery('invitations', useAccount().userId), invitationSchema),
-  ]);
+  const invitations = useLiveItems(invitationsCollection.query(onOpenJobs(useAccount().userId)));
   const applications = useApplicationsToOpenJobs();
   const hiddenUsers = useHiddenUsers();
   return useMemo(

@@ -1,16 +1,19 @@
 import { useAccount } from '@/features/account/use-account';
 import { useToday } from '@/hooks/use-clock';
-import { useLiveItems } from '@/hooks/use-live';
-import { listSubscription } from '@/services/subscriptions';
+import { useLiveItems, useLiveQueries } from '@/hooks/use-live';
 import { addDays, earlier, monthOf, OPEN_END } from '@/utils/dates';
 
-import { bookingSchema, bookingsQuery } from './booking.logic';
+import { bookingsQuery } from './booking.logic';
 
 /** From this month's grid on, unless an earlier date is asked for, so that most screens share one listener. */
-export function useBookings(from = OPEN_END) {
+function useBookingsQuery(from: string) {
   const { role, userId } = useAccount();
   const usualFrom = addDays(monthOf(useToday()).from, -14);
-  return useLiveItems([
-    listSubscription(bookingsQuery(role, userId, earlier(from, usualFrom)), bookingSchema),
-  ]);
+  return bookingsQuery(role, userId, earlier(from, usualFrom));
 }
+
+export const useBookings = (from = OPEN_END) => useLiveItems(useBookingsQuery(from));
+
+/** How many `useBookings` had to leave out. */
+export const useUnreadableBookings = (from: string) =>
+  useLiveQueries([useBookingsQuery(from)]).data?.[0]?.unreadable ?? 0;

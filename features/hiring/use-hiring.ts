@@ -1,26 +1,36 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useId } from 'react';
+import { keepPreviousData, useQueries, useQuery } from '@tanstack/react-query';
+import { useId, useState } from 'react';
 
 import { classSetOf } from '@/engine/timetable';
 import { useAccount } from '@/features/account/use-account';
-import type { Job } from '@/features/jobs/job.logic';
+import type { Job } from '@/features/jobs/job.collection';
+import { resumesCollection } from '@/features/profiles/resume.collection';
 import { useWithoutHidden } from '@/features/safety/use-blocks';
-import { loadableOf, mapLoaded, type PagedList } from '@/hooks/loadable.logic';
+import { mapLoaded, type PagedList } from '@/hooks/loadable.logic';
+import { loadableOf } from '@/hooks/query-result';
 import { useLiveItems } from '@/hooks/use-live';
+import { liveQuery } from '@/services/live-query';
 import { refetchNow } from '@/services/query-cache';
-import type { Filter } from '@/services/query.logic';
-import { callServer } from '@/services/server-calls';
-import { listSubscription } from '@/services/subscriptions';
+import { PAGE_SIZE, whereEqual } from '@/services/query.logic';
+import { askServer } from '@/services/server-calls';
+import { documentSubscription } from '@/services/subscriptions';
 import { MINUTE } from '@/utils/dates';
 
-import { type Application, invitationSchema } from './application.logic';
+import { applicationsCollection, invitationsCollection, type Application } from './application.collection';
 import { reviewOffer } from './hiring-source';
-import { type FreeInstructor, whoIsFreeCall } from './hiring.logic';
+import { whoIsFreeCall, type FreeInstructor } from './hiring.logic';
 
 /** What the server could book of an offer now. Each caller asks afresh, and again when the offer or the cover changes. */
 export function usePossibleClasses(job: Job, application: Application) {
   const result = useQuery({
-    queryKey: ['possible', useId(), job.taken, application.offer, application.offerLapsed],
+    queryKey: [
+      'possible',
+      useId(),
+      job.taken,
+      application.offer,
+      application.offeredAt,
+      application.offerLapsed,
+    ],
     queryFn: async () => (application.offer.length > 0 ? reviewOffer(application) : []),
     placeholderData: keepPreviousData,
     gcTime: 0,
@@ -32,24 +42,36 @@ export function usePossibleClasses(job: Job, application: Application) {
 export function useWhoIsFree(job: Job) {
   const result = useQuery({
     queryKey: ['whoIsFree', job.id, job.taken, classSetOf(job), job.type, job.apparatus, job.city],
-    queryFn: () => callServer(whoIsFreeCall, { jobId: job.id }),
+    queryFn: () => askServer(whoIsFreeCall, { jobId: job.id }),
     staleTime: MINUTE,
   });
+  // The answer is not live, so each résumé is watched, a page at a time, for being hidden or deleted since.
+  const [length, setLength] = useState(PAGE_SIZE);
+  const all = result.data?.instructors ?? [];
+  const page = all.slice(0, length);
+  const resumes = useQueries({
+    queries: page.map(({ id }) => liveQuery(documentSubscription(resumesCollection.doc({ userId: id })))),
+  });
+  const stillVisible = page.filter((_instructor, index) => {
+    const resume = resumes[index]?.data;
+    return resume === undefined || resume?.visible;
+  });
+
   const list: PagedList<FreeInstructor> = {
-    ...mapLoaded(loadableOf(result), ({ instructors }) => instructors),
-    more: 'none',
-    loadMore: () => {},
+    ...mapLoaded(loadableOf(result), () => stillVisible),
+    more: all.length > length ? 'available' : 'none',
+    loadMore: () => setLength(length + PAGE_SIZE),
     refresh: () => refetchNow(result),
   };
   return { list: useWithoutHidden(list, ({ id }) => id), total: result.data?.total ?? 0 };
 }
 
-/** Whether she has an application or an invitation for this studio's job. A query, since the rules hide a missing document. */
-export function useHasContact(path: 'applications' | 'invitations', jobId: string, instructorId: string) {
-  const where: Filter[] = [
-    ['studioId', '==', useAccount().userId],
-    ['jobId', '==', jobId],
-    ['instructorId', '==', instructorId],
-  ];
-  return Boolean(useLiveItems([listSubscription({ path, where, limit: 1 }, invitationSchema)]).data?.length);
+/** Whether she has applied or been invited to this studio's job. Queries, since the rules hide a missing document. */
+export function useContactWith(jobId: string, instructorId: string) {
+  const ids = { studioId: useAccount().userId, jobId, instructorId };
+  const applications = useLiveItems(
+    applicationsCollection.query({ where: whereEqual({ ...ids, blocked: false }) }),
+  );
+  const invitations = useLiveItems(invitationsCollection.query({ where: whereEqual(ids) }));
+  return { applied: Boolean(applications.data?.length), invited: Boolean(invitations.data?.length) };
 }

@@ -1,9 +1,10 @@
 import { slotsOf } from '@/engine/class-sets';
-import { classesIn, type ClassSet, countedSpan } from '@/engine/classes';
-import { type Place, placeOf } from '@/features/places/place.logic';
+import { classesIn, countedSpan, type ClassSet } from '@/engine/classes';
+import { placeOf, type Place } from '@/features/places/place.logic';
 import { datesIn, weekdayOf } from '@/utils/dates';
 
-import { type Job, type JobForm, jobFormOf } from './job.logic';
+import type { Job, JobForm } from './job.collection';
+import { jobFormOf } from './job.logic';
 
 export const blankJob = (studio: Place): JobForm => ({
   title: '',

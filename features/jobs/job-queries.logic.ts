@@ -1,10 +1,12 @@
 import type { Apparatus, JobType } from '@/constants/teaching';
 import { searchCells } from '@/features/places/cells.logic';
-import { filterIf, PAGE_SIZE, type QuerySpec, type Search } from '@/services/query.logic';
+import { filterIf } from '@/services/query.logic';
+import { firstLimit, type Search } from '@/services/search.logic';
 import type { DateRange } from '@/utils/dates';
-import { type Circle, isInside } from '@/utils/geo';
+import { isInside, type Circle } from '@/utils/geo';
 
-import { isFeatured, isOpen, type Job, jobSchema } from './job.logic';
+import { jobsCollection, type Job } from './job.collection';
+import { isFeatured, isOpen } from './job.logic';
 
 export const MAX_CALENDAR_JOBS = 2000;
 
@@ -18,24 +20,23 @@ export type JobFilters = {
 export const jobListQuery = (
   { type, country, apparatus }: Omit<JobFilters, 'circle'>,
   area: Circle | Circle[] | null,
-): QuerySpec => ({
-  path: 'jobs',
-  where: [
-    ['listed', '==', true],
-    ['cells', 'array-contains-any', searchCells(area, apparatus)],
-    ...filterIf('type', type),
-    ...filterIf('country', country),
-  ],
-  orderBy: [
-    ['featured', 'desc'],
-    ['publishedAt', 'desc'],
-  ],
-  limit: PAGE_SIZE,
-});
+) =>
+  jobsCollection.query({
+    where: [
+      ['listed', '==', true],
+      ['cells', 'array-contains-any', searchCells(area, apparatus)],
+      ...filterIf('type', type),
+      ...filterIf('country', country),
+    ],
+    orderBy: [
+      ['featured', 'desc'],
+      ['publishedAt', 'desc'],
+    ],
+    limit: firstLimit(area !== null),
+  });
 
 export const jobSearch = ({ circle, ...filters }: JobFilters): Search<Job> => ({
   query: jobListQuery(filters, circle),
-  schema: jobSchema,
   keep: (job) => isInside(job, circle) && isOpen(job, Date.now()),
   readBudget: 500,
 });
@@ -46,27 +47,26 @@ export const inListOrder = (jobs: Job[], now: number) =>
       Number(isFeatured(b, now)) - Number(isFeatured(a, now)) || (b.publishedAt ?? 0) - (a.publishedAt ?? 0),
   );
 
-export const calendarJobsQuery = (circle: Circle, range: DateRange): QuerySpec => ({
-  path: 'jobs',
-  where: [
-    ['listed', '==', true],
-    ['cells', 'array-contains-any', searchCells(circle)],
-    ['lastDate', '>=', range.from],
-    ['firstDate', '<=', range.to],
-  ],
-  orderBy: [
-    ['lastDate', 'asc'],
-    ['firstDate', 'asc'],
-  ],
-  limit: MAX_CALENDAR_JOBS,
-});
+export const calendarJobsQuery = (circle: Circle, range: DateRange) =>
+  jobsCollection.query({
+    where: [
+      ['listed', '==', true],
+      ['cells', 'array-contains-any', searchCells(circle)],
+      ['lastDate', '>=', range.from],
+      ['firstDate', '<=', range.to],
+    ],
+    orderBy: [
+      ['lastDate', 'asc'],
+      ['firstDate', 'asc'],
+    ],
+    limit: MAX_CALENDAR_JOBS,
+  });
 
-export const studioJobsQuery = (studioId: string, status: Job['status']): QuerySpec => ({
-  path: 'jobs',
-  where: [
-    ['studioId', '==', studioId],
-    ['status', '==', status],
-  ],
-  orderBy: [['createdAt', 'desc']],
-  limit: PAGE_SIZE,
-});
+export const studioJobsQuery = (studioId: string, status: Job['status']) =>
+  jobsCollection.query({
+    where: [
+      ['studioId', '==', studioId],
+      ['status', '==', status],
+    ],
+    orderBy: [['createdAt', 'desc']],
+  });

@@ -11,7 +11,8 @@ import { parsedJob, problemsWith } from '@/tests/support/jobs';
 import { addDays } from '@/utils/dates';
 
 import { coverJobFor } from './job-copies.logic';
-import { isOpen, type JobForm, newJobSchema } from './job.logic';
+import type { JobForm } from './job.collection';
+import { isOpen, newJobSchema } from './job.logic';
 
 const problems = (form: Partial<JobForm>) =>
   problemsWith(newJobSchema, sampleJobForm({ ...block([2], ['18:00']), ...form }));

@@ -1,38 +1,26 @@
 import { z } from 'zod';
 
-import { APPARATUS, JOB_TYPES } from '@/constants/teaching';
 import { upcoming } from '@/engine/classes';
 import { classSetOf, datesOf } from '@/engine/timetable';
 import { listingCells } from '@/features/places/cells.logic';
-import { placeSchema } from '@/features/places/place.logic';
+import { placeOf } from '@/features/places/place.logic';
 import { defineCall } from '@/services/call.logic';
 import { dayNumber } from '@/utils/dates';
+import { mergeList, sameValue, type Mergers } from '@/utils/edits';
 import { idSchema } from '@/utils/ids';
-import { choicesSchema, refuseField, textSchema } from '@/utils/schemas';
+import { editSchema, refuseField, textSchema } from '@/utils/schemas';
 import { clockIn } from '@/utils/time-zones';
 
-import { classSetSchema } from './class-set.logic';
-import { checkTimetable, datedSchema } from './timetable.logic';
+import { JOB_LIMITS, jobDraftSchema, type Job, type JobForm } from './job.collection';
+import { checkTimetable } from './timetable.logic';
 
-export const JOB_LIMITS = { title: 80, description: 4000, payText: 120 };
-
-const termsSchema = datedSchema.extend({
-  title: textSchema(4, JOB_LIMITS.title),
-  type: z.enum(JOB_TYPES),
-  description: textSchema(0, JOB_LIMITS.description),
-  payText: textSchema(0, JOB_LIMITS.payText),
-  apparatus: choicesSchema(APPARATUS),
-});
-
-function checkDates(job: z.infer<typeof termsSchema>, context: z.RefinementCtx) {
+function checkDates(job: JobForm, context: z.RefinementCtx) {
   if (job.type !== 'permanent') {
     if (!job.startDate) refuseField(context, ['startDate'], 'chooseDate');
     if (!job.endDate) refuseField(context, ['endDate'], 'chooseDate');
   }
   checkTimetable(job, context);
 }
-
-export const jobDraftSchema = termsSchema.extend({ place: placeSchema });
 
 export const jobFormSchema = jobDraftSchema
   .extend({ description: textSchema(20, JOB_LIMITS.description) })
@@ -52,35 +40,24 @@ export const newJobSchema = jobFormSchema.superRefine((job, context) => {
   }
 });
 
-export const jobSchema = termsSchema
-  .extend({
-    ...placeSchema.shape,
-    id: idSchema,
-    studioId: idSchema,
-    studioName: z.string(),
-    status: z.enum(['draft', 'open', 'closed']),
-    /** Open, and not covered: what instructors' lists ask for. */
-    listed: z.boolean(),
-    createdAt: z.number(),
-    publishedAt: z.number().nullable(),
-    featured: z.boolean(),
-    featuredUntil: z.number().nullable(),
-    counts: z.record(z.string(), z.number()),
-    taken: classSetSchema,
-  })
-  .superRefine((job, context) => {
-    if (job.status !== 'draft') checkDates(job, context);
-  });
-
-export type Job = z.infer<typeof jobSchema>;
-export type JobForm = z.infer<typeof jobDraftSchema>;
-
 export const CLOSED = { status: 'closed', listed: false };
 
 /** What only the server changes, as every job starts. */
 export const UNTOUCHED_BY_SERVER = { featured: false, featuredUntil: null, counts: {}, taken: [] };
 
-export const jobFormOf = (job: Job): JobForm => jobDraftSchema.parse({ ...job, place: job });
+export function jobFormOf(job: Job): JobForm {
+  const { title, type, description, payText, apparatus, startDate, endDate, timetable } = job;
+  return { title, type, description, payText, apparatus, startDate, endDate, timetable, place: placeOf(job) };
+}
+
+/** The weekly classes change as a whole, since two phones' new times for one class must not both stay. */
+export const JOB_MERGERS: Mergers<JobForm> = {
+  timetable(stored, base, edited) {
+    if (!stored || !base || !edited) return edited;
+    const weekly = sameValue(base.weekly, edited.weekly) ? stored.weekly : edited.weekly;
+    return { ...stored, weekly, skip: mergeList(stored.skip, base.skip, edited.skip).sort() };
+  },
+};
 
 export function storedJobFields({ place, ...terms }: JobForm) {
   const { from, to } = datesOf(terms);
@@ -95,4 +72,17 @@ export const closingTime = ({ endDate, zone }: { endDate: string | null; zone: s
 export const isOpen = (job: Job, now: number) => job.status === 'open' && now < closingTime(job);
 export const isFeatured = (job: Job, now: number) => job.featured && (job.featuredUntil ?? 0) > now;
 
-export const editJobCall = defineCall('editJob', z.object({ jobId: idSchema, job: jobFormSchema }))<void>();
+const oneJob = z.object({ jobId: idSchema });
+const jobEdit = oneJob.extend({ edit: editSchema(jobDraftSchema) });
+
+/**
+ * For a new job or a draft. The id is chosen before the first try, so that a retry cannot make a second job.
+ * If that id is published already, and not as asked, nothing is written and the answer gives its title.
+ */
+export const saveJobCall = defineCall('saveJob', jobEdit.extend({ publish: z.boolean() }))<{
+  publishedAs: string;
+} | null>();
+
+export const editJobCall = defineCall('editJob', jobEdit)<void>();
+export const closeJobCall = defineCall('closeJob', oneJob)<void>();
+export const deleteDraftCall = defineCall('deleteDraft', oneJob)<void>();

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import { hasAnyClass } from '@/engine/classes';
-import { classSetOf, type Dated, datesOf, slotsOverlap } from '@/engine/timetable';
-import { dateSchema } from '@/utils/date-schemas';
+import { classSetOf, datesOf, slotsOverlap, type Dated } from '@/engine/timetable';
+import { dateSchema, storedDateSchema } from '@/utils/date-schemas';
 import { listSchema, refuseField } from '@/utils/schemas';
 
-import { slotSchema } from './class-set.logic';
+import { slotSchema, storedSlotSchema } from './class-set.logic';
 
 export const DEFAULT_CLASS_MINUTES = 50;
 const MAX_WEEKLY_SLOTS = 100;
@@ -22,9 +22,15 @@ export const datedSchema = z.object({
     .nullable(),
 });
 
+export const storedDatedSchema = z.object({
+  startDate: storedDateSchema.nullable(),
+  endDate: storedDateSchema.nullable(),
+  timetable: z.object({ weekly: z.array(storedSlotSchema), skip: z.array(storedDateSchema) }).nullable(),
+});
+
 export function checkTimetable(dated: Dated, context: z.RefinementCtx) {
   const { from, to } = datesOf(dated);
-  if (Number.isNaN(Date.parse(from))) return;
+
   if (to < from) return refuseField(context, ['endDate'], 'endBeforeStart');
   if (!dated.timetable) return;
   if (dated.timetable.weekly.length === 0) return refuseField(context, ['timetable'], 'noSlots');

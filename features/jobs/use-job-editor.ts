@@ -1,45 +1,49 @@
-import { hashKey } from '@tanstack/react-query';
-import { useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
 import { z } from 'zod';
 
-import { useAccount } from '@/features/account/use-account';
 import { useAction } from '@/hooks/use-action';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useOnline } from '@/hooks/use-online';
 import { text } from '@/localization';
 import { newDocumentId } from '@/services/documents';
 import { ask, showToast } from '@/services/overlay-store';
+import { editBetween } from '@/utils/edits';
 
 import { closeJob, deleteDraft, editPublishedJob, saveJob } from './job-source';
-import { type Job, jobDraftSchema, type JobForm, jobFormOf, jobFormSchema, newJobSchema } from './job.logic';
+import { jobDraftSchema, type Job, type JobForm } from './job.collection';
+import { JOB_MERGERS, jobFormSchema, newJobSchema } from './job.logic';
 
 export type JobStart = { draftKey: string; values: JobForm; job: Job | null };
 
 export function useJobEditor({ draftKey, values, job }: JobStart, onDone: (status: Job['status']) => void) {
-  const { userId } = useAccount();
   const online = useOnline();
-  const [freshId] = useState(newDocumentId);
-  const form = useDraftForm(draftKey, { ...values, id: job?.id ?? freshId });
+  const form = useDraftForm(draftKey, { ...values, id: job?.id ?? null }, JOB_MERGERS);
 
-  /** A draft outlives its publication when the server's answer is lost, and may have become another job since. */
-  async function saveUnpublished(clean: JobForm, status: 'draft' | 'open') {
-    const published = await saveJob(form.values.id, userId, clean, status);
-    if (!published || (status === published.status && hashKey([jobFormOf(published)]) === hashKey([clean])))
-      return true;
-    if (!(await ask(text.jobs.publishedAlreadyQuestion(published.title)))) return false;
+  /** Kept with the draft, so that a retry after a restart finds the same job. */
+  function chooseId() {
     const id = newDocumentId();
     form.set({ id });
-    await saveJob(id, userId, clean, status);
+    return id;
+  }
+
+  /** A draft outlives its publication when the server's answer is lost, and may have become another job since. */
+  async function saveUnpublished(jobId: string, clean: JobForm, publish: boolean) {
+    const whole = { base: {}, edited: clean };
+    const conflict = await saveJob(jobId, jobId === job?.id ? editBetween(values, clean) : whole, publish);
+    if (!conflict) return true;
+    if (!(await ask(text.jobs.publishedAlreadyQuestion(conflict.publishedAs)))) return false;
+    await saveJob(chooseId(), whole, publish);
     form.discard();
     return true;
   }
 
-  async function store(schema: z.ZodType<JobForm, JobForm>, status: 'draft' | 'open', message: string) {
+  async function store(schema: z.ZodType<JobForm, FieldValues>, status: 'draft' | 'open', message: string) {
     const clean = await form.validate(schema);
     if (!clean) return;
+    const jobId = form.values.id ?? chooseId();
     const forgetDraft = form.markDraft();
-    if (job?.status === 'open') await editPublishedJob(job.id, clean);
-    else if (!(await saveUnpublished(clean, status))) return;
+    if (job?.status === 'open') await editPublishedJob(job.id, editBetween(values, clean));
+    else if (!(await saveUnpublished(jobId, clean, status === 'open'))) return;
     forgetDraft();
     onDone(status);
     showToast({ message });

@@ -1,21 +1,22 @@
 import type { Fit } from '@/engine/fit';
 import { openClasses } from '@/engine/openings';
 import {
-  type BookingTimes,
   circlesOfReach,
+  type BookingTimes,
   type Schedule,
   type ScheduleAvailability,
 } from '@/engine/schedule';
 import type { Origin } from '@/features/places/use-origin';
 import { useWithoutHidden } from '@/features/safety/use-blocks';
 import { useFilters } from '@/features/search/filters-store';
-import { type Loadable, mapList } from '@/hooks/loadable.logic';
+import { mapList, type Loadable } from '@/hooks/loadable.logic';
 import { useNow, useToday } from '@/hooks/use-clock';
 import { useSearch } from '@/hooks/use-search';
-import type { Search } from '@/services/query.logic';
+import type { Search } from '@/services/search.logic';
 
 import { inListOrder, jobListQuery, jobSearch } from './job-queries.logic';
-import { isOpen, type Job } from './job.logic';
+import type { Job } from './job.collection';
+import { isOpen } from './job.logic';
 
 type InstructorWeek = {
   availability: ScheduleAvailability;
@@ -47,7 +48,7 @@ export function useJobSearch(origin: Origin, week: Loadable<InstructorWeek | nul
 
   const ready = origin.settled && !(fitsOnly && week.status === 'loading');
   const key = ['jobs', origin.key(radiusKm), filters, judged && [judged.availability, judged.bookings]];
-  const list = useWithoutHidden(useSearch(key, ready ? search : null), (job) => job.studioId);
+  const list = useWithoutHidden(useSearch(key, search, ready), (job) => job.studioId);
   return mapList(list, (jobs) =>
     inListOrder(
       jobs.filter((job) => isOpen(job, now)),

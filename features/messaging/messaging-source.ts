@@ -1,8 +1,9 @@
-import { documentAt, transact } from '@/services/documents';
+import { documentRef } from '@/services/documents';
 import { firestore } from '@/services/firebase';
-import { pairId } from '@/utils/ids';
+import { writeOnce } from '@/services/writes';
 
 import { messageDeliverer } from './deliver-source';
+import { readMarkersCollection } from './message.collection';
 import { useOutbox } from './messaging-store';
 import { createOutboxSender } from './outbox.logic';
 
@@ -10,9 +11,9 @@ export const outboxSenderFor = (userId: string) =>
   createOutboxSender(useOutbox, messageDeliverer(firestore, userId));
 
 /** A marker only moves forward, since another device may have read further. */
-export const sendReadMarker = (userId: string, threadId: string, upTo: number) =>
-  transact(async (transaction) => {
-    const marker = await transaction.get(documentAt(`readMarkers/${pairId(threadId, userId)}`));
-    if ((marker.get('lastReadAt')?.toMillis() ?? 0) < upTo)
-      transaction.set(marker.ref, { threadId, userId, lastReadAt: new Date(upTo) });
-  });
+export function sendReadMarker(userId: string, threadId: string, upTo: number) {
+  const document = readMarkersCollection.doc({ threadId, userId });
+  return writeOnce({ document, isDone: (marker) => (marker?.lastReadAt ?? 0) >= upTo }, (transaction) =>
+    transaction.set(documentRef(document), { threadId, userId, lastReadAt: new Date(upTo) }, { merge: true }),
+  );
+}

@@ -3,13 +3,18 @@ import { newDocumentId } from '@/services/documents';
 
 import type { Outgoing } from './outbox.logic';
 
-export const useOutbox = createAccountStore('outbox', { messages: [] as Outgoing[] });
+/** Version 1 knew only one reason for a refusal. */
+const nameRefusals = ({ messages }: { messages: { refused: boolean }[] }) => ({
+  messages: messages.map(({ refused, ...message }) => ({ ...message, refusal: refused ? 'closed' : null })),
+});
+
+export const useOutbox = createAccountStore('outbox', { messages: [] as Outgoing[] }, [nameRefusals]);
 
 /** By thread, the newest message that this device has marked read. */
 export const useReadUpTo = createAccountStore<Record<string, number>>('readUpTo', {});
 
 export function queueMessage(threadId: string, text: string) {
-  const message = { clientId: newDocumentId(), threadId, text, refused: false };
+  const message = { clientId: newDocumentId(), threadId, text, refusal: null };
   useOutbox.setState(({ messages }) => ({ messages: [...messages, message] }));
 }
 
@@ -22,7 +27,7 @@ export function discardMessage({ clientId }: Outgoing) {
 export function resendMessage({ clientId }: Outgoing) {
   useOutbox.setState(({ messages }) => ({
     messages: messages.map((message) =>
-      message.clientId === clientId ? { ...message, refused: false } : message,
+      message.clientId === clientId ? { ...message, refusal: null } : message,
     ),
   }));
 }

@@ -6,7 +6,7 @@ import { createOutboxSender } from './outbox.logic';
 
 const outboxOf = (ids: string[]) =>
   createStore(() => ({
-    messages: ids.map((clientId) => ({ clientId, threadId: 'a_b', text: clientId, refused: false })),
+    messages: ids.map((clientId) => ({ clientId, threadId: 'a_b', text: clientId, refusal: null })),
   }));
 
 describe('the outbox', () => {
@@ -36,8 +36,8 @@ describe('the outbox', () => {
   it('keeps a refused message’s text, and goes on to the next', async () => {
     const store = outboxOf(['refused', 'fine']);
     await createOutboxSender(store, async ({ clientId }) =>
-      clientId === 'refused' ? 'refused' : 'delivered',
+      clientId === 'refused' ? 'closed' : 'delivered',
     ).flush();
-    expect(store.getState().messages).toMatchObject([{ text: 'refused', refused: true }]);
+    expect(store.getState().messages).toMatchObject([{ text: 'refused', refusal: 'closed' }]);
   });
 });

@@ -1,11 +1,13 @@
-export type Outgoing = { clientId: string; threadId: string; text: string; refused: boolean };
+type MessageRefusal = 'closed' | 'unanswered';
+
+export type Outgoing = { clientId: string; threadId: string; text: string; refusal: MessageRefusal | null };
 
 type OutboxStore = {
   getState(): { messages: Outgoing[] };
   setState(change: (state: { messages: Outgoing[] }) => { messages: Outgoing[] }): unknown;
 };
 
-export type Deliver = (message: Outgoing) => Promise<'delivered' | 'refused'>;
+export type Deliver = (message: Outgoing) => Promise<'delivered' | MessageRefusal>;
 
 /** Sends one message at a time, oldest first. A message leaves the store only once the server holds it. */
 export function createOutboxSender(store: OutboxStore, deliver: Deliver) {
@@ -14,13 +16,13 @@ export function createOutboxSender(store: OutboxStore, deliver: Deliver) {
 
   async function sendAll() {
     for (;;) {
-      const next = store.getState().messages.find((message) => !message.refused);
+      const next = store.getState().messages.find((message) => !message.refusal);
       if (!next || stopped) return;
       const outcome = await deliver(next);
       if (stopped) return;
       const settle = (message: Outgoing) => {
         if (message.clientId !== next.clientId) return [message];
-        return outcome === 'refused' ? [{ ...message, refused: true }] : [];
+        return outcome === 'delivered' ? [] : [{ ...message, refusal: outcome }];
       };
       store.setState(({ messages }) => ({ messages: messages.flatMap(settle) }));
     }

@@ -1,13 +1,4 @@
-import { z } from 'zod';
-
-/** Only threads with unread messages are listed. `newestAt` is the server's time of the newest. */
-export const unreadSchema = z.object({
-  threads: z.record(z.string(), z.object({ count: z.number(), newestAt: z.number() })).default({}),
-});
-
-export type UnreadThreads = z.infer<typeof unreadSchema>['threads'];
-
-export const unreadPath = (userId: string) => `users/${userId}/state/unread`;
+import type { UnreadThreads } from './message.collection';
 
 /** The server's counts, less the threads that this device has since read to the end. */
 export const unreadCounts = (threads: UnreadThreads, readUpTo: Record<string, number> = {}) =>

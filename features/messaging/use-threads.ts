@@ -4,22 +4,16 @@ import { useEffect } from 'react';
 import { useAccount } from '@/features/account/use-account';
 import { useResume } from '@/features/profiles/use-resumes';
 import { useStudio } from '@/features/profiles/use-studios';
-import { useWithoutHidden } from '@/features/safety/use-blocks';
+import { useHiddenUsers, useWithoutHidden } from '@/features/safety/use-blocks';
 import { mapList } from '@/hooks/loadable.logic';
-import { useLiveDocument, useLiveList } from '@/hooks/use-live';
+import { useLiveDocument } from '@/hooks/use-live';
+import { useLiveList } from '@/hooks/use-live-list';
 import { useInForeground } from '@/hooks/use-online';
 import { text } from '@/localization';
 import { uniqueById } from '@/utils/lists';
 
-import {
-  messageSchema,
-  messagesQuery,
-  otherMember,
-  type Thread,
-  threadIdOf,
-  threadSchema,
-  threadsQuery,
-} from './message.logic';
+import { threadsCollection, type Thread } from './message.collection';
+import { messagesQuery, otherMember, threadIdOf, threadsQuery } from './message.logic';
 import { markRead, useOutbox } from './messaging-store';
 import type { Outgoing } from './outbox.logic';
 
@@ -30,7 +24,7 @@ export type Bubble = { id: string; text: string; mine: boolean } & (
 /** Her threads, led by any that exist only in the outbox so far. */
 export function useThreads() {
   const { userId } = useAccount();
-  const stored = useLiveList(threadsQuery(userId), threadSchema);
+  const stored = useLiveList(threadsQuery(userId));
   const queued = uniqueById(
     useOutbox().messages.map(({ threadId, text }): Thread => ({
       id: threadId,
@@ -44,6 +38,15 @@ export function useThreads() {
     ...threads,
   ]);
   return useWithoutHidden(all, (thread) => otherMember(thread.id, userId));
+}
+
+/** Threads that a block has ended, which stay readable so that either side can report the other. */
+export function useBlockedThreads() {
+  const { userId } = useAccount();
+  const hidden = useHiddenUsers().data ?? [];
+  return mapList(useLiveList(threadsQuery(userId)), (threads) =>
+    threads.filter(({ id }) => hidden.includes(otherMember(id, userId))),
+  );
 }
 
 /** The other member's name and picture, from the profile until the thread exists. */
@@ -65,8 +68,8 @@ export function useCounterpart(otherId: string, thread: Thread | null | undefine
 export function useConversation(otherId: string) {
   const { userId } = useAccount();
   const threadId = threadIdOf(userId, otherId);
-  const thread = useLiveDocument(`threads/${threadId}`, threadSchema).data;
-  const messages = useLiveList(messagesQuery(threadId), messageSchema);
+  const thread = useLiveDocument(threadsCollection.doc({ threadId })).data;
+  const messages = useLiveList(messagesQuery(threadId));
   const outgoing = useOutbox().messages.filter((message) => message.threadId === threadId);
 
   const focused = useIsFocused();

@@ -1,13 +1,14 @@
 import { useAccount } from '@/features/account/use-account';
 import { useLiveDocument } from '@/hooks/use-live';
 
+import { unreadCollection, type UnreadThreads } from './message.collection';
 import { markRead, useReadUpTo } from './messaging-store';
-import { totalUnread, unreadCounts, unreadPath, unreadSchema, type UnreadThreads } from './unread.logic';
+import { totalUnread, unreadCounts } from './unread.logic';
 
 const NONE: UnreadThreads = {};
 
 export const useUnreadThreads = () =>
-  useLiveDocument(unreadPath(useAccount().userId), unreadSchema).data?.threads ?? NONE;
+  useLiveDocument(unreadCollection.doc(useAccount())).data?.threads ?? NONE;
 
 /** Every badge reads this, and all of them share its one listener. */
 export function useUnread() {

@@ -1,12 +1,20 @@
-import { documentAt, transact } from '@/services/documents';
+import { documentRef } from '@/services/documents';
+import { writeOnce } from '@/services/writes';
 
-import type { Preferences } from './preferences.logic';
+import { DEFAULT_PREFERENCES, settingsCollection, type Preferences } from './settings.collection';
 
-export const savePreferences = (userId: string, { noticesReadAt, ...switches }: Partial<Preferences>) =>
-  transact(async (transaction) =>
-    transaction.set(
-      documentAt(`settings/${userId}`),
-      { ...switches, ...(noticesReadAt ? { noticesReadAt: new Date(noticesReadAt) } : {}) },
-      { merge: true },
-    ),
+function saveSettings(userId: string, fields: object, isDone: (stored: Preferences) => boolean) {
+  const document = settingsCollection.doc({ userId });
+  return writeOnce({ document, isDone: (stored) => isDone(stored ?? DEFAULT_PREFERENCES) }, (transaction) =>
+    transaction.set(documentRef(document), fields, { merge: true }),
   );
+}
+
+export const savePreference = (
+  userId: string,
+  name: Exclude<keyof Preferences, 'noticesReadAt'>,
+  on: boolean,
+) => saveSettings(userId, { [name]: on }, (stored) => stored[name] === on);
+
+export const markNoticesRead = (userId: string, upTo: number) =>
+  saveSettings(userId, { noticesReadAt: new Date(upTo) }, (stored) => stored.noticesReadAt >= upTo);

@@ -4,8 +4,8 @@ import pLimit from 'p-limit';
 import { withDeadline } from '@/services/deadline';
 import { callServer } from '@/services/server-calls';
 
-import { forgetDeviceCall, registerDeviceCall } from './preferences.logic';
 import { readPushToken } from './push-token';
+import { forgetDeviceCall, registerDeviceCall } from './push.logic';
 
 const REGISTERED_KEY = 'device/pushToken';
 

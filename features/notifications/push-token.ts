@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { text } from '@/localization';
 
-import { PUSH_CHANNEL } from './preferences.logic';
+import { PUSH_CHANNEL } from './push.logic';
 
 export async function requestPushPermission() {
   // Android shows its prompt only once a channel exists.

@@ -16,6 +16,13 @@ export const placeSchema = z.object({
   zone: zoneSchema,
 });
 
+/** For places that are only shown and measured to, whatever their zone. */
+export const storedPlaceSchema = placeSchema.extend({
+  city: z.string(),
+  country: z.string(),
+  zone: z.string(),
+});
+
 /** For forms, where no city is chosen at first. */
 export const chosenPlaceSchema = placeSchema
   .nullable()

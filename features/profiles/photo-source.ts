@@ -1,18 +1,10 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import type { Transaction } from 'firebase/firestore';
 
-import { documentAt } from '@/services/documents';
 import { Refusal } from '@/services/failure.logic';
 
-import {
-  JPEG_PREFIX,
-  MAX_PHOTO_CHARACTERS,
-  PHOTO_SIDE,
-  type PickedPhoto,
-  sizeWithin,
-  THUMBNAIL_SIDE,
-} from './photo.logic';
+import { JPEG_PREFIX, MAX_PHOTO_CHARACTERS } from './photo.collection';
+import { PHOTO_SIDE, sizeWithin, THUMBNAIL_SIDE, type PickedPhoto } from './photo.logic';
 import { usePickedPhoto } from './picked-photo-store';
 
 /** The lower ones are for very detailed pictures. */
@@ -43,10 +35,8 @@ export async function pickPhoto(): Promise<PickedPhoto | null> {
   throw new Refusal('badPhoto');
 }
 
-/** Stores the full picture that belongs with the profile's thumbnail, or removes it. */
-export function writePhoto(transaction: Transaction, userId: string, thumbnail: string | null) {
+/** The full picture behind a thumbnail that was picked on this phone. */
+export function fullPhotoFor(thumbnail: string | null | undefined) {
   const { picked } = usePickedPhoto.getState();
-  if (thumbnail === null) transaction.delete(documentAt(`photos/${userId}`));
-  else if (picked?.thumbnail === thumbnail)
-    transaction.set(documentAt(`photos/${userId}`), { image: picked.image });
+  return picked && picked.thumbnail === thumbnail ? picked.image : null;
 }

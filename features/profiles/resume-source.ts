@@ -1,16 +1,25 @@
-import { serverTimestamp } from 'firebase/firestore';
+import pLimit from 'p-limit';
 
-import { documentAt, transact } from '@/services/documents';
+import { useDrafts } from '@/services/drafts-store';
+import { callServer } from '@/services/server-calls';
+import type { Edit } from '@/utils/edits';
 
-import { writePhoto } from './photo-source';
-import { type Resume, type ResumeForm, storedResume } from './resume.logic';
+import { fullPhotoFor } from './photo-source';
+import type { ResumeForm } from './resume.collection';
+import { saveResumeCall, setVisibilityCall } from './resume.logic';
 
-/** Resolves to false, and writes nothing, for a draft of a résumé that is already published. */
-export const saveResume = (userId: string, form: ResumeForm, status: Resume['status']) =>
-  transact(async (transaction) => {
-    const resume = documentAt(`resumes/${userId}`);
-    if (status === 'draft' && (await transaction.get(resume)).get('status') === 'published') return false;
-    transaction.set(resume, { ...storedResume(userId, form, status), updatedAt: serverTimestamp() });
-    writePhoto(transaction, userId, form.photoUrl);
-    return true;
+export async function saveResume(edit: Edit<ResumeForm>, publish: boolean) {
+  // First, so that a résumé that she has hidden is never published in the open.
+  await sendVisibility();
+  return callServer(saveResumeCall, { edit, publish, photo: fullPhotoFor(edit.edited.photoUrl) });
+}
+
+const oneAtATime = pLimit(1);
+
+export const sendVisibility = () =>
+  oneAtATime(async () => {
+    const unsent = useDrafts.getState().visibility;
+    if (!unsent) return;
+    await callServer(setVisibilityCall, { visible: unsent.edited.visible === true });
+    if (useDrafts.getState().visibility === unsent) useDrafts.setState({ visibility: undefined });
   });

@@ -1,10 +1,9 @@
-import { documentAt, transact } from '@/services/documents';
+import { callServer } from '@/services/server-calls';
+import type { Edit } from '@/utils/edits';
 
-import { writePhoto } from './photo-source';
-import { storedStudio } from './studio.logic';
+import { fullPhotoFor } from './photo-source';
+import type { StudioForm } from './studio.collection';
+import { saveStudioCall } from './studio.logic';
 
-export const saveStudio = (userId: string, form: Parameters<typeof storedStudio>[1]) =>
-  transact(async (transaction) => {
-    transaction.set(documentAt(`studios/${userId}`), storedStudio(userId, form));
-    writePhoto(transaction, userId, form.logoUrl);
-  });
+export const saveStudio = (edit: Edit<StudioForm>) =>
+  callServer(saveStudioCall, { edit, photo: fullPhotoFor(edit.edited.logoUrl) });

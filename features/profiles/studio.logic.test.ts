@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { websiteUrl } from './studio.logic';
+import { websiteUrl } from './website.logic';
 
 describe('a studio’s website', () => {
   it.each([

@@ -1,8 +1,9 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { createMemoryStore } from '@/bench/memory-store';
+import { runSearch } from '@/bench/run-search';
 import { resumeRecord } from '@/dev/sample/records';
-import { type Cursor, type Reader, rowParser, searchPage } from '@/services/query.logic';
+import { nextGoal } from '@/services/search.logic';
 
 import { talentSearch } from './talent-search.logic';
 
@@ -12,13 +13,8 @@ const holder = (id: string, body: string, updatedAt: number) => ({
   updatedAt,
 });
 
-const searchFor = (store: Reader, certification: string, after: Cursor | null = null) =>
-  searchPage(
-    store.list,
-    rowParser(vi.fn()),
-    talentSearch({ circle: null, apparatus: null, type: null, certification }),
-    after,
-  );
+const searchFor = (certification: string) =>
+  talentSearch({ circle: null, apparatus: null, type: null, certification });
 
 describe('searching talent', () => {
   it.each(['stott', ' Stott  pilates ', 'STOTT PILATES®'])(
@@ -27,18 +23,19 @@ describe('searching talent', () => {
       const store = createMemoryStore({
         resumes: [holder('a', 'STOTT PILATES®', 1), holder('b', 'BASI Pilates', 2)],
       });
-      expect((await searchFor(store, typed)).items).toMatchObject([{ id: 'a' }]);
+      expect((await runSearch(store, searchFor(typed))).items).toMatchObject([{ id: 'a' }]);
     },
   );
 
   it('reads a bounded number of résumés for a rare filter, and can search further', async () => {
     const common = Array.from({ length: 250 }, (_, index) => holder(`c${index}`, 'BASI', 2));
     const store = createMemoryStore({ resumes: [...common, holder('rare', 'Polestar', 1)] });
-    const first = await store.costOf(() => searchFor(store, 'polestar'));
-    expect(first).toMatchObject({ reads: 150, result: { items: [] } });
-    expect(await searchFor(store, 'polestar', first.result.next)).toMatchObject({
+    const search = searchFor('polestar');
+    const first = await runSearch(store, search);
+    expect(first).toEqual({ limit: 150, isFull: true, items: [] });
+    expect(await runSearch(store, search, nextGoal(search, first.limit, 0))).toMatchObject({
       items: [{ id: 'rare' }],
-      next: null,
+      isFull: false,
     });
   });
 });

@@ -1,10 +1,10 @@
 import type { Apparatus, JobType } from '@/constants/teaching';
 import { searchCells } from '@/features/places/cells.logic';
-import { PAGE_SIZE, type QuerySpec, type Search } from '@/services/query.logic';
+import { firstLimit, type Search } from '@/services/search.logic';
 import { fold } from '@/utils/fold';
-import { type Circle, isInside } from '@/utils/geo';
+import { isInside, type Circle } from '@/utils/geo';
 
-import { type Resume, resumeSchema } from './resume.logic';
+import { resumesCollection, type Resume } from './resume.collection';
 
 type TalentFilters = {
   circle: Circle | null;
@@ -13,16 +13,16 @@ type TalentFilters = {
   certification: string;
 };
 
-export const talentQuery = (circle: Circle | null, apparatus: Apparatus | null): QuerySpec => ({
-  path: 'resumes',
-  where: [
-    ['status', '==', 'published'],
-    ['visible', '==', true],
-    ['cells', 'array-contains-any', searchCells(circle, apparatus)],
-  ],
-  orderBy: [['updatedAt', 'desc']],
-  limit: PAGE_SIZE,
-});
+export const talentQuery = (circle: Circle | null, apparatus: Apparatus | null) =>
+  resumesCollection.query({
+    where: [
+      ['status', '==', 'published'],
+      ['visible', '==', true],
+      ['cells', 'array-contains-any', searchCells(circle, apparatus)],
+    ],
+    orderBy: [['updatedAt', 'desc']],
+    limit: firstLimit(circle !== null),
+  });
 
 export function talentSearch({ circle, apparatus, type, certification }: TalentFilters): Search<Resume> {
   const words = fold(certification).split(' ').filter(Boolean);
@@ -32,7 +32,6 @@ export function talentSearch({ circle, apparatus, type, certification }: TalentF
       .some((held) => words.every((word) => held.includes(word)));
   return {
     query: talentQuery(circle, apparatus),
-    schema: resumeSchema,
     keep: (resume) =>
       resume.place !== null &&
       isInside(resume.place, circle) &&

@@ -6,22 +6,22 @@ import { useWithoutHidden } from '@/features/safety/use-blocks';
 import { useFilters } from '@/features/search/filters-store';
 import { useLiveDocument } from '@/hooks/use-live';
 import { useSearch } from '@/hooks/use-search';
-import { liveQuery } from '@/services/query-cache';
+import { liveQuery } from '@/services/live-query';
 import { documentSubscription } from '@/services/subscriptions';
 
-import { resumeSchema } from './resume.logic';
+import { resumesCollection } from './resume.collection';
 import { talentSearch } from './talent-search.logic';
 
 export const useResume = (instructorId: string | null) =>
-  useLiveDocument(instructorId && `resumes/${instructorId}`, resumeSchema);
+  useLiveDocument(instructorId ? resumesCollection.doc({ userId: instructorId }) : null);
 
 export const useMyResume = () => useResume(useAccount().userId);
 
 /** The server opens a hidden résumé to a studio a moment after she applies, so a refusal is tried again. */
-export const useApplicantResume = (instructorId: string, enabled: boolean) =>
+export const useApplicantResume = (instructorId: string) =>
   useQuery({
-    ...liveQuery(documentSubscription(`resumes/${instructorId}`, resumeSchema)),
-    enabled,
+    ...liveQuery(documentSubscription(resumesCollection.doc({ userId: instructorId }))),
+
     refetchInterval: ({ state }) => state.data === null && 3000,
   }).data;
 
@@ -30,7 +30,8 @@ export function useTalentSearch(origin: Origin) {
   const filters = { apparatus, type, certification };
   const list = useSearch(
     ['talent', origin.key(radiusKm), filters],
-    origin.settled ? () => talentSearch({ ...filters, circle: origin.circle(radiusKm) }) : null,
+    () => talentSearch({ ...filters, circle: origin.circle(radiusKm) }),
+    origin.settled,
   );
   return useWithoutHidden(list, (resume) => resume.id);
 }

@@ -5,10 +5,11 @@ import { useFilters } from '@/features/search/filters-store';
 import { useLiveDocument } from '@/hooks/use-live';
 import { useSearch } from '@/hooks/use-search';
 
-import { studioSchema, studioSearch } from './studio.logic';
+import { studiosCollection } from './studio.collection';
+import { studioSearch } from './studio.logic';
 
 export const useStudio = (studioId: string | null) =>
-  useLiveDocument(studioId && `studios/${studioId}`, studioSchema);
+  useLiveDocument(studioId ? studiosCollection.doc({ userId: studioId }) : null);
 
 export const useMyStudio = () => useStudio(useAccount().userId);
 
@@ -16,7 +17,8 @@ export function useStudioSearch(origin: Origin) {
   const { radiusKm, country, apparatus } = useFilters();
   const list = useSearch(
     ['studios', origin.key(radiusKm), country, apparatus],
-    origin.settled ? () => studioSearch({ circle: origin.circle(radiusKm), country, apparatus }) : null,
+    () => studioSearch({ circle: origin.circle(radiusKm), country, apparatus }),
+    origin.settled,
   );
   return useWithoutHidden(list, (studio) => studio.id);
 }

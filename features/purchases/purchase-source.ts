@@ -1,7 +1,8 @@
 import { callServer } from '@/services/server-calls';
 
 import { usePendingPurchases } from './purchase-store';
-import { FEATURE_PRODUCT_ID, type Receipt, verifyPurchaseCall } from './purchase.logic';
+import type { Receipt } from './purchase.collection';
+import { FEATURE_PRODUCT_ID, verifyPurchaseCall } from './purchase.logic';
 import type { StoreAdapter } from './store-adapter';
 
 export function createBilling(adapter: StoreAdapter, accountToken: string) {

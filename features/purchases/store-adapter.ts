@@ -1,6 +1,6 @@
 import { requireOptionalNativeModule } from 'expo';
 
-import type { Receipt } from './purchase.logic';
+import type { Receipt } from './purchase.collection';
 
 type PurchaseResult =
   { status: 'purchased'; transactionId: string } | { status: 'pending' | 'cancelled' | 'failed' };

@@ -5,11 +5,10 @@ import { useBackgroundTask } from '@/hooks/use-background-task';
 import { useLiveItems } from '@/hooks/use-live';
 import { text } from '@/localization';
 import { showToast } from '@/services/overlay-store';
-import { listSubscription } from '@/services/subscriptions';
 
 import { createBilling } from './purchase-source';
 import { usePendingPurchases } from './purchase-store';
-import { FEATURE_PRODUCT_ID, purchaseSchema, unusedPurchasesQuery } from './purchase.logic';
+import { FEATURE_PRODUCT_ID, unusedPurchasesQuery } from './purchase.logic';
 import { storeAdapter } from './store-adapter';
 
 /** Null in a build with no store adapter. */
@@ -21,8 +20,7 @@ export function useBilling() {
 export const useFeaturePrice = () =>
   useQuery({ queryKey: ['price'], queryFn: () => storeAdapter?.priceOf(FEATURE_PRODUCT_ID) ?? null }).data;
 
-export const useUnusedPurchases = () =>
-  useLiveItems([listSubscription(unusedPurchasesQuery(useAccount().userId), purchaseSchema)]);
+export const useUnusedPurchases = () => useLiveItems(unusedPurchasesQuery(useAccount().userId));
 
 /** Takes every paid purchase to the server: a new one, and any that closing the app or an outage left waiting. */
 export function usePurchaseSync() {

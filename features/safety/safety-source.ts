@@ -1,32 +1,43 @@
 import { serverTimestamp } from 'firebase/firestore';
 
-import { documentAt, newDocumentId, transact } from '@/services/documents';
-import { pairId } from '@/utils/ids';
+import { documentRef, newDocumentId } from '@/services/documents';
+import { writeOnce } from '@/services/writes';
 
-import type { Block, ReportTarget } from './safety.logic';
+import {
+  blocksCollection,
+  MAX_BLOCKED_NAME_LENGTH,
+  reportsCollection,
+  type Block,
+  type ReportTarget,
+} from './safety.collection';
 
-const blockAt = (blockerId: string, blockedId: string) =>
-  documentAt(`blocks/${pairId(blockerId, blockedId)}`);
-
-export const blockUser = (blockerId: string, blockedId: string, blockedName: string) =>
-  transact(async (transaction) =>
-    transaction.set(blockAt(blockerId, blockedId), {
+export function blockUser(blockerId: string, blockedId: string, name: string) {
+  const document = blocksCollection.doc({ blockerId, blockedId });
+  // Whatever someone is called, blocking them is never refused.
+  const blockedName = name.slice(0, MAX_BLOCKED_NAME_LENGTH);
+  return writeOnce({ document, isDone: (block) => block !== null }, (transaction) =>
+    transaction.set(documentRef(document), {
       blockerId,
       blockedId,
       blockedName,
       createdAt: serverTimestamp(),
     }),
   );
+}
 
-export const unblockUser = ({ blockerId, blockedId }: Block) =>
-  transact(async (transaction) => transaction.delete(blockAt(blockerId, blockedId)));
-
-export const sendReport = (reporterId: string, target: ReportTarget, reason: string) =>
-  transact(async (transaction) =>
-    transaction.set(documentAt(`reports/${newDocumentId()}`), {
-      reporterId,
-      ...target,
-      reason,
-      createdAt: serverTimestamp(),
-    }),
+export function unblockUser(block: Block) {
+  const document = blocksCollection.doc(block);
+  return writeOnce({ document, isDone: (stored) => stored === null }, (transaction) =>
+    transaction.delete(documentRef(document)),
   );
+}
+
+/** Chosen before the first try, so that a retry cannot make a second report. */
+export const newReportId = newDocumentId;
+
+export function sendReport(reportId: string, report: ReportTarget & { reporterId: string; reason: string }) {
+  const document = reportsCollection.doc({ reportId });
+  return writeOnce({ document, isDone: (stored) => stored !== null }, (transaction) =>
+    transaction.set(documentRef(document), { ...report, createdAt: serverTimestamp() }),
+  );
+}

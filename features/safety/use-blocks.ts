@@ -1,14 +1,16 @@
 import { useMemo } from 'react';
 
 import { useAccount } from '@/features/account/use-account';
-import { allLoaded, type Loadable, mapLoaded, type PagedList } from '@/hooks/loadable.logic';
-import { useLiveDocument, useLiveList } from '@/hooks/use-live';
+import { allLoaded, mapLoaded, type Loadable, type PagedList } from '@/hooks/loadable.logic';
+import { useLiveDocument } from '@/hooks/use-live';
+import { useLiveList } from '@/hooks/use-live-list';
+import { whereEqual } from '@/services/query.logic';
 
-import { blockSchema, blocksQuery, hiddenPath, hiddenSchema } from './safety.logic';
+import { blocksCollection, hiddenUsersCollection } from './safety.collection';
 
 /** Rules cannot filter a list, so every list drops these users on the device. */
 export function useHiddenUsers(): Loadable<string[]> {
-  const hidden = useLiveDocument(hiddenPath(useAccount().userId), hiddenSchema);
+  const hidden = useLiveDocument(hiddenUsersCollection.doc(useAccount()));
   return useMemo(() => mapLoaded(hidden, (stored) => stored?.userIds ?? []), [hidden]);
 }
 
@@ -20,7 +22,14 @@ export function useWithoutHidden<Item>(
   const shown = mapLoaded(allLoaded(list, useHiddenUsers()), ([items, hidden]) =>
     items.filter((item) => !hidden.includes(ownerOf(item))),
   );
-  return { ...shown, more: shown.data ? list.more : 'none', loadMore: list.loadMore, refresh: list.refresh };
+  const { more, unreadable, loadMore, refresh } = list;
+  return { ...shown, more: shown.data ? more : 'none', unreadable, loadMore, refresh };
 }
 
-export const useMyBlocks = () => useLiveList(blocksQuery(useAccount().userId), blockSchema);
+export const useMyBlocks = () =>
+  useLiveList(
+    blocksCollection.query({
+      where: whereEqual({ blockerId: useAccount().userId }),
+      orderBy: [['createdAt', 'desc']],
+    }),
+  );

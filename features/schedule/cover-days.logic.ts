@@ -1,11 +1,11 @@
 import { classesIn, spanOf } from '@/engine/classes';
 import { openClasses, openClassSet } from '@/engine/openings';
 import type { Booking } from '@/features/hiring/booking.logic';
-import type { Job } from '@/features/jobs/job.logic';
-import { type DateRange, datesIn } from '@/utils/dates';
+import type { Job } from '@/features/jobs/job.collection';
+import { datesIn, type DateRange } from '@/utils/dates';
 import { byStart } from '@/utils/intervals';
 
-import { bookedEntries, type CalendarDay, entriesByDate, type Entry } from './calendar.logic';
+import { bookedEntries, entriesByDate, type CalendarDay, type Entry } from './calendar.logic';
 
 /** A studio's classes: who teaches each, and which are still open. */
 export function coverDays(jobs: Job[], bookings: Booking[], range: DateRange, now: number): CalendarDay[] {

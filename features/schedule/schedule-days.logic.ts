@@ -1,18 +1,18 @@
-import { type ClassTime, hasClass } from '@/engine/classes';
+import { hasClass, type ClassTime } from '@/engine/classes';
 import type { Fit } from '@/engine/fit';
 import { standingOffer } from '@/engine/offers';
 import { openClasses } from '@/engine/openings';
 import type { Schedule, ScheduleAvailability } from '@/engine/schedule';
 import { datesOf } from '@/engine/timetable';
-import type { Application, Invitation } from '@/features/hiring/application.logic';
+import type { Application, Invitation } from '@/features/hiring/application.collection';
 import type { Booking } from '@/features/hiring/booking.logic';
 import { calendarJobsQuery } from '@/features/jobs/job-queries.logic';
-import type { Job } from '@/features/jobs/job.logic';
+import type { Job } from '@/features/jobs/job.collection';
 import { text } from '@/localization';
-import { type DateRange, datesIn, inRange, rangesOverlap, sharedRange } from '@/utils/dates';
+import { datesIn, inRange, rangesOverlap, sharedRange, type DateRange } from '@/utils/dates';
 import { isInside } from '@/utils/geo';
 
-import { bookedEntries, type CalendarDay, entriesByDate, type Entry } from './calendar.logic';
+import { bookedEntries, entriesByDate, type CalendarDay, type Entry } from './calendar.logic';
 
 type Sources = {
   schedule: Schedule;

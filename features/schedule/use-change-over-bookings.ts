@@ -1,5 +1,5 @@
 import { missedAfterChange } from '@/engine/missed-classes';
-import type { Availability } from '@/features/availability/availability.logic';
+import type { Availability } from '@/features/availability/availability.collection';
 import { changeAvailability } from '@/features/availability/use-availability';
 import { releaseClasses } from '@/features/hiring/booking-source';
 import { useBookings } from '@/features/hiring/use-bookings';

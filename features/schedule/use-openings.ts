@@ -1,15 +1,13 @@
 import { useMemo } from 'react';
 
-import type { Availability } from '@/features/availability/availability.logic';
+import type { Availability } from '@/features/availability/availability.collection';
 import { useApplicationsToOpenJobs, useInvitations } from '@/features/hiring/use-applications';
-import { MAX_CALENDAR_JOBS } from '@/features/jobs/job-queries.logic';
-import { isOpen, jobSchema } from '@/features/jobs/job.logic';
+import { isOpen } from '@/features/jobs/job.logic';
 import { useJobsById } from '@/features/jobs/use-jobs';
 import { useHiddenUsers } from '@/features/safety/use-blocks';
 import { allLoaded, mapLoaded } from '@/hooks/loadable.logic';
 import { useNow, useToday } from '@/hooks/use-clock';
-import { useLiveItems } from '@/hooks/use-live';
-import { listSubscription } from '@/services/subscriptions';
+import { useLiveQueries } from '@/hooks/use-live';
 import type { DateRange } from '@/utils/dates';
 import { uniqueById } from '@/utils/lists';
 
@@ -23,12 +21,12 @@ export function useOpenings(availability: Availability | undefined, { from, to }
     () => (availability && !isPast ? openingsQueries(availability, { from, to }) : []),
     [availability, from, to, isPast],
   );
-  const nearby = useLiveItems(queries.map((query) => listSubscription(query, jobSchema)));
+  const nearby = useLiveQueries(queries);
   const applied = useApplicationsToOpenJobs();
   const invited = useInvitations();
   const hiddenUsers = useHiddenUsers();
 
-  const nearbyIds = new Set(nearby.data?.map(({ id }) => id));
+  const nearbyIds = new Set(nearby.data?.flatMap(({ items }) => items.map(({ id }) => id)));
   const followedIds = [...(applied.data ?? []), ...(invited.data ?? [])].map(({ jobId }) => jobId);
   const elsewhere = useJobsById(nearby.data ? followedIds.filter((id) => !nearbyIds.has(id)) : []);
 
@@ -37,12 +35,13 @@ export function useOpenings(availability: Availability | undefined, { from, to }
       mapLoaded(
         allLoaded(nearby, elsewhere, applied, invited, hiddenUsers),
         ([near, far, applications, invitations, hidden]) => ({
-          jobs: uniqueById([...near, ...far]).filter(
+          jobs: uniqueById([...near.flatMap(({ items }) => items), ...far]).filter(
             (job) => isOpen(job, now) && !hidden.includes(job.studioId),
           ),
           applications,
           invitations,
-          cutShort: near.length >= MAX_CALENDAR_JOBS,
+          cutShort: near.some(({ isFull }) => isFull),
+          unreadable: near.reduce((sum, { unreadable }) => sum + unreadable, 0),
         }),
       ),
     [nearby, elsewhere, applied, invited, hiddenUsers, now],

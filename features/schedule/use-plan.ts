@@ -7,13 +7,13 @@ import { offersFromPlan, type PlannedOffer } from '@/engine/planner/plan-offers'
 import type { PlanSetting, Run } from '@/engine/planner/runs';
 import { useAccount } from '@/features/account/use-account';
 import { applyTo } from '@/features/hiring/application-source';
-import { noteFormSchema } from '@/features/hiring/application.logic';
-import type { Job } from '@/features/jobs/job.logic';
-import type { Resume } from '@/features/profiles/resume.logic';
+import { noteFormSchema } from '@/features/hiring/application.collection';
+import type { Job } from '@/features/jobs/job.collection';
+import type { Resume } from '@/features/profiles/resume.collection';
 import { useAction } from '@/hooks/use-action';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
-import { failureText } from '@/services/failure.logic';
+import { failureReason, failureText } from '@/services/failure.logic';
 import { showToast } from '@/services/overlay-store';
 import type { DateRange } from '@/utils/dates';
 import { runInSlices } from '@/utils/generators';
@@ -67,7 +67,8 @@ export function useApplyToAll({ runs, setting }: Pick<Proposed, 'runs' | 'settin
       offers.map(({ job, offer }) =>
         applyTo(job, userId, { ...written, offer, acceptedConflicts: NO_CONFLICTS }).then(
           () => [],
-          (error: unknown) => [{ job, offer, problem: failureText(error) }],
+          (error: unknown) =>
+            failureReason(error) === 'alreadyApplied' ? [] : [{ job, offer, problem: failureText(error) }],
         ),
       ),
     );

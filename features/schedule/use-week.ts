@@ -2,11 +2,11 @@ import { useMemo } from 'react';
 
 import { createFit, type Fit } from '@/engine/fit';
 import { createSchedule, type Schedule } from '@/engine/schedule';
-import type { Availability } from '@/features/availability/availability.logic';
+import type { Availability } from '@/features/availability/availability.collection';
 import { useAvailability } from '@/features/availability/use-availability';
 import type { Booking } from '@/features/hiring/booking.logic';
 import { useBookings } from '@/features/hiring/use-bookings';
-import { allLoaded, type Loadable, mapLoaded } from '@/hooks/loadable.logic';
+import { allLoaded, mapLoaded, type Loadable } from '@/hooks/loadable.logic';
 
 export type Week = { availability: Availability; bookings: Booking[]; schedule: Schedule; fit: Fit };
 

@@ -1,6 +1,7 @@
 import { onCall } from 'firebase-functions/https';
 
 import { chooseRole } from './account/choose-role';
+import { saveAvailability } from './availability/save-availability';
 import { routeTo } from './calls';
 import { reviewOffers } from './hiring/bookable';
 import { hire } from './hiring/hire';
@@ -8,8 +9,12 @@ import { invite } from './hiring/invite';
 import { moveStage } from './hiring/move-stage';
 import { releaseClasses } from './hiring/release';
 import { whoIsFree } from './hiring/who-is-free';
+import { closeJob } from './jobs/closing';
 import { editJob } from './jobs/edit-job';
+import { deleteDraft, saveJob } from './jobs/save-job';
 import { forgetDevice, registerDevice } from './notifications/devices';
+import { saveResume, setVisibility } from './profiles/save-resume';
+import { saveStudio } from './profiles/save-studio';
 import type { Stores } from './purchases/store';
 import { purchaseVerifier } from './purchases/verify-purchase';
 import { secrets } from './settings';
@@ -20,7 +25,14 @@ export const createApi = (storeNamed: Stores) =>
     { secrets, memory: '512MiB' },
     routeTo([
       chooseRole,
+      saveResume,
+      setVisibility,
+      saveStudio,
+      saveAvailability,
+      saveJob,
       editJob,
+      closeJob,
+      deleteDraft,
       moveStage,
       hire,
       reviewOffers,

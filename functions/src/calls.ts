@@ -1,22 +1,23 @@
-import { type CallableRequest, HttpsError } from 'firebase-functions/https';
+import type { Transaction } from 'firebase-admin/firestore';
+import { HttpsError, type CallableRequest } from 'firebase-functions/https';
 
-import { type Role, userSchema } from '@/features/account/account.logic';
+import type { Role } from '@/features/account/account.logic';
 import type { Call } from '@/services/call.logic';
 import { Refusal } from '@/services/failure.logic';
-import type { Reader } from '@/services/query.logic';
 
-import { readerOf, readOne } from './database';
+import { activeUser, type ActiveUser } from './account/active-user';
+import { inTransaction } from './database';
+import { readerOf, type Reader } from './reading';
+
+/** Above a profile with the largest photo, or availability at all of its limits. */
+const MAX_REQUEST_BYTES = 1_500_000;
 
 type SignIn = { uid: string; token: { email?: string } } | undefined;
-type Handler<Output = unknown> = { name: string; run(input: unknown, signIn: SignIn): Promise<Output> };
 
-/** A token outlives its account by up to an hour, so the stored user decides. */
-export async function activeUser(reader: Reader, userId: string) {
-  const user = await readOne(reader, `users/${userId}`, userSchema);
-  return user?.role && user.deletedAt === null ? { ...user, role: user.role } : null;
-}
-
-type Caller = NonNullable<Awaited<ReturnType<typeof activeUser>>>;
+export type Handler<Output = unknown> = {
+  name: string;
+  run(input: unknown, signIn: SignIn): Promise<Output>;
+};
 
 /** Answers anyone, signed in or not. */
 export const publicHandler = <Input, Output>(
@@ -31,23 +32,39 @@ export const publicHandler = <Input, Output>(
   },
 });
 
+async function requireCaller(reader: Reader, signIn: SignIn, roles: readonly Role[]) {
+  const caller = signIn && (await activeUser(reader, signIn.uid));
+  if (!caller || !roles.includes(caller.role)) throw new Refusal('denied');
+  return caller;
+}
+
 export const handler = <Input, Output>(
   call: Call<Input, Output>,
   roles: readonly Role[],
-  respond: (input: Input, caller: Caller) => Promise<NoInfer<Output>>,
+  respond: (input: Input, caller: ActiveUser) => Promise<NoInfer<Output>>,
 ) =>
-  publicHandler(call, async (input, signIn) => {
-    const caller = signIn && (await activeUser(readerOf(), signIn.uid));
-    if (!caller || !roles.includes(caller.role)) throw new Refusal('denied');
-    return respond(input, caller);
-  });
+  publicHandler(call, async (input, signIn) =>
+    respond(input, await requireCaller(readerOf(), signIn, roles)),
+  );
+
+/** Checks the caller in the same transaction, so that no call puts back what deleting the account has erased. */
+export const transactionHandler = <Input, Output>(
+  call: Call<Input, Output>,
+  roles: readonly Role[],
+  respond: (input: Input, caller: ActiveUser, transaction: Transaction) => Promise<NoInfer<Output>>,
+) =>
+  publicHandler(call, (input, signIn) =>
+    inTransaction(async (transaction) =>
+      respond(input, await requireCaller(readerOf(transaction), signIn, roles), transaction),
+    ),
+  );
 
 export const routeTo =
   (handlers: Handler[]) =>
-  async ({ data, auth }: CallableRequest<{ name?: unknown; input?: unknown } | null>) => {
+  async ({ data, auth, rawRequest }: CallableRequest<{ name?: unknown; input?: unknown } | null>) => {
     try {
       const handler = handlers.find(({ name }) => name === data?.name);
-      if (!handler) throw new Refusal('badRequest');
+      if (!handler || rawRequest.rawBody.length > MAX_REQUEST_BYTES) throw new Refusal('badRequest');
       return await handler.run(data?.input, auth);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;

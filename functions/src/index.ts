@@ -1,83 +1,96 @@
-import {
-  type Change,
-  type DocumentSnapshot,
-  onDocumentCreated,
-  onDocumentWritten,
-} from 'firebase-functions/firestore';
+import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { runWith } from 'firebase-functions/v1';
 
-import { bookingSchema } from '@/features/hiring/booking.logic';
-import { messageSchema } from '@/features/messaging/message.logic';
-import { noticeSchema } from '@/features/notifications/notice.logic';
+import { applicationsCollection } from '@/features/hiring/application.collection';
+import { bookingsCollection } from '@/features/hiring/booking.collection';
+import { jobsCollection } from '@/features/jobs/job.collection';
+import { messagesCollection, readMarkersCollection } from '@/features/messaging/message.collection';
+import { noticesCollection } from '@/features/notifications/notice.collection';
+import { resumesCollection } from '@/features/profiles/resume.collection';
+import { studiosCollection } from '@/features/profiles/studio.collection';
+import { blocksCollection } from '@/features/safety/safety.collection';
 
 import { eraseAccount } from './account/erase';
 import { refreshNameCopies } from './account/name-copies';
 import { createApi } from './api';
-import { parseSnapshot } from './database';
 import { alertFreed, alertPublished } from './hiring/alerts';
 import { followApplication } from './hiring/application-changed';
 import { retireJob, sweepJobs } from './jobs/closing';
+import { copyTitleToBookings, trimOffers } from './jobs/job-edited';
 import { announceMessage } from './messaging/message-sent';
 import { recountUnread } from './messaging/unread';
 import { pushNotice } from './notifications/push';
 import { checkPushReceipts } from './notifications/receipts';
 import { storeNamed } from './purchases/stores';
+import { parseSnapshot } from './reading';
 import { applyBlock } from './safety/apply-block';
 import { secrets } from './settings';
-
-const on = <Path extends string>(document: Path) => ({ document, retry: true, timeoutSeconds: 300 });
-
-const changed = (change: Change<DocumentSnapshot> | undefined, ...fields: string[]) =>
-  fields.some((field) => change?.before.get(field) !== change?.after.get(field));
+import { changed, everyDocumentOf } from './triggers';
 
 export const api = createApi(storeNamed);
 
-export const jobWritten = onDocumentWritten(on('jobs/{jobId}'), async ({ data, params }) => {
-  if (!changed(data, 'status')) return;
-  if (data?.after.get('status') === 'open') await alertPublished(params.jobId);
-  if (data?.after.get('status') === 'closed') await retireJob(params.jobId);
-});
-
-export const applicationWritten = onDocumentWritten(on('applications/{id}'), ({ data, id }) =>
-  followApplication(data?.before.data(), data?.after.data(), id),
+export const jobWritten = onDocumentWritten(
+  { ...everyDocumentOf(jobsCollection), memory: '512MiB' },
+  async ({ data, params }) => {
+    if (data?.before.get('status') === 'open') {
+      if (changed(data, 'title')) await copyTitleToBookings(params.id);
+      if (changed(data, 'timetable', 'startDate', 'endDate', 'movedAt')) await trimOffers(params.id);
+    }
+    if (!changed(data, 'status')) return;
+    if (data?.after.get('status') === 'open') await alertPublished(params.id);
+    if (data?.after.get('status') === 'closed') await retireJob(params.id);
+  },
 );
 
-export const bookingWritten = onDocumentWritten(on('bookings/{id}'), async ({ data, id }) => {
-  const before = parseSnapshot(bookingSchema, data?.before);
-  if (before) await alertFreed(before, parseSnapshot(bookingSchema, data?.after), id);
+export const applicationWritten = onDocumentWritten(everyDocumentOf(applicationsCollection), ({ data }) =>
+  followApplication(data ?? {}),
+);
+
+export const bookingWritten = onDocumentWritten(everyDocumentOf(bookingsCollection), async ({ data, id }) => {
+  const before = parseSnapshot(bookingsCollection, data?.before);
+  if (before) await alertFreed(before, parseSnapshot(bookingsCollection, data?.after), id);
 });
 
-export const studioWritten = onDocumentWritten(on('studios/{userId}'), async ({ data, params }) => {
-  if (changed(data, 'name', 'logoUrl')) await refreshNameCopies(params.userId);
-});
+export const studioWritten = onDocumentWritten(
+  everyDocumentOf(studiosCollection),
+  async ({ data, params }) => {
+    if (changed(data, 'name', 'logoUrl')) await refreshNameCopies(params.id);
+  },
+);
 
-export const resumeWritten = onDocumentWritten(on('resumes/{userId}'), async ({ data, params }) => {
-  if (changed(data, 'displayName', 'photoUrl', 'status')) await refreshNameCopies(params.userId);
-});
+export const resumeWritten = onDocumentWritten(
+  everyDocumentOf(resumesCollection),
+  async ({ data, params }) => {
+    if (changed(data, 'displayName', 'photoUrl', 'status')) await refreshNameCopies(params.id);
+  },
+);
 
 export const messageCreated = onDocumentCreated(
-  { ...on('threads/{threadId}/messages/{id}'), secrets },
+  { ...everyDocumentOf(messagesCollection), secrets },
   async ({ data }) => {
-    const message = parseSnapshot(messageSchema, data);
+    const message = parseSnapshot(messagesCollection, data);
     if (message) await announceMessage(message);
   },
 );
 
-export const readMarkerWritten = onDocumentWritten(on('readMarkers/{id}'), async ({ data }) => {
-  const marker = data?.after.data();
-  if (marker) await recountUnread(marker.threadId, marker.userId);
-});
+export const readMarkerWritten = onDocumentWritten(
+  everyDocumentOf(readMarkersCollection),
+  async ({ data }) => {
+    const marker = data?.after.data();
+    if (marker) await recountUnread(marker.threadId, marker.userId);
+  },
+);
 
 export const noticeCreated = onDocumentCreated(
-  { ...on('users/{userId}/notices/{id}'), secrets },
+  { ...everyDocumentOf(noticesCollection), secrets },
   async ({ data, params }) => {
-    const notice = parseSnapshot(noticeSchema, data);
+    const notice = parseSnapshot(noticesCollection, data);
     if (notice) await pushNotice(params.userId, notice);
   },
 );
 
-export const blockWritten = onDocumentWritten(on('blocks/{id}'), async ({ data }) => {
+export const blockWritten = onDocumentWritten(everyDocumentOf(blocksCollection), async ({ data }) => {
   const block = data?.after.data() ?? data?.before.data();
   if (block) await applyBlock(block.blockerId, block.blockedId);
 });

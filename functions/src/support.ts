@@ -1,30 +1,36 @@
 import { getAuth } from 'firebase-admin/auth';
 
 import type { Role } from '@/features/account/account.logic';
-import { CLOSED } from '@/features/jobs/job.logic';
-import { text } from '@/localization';
+import { usersCollection } from '@/features/account/user.collection';
+import { jobsCollection } from '@/features/jobs/job.collection';
+import { messagesCollection } from '@/features/messaging/message.collection';
+import { reportsCollection } from '@/features/safety/safety.collection';
+import { configCollection, versionSchema } from '@/services/config.collection';
 
+import { activeUser } from './account/active-user';
 import { eraseAccount, eraseProfile } from './account/erase';
-import { activeUser } from './calls';
-import { db, matching, readerOf, updateAll } from './database';
-import { releaseEverything } from './hiring/release';
+import { refOf } from './database';
+import { removeJob } from './jobs/remove-job';
+import { readerOf, readList, readMany } from './reading';
 
 export async function newestReports() {
-  const reports = await readerOf().list({
-    path: 'reports',
-    where: [],
-    orderBy: [['createdAt', 'desc']],
-    limit: 200,
-  });
+  const reader = readerOf();
+  const reports = await readList(
+    reader,
+    reportsCollection.query({ orderBy: [['createdAt', 'desc']], limit: 200 }),
+  );
   return Promise.all(
     reports.map(async (report) => {
-      const [, threadId, messageId] = /^([\w-]+)\/([\w-]+)$/.exec(String(report.targetId)) ?? [];
-      const message = messageId ? await db.doc(`threads/${threadId}/messages/${messageId}`).get() : undefined;
+      const [, threadId, clientId] = /^([a-z\d][\w-]*)\/([a-z\d-]+)$/i.exec(report.targetId) ?? [];
+      const [message] = await readMany(
+        reader,
+        threadId && clientId ? [messagesCollection.doc({ threadId, clientId })] : [],
+      );
       return {
         ...report,
-        createdAt: new Date(report.createdAt as number),
-        senderId: message?.get('senderId'),
-        text: message?.get('text'),
+        createdAt: new Date(report.createdAt),
+        senderId: message?.senderId,
+        text: message?.text,
       };
     }),
   );
@@ -36,21 +42,24 @@ export async function changeRole(email: string, role: Role) {
   if (!user) throw new Error('That account has no role to change.');
   if (user.role === role) return;
   await eraseProfile(uid);
-  await db.doc(`users/${uid}`).update({ role });
+  await refOf(usersCollection.doc({ userId: uid })).update({ role });
 }
 
 export async function takeDownJob(jobId: string) {
-  const job = db.doc(`jobs/${jobId}`);
-  if (!(await job.get()).exists) throw new Error('No job has that id.');
-  const title = text.jobs.removed;
-  await job.update({ ...CLOSED, title, description: '', payText: '' });
-  await updateAll(matching('bookings', { jobId }), { jobTitle: title });
-  await updateAll(matching('applications', { jobId }), { offer: [] });
-  await releaseEverything({ jobId }, 'studio');
+  if (!(await refOf(jobsCollection.doc({ jobId })).get()).exists) throw new Error('No job has that id.');
+  await removeJob(jobId);
 }
 
 /** Disabled and not deleted, so that the address cannot sign up again. */
 export async function takeDownAccount(userId: string) {
   await getAuth().updateUser(userId, { disabled: true });
   await eraseAccount(userId);
+}
+
+export async function setMinVersion(minVersion: string, updateUrl: string | null) {
+  if (!versionSchema.safeParse(minVersion).success)
+    throw new Error('Give the version as three numbers, such as 2.0.0.');
+  if (updateUrl && !updateUrl.startsWith('https://'))
+    throw new Error('The address must start with https://.');
+  await refOf(configCollection.doc({})).set({ minVersion, updateUrl });
 }

@@ -25,6 +25,7 @@ export const common = {
   loading: 'Loading…',
   none: 'None',
   publish: 'Publish',
+  reconnect: 'Reconnect',
   retry: 'Retry',
   save: 'Save',
   saveDraft: 'Save draft',
@@ -46,6 +47,18 @@ export const common = {
   offlinePublishing: 'Publishing needs a connection. Your changes are kept on this phone.',
   needsConnection: 'This needs a connection.',
   couldNotLoad: 'This could not be loaded',
+  unreadable: (count: number) =>
+    `${counted(count, 'entry', 'entries')} cannot be shown by this version of the app. Update it.`,
+  update: {
+    title: 'Update the app',
+    body: 'This version is too old to carry on. Your drafts and unsent messages stay on this phone, and will be there after the update.',
+    action: 'Get the update',
+    signOutQuestion: {
+      title: 'Sign out?',
+      body: 'Any drafts and unsent messages on this phone will be lost.',
+      confirm: 'Sign out',
+    },
+  },
   nothingSoFar: 'No match so far.',
   more: { available: 'Show more', stalled: 'Search further', failed: 'Could not load more. Retry' },
   gone: { title: 'Not available', body: 'This has been removed or hidden.' },

@@ -1,6 +1,9 @@
 export const failures = {
   offline: 'You are offline. Connect and try again.',
   unreachable: 'The server could not be reached. Check your connection and try again.',
+  unconfirmed: 'No answer came, so this may or may not have gone through. Trying again will not do it twice.',
+  unreadable:
+    'This version of the app cannot open this. Nothing is lost. Update the app, or contact support.',
   denied: 'The server did not allow that. Something may have changed since you opened this screen.',
   unexpected: 'Something went wrong. Please try again.',
   badRequest: 'The server could not accept that. Check what you entered, or update the app.',
@@ -16,13 +19,21 @@ export const failures = {
   noPosition: 'Your phone could not tell where it is.',
   notInCity: 'You are not in that city right now, so its centre is used.',
   badPhoto: 'That picture could not be read. Choose another.',
-  availabilityFull: 'Your availability can hold 1,000 dated entries, and 50 trips. Remove some first.',
+  availabilityFull:
+    'Your availability can hold 1,000 dated entries, 50 trips, and 1,000 weekly classes elsewhere with 1,000 skipped dates. Remove some first.',
+  editConflict:
+    'This was also changed on another device, and the changes do not go together. Check it and save again.',
+  studioProfileFirst: 'Save your studio’s profile first.',
+  tooManyOpenJobs: 'A studio can have 200 open jobs. Close some first.',
+  tooManyDrafts: 'A studio can have 100 drafts. Publish or delete some first.',
+  tooManyPublished: 'A studio can publish 100 jobs a day. Save this as a draft, and publish it tomorrow.',
   jobClosed: 'This job is closed.',
   releaseFirst: 'That would move or remove a booked class. Release it under Hired first.',
   alreadyApplied: 'You already applied',
   alreadyHired: 'You have just been hired, so release classes instead.',
   sheApplied: 'This instructor has already applied to this job.',
   withdrawn: 'This application has been withdrawn.',
+
   personUnavailable: 'This person is no longer available.',
   hireChanged:
     'Some of those classes are no longer possible, so nothing was booked. These are the ones left.',

@@ -5,6 +5,7 @@ export const stages = {
   hired: 'Hired',
   declined: 'Declined',
   withdrawn: 'Withdrawn',
+  other: 'Another stage',
 };
 
 export const applications = {
@@ -62,7 +63,7 @@ export const hiring = {
   applicants: 'Applicants',
   applicant: 'Applicant',
   noApplicants: 'No applicants yet',
-  unavailable: 'This applicant is no longer available',
+
   noResume: 'This résumé cannot be shown yet',
   nobodyIn: (stage: string) => `Nobody in ${stage}`,
   noNewBody: 'New applicants appear here. Who is free finds instructors to invite.',

@@ -8,7 +8,15 @@ export const messages = {
   sending: 'Sending…',
   waiting: 'Waiting for connection',
   unsent: 'Not sent yet',
-  refused: 'Not sent. This person cannot be messaged.',
+  refusals: {
+    closed: 'Not sent. This person cannot be messaged.',
+    unanswered: 'Not sent. You can send 20 messages before they first answer.',
+  },
+  blockedThreads: 'Closed conversations',
+  noBlockedThreads: {
+    title: 'No closed conversations',
+    body: 'Conversations that can no longer go on are kept here, so that you can still report them.',
+  },
   discard: 'Delete',
   closed: 'You can no longer message this person.',
   unread: (count: number) => `${count} unread`,
@@ -48,6 +56,7 @@ export const notices = {
   applied: () => 'You have a new applicant.',
   offerChanged: () => 'An applicant changed their offer.',
   withdrawn: () => 'An applicant withdrew.',
+  other: () => 'There is news of this job. Update the app to read it.',
   channel: 'Messages and updates',
   switches: {
     pushMessages: 'Push for messages',

@@ -9,7 +9,12 @@ export const apparatus = {
   tower: 'Tower',
 };
 export const classTypes = { group: 'Group', private: 'Private', duet: 'Duet' };
-export const jobTypes = { permanent: 'Permanent', seasonal: 'Seasonal', temporary: 'Temporary' };
+export const jobTypes = {
+  permanent: 'Permanent',
+  seasonal: 'Seasonal',
+  temporary: 'Temporary',
+  other: 'Other',
+};
 
 export const places = {
   km: (distance: number | string) => `${distance} km`,
@@ -81,7 +86,10 @@ export const resumes = {
   availabilityHint: 'Studios see this. The hours in your Schedule stay private.',
   relocate: 'Willing to relocate',
   visible: 'Visible to studios',
-  visibleHint: 'When off, only studios that you apply to see it.',
+  visibleHint:
+    'Changes at once, without publishing. When off, only studios that you apply to see your résumé.',
+  visibilitySaving: 'Saving this setting…',
+  visibilityWaiting: 'Not changed yet. This takes effect when you are back online.',
   publishChanges: 'Publish changes',
   published: 'Résumé published',
   noMatches: {

@@ -8,6 +8,7 @@ const reasons = {
   tooMany: (max: string) => `That is more than the limit of ${max}.`,
   chooseOne: () => 'Choose at least one.',
   chooseCity: () => 'Choose a city.',
+  unknownZone: () => 'This version of the app does not know that city’s time zone. Update the app.',
   chooseDate: () => 'Choose a date.',
   chooseTime: () => 'Choose a time.',
   tooFarAhead: (years: string) => `Choose a date within ${years} years.`,

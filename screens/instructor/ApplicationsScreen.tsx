@@ -3,7 +3,7 @@ import { ItemList } from '@/components/patterns/ItemList';
 import { Button } from '@/components/primitives/Button';
 import { Inline } from '@/components/primitives/Layout';
 import { Tag } from '@/components/primitives/Tag';
-import type { Application, Invitation } from '@/features/hiring/application.logic';
+import type { Application, Invitation } from '@/features/hiring/application.collection';
 import { ApplicationStatus } from '@/features/hiring/components/ApplicationStatus';
 import { JobLink } from '@/features/hiring/components/JobLink';
 import { useInvitations, useMyApplications } from '@/features/hiring/use-applications';

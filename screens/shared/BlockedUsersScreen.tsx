@@ -5,8 +5,9 @@ import { Button } from '@/components/primitives/Button';
 import { Caption } from '@/components/primitives/Caption';
 import { Card } from '@/components/primitives/Card';
 import { Inline } from '@/components/primitives/Layout';
+import { ReportButton } from '@/features/safety/components/ReportButton';
 import { unblockUser } from '@/features/safety/safety-source';
-import type { Block } from '@/features/safety/safety.logic';
+import type { Block } from '@/features/safety/safety.collection';
 import { useMyBlocks } from '@/features/safety/use-blocks';
 import { useAction } from '@/hooks/use-action';
 import { text } from '@/localization';
@@ -16,9 +17,10 @@ function BlockedUser({ block }: { block: Block }) {
   return (
     <Card>
       <Inline>
-        <Caption title={block.blockedName} />
+        <Caption title={block.blockedName || text.common.deletedUser} />
         <Button look="tinted" label={text.safety.unblock} onPress={unblock.run} busy={unblock.busy} />
       </Inline>
+      <ReportButton otherId={block.blockedId} />
     </Card>
   );
 }

@@ -11,7 +11,8 @@ import { SPACE } from '@/constants/tokens';
 import { datesOf } from '@/engine/timetable';
 import { JobFacts } from '@/features/jobs/components/JobFacts';
 import { JobTags } from '@/features/jobs/components/JobTags';
-import type { Job } from '@/features/jobs/job.logic';
+import type { Job } from '@/features/jobs/job.collection';
+import { placeLabel } from '@/features/places/place.logic';
 import { apparatusLabel } from '@/features/profiles/apparatus.logic';
 import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
@@ -25,6 +26,9 @@ const LONG_TITLE = 40;
 export function JobDescription({ job, children }: PropsWithChildren<{ job: Job }>) {
   const navigation = useRoutes();
   const formats = useFormats();
+  const origin = useMyOrigin();
+  // A deleted studio's position is erased, so no distance can be told.
+  const where = job.studioName ? origin.describe(job) : placeLabel(job);
   const skipped = job.timetable?.skip.filter((date) => inRange(date, datesOf(job))) ?? [];
   return (
     <FormScroll>
@@ -41,7 +45,7 @@ export function JobDescription({ job, children }: PropsWithChildren<{ job: Job }
       <JobTags job={job} />
       {children}
       <Card style={{ gap: SPACE.xs }}>
-        <JobFacts job={job} where={useMyOrigin().describe(job)} />
+        <JobFacts job={job} where={where} />
         <Fact icon="barbell-outline">{apparatusLabel(job.apparatus)}</Fact>
         <Fact icon="calendar-clear-outline">
           {skipped.length > 0 && text.timetable.except(skipped.map(formats.day).join(', '))}

@@ -7,7 +7,7 @@ import { Button } from '@/components/primitives/Button';
 import { Stack } from '@/components/primitives/Layout';
 import { useAccount } from '@/features/account/use-account';
 import { JobCard } from '@/features/jobs/components/JobCard';
-import type { Job } from '@/features/jobs/job.logic';
+import type { Job } from '@/features/jobs/job.collection';
 import { useJobSearch } from '@/features/jobs/use-job-search';
 import type { Origin } from '@/features/places/use-origin';
 import { StudioCard } from '@/features/profiles/components/StudioCard';

@@ -5,13 +5,15 @@ import { Screen } from '@/components/patterns/Screen';
 import { AppText } from '@/components/primitives/AppText';
 import { Caption } from '@/components/primitives/Caption';
 import { Card } from '@/components/primitives/Card';
-import { Inline } from '@/components/primitives/Layout';
+import { Inline, Stack } from '@/components/primitives/Layout';
 import { Tag } from '@/components/primitives/Tag';
 import { SPACE } from '@/constants/tokens';
 import { useAccount } from '@/features/account/use-account';
 import { describeClasses } from '@/features/jobs/class-labels.logic';
 import { noticeText } from '@/features/notifications/notice.logic';
 import { useNotices, useReadingNotices } from '@/features/notifications/use-notices';
+import { ReportButton } from '@/features/safety/components/ReportButton';
+import { useHiddenUsers } from '@/features/safety/use-blocks';
 import { useFormats, useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
@@ -23,6 +25,7 @@ export function NoticesScreen() {
   const formats = useFormats();
   const now = useNow();
   const notices = useNotices();
+  const hidden = useHiddenUsers().data;
   const isNew = useReadingNotices(notices.data?.[0]?.createdAt);
   return (
     <Screen title={text.notices.title}>
@@ -36,22 +39,27 @@ export function NoticesScreen() {
           />
         }
         renderItem={(notice) => (
-          <Card
-            testID="notice"
-            onPress={() => openTarget(navigation, notice, role)}
-            style={{ gap: SPACE.xs }}
-          >
-            <Inline>
-              <Caption title={notice.jobTitle} detail={noticeText(notice)} />
-              {isNew(notice) && <Tag tone="accent" label={text.notices.unread} />}
-            </Inline>
-            {notice.classes?.length ? (
-              <Fact icon="calendar-outline">{describeClasses(notice.classes, formats)}</Fact>
+          <Stack gap={null}>
+            <Card
+              testID="notice"
+              onPress={() => openTarget(navigation, notice, role)}
+              style={{ gap: SPACE.xs }}
+            >
+              <Inline>
+                <Caption title={notice.jobTitle} detail={noticeText(notice)} />
+                {isNew(notice) && <Tag tone="accent" label={text.notices.unread} />}
+              </Inline>
+              {notice.classes?.length ? (
+                <Fact icon="calendar-outline">{describeClasses(notice.classes, formats)}</Fact>
+              ) : null}
+              <AppText kind="caption" color="quiet">
+                {formats.instant(notice.createdAt, now)}
+              </AppText>
+            </Card>
+            {notice.senderId && hidden?.includes(notice.senderId) ? (
+              <ReportButton otherId={notice.senderId} />
             ) : null}
-            <AppText kind="caption" color="quiet">
-              {formats.instant(notice.createdAt, now)}
-            </AppText>
-          </Card>
+          </Stack>
         )}
       />
     </Screen>

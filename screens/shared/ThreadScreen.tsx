@@ -16,6 +16,7 @@ import { Composer } from '@/features/messaging/components/Composer';
 import { MessageBubble } from '@/features/messaging/components/MessageBubble';
 import { useConversation } from '@/features/messaging/use-threads';
 import { askForPush } from '@/features/notifications/use-push';
+import { ReportButton } from '@/features/safety/components/ReportButton';
 import { ReportSheet } from '@/features/safety/components/ReportSheet';
 import { SafetyMenu } from '@/features/safety/components/SafetyMenu';
 import { useHiddenUsers } from '@/features/safety/use-blocks';
@@ -74,7 +75,9 @@ export function ThreadScreen({ route, navigation }: ScreenProps<'Thread'>) {
         )}
         {closed ? (
           <View style={{ padding: SPACE.lg }}>
-            <Callout tone="neutral" message={text.messages.closed} />
+            <Callout tone="neutral" message={text.messages.closed}>
+              <ReportButton otherId={otherId} />
+            </Callout>
           </View>
         ) : (
           <Composer threadId={threadId} onSent={askForPush} />

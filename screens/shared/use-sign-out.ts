@@ -3,8 +3,8 @@ import { useAccount } from '@/features/account/use-account';
 import { useUnsentAvailability } from '@/features/availability/availability-store';
 import { useOutbox } from '@/features/messaging/messaging-store';
 import { useAction } from '@/hooks/use-action';
-import { useDrafts } from '@/hooks/use-draft-form';
 import { text } from '@/localization';
+import { useDrafts } from '@/services/drafts-store';
 import { ask } from '@/services/overlay-store';
 
 /** Signing out wipes the account from the phone, so it first names whatever only the phone holds. */

@@ -12,13 +12,14 @@ import { ApplicantList } from '@/features/hiring/components/ApplicantList';
 import { describeAmount, describeDates } from '@/features/jobs/class-labels.logic';
 import { CoverMeter } from '@/features/jobs/components/CoverMeter';
 import { JobTags } from '@/features/jobs/components/JobTags';
-import { isOpen, type Job } from '@/features/jobs/job.logic';
+import type { Job } from '@/features/jobs/job.collection';
+import { isOpen } from '@/features/jobs/job.logic';
 import { useJob } from '@/features/jobs/use-jobs';
 import { useNotices } from '@/features/notifications/use-notices';
 import { useFormats, useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
-import { type ScreenProps, useRoutes } from '../routes';
+import { useRoutes, type ScreenProps } from '../routes';
 
 /** Classes released from a closed job reach nobody, so the studio is offered a temporary job for them. */
 function ReleasedClasses({ job }: { job: Job }) {

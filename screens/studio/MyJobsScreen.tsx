@@ -7,14 +7,14 @@ import { Segments } from '@/components/patterns/Segments';
 import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
 import { useAccount } from '@/features/account/use-account';
-import { STUDIO_STAGES } from '@/features/hiring/application.logic';
+import { STUDIO_STAGES } from '@/features/hiring/application.collection';
 import { CoverMeter } from '@/features/jobs/components/CoverMeter';
 import { JobCard } from '@/features/jobs/components/JobCard';
-import type { Job } from '@/features/jobs/job.logic';
+import type { Job } from '@/features/jobs/job.collection';
 import { useStudioJobs } from '@/features/jobs/use-jobs';
 import { text } from '@/localization';
 
-import { type TabRoutes, useRoutes } from '../routes';
+import { useRoutes, type TabRoutes } from '../routes';
 import { TabScreen } from '../shared/TabScreen';
 
 function StageCounts({ job }: { job: Job }) {

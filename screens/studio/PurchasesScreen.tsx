@@ -10,7 +10,7 @@ import { Card } from '@/components/primitives/Card';
 import { Inline } from '@/components/primitives/Layout';
 import { useAccount } from '@/features/account/use-account';
 import { describeDates } from '@/features/jobs/class-labels.logic';
-import type { Job } from '@/features/jobs/job.logic';
+import type { Job } from '@/features/jobs/job.collection';
 import { useJob, useStudioJobs } from '@/features/jobs/use-jobs';
 import { FeatureJob } from '@/features/purchases/components/FeatureJob';
 import { FEATURE_DAYS } from '@/features/purchases/purchase.logic';

@@ -10,12 +10,12 @@ import { Tag } from '@/components/primitives/Tag';
 import { Tappable } from '@/components/primitives/Tappable';
 import { InviteButton } from '@/features/hiring/components/InviteButton';
 import { useWhoIsFree } from '@/features/hiring/use-hiring';
-import type { Job } from '@/features/jobs/job.logic';
+import type { Job } from '@/features/jobs/job.collection';
 import { useJob } from '@/features/jobs/use-jobs';
 import { InstructorSummary } from '@/features/profiles/components/InstructorSummary';
 import { text } from '@/localization';
 
-import { type ScreenProps, useRoutes } from '../routes';
+import { useRoutes, type ScreenProps } from '../routes';
 
 function FreeInstructors({ job }: { job: Job }) {
   const navigation = useRoutes();

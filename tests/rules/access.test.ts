@@ -1,15 +1,14 @@
-import { collection, getDocs, query, where } from 'firebase/firestore';
 import { dirname } from 'node:path/posix';
+
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { applicantsQuery } from '@/features/hiring/application.logic';
 import { studioJobsQuery } from '@/features/jobs/job-queries.logic';
 import { threadsQuery } from '@/features/messaging/message.logic';
 import { talentQuery } from '@/features/profiles/talent-search.logic';
-import { blocksQuery } from '@/features/safety/safety.logic';
 import type { Filter } from '@/services/query.logic';
 
-import { firestoreOf, isAllowed, may, NOW, startOver, store, VISITORS, WRITTEN } from './setting';
+import { may, NOW, startOver, store, VISITORS, WRITTEN } from './setting';
 
 const OPERATIONS = ['get', 'list', 'create', 'update', 'delete'] as const;
 const EVERYONE = 'maya hannah north rival';
@@ -29,35 +28,21 @@ const ACCESS: Record<string, Access> = {
   'users/maya/state/unread': { get: 'maya' },
   'users/maya/state/hidden': { get: 'maya' },
   'users/maya/notices/one': { get: 'maya', list: 'maya' },
-  'users/north/allowances/whoIsFree': {},
+  'users/north/rateLimits/whoIsFree': {},
+  'config/app': { get: `${EVERYONE} signed-out` },
+  'config/format': {},
   'settings/maya': OWN,
   'resumes/maya': {
-    ...OWN,
     get: 'maya north rival',
     list: 'north rival',
     filters: talentQuery(null, null).where,
   },
   'resumes/maya/viewers/north': {},
-  'studios/north': { get: EVERYONE, list: EVERYONE, create: 'north', update: 'north' },
-  'photos/maya': { ...OWN, get: 'maya north rival', delete: 'maya' },
-  'photos/north': { get: EVERYONE, create: 'north', update: 'north', delete: 'north' },
-  'jobs/open': {
-    get: EVERYONE,
-    list: EVERYONE,
-    create: 'north',
-    update: 'north',
-    change: { title: 'Reworded' },
-    filters: [['listed', '==', true]],
-  },
-  'jobs/draft': {
-    get: 'north',
-    list: 'north',
-    create: 'north',
-    update: 'north',
-    delete: 'north',
-    change: { title: 'Reworded' },
-    filters: studioJobsQuery('north', 'draft').where,
-  },
+  'studios/north': { get: EVERYONE, list: EVERYONE },
+  'photos/maya': { get: 'maya north rival' },
+  'photos/north': { get: EVERYONE },
+  'jobs/open': { get: EVERYONE, list: EVERYONE, filters: [['listed', '==', true]] },
+  'jobs/draft': { get: 'north', list: 'north', filters: studioJobsQuery('north', 'draft').where },
   'applications/open_maya': {
     ...OWN,
     get: 'maya north',
@@ -67,8 +52,8 @@ const ACCESS: Record<string, Access> = {
   },
   'bookings/open_maya': { get: 'maya north', list: 'maya', data: PARTIES, filters: HERS },
   'invitations/open_maya': { get: 'maya north', list: 'maya', data: PARTIES, filters: HERS },
-  'availability/maya': OWN,
-  'availability/maya/waivers/open': OWN,
+  'availability/maya': { get: 'maya' },
+  'availability/maya/acceptedConflicts/open': OWN,
   'threads/maya_north': {
     get: 'maya north',
     list: 'maya',
@@ -76,9 +61,10 @@ const ACCESS: Record<string, Access> = {
     filters: threadsQuery('maya').where,
   },
   'threads/maya_north/messages/one': { get: 'maya north', list: 'maya north', create: 'maya' },
+  'threads/maya_north/senders/maya': { ...OWN, get: 'maya north', change: { count: 2 } },
   'readMarkers/maya_north_maya': OWN,
-  'blocks/maya_pest': { ...OWN, list: 'maya', delete: 'maya', filters: blocksQuery('maya').where },
-  'reports/one': { create: 'maya' },
+  'blocks/maya_pest': { ...OWN, list: 'maya', delete: 'maya', filters: [['blockerId', '==', 'maya']] },
+  'reports/one': { get: 'maya', create: 'maya' },
   'purchases/one': {
     get: 'north',
     list: 'north',
@@ -94,15 +80,7 @@ describe.each(Object.entries(ACCESS))('%s', (path, access) => {
   const { data = WRITTEN[path] ?? { userId: 'maya' }, change = data, filters = [] } = access;
   const attempts = {
     get: (visitor: string) => may(visitor).get(path),
-    list: (visitor: string) =>
-      isAllowed(
-        getDocs(
-          query(
-            collection(firestoreOf(visitor), dirname(path)),
-            ...filters.map((filter) => where(...filter)),
-          ),
-        ),
-      ),
+    list: (visitor: string) => may(visitor).list(dirname(path), filters),
     create: (visitor: string) => may(visitor).set(path, data),
     update: (visitor: string) => may(visitor).update(path, change),
     delete: (visitor: string) => may(visitor).delete(path),
@@ -127,7 +105,7 @@ describe.each(Object.entries(ACCESS))('%s', (path, access) => {
   );
 
   // A deleted account still reads its own user document, which is how its other phones learn of the deletion.
-  if (path === 'users/maya') return;
+  if (path === 'users/maya' || path === 'config/app') return;
   it('is closed to the token of a deleted account', async () => {
     await store(Object.fromEntries(EVERYONE.split(' ').map((id) => [`users/${id}`, { deletedAt: NOW }])));
     for (const operation of OPERATIONS) if (access[operation]) expect(await whoMay(operation)).toBe('');

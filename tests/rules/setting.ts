@@ -1,16 +1,21 @@
+import { readFileSync } from 'node:fs';
+
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import {
+  collection,
   deleteDoc,
   doc,
-  type Firestore,
   getDoc,
+  getDocs,
+  query,
   serverTimestamp,
   setDoc,
   setLogLevel,
   updateDoc,
+  where,
   writeBatch,
+  type Firestore,
 } from 'firebase/firestore';
-import { readFileSync } from 'node:fs';
 import { afterAll } from 'vitest';
 
 import {
@@ -20,8 +25,9 @@ import {
   resumeRecord,
   studioRecord,
 } from '@/dev/sample/records';
-import { NO_CONFLICTS } from '@/engine/offers';
-import { JPEG_PREFIX } from '@/features/profiles/photo.logic';
+import { classSetOf } from '@/engine/timetable';
+import { JPEG_PREFIX } from '@/features/profiles/photo.collection';
+import type { Filter } from '@/services/query.logic';
 import { block } from '@/tests/support/dates';
 import { memo } from '@/utils/memo';
 
@@ -51,7 +57,9 @@ export const JPEG = `${JPEG_PREFIX}/9j/4AAQ`;
 const northlight = { id: 'north', name: 'Northlight Pilates' };
 const job = { ...jobRecord(northlight, block([2], ['18:00'])), createdAt: NOW, publishedAt: NOW };
 
-/** A valid document of each kind that users write. */
+const classes = classSetOf(job);
+
+/** A valid document of each kind that users write, directly or through a call. */
 export const WRITTEN = {
   'settings/maya': { pushMessages: false },
   'resumes/maya': { ...resumeRecord('maya'), updatedAt: NOW },
@@ -67,7 +75,8 @@ export const WRITTEN = {
     offeredAt: NOW,
   },
   'availability/maya': availabilityRecord(),
-  'availability/maya/waivers/open': NO_CONFLICTS,
+  'availability/maya/acceptedConflicts/open': { off: classes, far: classes, travel: classes },
+  'threads/maya_north/senders/maya': { count: 1, lastClientId: 'one' },
   'threads/maya_north/messages/one': {
     clientId: 'one',
     threadId: 'maya_north',
@@ -102,6 +111,7 @@ export async function startOver(documents: Record<string, object | null> = {}) {
   await store({
     ...Object.fromEntries(users),
     ...WRITTEN,
+    'threads/maya_north/senders/north': { count: 1, lastClientId: 'one' },
     'studios/rival': studioRecord('rival'),
     'resumes/hannah': resumeRecord('hannah'),
     ...documents,
@@ -118,6 +128,10 @@ export const may = (visitor: string) => {
   const at = (path: string) => doc(firestoreOf(visitor), path);
   return {
     get: (path: string) => isAllowed(getDoc(at(path))),
+    list: (path: string, filters: Filter[]) =>
+      isAllowed(
+        getDocs(query(collection(firestoreOf(visitor), path), ...filters.map((filter) => where(...filter)))),
+      ),
     set: (path: string, data: object) => isAllowed(setDoc(at(path), data)),
     update: (path: string, data: object) => isAllowed(updateDoc(at(path), data)),
     delete: (path: string) => isAllowed(deleteDoc(at(path))),

@@ -2,9 +2,11 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, mkdirSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join, resolve } from 'node:path';
+
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 
 import { clearDatabase } from '@/dev/local/emulator-data';
+import { readJob } from '@/dev/sample/documents';
 import { CITIES } from '@/dev/sample/people';
 import { CLOSED } from '@/features/jobs/job.logic';
 import manifest from '@/functions/package.json';
@@ -17,9 +19,8 @@ import {
   addInstructor,
   addJob,
   addStudio,
+  applicationOf,
   noticesOf,
-  readJob,
-  storedIn,
 } from '@/tests/support/world';
 import { addDays, MINUTE } from '@/utils/dates';
 
@@ -84,9 +85,9 @@ it('counts and announces an application once, however often its trigger runs', a
   const [studio, maya] = [await addStudio(), await addInstructor()];
   const job = await addJob(studio);
   await addApplication(job, maya);
-  const [application] = await storedIn('applications');
-  await followApplication(undefined, application, 'event');
-  await followApplication(undefined, application, 'event');
+  const after = await applicationOf(job, maya).get();
+  await followApplication({ after });
+  await followApplication({ after });
   expect([(await readJob(job.id)).counts.new, await noticesOf(studio)]).toEqual([
     1,
     ['You have a new applicant.'],

@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { clearDatabase } from '@/dev/local/emulator-data';
+import { readJob } from '@/dev/sample/documents';
 import { CITIES } from '@/dev/sample/people';
 import { availabilityRecord, weeklyAt } from '@/dev/sample/records';
 import { countClasses, subtract } from '@/engine/class-sets';
@@ -9,13 +10,13 @@ import { conflictsIn } from '@/engine/offers';
 import { coverOf } from '@/engine/openings';
 import { createSchedule } from '@/engine/schedule';
 import { classSetOf } from '@/engine/timetable';
-import type { Availability } from '@/features/availability/availability.logic';
-import { acceptedConflictsPath } from '@/features/hiring/application.logic';
-import { type Job, type JobForm, jobFormOf } from '@/features/jobs/job.logic';
-import { db, serverTime } from '@/functions/src/database';
+import type { Availability } from '@/features/availability/availability.collection';
+import { acceptedConflictsCollection } from '@/features/hiring/application.collection';
+import type { Job, JobForm } from '@/features/jobs/job.collection';
+import { db, refOf, serverTime } from '@/functions/src/database';
 import { reviewOffers } from '@/functions/src/hiring/bookable';
 import { sweepJobs } from '@/functions/src/jobs/closing';
-import { editJob } from '@/functions/src/jobs/edit-job';
+import { trimOffers } from '@/functions/src/jobs/job-edited';
 import { block, dayOfWeek, MONDAY, only } from '@/tests/support/dates';
 import {
   addApplication,
@@ -25,17 +26,16 @@ import {
   addJob,
   addStudio,
   applicationOf,
+  bookingOf,
+  changeJob,
   hireInto,
   moveTo,
   noticesOf,
-  type Person,
-  readJob,
   releaseFrom,
   setAvailability,
-  stored,
+  type Person,
 } from '@/tests/support/world';
 import { weeksFrom } from '@/utils/dates';
-import { pairId } from '@/utils/ids';
 
 let maya: Person, studio: Person, job: Job;
 
@@ -47,7 +47,7 @@ beforeEach(async () => {
 });
 
 const bookedCount = async (instructor = maya) =>
-  countClasses((await stored(`bookings/${pairId(job.id, instructor.id)}`))?.classes ?? []);
+  countClasses((await bookingOf(job, instructor))?.classes ?? []);
 const stage = async () => (await applicationOf(job, maya).get()).get('stage');
 const possible = async () =>
   (await reviewOffers.run({ jobId: job.id, instructorIds: [maya.id] }, studio))[maya.id];
@@ -108,9 +108,9 @@ describe('hiring', () => {
   it('books what she knowingly offered during her time off', async () => {
     const changes = { timeOff: [weeksFrom(MONDAY, 1)] };
     await setAvailability(maya, changes);
-    await db
-      .doc(acceptedConflictsPath(maya.id, job.id))
-      .set(conflictsIn(classSetOf(job), job, createSchedule(availabilityRecord(changes), []), Date.now()));
+    await refOf(acceptedConflictsCollection.doc({ instructorId: maya.id, jobId: job.id })).set(
+      conflictsIn(classSetOf(job), job, createSchedule(availabilityRecord(changes), []), Date.now()),
+    );
     expect(await hireInto(job, maya)).toEqual({ outcome: 'hired' });
   });
 
@@ -181,8 +181,7 @@ describe('after hiring', () => {
 });
 
 describe('editing a published job', () => {
-  const edit = (changes: Partial<JobForm>) =>
-    editJob.run({ jobId: job.id, job: { ...jobFormOf(job), ...changes } }, studio);
+  const edit = (changes: Partial<JobForm>) => changeJob(job, changes).then(() => trimOffers(job.id));
 
   it.each<Partial<JobForm>>([
     { timetable: weeklyAt([2, 4], ['18:00']) },

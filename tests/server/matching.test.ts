@@ -4,10 +4,9 @@ import { clearDatabase } from '@/dev/local/emulator-data';
 import { CITIES } from '@/dev/sample/people';
 import { within } from '@/engine/classes';
 import { HOUR_PRESETS, withWindows } from '@/features/availability/hours.logic';
-import { bookingSchema } from '@/features/hiring/booking.logic';
-import type { Job } from '@/features/jobs/job.logic';
-import { DAILY_ALERT_LIMIT } from '@/features/notifications/preferences.logic';
-import { db, readerOf, readOne } from '@/functions/src/database';
+import type { Job } from '@/features/jobs/job.collection';
+import { DAILY_ALERT_LIMIT } from '@/features/notifications/push.logic';
+import { db } from '@/functions/src/database';
 import { alertFreed, alertPublished } from '@/functions/src/hiring/alerts';
 import { invite } from '@/functions/src/hiring/invite';
 import { WHO_IS_FREE_LIMIT, whoIsFree } from '@/functions/src/hiring/who-is-free';
@@ -18,12 +17,12 @@ import {
   addInstructor,
   addJob,
   addStudio,
+  bookingOf,
   noticesOf,
-  type Person,
   releaseFrom,
+  type Person,
 } from '@/tests/support/world';
 import { WEEKDAYS, weeksFrom } from '@/utils/dates';
-import { pairId } from '@/utils/ids';
 
 let studio: Person, job: Job;
 
@@ -133,7 +132,7 @@ describe('alerts', () => {
 
   it('tell others of a released class, but not the one who released it', async () => {
     const [maya, hannah] = [await addInstructor(), await addInstructor('Hannah')];
-    const booking = () => readOne(readerOf(), `bookings/${pairId(job.id, maya.id)}`, bookingSchema);
+    const booking = () => bookingOf(job, maya);
     await addHire(job, maya);
     const before = (await booking())!;
     await releaseFrom(job, maya, within(before.classes, only(dayOfWeek(1, 2))));

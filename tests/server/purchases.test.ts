@@ -1,15 +1,18 @@
-import { CompactSign } from 'jose';
 import { randomUUID } from 'node:crypto';
+
+import { CompactSign } from 'jose';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { clearDatabase } from '@/dev/local/emulator-data';
+import { readJob } from '@/dev/sample/documents';
 import { storeNamed as testStore } from '@/dev/stand-ins/stores';
-import { CLOSED, type Job } from '@/features/jobs/job.logic';
+import type { Job } from '@/features/jobs/job.collection';
+import { CLOSED } from '@/features/jobs/job.logic';
 import { FEATURE_PRODUCT_ID } from '@/features/purchases/purchase.logic';
 import { db } from '@/functions/src/database';
 import { openSignedByApple } from '@/functions/src/purchases/apple-signature';
 import { purchaseVerifier } from '@/functions/src/purchases/verify-purchase';
-import { addJob, addStudio, type Person, readJob, stored, storedIn } from '@/tests/support/world';
+import { addJob, addStudio, stored, storedIn, type Person } from '@/tests/support/world';
 import { DAY } from '@/utils/dates';
 
 import { appStoreStandIn, certificateChain, googlePlayStandIn } from './store-stand-ins';

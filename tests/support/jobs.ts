@@ -1,8 +1,8 @@
 import type { z } from 'zod';
 
-import { type JobForm, jobSchema } from '@/features/jobs/job.logic';
-import { describeReason } from '@/localization/en/validation';
 import { jobRecord } from '@/dev/sample/records';
+import { jobSchema, type JobForm } from '@/features/jobs/job.collection';
+import { describeReason } from '@/localization/en/validation';
 
 /** A stored job as a query returns it. */
 export const jobRow = (id: string, form: Partial<JobForm> = {}, stored: object = {}) => ({

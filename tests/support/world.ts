@@ -1,6 +1,9 @@
 import { randomBytes } from 'node:crypto';
 
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+
 import { addAccount } from '@/dev/sample/accounts';
+import { readJob, storeMessage } from '@/dev/sample/documents';
 import { CITIES } from '@/dev/sample/people';
 import {
   applicationRecord,
@@ -9,24 +12,34 @@ import {
   resumeRecord,
   studioRecord,
 } from '@/dev/sample/records';
+import { retryClosedTransactions } from '@/dev/stand-ins/emulator-transactions';
 import type { ClassSet } from '@/engine/classes';
 import { openClassSet } from '@/engine/openings';
 import type { Role } from '@/features/account/account.logic';
-import type { Availability } from '@/features/availability/availability.logic';
-import { type Job, type JobForm, jobSchema } from '@/features/jobs/job.logic';
-import { messageSchema, threadIdOf } from '@/features/messaging/message.logic';
-import { totalUnread, unreadCounts, unreadPath } from '@/features/messaging/unread.logic';
-import { noticeSchema, noticesQuery, noticeText } from '@/features/notifications/notice.logic';
-import type { Resume } from '@/features/profiles/resume.logic';
-import { db, readerOf, readList, serverTime } from '@/functions/src/database';
+import { availabilityCollection, type Availability } from '@/features/availability/availability.collection';
+import { applicationsCollection } from '@/features/hiring/application.collection';
+import { bookingsCollection } from '@/features/hiring/booking.collection';
+import { jobsCollection, type Job, type JobForm } from '@/features/jobs/job.collection';
+import { jobFormOf } from '@/features/jobs/job.logic';
+import { unreadCollection } from '@/features/messaging/message.collection';
+import { totalUnread, unreadCounts } from '@/features/messaging/unread.logic';
+import { noticesQuery, noticeText } from '@/features/notifications/notice.logic';
+import { resumesCollection, type Resume } from '@/features/profiles/resume.collection';
+import { studiosCollection } from '@/features/profiles/studio.collection';
+import { blocksCollection } from '@/features/safety/safety.collection';
+import { db, refOf, serverTime } from '@/functions/src/database';
 import { hire } from '@/functions/src/hiring/hire';
 import { moveStage } from '@/functions/src/hiring/move-stage';
 import { releaseClasses } from '@/functions/src/hiring/release';
+import { editJob } from '@/functions/src/jobs/edit-job';
+import { readerOf, readList, readOne } from '@/functions/src/reading';
 import { applyBlock } from '@/functions/src/safety/apply-block';
+import { editBetween } from '@/utils/edits';
 import { fold } from '@/utils/fold';
-import { pairId } from '@/utils/ids';
 
 // Puts people and jobs straight into the emulator, for the server, phone, browser and stress tests.
+
+retryClosedTransactions();
 
 export type Person = Awaited<ReturnType<typeof addPerson>>;
 
@@ -46,7 +59,9 @@ export async function addStudio(
   profile: Parameters<typeof studioRecord>[1] = {},
 ) {
   const studio = await addPerson(name, 'studio');
-  await db.doc(`studios/${studio.id}`).set(studioRecord(studio.id, { name, ...profile }));
+  await refOf(studiosCollection.doc({ userId: studio.id })).set(
+    studioRecord(studio.id, { name, ...profile }),
+  );
   return studio;
 }
 
@@ -59,25 +74,28 @@ export async function addInstructor(
   }: Partial<Omit<Resume, 'id' | 'availability'>> & { availability?: Partial<Availability> | null } = {},
 ) {
   const instructor = await addPerson(name, 'instructor');
-  await db.doc(`resumes/${instructor.id}`).set(resumeRecord(instructor.id, { displayName: name, ...resume }));
+  await refOf(resumesCollection.doc({ userId: instructor.id })).set(
+    resumeRecord(instructor.id, { displayName: name, ...resume }),
+  );
   if (availability)
     await setAvailability(instructor, { home: resume.place ?? CITIES.london, ...availability });
   return instructor;
 }
 
 export const setAvailability = ({ id }: Person, changes: Partial<Availability>) =>
-  db.doc(`availability/${id}`).set(availabilityRecord(changes));
-
-export const readJob = async (id: string) => jobSchema.parse((await readerOf().get([`jobs/${id}`]))[0]);
+  refOf(availabilityCollection.doc({ userId: id })).set(availabilityRecord(changes));
 
 export async function addJob(studio: Person, form: Partial<JobForm> = {}) {
   const id = freshId('job');
-  await db.doc(`jobs/${id}`).set(jobRecord(studio, form));
+  await refOf(jobsCollection.doc({ jobId: id })).set(jobRecord(studio, form));
   return readJob(id);
 }
 
 export const applicationOf = (job: Job, instructor: Person) =>
-  db.doc(`applications/${pairId(job.id, instructor.id)}`);
+  refOf(applicationsCollection.doc(between(job, instructor)));
+
+export const bookingOf = (job: Job, instructor: Person) =>
+  readOne(readerOf(), bookingsCollection.doc(between(job, instructor)));
 
 export const addApplication = (job: Job, instructor: Person, offer = openClassSet(job, Date.now())) =>
   applicationOf(job, instructor).set(applicationRecord(job, instructor.id, offer));
@@ -91,6 +109,12 @@ export const hireInto = (job: Job, instructor: Person, classes = openClassSet(jo
 export const moveTo = (job: Job, instructor: Person, stage: string) =>
   moveStage.run({ ...between(job, instructor), stage }, ownerOf(job));
 
+export const changeJob = (job: Job, changes: Partial<JobForm>) =>
+  editJob.run(
+    { jobId: job.id, edit: editBetween(jobFormOf(job), { ...jobFormOf(job), ...changes }) },
+    ownerOf(job),
+  );
+
 export const releaseFrom = (job: Job, instructor: Person, classes: ClassSet, by = instructor) =>
   releaseClasses.run({ ...between(job, instructor), classes }, by);
 
@@ -99,15 +123,11 @@ export async function addHire(job: Job, instructor: Person, classes?: ClassSet) 
   return hireInto(job, instructor, classes);
 }
 
-export async function addMessage(sender: Person, recipient: Person, words = 'Hello') {
-  const [id, threadId] = [freshId('message'), threadIdOf(sender.id, recipient.id)];
-  const path = `threads/${threadId}/messages/${id}`;
-  await db.doc(path).set({ clientId: id, threadId, senderId: sender.id, text: words, sentAt: serverTime });
-  return messageSchema.parse((await readerOf().get([path]))[0]);
-}
+export const addMessage = (sender: Person, recipient: Person, words = 'Hello') =>
+  storeMessage(sender.id, recipient.id, words);
 
 export async function addBlock(blocker: Person, blocked: Person) {
-  const block = db.doc(`blocks/${pairId(blocker.id, blocked.id)}`);
+  const block = refOf(blocksCollection.doc({ blockerId: blocker.id, blockedId: blocked.id }));
   await block.set({
     blockerId: blocker.id,
     blockedId: blocked.id,
@@ -124,10 +144,10 @@ export const storedIn = async (path: string) =>
 
 /** Oldest first, in the words that the user reads. */
 export const noticesOf = async ({ id }: Person) =>
-  (await readList(readerOf(), noticesQuery(id), noticeSchema)).map(noticeText).reverse();
+  (await readList(readerOf(), noticesQuery(id))).map(noticeText).reverse();
 
 export const unreadOf = async ({ id }: Person) =>
-  totalUnread(unreadCounts((await stored(unreadPath(id)))?.threads ?? {}));
+  totalUnread(unreadCounts((await readOne(readerOf(), unreadCollection.doc({ userId: id })))?.threads ?? {}));
 
 /** What the push stand-in has accepted for an account. */
 export async function pushesTo({ id }: Person) {
@@ -135,4 +155,12 @@ export async function pushesTo({ id }: Person) {
     await fetch(`${process.env.EXPO_BASE_URL}/sent`)
   ).json();
   return sent.filter(({ data }) => data.userId === id);
+}
+
+export async function everythingStored(parent: Firestore | DocumentReference = db): Promise<string> {
+  const documents = await Promise.all((await parent.listCollections()).map((one) => one.listDocuments()));
+  const texts = documents
+    .flat()
+    .map(async (one) => JSON.stringify((await one.get()).data()) + (await everythingStored(one)));
+  return (await Promise.all(texts)).join();
 }

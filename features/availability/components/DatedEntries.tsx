@@ -9,7 +9,7 @@ import { placeLabel } from '@/features/places/place.logic';
 import { useFormats, useToday } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
-import type { Availability, Commitment } from '../availability.logic';
+import type { Availability, Commitment } from '../availability.collection';
 import { describeWindows } from '../hours.logic';
 import { CommitmentSheet, TimeOffSheet, TripSheet } from './DatedEntrySheets';
 import { DaySheet } from './DaySheet';

@@ -9,15 +9,15 @@ import type { Place } from '@/features/places/place.logic';
 import { useToday } from '@/hooks/use-clock';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
-import { type DateRange, later } from '@/utils/dates';
+import { later, type DateRange } from '@/utils/dates';
 
 import {
-  type Commitment,
   commitmentSchema,
   timeOffSchema,
-  type Trip,
   tripFormSchema,
-} from '../availability.logic';
+  type Commitment,
+  type Trip,
+} from '../availability.collection';
 
 function RangeFields({
   form,

@@ -9,7 +9,7 @@ import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 import { inRange, weekdayOf } from '@/utils/dates';
 
-import { type Availability, windowsSchema } from '../availability.logic';
+import { windowsSchema, type Availability } from '../availability.collection';
 import { describeWindows, weeklyWindows, withoutDayOff } from '../hours.logic';
 import { WindowsField } from './WindowsField';
 

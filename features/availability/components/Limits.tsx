@@ -4,7 +4,7 @@ import { Section } from '@/components/patterns/Section';
 import { RADII_KM } from '@/features/places/place.logic';
 import { text } from '@/localization';
 
-import type { Availability } from '../availability.logic';
+import type { Availability } from '../availability.collection';
 import { changeAvailability } from '../use-availability';
 import { WeeklyCap } from './WeeklyCap';
 

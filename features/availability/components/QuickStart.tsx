@@ -5,7 +5,8 @@ import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
 import { WEEKDAYS } from '@/utils/dates';
 
-import { type Availability, blankAvailability } from '../availability.logic';
+import type { Availability } from '../availability.collection';
+import { blankAvailability } from '../availability.logic';
 import { describeWindows, HOUR_PRESETS, PRESET_NAMES, withWindows } from '../hours.logic';
 import { changeAvailability } from '../use-availability';
 

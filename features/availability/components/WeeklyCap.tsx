@@ -9,7 +9,7 @@ import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 import { wholeNumberSchema } from '@/utils/schemas';
 
-import type { Availability } from '../availability.logic';
+import type { Availability } from '../availability.collection';
 import { changeAvailability } from '../use-availability';
 
 const capFormSchema = z.object({ hours: wholeNumberSchema(1, 100).nullable() });

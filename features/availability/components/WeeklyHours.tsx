@@ -10,7 +10,7 @@ import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 import { weekdaySchema } from '@/utils/date-schemas';
 
-import { type Availability, windowsSchema } from '../availability.logic';
+import { windowsSchema, type Availability } from '../availability.collection';
 import { describeWindows, weeklyWindows, withWindows } from '../hours.logic';
 import { changeAvailability } from '../use-availability';
 import { WindowsField } from './WindowsField';

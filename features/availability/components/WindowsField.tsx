@@ -10,7 +10,7 @@ import type { TimeWindow } from '@/engine/schedule';
 import type { FieldProps } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 
-import { MAX_WINDOWS_A_DAY } from '../availability.logic';
+import { MAX_WINDOWS_A_DAY } from '../availability.collection';
 import { HOUR_PRESETS, PRESET_NAMES } from '../hours.logic';
 
 const MIDNIGHT = '00:00';

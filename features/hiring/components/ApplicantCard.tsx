@@ -6,15 +6,14 @@ import { Chip } from '@/components/primitives/Chip';
 import { Inline } from '@/components/primitives/Layout';
 import { Tappable } from '@/components/primitives/Tappable';
 import type { Tone } from '@/constants/tokens';
-import type { Job } from '@/features/jobs/job.logic';
+import type { Job } from '@/features/jobs/job.collection';
 import { InstructorSummary } from '@/features/profiles/components/InstructorSummary';
 import { useApplicantResume } from '@/features/profiles/use-resumes';
-import { useHiddenUsers } from '@/features/safety/use-blocks';
 import { useAction } from '@/hooks/use-action';
 import { text } from '@/localization';
 import { ask, showToast } from '@/services/overlay-store';
 
-import { type Application, type Stage, STUDIO_STAGES, type StudioStage } from '../application.logic';
+import { STUDIO_STAGES, type Application, type Stage, type StudioStage } from '../application.collection';
 import { moveStage } from '../hiring-source';
 import { usePossibleClasses } from '../use-hiring';
 import { ApplicantOffer } from './ApplicantOffer';
@@ -35,10 +34,9 @@ type Props = {
 };
 
 export function ApplicantCard({ job, application, onOpen, onHire }: Props) {
-  const hidden = useHiddenUsers().data?.includes(application.instructorId);
-  const resume = useApplicantResume(application.instructorId, !hidden);
+  const resume = useApplicantResume(application.instructorId);
   const possible = usePossibleClasses(job, application).data;
-  const name = resume && !hidden ? resume.displayName : text.hiring.applicant;
+  const name = resume ? resume.displayName : text.hiring.applicant;
   const words = text.hiring;
 
   const withoutResume = resume === null ? words.noResume : text.common.loading;
@@ -65,16 +63,16 @@ export function ApplicantCard({ job, application, onOpen, onHire }: Props) {
       leftwards={swipeTo('declined', 'danger')}
     >
       <Card testID="applicant-card">
-        {resume && !hidden ? (
+        {resume ? (
           <Tappable onPress={onOpen}>
             <InstructorSummary resume={resume} />
           </Tappable>
         ) : (
           <AppText kind="strong" color="quiet">
-            {hidden ? words.unavailable : withoutResume}
+            {withoutResume}
           </AppText>
         )}
-        {application.note && !hidden ? <AppText>{application.note}</AppText> : null}
+        {application.note ? <AppText>{application.note}</AppText> : null}
         <BookedClasses applicationId={application.id} />
         <ApplicantOffer job={job} application={application} possible={possible} />
         {application.stage === 'hired' && Boolean(possible?.length) && (

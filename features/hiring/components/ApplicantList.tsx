@@ -1,13 +1,13 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { EmptyState } from '@/components/patterns/EmptyState';
 import { ItemList } from '@/components/patterns/ItemList';
 import { Segments } from '@/components/patterns/Segments';
 import { Stack } from '@/components/primitives/Layout';
-import type { Job } from '@/features/jobs/job.logic';
+import type { Job } from '@/features/jobs/job.collection';
 import { text } from '@/localization';
 
-import { type Application, STUDIO_STAGES } from '../application.logic';
+import { STUDIO_STAGES, type Application } from '../application.collection';
 import { useApplicants } from '../use-applications';
 import { ApplicantCard } from './ApplicantCard';
 import { HireSheet } from './HireSheet';

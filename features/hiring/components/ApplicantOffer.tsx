@@ -5,13 +5,13 @@ import { AppText } from '@/components/primitives/AppText';
 import { Stack } from '@/components/primitives/Layout';
 import { Tag } from '@/components/primitives/Tag';
 import { isSubset, subtract } from '@/engine/class-sets';
-import { type ClassSet, upcoming } from '@/engine/classes';
+import { upcoming, type ClassSet } from '@/engine/classes';
 import { describeAmount, describeClasses } from '@/features/jobs/class-labels.logic';
-import type { Job } from '@/features/jobs/job.logic';
+import type { Job } from '@/features/jobs/job.collection';
 import { useFormats, useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
-import type { Application } from '../application.logic';
+import type { Application } from '../application.collection';
 import { useBookings } from '../use-bookings';
 
 const words = text.hiring;

@@ -7,14 +7,15 @@ import { Inline } from '@/components/primitives/Layout';
 import { intersect } from '@/engine/class-sets';
 import { openClassSet } from '@/engine/openings';
 import { describeAmount, describeClasses } from '@/features/jobs/class-labels.logic';
-import type { Job } from '@/features/jobs/job.logic';
+import type { Job } from '@/features/jobs/job.collection';
 import { useAction } from '@/hooks/use-action';
 import { useFormats, useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 import { ask } from '@/services/overlay-store';
 
 import { withdraw } from '../application-source';
-import { type Application, canWithdraw } from '../application.logic';
+import type { Application } from '../application.collection';
+import { canWithdraw } from '../application.logic';
 import { BookedClasses } from './BookedClasses';
 import { StageTag } from './StageTag';
 

@@ -8,14 +8,14 @@ import { intersect } from '@/engine/class-sets';
 import type { ClassSet } from '@/engine/classes';
 import { describeAmount } from '@/features/jobs/class-labels.logic';
 import { ClassPicker } from '@/features/jobs/components/ClassPicker';
-import type { Job } from '@/features/jobs/job.logic';
+import type { Job } from '@/features/jobs/job.collection';
 import { useAction } from '@/hooks/use-action';
 import { useOnline } from '@/hooks/use-online';
 import { text } from '@/localization';
 import { Refusal } from '@/services/failure.logic';
 import { showToast } from '@/services/overlay-store';
 
-import type { Application } from '../application.logic';
+import type { Application } from '../application.collection';
 import { hireFor } from '../hiring-source';
 import { usePossibleClasses } from '../use-hiring';
 
@@ -24,18 +24,20 @@ type Props = { job: Job; application: Application; name: string; onClose(): void
 export function HireSheet({ job, application, name, onClose }: Props) {
   const online = useOnline();
   const reviewed = usePossibleClasses(job, application);
-  const [afterRefusal, setAfterRefusal] = useState<ClassSet | null>(null);
+  // Fixed once a hire is sent, since its own booking may arrive before its answer and leave nothing possible.
+  const [fixed, setFixed] = useState<ClassSet | null>(null);
   const [chosen, setChosen] = useState<ClassSet | null>(null);
-  const possible = afterRefusal ?? reviewed.data ?? [];
+  const possible = fixed ?? reviewed.data ?? [];
   const ticked = chosen ? intersect(chosen, possible) : possible;
   const alreadyHired = application.stage === 'hired';
   const words = text.hiring;
 
   const hiring = useAction(async () => {
+    setFixed(possible);
     const result = await hireFor(application, ticked);
     if (result.outcome === 'impossible') {
       setChosen(ticked);
-      setAfterRefusal(result.possible);
+      setFixed(result.possible);
       throw new Refusal('hireChanged');
     }
     onClose();
@@ -44,7 +46,7 @@ export function HireSheet({ job, application, name, onClose }: Props) {
 
   const label =
     ticked.length > 0 || alreadyHired ? words.book(describeAmount(ticked)) : words.hireWithoutClasses;
-  const disabled = !online || reviewed.status !== 'ready' || (alreadyHired && ticked.length === 0);
+  const disabled = !online || !(fixed ?? reviewed.data) || (alreadyHired && ticked.length === 0);
   return (
     <Sheet
       title={alreadyHired ? words.bookMore : words.hire(name)}
@@ -52,7 +54,7 @@ export function HireSheet({ job, application, name, onClose }: Props) {
       offlineNote={text.common.needsConnection}
       actions={<Button label={label} onPress={hiring.run} busy={hiring.busy} disabled={disabled} grow />}
     >
-      <Loaded from={reviewed} nested>
+      <Loaded from={fixed ? { status: 'ready', data: fixed } : reviewed} nested>
         {() =>
           possible.length > 0 ? (
             <ClassPicker available={possible} zone={job.zone} value={ticked} onChange={setChosen} />

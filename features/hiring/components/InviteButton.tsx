@@ -4,11 +4,10 @@ import { useAction } from '@/hooks/use-action';
 import { text } from '@/localization';
 
 import { inviteTo } from '../hiring-source';
-import { useHasContact } from '../use-hiring';
+import { useContactWith } from '../use-hiring';
 
 export function InviteButton({ jobId, instructorId }: { jobId: string; instructorId: string }) {
-  const applied = useHasContact('applications', jobId, instructorId);
-  const invited = useHasContact('invitations', jobId, instructorId);
+  const { applied, invited } = useContactWith(jobId, instructorId);
   const invitation = useAction(() => inviteTo(jobId, instructorId));
   if (applied) return <Tag tone="info" icon="paper-plane-outline" label={text.applications.applied} />;
   if (invited) return <Tag tone="info" icon="mail-outline" label={text.hiring.invited} />;

@@ -1,21 +1,25 @@
 import type { ReactNode } from 'react';
 
 import { LinkRow } from '@/components/patterns/LinkRow';
-import { Card } from '@/components/primitives/Card';
 import { AppText } from '@/components/primitives/AppText';
-import type { Job } from '@/features/jobs/job.logic';
+import { Card } from '@/components/primitives/Card';
+import type { Job } from '@/features/jobs/job.collection';
 import { useJob } from '@/features/jobs/use-jobs';
+import { ReportButton } from '@/features/safety/components/ReportButton';
 import { useHiddenUsers } from '@/features/safety/use-blocks';
 import { text } from '@/localization';
+import { failureText } from '@/services/failure.logic';
 
-import type { Invitation } from '../application.logic';
+import type { Invitation } from '../application.collection';
 
 type Props = { about: Invitation; onOpen(): void; children(job: Job | null | undefined): ReactNode };
 
 /** A card that names the job of an application or invitation, and leads to it. */
 export function JobLink({ about: { jobId, studioId }, onOpen, children }: Props) {
   const hidden = useHiddenUsers().data?.includes(studioId);
-  const job = useJob(hidden ? null : jobId).data;
+  const loaded = useJob(hidden ? null : jobId);
+  const job = loaded.data;
+  const whileAbsent = loaded.status === 'failed' ? failureText(loaded.error) : text.common.loading;
   return (
     <Card testID="application-card">
       {job ? (
@@ -26,10 +30,11 @@ export function JobLink({ about: { jobId, studioId }, onOpen, children }: Props)
         />
       ) : (
         <AppText kind="strong" color="quiet">
-          {job === null ? text.applications.jobGone : text.common.loading}
+          {job === null ? text.applications.jobGone : whileAbsent}
         </AppText>
       )}
       {children(job)}
+      {hidden && <ReportButton otherId={studioId} />}
     </Card>
   );
 }

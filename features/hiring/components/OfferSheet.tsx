@@ -7,22 +7,21 @@ import { Button } from '@/components/primitives/Button';
 import { intersect, subtract, union } from '@/engine/class-sets';
 import type { ClassTime } from '@/engine/classes';
 import { createFit } from '@/engine/fit';
-import { type AcceptedConflicts, conflictsIn, freeClasses, stillPossible } from '@/engine/offers';
+import { conflictsIn, freeClasses, stillPossible, type AcceptedConflicts } from '@/engine/offers';
 import { openClassSet } from '@/engine/openings';
 import type { Schedule } from '@/engine/schedule';
 import { useAccount } from '@/features/account/use-account';
 import { ClassPicker } from '@/features/jobs/components/ClassPicker';
-import type { Job } from '@/features/jobs/job.logic';
+import type { Job } from '@/features/jobs/job.collection';
 import { useAction } from '@/hooks/use-action';
 import { useNow } from '@/hooks/use-clock';
 import { useOnline } from '@/hooks/use-online';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
-import { Refusal } from '@/services/failure.logic';
 import { showToast } from '@/services/overlay-store';
 
 import { amendOffer, applyTo } from '../application-source';
-import { type Application, MAX_NOTE_LENGTH, noteFormSchema } from '../application.logic';
+import { MAX_NOTE_LENGTH, noteFormSchema, type Application } from '../application.collection';
 
 type Props = {
   job: Job;
@@ -67,8 +66,8 @@ export function OfferSheet({
       offer: union(ticked, subtract(standing ?? [], open)),
       acceptedConflicts: conflictsIn(ticked, job, schedule, now),
     };
-    if (application) await amendOffer(application, proposal);
-    else if (!(await applyTo(job, userId, { ...proposal, ...written }))) throw new Refusal('alreadyApplied');
+    if (application) await amendOffer(current ?? application, proposal);
+    else await applyTo(job, userId, { ...proposal, ...written });
     onSent();
     showToast({ message: application ? text.applications.offerSaved : text.applications.sent });
   });

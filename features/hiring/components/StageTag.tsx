@@ -2,7 +2,7 @@ import { Tag } from '@/components/primitives/Tag';
 import type { Tone } from '@/constants/tokens';
 import { text } from '@/localization';
 
-import type { Stage } from '../application.logic';
+import type { Stage } from '../application.collection';
 
 const STAGE_TONES: Record<Stage, Tone> = {
   new: 'info',
@@ -11,6 +11,7 @@ const STAGE_TONES: Record<Stage, Tone> = {
   hired: 'accent',
   declined: 'danger',
   withdrawn: 'neutral',
+  other: 'neutral',
 };
 
 export function StageTag({ stage }: { stage: Stage }) {

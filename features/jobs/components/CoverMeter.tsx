@@ -4,7 +4,7 @@ import { coverOf } from '@/engine/openings';
 import { useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
-import type { Job } from '../job.logic';
+import type { Job } from '../job.collection';
 
 export function CoverMeter({ job }: { job: Job }) {
   const { covered, total } = coverOf(job, useNow());

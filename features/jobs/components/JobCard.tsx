@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import { AppText } from '@/components/primitives/AppText';
 import { Card } from '@/components/primitives/Card';
 import { Stack } from '@/components/primitives/Layout';
-import { AppText } from '@/components/primitives/AppText';
 import { text } from '@/localization';
 
-import type { Job } from '../job.logic';
+import type { Job } from '../job.collection';
 import { rememberJob } from '../use-jobs';
 import { JobFacts } from './JobFacts';
 import { JobTags } from './JobTags';

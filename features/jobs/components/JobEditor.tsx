@@ -12,8 +12,8 @@ import { CityField } from '@/features/places/components/CityField';
 import { useOnline } from '@/hooks/use-online';
 import { text } from '@/localization';
 
-import { type Job, JOB_LIMITS } from '../job.logic';
-import { type JobStart, useJobEditor } from '../use-job-editor';
+import { JOB_LIMITS, type Job } from '../job.collection';
+import { useJobEditor, type JobStart } from '../use-job-editor';
 import { TimetableFields } from './TimetableFields';
 
 export function JobEditor({ start, onDone }: { start: JobStart; onDone(status: Job['status']): void }) {

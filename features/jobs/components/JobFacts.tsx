@@ -5,7 +5,7 @@ import { useFormats, useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
 import { describeDates, describeSlots } from '../class-labels.logic';
-import type { Job } from '../job.logic';
+import type { Job } from '../job.collection';
 
 export function JobFacts({ job, where = placeLabel(job) }: { job: Job; where?: string }) {
   const formats = useFormats();

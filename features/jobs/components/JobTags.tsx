@@ -5,7 +5,8 @@ import { Tag } from '@/components/primitives/Tag';
 import { useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
-import { isFeatured, isOpen, type Job } from '../job.logic';
+import type { Job } from '../job.collection';
+import { isFeatured, isOpen } from '../job.logic';
 
 export function JobTags({ job, children }: PropsWithChildren<{ job: Job }>) {
   const now = useNow();

@@ -10,7 +10,7 @@ import { useDraftForm } from '@/hooks/use-draft-form';
 import { usePalette } from '@/hooks/use-palette';
 import { text } from '@/localization';
 
-import { messageTextSchema } from '../message.logic';
+import { messageTextSchema } from '../message.collection';
 import { queueMessage } from '../messaging-store';
 
 const composerSchema = z.object({ typed: messageTextSchema });

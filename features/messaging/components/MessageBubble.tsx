@@ -16,7 +16,7 @@ import type { Bubble } from '../use-threads';
 
 function Delivery({ outgoing }: { outgoing: Outgoing }) {
   const online = useOnline();
-  if (!outgoing.refused)
+  if (!outgoing.refusal)
     return (
       <AppText kind="caption" color="quiet">
         {online ? text.messages.sending : text.messages.waiting}
@@ -25,7 +25,7 @@ function Delivery({ outgoing }: { outgoing: Outgoing }) {
   return (
     <Inline wrap gap={null} style={{ justifyContent: 'flex-end' }}>
       <AppText kind="tag" color="danger" role="alert">
-        {text.messages.refused}
+        {text.messages.refusals[outgoing.refusal]}
       </AppText>
       <Button look="bare" label={text.common.retry} onPress={() => resendMessage(outgoing)} />
       <Button look="bare" label={text.messages.discard} onPress={() => discardMessage(outgoing)} />

@@ -13,7 +13,8 @@ import { useAccount } from '@/features/account/use-account';
 import { useFormats, useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
-import { otherMember, type Thread } from '../message.logic';
+import type { Thread } from '../message.collection';
+import { otherMember } from '../message.logic';
 import { useCounterpart } from '../use-threads';
 import { useUnread } from '../use-unread';
 

@@ -9,9 +9,10 @@ import { useAccount } from '@/features/account/use-account';
 import { useAction } from '@/hooks/use-action';
 import { text } from '@/localization';
 
-import { savePreferences } from '../preferences-source';
-import { DAILY_ALERT_LIMIT, DEFAULT_PREFERENCES, type Preferences } from '../preferences.logic';
+import { savePreference } from '../preferences-source';
 import { isPushAllowed, requestPushPermission } from '../push-token';
+import { DAILY_ALERT_LIMIT } from '../push.logic';
+import { DEFAULT_PREFERENCES, type Preferences } from '../settings.collection';
 import { usePreferences } from '../use-notices';
 import { askForPush, usePushAllowed } from '../use-push';
 
@@ -25,7 +26,7 @@ function PreferenceSwitch({ name, hint }: { name: SwitchName; hint?: string }) {
   if (wanted === preferences[name]) setWanted(null);
   const save = useAction((on: boolean) => {
     setWanted(on);
-    return savePreferences(userId, { [name]: on }).catch((error: unknown) => {
+    return savePreference(userId, name, on).catch((error: unknown) => {
       setWanted(null);
       throw error;
     });

@@ -9,7 +9,7 @@ import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 import type { Formats } from '@/utils/date-formats';
 
-import { type Certification, certificationSchema, type Position, positionSchema } from '../resume.logic';
+import { certificationSchema, positionSchema, type Certification, type Position } from '../resume.collection';
 
 export const describeCertification = ({ name, body, year }: Certification) => ({
   title: name,

@@ -3,18 +3,18 @@ import { useQuery } from '@tanstack/react-query';
 import { AppText } from '@/components/primitives/AppText';
 import { Avatar } from '@/components/primitives/Avatar';
 import { Stack } from '@/components/primitives/Layout';
-import { liveQuery } from '@/services/query-cache';
+import { liveQuery } from '@/services/live-query';
 import { documentSubscription } from '@/services/subscriptions';
 import { MINUTE } from '@/utils/dates';
 
-import { photoSchema } from '../photo.logic';
+import { photosCollection } from '../photo.collection';
 
 type Props = { userId: string; name: string; thumbnail: string | null; tagline: string };
 
 /** Shows the thumbnail until the full picture arrives. */
 export function ProfileHeader({ userId, name, thumbnail, tagline }: Props) {
   const photo = useQuery({
-    ...liveQuery(documentSubscription(`photos/${userId}`, photoSchema)),
+    ...liveQuery(documentSubscription(photosCollection.doc({ userId }))),
     enabled: thumbnail !== null,
     gcTime: MINUTE,
     meta: { persist: false },

@@ -9,7 +9,7 @@ import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
 import { apparatusLabel } from '../apparatus.logic';
-import type { Resume } from '../resume.logic';
+import type { Resume } from '../resume.collection';
 import { describeCertification, describePosition } from './CareerSheets';
 import { ProfileHeader } from './ProfileHeader';
 

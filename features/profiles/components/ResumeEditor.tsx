@@ -3,29 +3,31 @@ import { ActionBar } from '@/components/patterns/ActionBar';
 import { DraftNotice } from '@/components/patterns/DraftNotice';
 import { Button } from '@/components/primitives/Button';
 import { Inline } from '@/components/primitives/Layout';
-import { useAccount } from '@/features/account/use-account';
 import { useAction } from '@/hooks/use-action';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useOnline } from '@/hooks/use-online';
 import { text } from '@/localization';
 import { showToast } from '@/services/overlay-store';
+import { editBetween } from '@/utils/edits';
 
 import { saveResume } from '../resume-source';
-import { BLANK_RESUME, publishableResumeSchema, type Resume, resumeDraftSchema } from '../resume.logic';
+import { resumeDraftSchema, type Resume } from '../resume.collection';
+import { BLANK_RESUME, publishableResumeSchema, resumeFormOf } from '../resume.logic';
 import { ResumeFields } from './ResumeFields';
 import { ResumeStatus } from './ResumeStatus';
+import { VisibilitySwitch } from './VisibilitySwitch';
 
 export function ResumeEditor({ resume, onPublished }: { resume: Resume | null; onPublished(): void }) {
-  const { userId } = useAccount();
   const online = useOnline();
-  const form = useDraftForm('resume', resumeDraftSchema.parse(resume ?? BLANK_RESUME));
+  const saved = resume ? resumeFormOf(resume) : BLANK_RESUME;
+  const form = useDraftForm('resume', saved);
   const published = resume?.status === 'published';
 
   const saveDraft = useAction(async () => {
     const draft = await form.validate(resumeDraftSchema);
     if (!draft) return;
     const forgetDraft = form.markDraft();
-    const stored = online && !published && (await saveResume(userId, draft, 'draft'));
+    const stored = online && !published && (await saveResume(editBetween(saved, draft), false));
     if (stored) forgetDraft();
     showToast({ message: stored ? text.common.draftSaved : text.common.draftOnDevice });
   });
@@ -34,7 +36,7 @@ export function ResumeEditor({ resume, onPublished }: { resume: Resume | null; o
     const finished = await form.validate(publishableResumeSchema);
     if (!finished) return;
     const forgetDraft = form.markDraft();
-    await saveResume(userId, finished, 'published');
+    await saveResume(editBetween(saved, finished), true);
     forgetDraft();
     onPublished();
     showToast({ message: text.resumes.published });
@@ -46,6 +48,7 @@ export function ResumeEditor({ resume, onPublished }: { resume: Resume | null; o
         <Inline>
           <ResumeStatus resume={resume} />
         </Inline>
+        <VisibilitySwitch resume={resume} />
         <DraftNotice form={form} />
         <ResumeFields form={form} />
       </FormScroll>

@@ -12,7 +12,8 @@ import { useFormats } from '@/hooks/use-clock';
 import type { SchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 
-import { RESUME_LIMITS, type ResumeForm, splitLanguages } from '../resume.logic';
+import { RESUME_LIMITS, type ResumeForm } from '../resume.collection';
+import { splitLanguages } from '../resume.logic';
 import { CertificationSheet, describeCertification, describePosition, PositionSheet } from './CareerSheets';
 import { PhotoField } from './PhotoField';
 
@@ -86,7 +87,6 @@ export function ResumeFields({ form }: { form: SchemaForm<ResumeForm> }) {
           {...form.field('availability')}
         />
         <SwitchField label={words.relocate} {...form.field('relocate')} />
-        <SwitchField label={words.visible} hint={words.visibleHint} {...form.field('visible')} />
       </Card>
     </>
   );

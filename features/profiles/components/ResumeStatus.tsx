@@ -1,7 +1,7 @@
 import { Tag } from '@/components/primitives/Tag';
 import { text } from '@/localization';
 
-import type { Resume } from '../resume.logic';
+import type { Resume } from '../resume.collection';
 
 export function ResumeStatus({ resume }: { resume: Resume | null }) {
   if (resume?.status !== 'published')

@@ -5,7 +5,7 @@ import { Card } from '@/components/primitives/Card';
 import { Inline } from '@/components/primitives/Layout';
 
 import { apparatusLabel } from '../apparatus.logic';
-import type { Studio } from '../studio.logic';
+import type { Studio } from '../studio.collection';
 
 export function StudioCard({ studio, where, onPress }: { studio: Studio; where: string; onPress(): void }) {
   return (

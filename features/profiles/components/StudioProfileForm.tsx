@@ -5,7 +5,6 @@ import { ActionBar } from '@/components/patterns/ActionBar';
 import { DraftNotice } from '@/components/patterns/DraftNotice';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
-import { useAccount } from '@/features/account/use-account';
 import { CityField } from '@/features/places/components/CityField';
 import type { Place } from '@/features/places/place.logic';
 import { requirePosition } from '@/features/places/position-source';
@@ -15,26 +14,28 @@ import { useOnline } from '@/hooks/use-online';
 import { text } from '@/localization';
 import { Refusal } from '@/services/failure.logic';
 import { showToast } from '@/services/overlay-store';
+import { editBetween } from '@/utils/edits';
 import { distanceKm } from '@/utils/geo';
 
 import { saveStudio } from '../studio-source';
-import { type Studio, STUDIO_LIMITS, studioFormOf, studioFormSchema } from '../studio.logic';
+import { STUDIO_LIMITS, studioFormSchema, type Studio } from '../studio.collection';
+import { studioFormOf } from '../studio.logic';
 import { PhotoField } from './PhotoField';
 
 /** Further than this from the chosen city, the phone is not at the studio. */
 const MAX_KM_FROM_CITY = 60;
 
 export function StudioProfileForm({ studio, onSaved }: { studio: Studio | null; onSaved(): void }) {
-  const { userId } = useAccount();
   const online = useOnline();
-  const form = useDraftForm('studio', studioFormOf(studio));
+  const saved = studioFormOf(studio);
+  const form = useDraftForm('studio', saved);
   const { place, name } = form.values;
 
   const save = useAction(async () => {
     const profile = await form.validate(studioFormSchema);
     if (!profile) return;
     const forgetDraft = form.markDraft();
-    await saveStudio(userId, profile);
+    await saveStudio(editBetween(saved, profile));
     forgetDraft();
     onSaved();
     showToast({ message: text.studios.saved });

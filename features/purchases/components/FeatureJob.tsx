@@ -1,6 +1,7 @@
 import { Callout } from '@/components/patterns/Callout';
 import { Button } from '@/components/primitives/Button';
-import { isFeatured, isOpen, type Job } from '@/features/jobs/job.logic';
+import type { Job } from '@/features/jobs/job.collection';
+import { isFeatured, isOpen } from '@/features/jobs/job.logic';
 import { useAction } from '@/hooks/use-action';
 import { useFormats, useNow } from '@/hooks/use-clock';
 import { useOnline } from '@/hooks/use-online';

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { TextField } from '@/components/fields/TextField';
 import { FormSheet } from '@/components/patterns/FormSheet';
 import { useAccount } from '@/features/account/use-account';
@@ -5,15 +7,16 @@ import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 import { showToast } from '@/services/overlay-store';
 
-import { sendReport } from '../safety-source';
-import { MAX_REPORT_LENGTH, reportFormSchema, type ReportTarget } from '../safety.logic';
+import { newReportId, sendReport } from '../safety-source';
+import { MAX_REPORT_LENGTH, reportFormSchema, type ReportTarget } from '../safety.collection';
 
 export function ReportSheet({ target, onClose }: { target: ReportTarget; onClose(): void }) {
   const { userId } = useAccount();
+  const [reportId] = useState(newReportId);
   const form = useSchemaForm({ reason: '' });
 
   async function send({ reason }: { reason: string }) {
-    await sendReport(userId, target, reason);
+    await sendReport(reportId, { ...target, reporterId: userId, reason });
     onClose();
     showToast({ message: text.safety.reported });
   }

@@ -10,7 +10,7 @@ import { text } from '@/localization';
 import { ask, showToast } from '@/services/overlay-store';
 
 import { blockUser } from '../safety-source';
-import type { ReportTarget } from '../safety.logic';
+import type { ReportTarget } from '../safety.collection';
 import { ReportSheet } from './ReportSheet';
 
 type Props = { otherId: string; name: string; jobId?: string; onBlocked(): void };

@@ -6,8 +6,8 @@ import { Button } from '@/components/primitives/Button';
 import { Caption } from '@/components/primitives/Caption';
 import { Inline } from '@/components/primitives/Layout';
 import type { PlanSetting, Run } from '@/engine/planner/runs';
-import { MAX_NOTE_LENGTH } from '@/features/hiring/application.logic';
-import type { Job } from '@/features/jobs/job.logic';
+import { MAX_NOTE_LENGTH } from '@/features/hiring/application.collection';
+import type { Job } from '@/features/jobs/job.collection';
 import { useOnline } from '@/hooks/use-online';
 import { text } from '@/localization';
 

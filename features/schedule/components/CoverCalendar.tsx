@@ -1,7 +1,8 @@
 import { FormScroll } from '@/components/fields/FormScroll';
 import { LinkRow } from '@/components/patterns/LinkRow';
 import { Section } from '@/components/patterns/Section';
-import { useBookings } from '@/features/hiring/use-bookings';
+import { UnreadableNotice } from '@/components/patterns/UnreadableNotice';
+import { useBookings, useUnreadableBookings } from '@/features/hiring/use-bookings';
 import { describeAmount } from '@/features/jobs/class-labels.logic';
 import { useAllMyOpenJobs } from '@/features/jobs/use-jobs';
 import { allLoaded, mapLoaded } from '@/hooks/loadable.logic';
@@ -22,9 +23,11 @@ export function CoverCalendar({ onOpenJob }: { onOpenJob(jobId: string): void })
   const days = mapLoaded(allLoaded(jobs, useBookings(position.range.from)), (loaded) =>
     coverDays(...loaded, position.range, now),
   );
+  const unreadable = useUnreadableBookings(position.range.from);
   const uncovered = nextUncovered(jobs.data ?? [], now).slice(0, SOONEST_SHOWN);
   return (
     <FormScroll>
+      <UnreadableNotice count={unreadable} />
       <Calendar position={position} days={days} onOpenJob={onOpenJob} />
       {jobs.data && (
         <Section title={text.hiring.stillOpen} hint={uncovered.length === 0 ? text.hiring.nothingOpen : null}>

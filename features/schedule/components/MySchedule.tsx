@@ -3,13 +3,15 @@ import { useMemo, useState } from 'react';
 import { Callout } from '@/components/patterns/Callout';
 import { LinkRow } from '@/components/patterns/LinkRow';
 import { Section } from '@/components/patterns/Section';
+import { UnreadableNotice } from '@/components/patterns/UnreadableNotice';
 import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
 import { SPACE } from '@/constants/tokens';
-import type { Availability } from '@/features/availability/availability.logic';
+import type { Availability } from '@/features/availability/availability.collection';
 import { DaySheet } from '@/features/availability/components/DaySheet';
 import { describeWindows } from '@/features/availability/hours.logic';
+import { useUnreadableBookings } from '@/features/hiring/use-bookings';
 import { describeDates } from '@/features/jobs/class-labels.logic';
 import { rememberJob } from '@/features/jobs/use-jobs';
 import { mapLoaded } from '@/hooks/loadable.logic';
@@ -40,6 +42,7 @@ export function MySchedule({
   const { range, date, view, today } = position;
   const week = useWeek(range.from);
   const openings = useOpenings(availability, range);
+  const unreadable = useUnreadableBookings(range.from) + (openings.data?.unreadable ?? 0);
   const change = useChangeOverBookings();
   const [editingDay, setEditingDay] = useState(false);
 
@@ -78,6 +81,7 @@ export function MySchedule({
         </Callout>
       )}
       {nothingFits && schedule?.hasHours && <Callout message={text.schedule.nothingFits} />}
+      <UnreadableNotice count={unreadable} />
       {openings.data?.cutShort && <Callout tone="warning" message={text.schedule.tooManyOpenings} />}
     </>
   );

@@ -1,7 +1,7 @@
 import { Tag } from '@/components/primitives/Tag';
 import { useApplicationsToOpenJobs } from '@/features/hiring/use-applications';
 import { JobCard } from '@/features/jobs/components/JobCard';
-import type { Job } from '@/features/jobs/job.logic';
+import type { Job } from '@/features/jobs/job.collection';
 import { text } from '@/localization';
 
 import type { Week } from '../use-week';

@@ -16,11 +16,11 @@ import { setOfClass, totalMinutes } from '@/engine/classes';
 import type { Run } from '@/engine/planner/runs';
 import { WeeklyCap } from '@/features/availability/components/WeeklyCap';
 import { describeClasses } from '@/features/jobs/class-labels.logic';
-import type { Job } from '@/features/jobs/job.logic';
-import type { Resume } from '@/features/profiles/resume.logic';
+import type { Job } from '@/features/jobs/job.collection';
+import type { Resume } from '@/features/profiles/resume.collection';
 import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
-import { type DateRange, datesIn } from '@/utils/dates';
+import { datesIn, type DateRange } from '@/utils/dates';
 
 import type { Openings } from '../use-openings';
 import { useProposal } from '../use-plan';

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { Sheet } from '@/components/patterns/Sheet';
 import { Stack } from '@/components/primitives/Layout';
 import { fullestWeek, type Run } from '@/engine/planner/runs';
-import type { Job } from '@/features/jobs/job.logic';
+import type { Job } from '@/features/jobs/job.collection';
 import { useFormats, useNow } from '@/hooks/use-clock';
-import { addDays, type DateRange, earlier, weekOf } from '@/utils/dates';
+import { addDays, earlier, weekOf, type DateRange } from '@/utils/dates';
 import { byStart } from '@/utils/intervals';
 
 import { entriesByDate, type Entry } from '../calendar.logic';

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { chooseRoleCall, type Role, userSchema } from '@/features/account/account.logic';
+import { chooseRoleCall, type Role } from '@/features/account/account.logic';
+import { usersCollection } from '@/features/account/user.collection';
 import { Refusal } from '@/services/failure.logic';
 
 import { publicHandler } from '../calls';
-import { inTransaction, db, readOne, serverTime } from '../database';
+import { inTransaction, refOf, serverTime } from '../database';
+import { readerOf, readOne } from '../reading';
 
 export const newUser = (authId: string, email: string, role: Role) => ({
   authId,
@@ -17,10 +19,10 @@ export const newUser = (authId: string, email: string, role: Role) => ({
 
 export const chooseRole = publicHandler(chooseRoleCall, async ({ role }, signIn) => {
   if (!signIn) throw new Refusal('denied');
-  await inTransaction(async (transaction, reader) => {
-    const path = `users/${signIn.uid}`;
-    const user = await readOne(reader, path, userSchema);
-    if (!user) transaction.create(db.doc(path), newUser(signIn.uid, signIn.token.email ?? '', role));
+  await inTransaction(async (transaction) => {
+    const spec = usersCollection.doc({ userId: signIn.uid });
+    const user = await readOne(readerOf(transaction), spec);
+    if (!user) transaction.create(refOf(spec), newUser(signIn.uid, signIn.token.email ?? '', role));
     else if (user.deletedAt !== null) throw new Refusal('denied');
     else if (user.role !== role) throw new Refusal('roleFixed');
   });

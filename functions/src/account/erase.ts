@@ -1,41 +1,94 @@
-import { ROLES } from '@/features/account/account.logic';
-import { CLOSED } from '@/features/jobs/job.logic';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
-import { inTransaction, db, deleteAll, matching, serverTime, updateAll } from '../database';
+import { usersCollection } from '@/features/account/user.collection';
+import { availabilityCollection } from '@/features/availability/availability.collection';
+import { applicationsCollection, invitationsCollection } from '@/features/hiring/application.collection';
+import { bookingsCollection } from '@/features/hiring/booking.collection';
+import { jobsCollection } from '@/features/jobs/job.collection';
+import { readMarkersCollection, unreadCollection } from '@/features/messaging/message.collection';
+import { noticesCollection } from '@/features/notifications/notice.collection';
+import { settingsCollection } from '@/features/notifications/settings.collection';
+import { photosCollection } from '@/features/profiles/photo.collection';
+import { resumesCollection } from '@/features/profiles/resume.collection';
+import { studiosCollection } from '@/features/profiles/studio.collection';
+import { blocksCollection, hiddenUsersCollection } from '@/features/safety/safety.collection';
+
+import {
+  db,
+  deleteAll,
+  forEachInTransaction,
+  forEachMatch,
+  inTransaction,
+  matching,
+  refOf,
+  serverTime,
+} from '../database';
 import { releaseEverything } from '../hiring/release';
+import { removeJob } from '../jobs/remove-job';
+import { pushTokensCollection } from '../notifications/push.collection';
+import { rateLimitsCollection } from '../rate-limit.collection';
+import { applyBlock } from '../safety/apply-block';
+import { syncStudioAccess } from '../safety/studio-access';
 import { refreshNameCopies } from './name-copies';
 
-/** Removes what an account holds as an instructor or a studio. Safe to repeat. */
-export async function eraseProfile(userId: string) {
-  await deleteAll(matching('jobs', { studioId: userId, status: 'draft' }));
-  await updateAll(matching('jobs', { studioId: userId }), { ...CLOSED, description: '', payText: '' });
-  for (const role of ROLES) {
-    await releaseEverything({ [`${role}Id`]: userId }, role);
-    await deleteAll(matching('invitations', { [`${role}Id`]: userId }));
-  }
-  await deleteAll(matching('applications', { instructorId: userId }));
-  for (const collection of ['resumes', 'studios', 'photos', 'availability']) {
-    await db.recursiveDelete(db.doc(`${collection}/${userId}`));
-  }
-  await db.recursiveDelete(db.collection(`users/${userId}/notices`));
+/** Whole degrees, which tell less than the city's name does. */
+const roughPosition = (snapshot: DocumentSnapshot) => ({
+  lat: Math.round(snapshot.get('lat')),
+  lng: Math.round(snapshot.get('lng')),
+});
+
+async function eraseJobs(studioId: string) {
+  await deleteAll(matching(jobsCollection, { studioId, status: 'draft' }));
+  await forEachMatch(matching(jobsCollection, { studioId }), async (job) => {
+    await removeJob(job.id);
+    await job.ref.update({ ...roughPosition(job), cells: [] });
+  });
+  await forEachInTransaction(matching(bookingsCollection, { studioId }), (transaction, booking) =>
+    transaction.update(booking.ref, roughPosition(booking)),
+  );
+  await forEachMatch(matching(applicationsCollection, { studioId }), (application) =>
+    syncStudioAccess(studioId, application.get('instructorId')),
+  );
 }
+
+/** Removes what an account holds as an instructor or a studio, starting with what others can see. Safe to repeat. */
+export async function eraseProfile(userId: string) {
+  for (const collection of [resumesCollection, studiosCollection, photosCollection, availabilityCollection]) {
+    await db.recursiveDelete(refOf(collection.doc({ userId })));
+  }
+  await eraseJobs(userId);
+  await releaseEverything({ instructorId: userId }, 'instructor');
+  await Promise.all([
+    deleteAll(matching(applicationsCollection, { instructorId: userId })),
+    deleteAll(matching(invitationsCollection, { instructorId: userId })),
+    deleteAll(matching(invitationsCollection, { studioId: userId })),
+    deleteAll(matching(noticesCollection.under({ userId }))),
+  ]);
+}
+
+const reapplyBlocks = (fields: Record<string, string>) =>
+  forEachMatch(matching(blocksCollection, fields), (block) =>
+    applyBlock(block.get('blockerId'), block.get('blockedId')),
+  );
 
 /** Safe to repeat. The mark comes first, because it is what stops a surviving token. */
 export async function eraseAccount(userId: string) {
-  const user = db.doc(`users/${userId}`);
+  const user = refOf(usersCollection.doc({ userId }));
   await inTransaction(async (transaction) => {
     const deletedAt = (await transaction.get(user)).get('deletedAt') ?? serverTime;
     transaction.set(user, { role: null, purchaseToken: null, deletedAt });
   });
-  await deleteAll(matching('pushTokens', { userId }));
+
+  await deleteAll(matching(pushTokensCollection, { userId }));
   await eraseProfile(userId);
   await Promise.all([
     refreshNameCopies(userId),
-    db.doc(`settings/${userId}`).delete(),
-    deleteAll(user.collection('state')),
-    deleteAll(user.collection('allowances')),
-    deleteAll(matching('readMarkers', { userId })),
-    deleteAll(matching('blocks', { blockerId: userId })),
-    deleteAll(matching('blocks', { blockedId: userId })),
+    ...[settingsCollection, hiddenUsersCollection, unreadCollection].map((collection) =>
+      refOf(collection.doc({ userId })).delete(),
+    ),
+    deleteAll(matching(rateLimitsCollection.under({ userId }))),
+    deleteAll(matching(readMarkersCollection, { userId })),
+    reapplyBlocks({ blockerId: userId }),
+    reapplyBlocks({ blockedId: userId }),
   ]);
 }

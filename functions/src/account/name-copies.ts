@@ -1,44 +1,70 @@
-import { resumeSchema } from '@/features/profiles/resume.logic';
-import { studioSchema } from '@/features/profiles/studio.logic';
-import type { Reader } from '@/services/query.logic';
+import type { DocumentSnapshot, Query } from 'firebase-admin/firestore';
 
-import { activeUser } from '../calls';
-import { db, forEachMatch, inTransaction, matching, readOne } from '../database';
+import { bookingsCollection } from '@/features/hiring/booking.collection';
+import { jobsCollection } from '@/features/jobs/job.collection';
+import { threadsCollection } from '@/features/messaging/message.collection';
+import { otherMember } from '@/features/messaging/message.logic';
+import { resumesCollection } from '@/features/profiles/resume.collection';
+import { studiosCollection } from '@/features/profiles/studio.collection';
+
+import { forEachInTransaction, matching } from '../database';
+import { readerOf, readMany, type Reader } from '../reading';
+import { openContact } from '../safety/contact';
+import { activeUser } from './active-user';
 
 /** The name and picture that others see, or null for a deleted account. A draft résumé shows neither. */
-export async function publicFace(reader: Reader, userId: string) {
+export async function readPublicProfile(reader: Reader, userId: string) {
   const user = await activeUser(reader, userId);
   if (!user) return null;
   if (user.role === 'studio') {
-    const studio = await readOne(reader, `studios/${userId}`, studioSchema);
+    const [studio] = await readMany(reader, [studiosCollection.doc({ userId })]);
     return { name: studio?.name ?? '', photoUrl: studio?.logoUrl ?? null };
   }
-  const resume = await readOne(reader, `resumes/${userId}`, resumeSchema);
+  const [resume] = await readMany(reader, [resumesCollection.doc({ userId })]);
   return resume?.status === 'published'
     ? { name: resume.displayName, photoUrl: resume.photoUrl }
     : { name: '', photoUrl: null };
 }
 
-type Face = Awaited<ReturnType<typeof publicFace>>;
+type Copies = {
+  query: Query;
+  fieldsOf(profile: Awaited<ReturnType<typeof readPublicProfile>>): Record<string, unknown>;
+  /** The one other person who reads this copy, if it is not public. */
+  readerIdOf?(snapshot: DocumentSnapshot): string;
+};
 
-/** Brings every copy of a name and picture up to date, which for a deleted account erases them. */
+const copiesOf = (userId: string): Copies[] => [
+  {
+    query: matching(jobsCollection, { studioId: userId }),
+    fieldsOf: (profile) => ({ studioName: profile?.name ?? '' }),
+  },
+  {
+    query: matching(bookingsCollection, { studioId: userId }),
+    fieldsOf: (profile) => ({ studioName: profile?.name ?? '' }),
+    readerIdOf: (booking) => booking.get('instructorId'),
+  },
+  {
+    query: matching(bookingsCollection, { instructorId: userId }),
+    fieldsOf: (profile) => ({ instructorName: profile?.name ?? '' }),
+    readerIdOf: (booking) => booking.get('studioId'),
+  },
+  {
+    query: matching(threadsCollection).where('memberIds', 'array-contains', userId),
+    fieldsOf: (profile) => ({ [`members.${userId}`]: profile }),
+    readerIdOf: (thread) => otherMember(thread.id, userId),
+  },
+];
+
+/** Brings every copy of a name and picture up to date. A new name does not cross a block, but erasing one does. */
 export async function refreshNameCopies(userId: string) {
-  const asStudio = (face: Face) => ({ studioName: face?.name ?? '' });
-  const copies = [
-    [matching('jobs', { studioId: userId }), asStudio],
-    [matching('bookings', { studioId: userId }), asStudio],
-    [matching('bookings', { instructorId: userId }), (face: Face) => ({ instructorName: face?.name ?? '' })],
-    [
-      db.collection('threads').where('memberIds', 'array-contains', userId),
-      (face: Face) => ({ [`members.${userId}`]: face }),
-    ],
-  ] as const;
-  for (const [query, fieldsOf] of copies) {
+  for (const { query, fieldsOf, readerIdOf } of copiesOf(userId)) {
     // Read with each write, so that a slow rename cannot put back a name that deletion has erased.
-    await forEachMatch(query, ({ ref }) =>
-      inTransaction(async (transaction, reader) =>
-        transaction.update(ref, fieldsOf(await publicFace(reader, userId))),
-      ),
-    );
+    await forEachInTransaction(query, async (transaction, snapshot) => {
+      const [profile, contact] = await Promise.all([
+        readPublicProfile(readerOf(transaction), userId),
+        readerIdOf && openContact(transaction, userId, readerIdOf(snapshot)),
+      ]);
+      if (!profile?.name || !contact?.isBlocked) transaction.update(snapshot.ref, fieldsOf(profile));
+    });
   }
 }

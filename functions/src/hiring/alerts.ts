@@ -1,31 +1,33 @@
 import { intersect, subtract } from '@/engine/class-sets';
-import { classesIn, type ClassSet, countedSpan } from '@/engine/classes';
+import { classesIn, countedSpan, type ClassSet } from '@/engine/classes';
 import { openClassSet } from '@/engine/openings';
 import type { Booking } from '@/features/hiring/booking.logic';
-import { isOpen, type Job, jobSchema } from '@/features/jobs/job.logic';
-import { DAILY_ALERT_LIMIT, preferencesSchema } from '@/features/notifications/preferences.logic';
+import { jobsCollection, type Job } from '@/features/jobs/job.collection';
+import { isOpen } from '@/features/jobs/job.logic';
+import { DAILY_ALERT_LIMIT } from '@/features/notifications/push.logic';
+import { DEFAULT_PREFERENCES, settingsCollection } from '@/features/notifications/settings.collection';
 import { DAY } from '@/utils/dates';
 import { chunksOf } from '@/utils/lists';
 
-import { inTransaction, readerOf, readOne } from '../database';
-import { notify, wasNotified } from '../notifications/notify';
+import { inTransaction } from '../database';
 import { consumeRateLimit } from '../rate-limits';
-import { canContact } from '../safety/blocked';
-import { findMatches } from './matches';
+import { readerOf, readMany } from '../reading';
+import { openContact } from '../safety/contact';
+import { findCandidates } from './candidates';
+import { countFree } from './count-free';
 
 const RATE_LIMIT = { name: 'alerts', uses: DAILY_ALERT_LIMIT, period: DAY };
 const ALERTS_AT_ONCE = 25;
 
 const alertOne = (userId: string, job: Job, id: string) =>
-  inTransaction(async (transaction, reader) => {
-    const [repeated, allowed, preferences] = await Promise.all([
-      wasNotified(transaction, userId, id),
-      canContact(reader, userId, job.studioId),
-      readOne(reader, `settings/${userId}`, preferencesSchema),
+  inTransaction(async (transaction) => {
+    const [contact, [preferences = DEFAULT_PREFERENCES]] = await Promise.all([
+      openContact(transaction, job.studioId, userId),
+      readMany(readerOf(transaction), [settingsCollection.doc({ userId })]),
     ]);
-    if (repeated || !allowed || preferences?.jobAlerts === false) return;
+    if (!contact.isOpen || !preferences.jobAlerts || (await contact.hasNotified(id))) return;
     if (await consumeRateLimit(transaction, userId, RATE_LIMIT))
-      notify(transaction, userId, job, { id, kind: 'opening' });
+      contact.notify({ id, kind: 'opening', jobId: job.id, jobTitle: job.title });
   });
 
 async function alertFitting(
@@ -34,12 +36,14 @@ async function alertFitting(
   freed?: { classes: ClassSet; instructorId: string },
 ) {
   const now = Date.now();
-  const job = await readOne(readerOf(), `jobs/${jobId}`, jobSchema);
+  const reader = readerOf();
+  const [job] = await readMany(reader, [jobsCollection.doc({ jobId })]);
   if (!job || !isOpen(job, now)) return;
   const open = freed ? intersect(openClassSet(job, now), freed.classes) : openClassSet(job, now);
   if (open.length === 0) return;
 
-  const matches = await findMatches(readerOf(), job, classesIn(open, job.zone, countedSpan(open)), 'alerts');
+  const classes = classesIn(open, job.zone, countedSpan(open));
+  const matches = await countFree(reader, await findCandidates(reader, job, classes), job, classes);
   const fitting = matches.filter(({ resume, free }) => free && resume.id !== freed?.instructorId);
   for (const group of chunksOf(fitting, ALERTS_AT_ONCE)) {
     await Promise.all(group.map(({ resume }) => alertOne(resume.id, job, noticeId)));

@@ -1,53 +1,86 @@
-import type { DocumentData } from 'firebase-admin/firestore';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
-import { STUDIO_STAGES } from '@/features/hiring/application.logic';
+import { sameClasses } from '@/engine/class-sets';
+import {
+  applicationsCollection,
+  STUDIO_STAGES,
+  type Application,
+} from '@/features/hiring/application.collection';
+import { classSetSchema } from '@/features/jobs/class-set.logic';
+import { jobsCollection } from '@/features/jobs/job.collection';
+import type { Notice } from '@/features/notifications/notice.collection';
+import { MINUTE } from '@/utils/dates';
 
-import { activeUser } from '../calls';
-import { db, inTransaction, matching } from '../database';
-import { notify, wasNotified } from '../notifications/notify';
-import { canContact } from '../safety/blocked';
+import { inTransaction, matching, refOf } from '../database';
+import { parseSnapshot, readerOf, readMany } from '../reading';
+import { openContact } from '../safety/contact';
+import { syncStudioAccess } from '../safety/studio-access';
+import { changed } from '../triggers';
+import type { ApplicantIds } from './applicant';
 
-/** What the instructor did, if this change was hers. Only her own writes move `offeredAt`. */
-function instructorAction(before?: DocumentData, after?: DocumentData) {
-  if (!after) return null;
-  if (!before) return 'applied';
-  if (after.stage === 'withdrawn' && before.stage !== 'withdrawn') return 'withdrawn';
-  return after.offeredAt.isEqual(before.offeredAt) ? null : 'offerChanged';
+/** However often she changes an offer, the studio hears of it once in this time. */
+const OFFER_NOTICE_PERIOD = 10 * MINUTE;
+
+/** The notice for what the instructor did, if this change was hers. Its id makes a repeat harmless. */
+function noticeOfChange(before: Application | null, after: Application) {
+  const named = (kind: Notice['kind'], time: number) => ({
+    kind,
+    id: `${kind}_${after.id}_${Math.floor(time)}`,
+  });
+  if (!before) return named('applied', after.createdAt);
+  if (after.stage === 'withdrawn' && before.stage !== 'withdrawn') return named('withdrawn', after.createdAt);
+
+  const offersAnew =
+    after.offeredAt !== before.offeredAt && (before.offerLapsed || !sameClasses(before.offer, after.offer));
+  return offersAnew ? named('offerChanged', after.offeredAt / OFFER_NOTICE_PERIOD) : null;
 }
+
+async function tellStudio(before: Application | null, after: Application) {
+  const notice = noticeOfChange(before, after);
+  if (!notice) return;
+  await inTransaction(async (transaction) => {
+    const [contact, [job]] = await Promise.all([
+      openContact(transaction, after.instructorId, after.studioId),
+      readMany(readerOf(transaction), [jobsCollection.doc(after)]),
+    ]);
+    if (job && !(await contact.hasNotified(notice.id)))
+      contact.notify({ ...notice, jobId: job.id, jobTitle: job.title });
+  });
+}
+
+/** The rules cannot look inside an offer, so one that the app would never send is emptied here. */
+const emptyInvalidOffer = (ids: ApplicantIds) =>
+  inTransaction(async (transaction) => {
+    const application = await transaction.get(refOf(applicationsCollection.doc(ids)));
+    if (hasInvalidOffer(application)) transaction.update(application.ref, { offer: [] });
+  });
+
+const hasInvalidOffer = (application: DocumentSnapshot | undefined) =>
+  application?.exists && !classSetSchema.safeParse(application.get('offer')).success;
 
 const recountStages = (jobId: string) =>
   inTransaction(async (transaction) => {
-    const job = await transaction.get(db.doc(`jobs/${jobId}`));
-    const counts = await Promise.all(
-      STUDIO_STAGES.map(async (stage) => [
-        stage,
-        (await transaction.get(matching('applications', { jobId, stage }).count())).data().count,
-      ]),
-    );
-    if (job.exists) transaction.update(job.ref, { counts: Object.fromEntries(counts) });
+    const job = await transaction.get(refOf(jobsCollection.doc({ jobId })));
+    const counts = STUDIO_STAGES.map(async (stage) => {
+      const counted = await transaction.get(
+        matching(applicationsCollection, { jobId, stage, blocked: false }).count(),
+      );
+      return [stage, counted.data().count];
+    });
+    const byStage = Object.fromEntries(await Promise.all(counts));
+    if (job.exists) transaction.update(job.ref, { counts: byStage });
   });
 
-export async function followApplication(
-  before: DocumentData | undefined,
-  after: DocumentData | undefined,
-  eventId: string,
-) {
-  const { jobId, studioId, instructorId } = after ?? before ?? {};
-  const kind = instructorAction(before, after);
-  if (kind) {
-    await inTransaction(async (transaction, reader) => {
-      const id = `${kind}_${eventId}`;
-      const [repeated, reachable, instructor, [job]] = await Promise.all([
-        wasNotified(transaction, studioId, id),
-        canContact(reader, studioId, instructorId),
-        activeUser(reader, instructorId),
-        reader.get([`jobs/${jobId}`]),
-      ]);
-      if (kind === 'applied' && instructor)
-        transaction.set(db.doc(`resumes/${instructorId}/viewers/${studioId}`), {});
-      if (job && reachable && !repeated)
-        notify(transaction, studioId, { id: jobId, title: String(job.title) }, { id, kind });
-    });
-  }
-  if (before?.stage !== after?.stage) await recountStages(jobId);
+export async function followApplication(change: { before?: DocumentSnapshot; after?: DocumentSnapshot }) {
+  const before = parseSnapshot(applicationsCollection, change.before);
+  const after = parseSnapshot(applicationsCollection, change.after);
+  const application = after ?? before;
+  if (!application) return;
+
+  const stands = (one: Application | null) => one !== null && one.stage !== 'withdrawn';
+  if (stands(before) !== stands(after))
+    await syncStudioAccess(application.studioId, application.instructorId);
+  if (hasInvalidOffer(change.after)) await emptyInvalidOffer(application);
+  if (after) await tellStudio(before, after);
+  if (changed(change, 'stage', 'blocked')) await recountStages(application.jobId);
 }

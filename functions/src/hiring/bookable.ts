@@ -1,49 +1,48 @@
 import { bookableClasses, NO_CONFLICTS } from '@/engine/offers';
 import { createSchedule } from '@/engine/schedule';
-import { availabilitySchema, blankAvailability } from '@/features/availability/availability.logic';
+import { isWithinLimits } from '@/features/availability/availability-limits.logic';
+import { availabilityCollection } from '@/features/availability/availability.collection';
+import { blankAvailability } from '@/features/availability/availability.logic';
 import {
-  acceptedConflictsPath,
-  acceptedConflictsSchema,
+  acceptedConflictsCollection,
+  applicationsCollection,
   type Application,
-  applicationSchema,
-} from '@/features/hiring/application.logic';
-import { bookingSchema, bookingsQuery, MAX_CURRENT_BOOKINGS } from '@/features/hiring/booking.logic';
+} from '@/features/hiring/application.collection';
+import { predatesMove } from '@/features/hiring/application.logic';
+import { bookingsCollection } from '@/features/hiring/booking.collection';
+import { bookingsQuery, MAX_CURRENT_BOOKINGS } from '@/features/hiring/booking.logic';
 import { reviewOffersCall } from '@/features/hiring/hiring.logic';
-import type { Job } from '@/features/jobs/job.logic';
+import type { Job } from '@/features/jobs/job.collection';
 import { placeOf } from '@/features/places/place.logic';
-import { hiddenPath, hiddenSchema } from '@/features/safety/safety.logic';
-import type { Reader } from '@/services/query.logic';
-import { pairId } from '@/utils/ids';
+import { hiddenUsersCollection } from '@/features/safety/safety.collection';
+import { unique } from '@/utils/lists';
 import { dateIn } from '@/utils/time-zones';
 
 import { handler } from '../calls';
-import { parseRow, readerOf, readOne } from '../database';
 import { ownJob } from '../jobs/own-job';
+import { parseOrSkip, readerOf, readMany, readOne, type Reader } from '../reading';
 
 export async function readBookable(reader: Reader, job: Job, application: Application) {
-  const { instructorId } = application;
+  if (predatesMove(application, job)) return [];
+  const userId = application.instructorId;
   const now = Date.now();
   const [[availabilityRow, conflictsRow], bookingRows] = await Promise.all([
-    reader.get([`availability/${instructorId}`, acceptedConflictsPath(instructorId, job.id)]),
-    reader.list(bookingsQuery('instructor', instructorId, dateIn(job.zone, now))),
+    reader.get([availabilityCollection.doc({ userId }), acceptedConflictsCollection.doc(application)]),
+    reader.list(bookingsQuery('instructor', userId, dateIn(job.zone, now))),
   ]);
+
   // With no availability she has set no reach, so nothing is far.
   const availability = availabilityRow
-    ? parseRow(availabilitySchema, availabilityRow)
+    ? parseOrSkip(availabilityCollection.reader, availabilityRow)
     : blankAvailability(placeOf(job));
+  const bookings = bookingRows.flatMap((row) => parseOrSkip(bookingsCollection.reader, row) ?? []);
+
   // Nothing is booked into a week that cannot be read whole.
-  if (!availability || bookingRows.length === MAX_CURRENT_BOOKINGS) return [];
-  const schedule = createSchedule(
-    availability,
-    bookingRows.map((row) => bookingSchema.parse(row)),
-  );
-  return bookableClasses(
-    job,
-    application,
-    schedule,
-    parseRow(acceptedConflictsSchema, conflictsRow) ?? NO_CONFLICTS,
-    now,
-  );
+  const hasAllBookings = bookings.length === bookingRows.length && bookings.length < MAX_CURRENT_BOOKINGS;
+  if (!availability || !isWithinLimits(availability) || !hasAllBookings) return [];
+
+  const accepted = parseOrSkip(acceptedConflictsCollection.reader, conflictsRow) ?? NO_CONFLICTS;
+  return bookableClasses(job, application, createSchedule(availability, bookings), accepted, now);
 }
 
 export const reviewOffers = handler(
@@ -51,21 +50,21 @@ export const reviewOffers = handler(
   ['studio'],
   async ({ jobId, instructorIds }, caller) => {
     const reader = readerOf();
-    const [job, hidden, rows] = await Promise.all([
+    const [job, hidden, applications] = await Promise.all([
       ownJob(reader, jobId, caller.id),
-      readOne(reader, hiddenPath(caller.id), hiddenSchema),
-      reader.get(instructorIds.map((id) => `applications/${pairId(jobId, id)}`)),
-    ]);
-    const applications = rows
-      .flatMap((row) => parseRow(applicationSchema, row) ?? [])
-      .filter(({ instructorId }) => !hidden?.userIds.includes(instructorId));
-    return Object.fromEntries(
-      await Promise.all(
-        applications.map(
-          async (application) =>
-            [application.instructorId, await readBookable(reader, job, application)] as const,
-        ),
+      readOne(reader, hiddenUsersCollection.doc({ userId: caller.id })),
+      readMany(
+        reader,
+        unique(instructorIds).map((instructorId) => applicationsCollection.doc({ jobId, instructorId })),
       ),
-    );
+    ]);
+
+    const reviews = applications
+      .filter(({ instructorId }) => !hidden?.userIds.includes(instructorId))
+      .map(
+        async (application) =>
+          [application.instructorId, await readBookable(reader, job, application)] as const,
+      );
+    return Object.fromEntries(await Promise.all(reviews));
   },
 );

@@ -1,43 +1,46 @@
+import { applicationsCollection, invitationsCollection } from '@/features/hiring/application.collection';
 import { inviteCall } from '@/features/hiring/hiring.logic';
+import { resumesCollection, viewersCollection } from '@/features/profiles/resume.collection';
 import { Refusal } from '@/services/failure.logic';
 import { DAY } from '@/utils/dates';
-import { pairId } from '@/utils/ids';
 
-import { handler } from '../calls';
-import { db, inTransaction, serverTime } from '../database';
+import { transactionHandler } from '../calls';
+import { refOf, serverTime } from '../database';
 import { ownOpenJob } from '../jobs/own-job';
-import { notify } from '../notifications/notify';
 import { consumeRateLimit } from '../rate-limits';
-import { canContact } from '../safety/blocked';
+import { readerOf } from '../reading';
+import { openContact } from '../safety/contact';
 
 const RATE_LIMIT = { name: 'invitations', uses: 300, period: DAY };
 
-export const invite = handler(inviteCall, ['studio'], ({ jobId, instructorId }, caller) =>
-  inTransaction(async (transaction, reader) => {
-    const id = pairId(jobId, instructorId);
-    const [job, allowed, [invitation, application, resume, viewer]] = await Promise.all([
+export const invite = transactionHandler(
+  inviteCall,
+  ['studio'],
+  async ({ jobId, instructorId }, caller, transaction) => {
+    const ids = { jobId, instructorId, studioId: caller.id };
+    const reader = readerOf(transaction);
+    const [job, contact, [invitation, application, resume, viewer]] = await Promise.all([
       ownOpenJob(reader, jobId, caller.id),
-      canContact(reader, caller.id, instructorId),
+      openContact(transaction, caller.id, instructorId),
       reader.get([
-        `invitations/${id}`,
-        `applications/${id}`,
-        `resumes/${instructorId}`,
-        `resumes/${instructorId}/viewers/${caller.id}`,
+        invitationsCollection.doc(ids),
+        applicationsCollection.doc(ids),
+        resumesCollection.doc({ userId: instructorId }),
+        viewersCollection.doc(ids),
       ]),
     ]);
-    if (!allowed || resume?.status !== 'published' || !(resume.visible || viewer))
-      throw new Refusal('personUnavailable');
+
+    contact.requireOpen();
+    if (resume?.status !== 'published' || !(resume.visible || viewer)) throw new Refusal('personUnavailable');
     if (invitation) return;
     if (application) throw new Refusal('sheApplied');
     if (!(await consumeRateLimit(transaction, caller.id, RATE_LIMIT))) throw new Refusal('tooOften');
 
-    transaction.create(db.doc(`invitations/${id}`), {
-      jobId,
-      studioId: caller.id,
-      instructorId,
+    transaction.create(refOf(invitationsCollection.doc(ids)), {
+      ...ids,
       jobOpen: true,
       createdAt: serverTime,
     });
-    notify(transaction, instructorId, job, { kind: 'invited' });
-  }),
+    contact.notify({ kind: 'invited', jobId, jobTitle: job.title });
+  },
 );

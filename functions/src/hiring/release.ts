@@ -1,41 +1,46 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { intersect, subtract } from '@/engine/class-sets';
-import { type ClassSet, upcoming } from '@/engine/classes';
-import { type Role, ROLES } from '@/features/account/account.logic';
+import { subtract } from '@/engine/class-sets';
+import type { ClassSet } from '@/engine/classes';
+import { ROLES, type Role } from '@/features/account/account.logic';
+import { applicationsCollection } from '@/features/hiring/application.collection';
+import { bookingsCollection } from '@/features/hiring/booking.collection';
 import { releaseCall } from '@/features/hiring/booking.logic';
+import { Refusal } from '@/services/failure.logic';
 
-import { handler } from '../calls';
-import { forEachMatch, inTransaction, matching } from '../database';
-import { notify } from '../notifications/notify';
-import { type Candidacy, ownCandidacy, readCandidacy, setBooked } from './candidacy';
+import { transactionHandler } from '../calls';
+import { forEachMatch, inTransaction, matching, refOf } from '../database';
+import { openContact } from '../safety/contact';
+import { readApplicant, type Applicant, type ApplicantIds } from './applicant';
+import { removeFromBooking } from './bookings';
 
-function release(transaction: Transaction, candidacy: Candidacy, classes: ClassSet, by: Role) {
-  const { job, application, booked, applicationRef } = candidacy;
-  const freed = intersect(upcoming(booked, job.zone, Date.now()), classes);
+async function release(transaction: Transaction, applicant: Applicant, classes: ClassSet, by: Role) {
+  const { jobId, jobTitle, studioId, instructorId, application } = applicant;
+  const contact = await (by === 'instructor'
+    ? openContact(transaction, instructorId, studioId)
+    : openContact(transaction, studioId, instructorId));
+
+  const freed = removeFromBooking(transaction, applicant, classes);
   if (freed.length === 0) return;
-  setBooked(transaction, candidacy, subtract(booked, freed));
-  if (by === 'instructor') transaction.update(applicationRef, { offer: subtract(application.offer, freed) });
-  notify(transaction, by === 'instructor' ? job.studioId : application.instructorId, job, {
-    kind: 'released',
-    classes: freed,
-  });
+  if (by === 'instructor' && application)
+    transaction.update(refOf(applicationsCollection.doc(applicant)), {
+      offer: subtract(application.offer, freed),
+    });
+  contact.notify({ kind: 'released', jobId, jobTitle, classes: freed });
 }
 
-export const releaseClasses = handler(releaseCall, ROLES, (input, caller) =>
-  inTransaction(async (transaction, reader) =>
-    release(transaction, await ownCandidacy(reader, input, caller.id), input.classes, caller.role),
-  ),
-);
+export const releaseClasses = transactionHandler(releaseCall, ROLES, async (input, caller, transaction) => {
+  const applicant = await readApplicant(transaction, input);
+  if (!applicant) return;
+  if (![applicant.studioId, applicant.instructorId].includes(caller.id)) throw new Refusal('denied');
+  await release(transaction, applicant, input.classes, caller.role);
+});
 
 /** Releases the future classes of every booking with these fields, as blocking and deletion do. */
 export const releaseEverything = (fields: Record<string, string>, by: Role) =>
-  forEachMatch(matching('bookings', fields), (booking) =>
-    inTransaction(async (transaction, reader) => {
-      const candidacy = await readCandidacy(reader, {
-        jobId: booking.get('jobId'),
-        instructorId: booking.get('instructorId'),
-      });
-      if (candidacy) release(transaction, candidacy, candidacy.booked, by);
+  forEachMatch(matching(bookingsCollection, fields), (booking) =>
+    inTransaction(async (transaction) => {
+      const applicant = await readApplicant(transaction, booking.data() as ApplicantIds);
+      if (applicant) await release(transaction, applicant, applicant.booked, by);
     }),
   );

@@ -1,15 +1,17 @@
 import { openClasses } from '@/engine/openings';
-import { type FreeInstructor, MAX_FREE_INSTRUCTORS, whoIsFreeCall } from '@/features/hiring/hiring.logic';
+import { MAX_FREE_INSTRUCTORS, whoIsFreeCall, type FreeInstructor } from '@/features/hiring/hiring.logic';
 import { summaryOf } from '@/features/profiles/resume.logic';
-import { hiddenPath, hiddenSchema } from '@/features/safety/safety.logic';
+import { hiddenUsersCollection } from '@/features/safety/safety.collection';
 import { Refusal } from '@/services/failure.logic';
 import { HOUR } from '@/utils/dates';
 
 import { handler } from '../calls';
-import { inTransaction, readerOf, readOne } from '../database';
+import { inTransaction } from '../database';
 import { ownOpenJob } from '../jobs/own-job';
 import { consumeRateLimit } from '../rate-limits';
-import { findMatches } from './matches';
+import { readerOf, readOne } from '../reading';
+import { findVisibleCandidates } from './candidates';
+import { countFree } from './count-free';
 
 /** Keeps a studio from mapping someone's week by editing a job and asking again. */
 export const WHO_IS_FREE_LIMIT = { name: 'whoIsFree', uses: 30, period: HOUR };
@@ -21,13 +23,14 @@ export const whoIsFree = handler(whoIsFreeCall, ['studio'], async ({ jobId }, ca
   const reader = readerOf();
   const [job, hidden, allowed] = await Promise.all([
     ownOpenJob(reader, jobId, caller.id),
-    readOne(reader, hiddenPath(caller.id), hiddenSchema),
+    readOne(reader, hiddenUsersCollection.doc({ userId: caller.id })),
     inTransaction((transaction) => consumeRateLimit(transaction, caller.id, WHO_IS_FREE_LIMIT)),
   ]);
   if (!allowed) throw new Refusal('tooOften');
 
   const classes = openClasses(job, Date.now());
-  const instructors = (await findMatches(reader, job, classes, 'studio'))
+  const candidates = await findVisibleCandidates(reader, job, classes);
+  const instructors = (await countFree(reader, candidates, job, classes))
     .filter(({ resume, free }) => free !== 0 && !hidden?.userIds.includes(resume.id))
     .map(({ resume, free }) => ({ ...summaryOf(resume), free }));
   return { total: classes.length, instructors: instructors.sort(bestFirst).slice(0, MAX_FREE_INSTRUCTORS) };

@@ -1,11 +1,11 @@
-import { isOpen, jobSchema } from '@/features/jobs/job.logic';
+import { jobsCollection } from '@/features/jobs/job.collection';
+import { isOpen } from '@/features/jobs/job.logic';
 import { Refusal } from '@/services/failure.logic';
-import type { Reader } from '@/services/query.logic';
 
-import { readOne } from '../database';
+import { readOne, type Reader } from '../reading';
 
 export async function ownJob(reader: Reader, jobId: string, studioId: string) {
-  const job = await readOne(reader, `jobs/${jobId}`, jobSchema);
+  const job = await readOne(reader, jobsCollection.doc({ jobId }));
   if (job?.studioId !== studioId) throw new Refusal('denied');
   return job;
 }

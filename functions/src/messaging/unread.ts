@@ -1,34 +1,39 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
+import {
+  messagesCollection,
+  readMarkersCollection,
+  unreadCollection,
+} from '@/features/messaging/message.collection';
 import { otherMember } from '@/features/messaging/message.logic';
-import { unreadPath } from '@/features/messaging/unread.logic';
-import { pairId } from '@/utils/ids';
 
-import { activeUser } from '../calls';
-import { db, inTransaction, matching } from '../database';
-import { areBlocked } from '../safety/blocked';
+import { inTransaction, matching, refOf } from '../database';
+import { openContact } from '../safety/contact';
 
 /** Counts afresh and never adds, so a repeated or late trigger does no harm. */
 export const recountUnread = (threadId: string, userId: string) =>
-  inTransaction(async (transaction, reader) => {
+  inTransaction(async (transaction) => {
     const senderId = otherMember(threadId, userId);
-    const [user, blocked, marker] = await Promise.all([
-      activeUser(reader, userId),
-      areBlocked(reader, userId, senderId),
-      transaction.get(db.doc(`readMarkers/${pairId(threadId, userId)}`)),
+    const [contact, marker] = await Promise.all([
+      openContact(transaction, senderId, userId),
+      transaction.get(refOf(readMarkersCollection.doc({ threadId, userId }))),
     ]);
-    if (!user) return 0;
+    if (!contact.recipient) return 0;
 
-    const unread = matching(`threads/${threadId}/messages`, { senderId })
+    const unread = matching(messagesCollection.under({ threadId }), { senderId })
       .where('sentAt', '>', marker.get('lastReadAt') ?? new Date(0))
       .orderBy('sentAt', 'desc');
     const [tally, newest] = await Promise.all([
       transaction.get(unread.count()),
       transaction.get(unread.limit(1)),
     ]);
-    const count = blocked ? 0 : tally.data().count;
+    const count = contact.isBlocked ? 0 : tally.data().count;
     const entry =
       count > 0 ? { count, newestAt: newest.docs[0]?.get('sentAt').toMillis() } : FieldValue.delete();
-    transaction.set(db.doc(unreadPath(userId)), { threads: { [threadId]: entry } }, { merge: true });
+    transaction.set(
+      refOf(unreadCollection.doc({ userId })),
+      { threads: { [threadId]: entry } },
+      { merge: true },
+    );
     return count;
   });

@@ -1,82 +1,80 @@
-import type { ExpoPushMessage } from 'expo-server-sdk';
-import type { DocumentReference } from 'firebase-admin/firestore';
-import { error as logError } from 'firebase-functions/logger';
-import pRetry from 'p-retry';
+import { unreadCollection } from '@/features/messaging/message.collection';
+import { totalUnread, unreadCounts } from '@/features/messaging/unread.logic';
+import type { Notice } from '@/features/notifications/notice.collection';
+import { noticeText, type PushTarget } from '@/features/notifications/notice.logic';
+import { PUSH_CHANNEL } from '@/features/notifications/push.logic';
+import { DEFAULT_PREFERENCES, settingsCollection } from '@/features/notifications/settings.collection';
+import { HOUR } from '@/utils/dates';
 
-import { totalUnread, unreadCounts, unreadPath, unreadSchema } from '@/features/messaging/unread.logic';
-import { type Notice, noticeText, type PushTarget } from '@/features/notifications/notice.logic';
-import {
-  DEFAULT_PREFERENCES,
-  preferencesSchema,
-  PUSH_CHANNEL,
-} from '@/features/notifications/preferences.logic';
-import { DAY, MINUTE } from '@/utils/dates';
+import { inTransaction } from '../database';
+import { consumeRateLimit, type RateLimit } from '../rate-limits';
+import { readerOf, readMany } from '../reading';
+import { openContact } from '../safety/contact';
+import { sha256 } from '../sha256';
+import { deliverOnce } from './delivery';
+import { devicesOf, MAX_DEVICES } from './devices';
 
-import { db, inTransaction, matching, readerOf, readOne } from '../database';
-import { pushService } from './push-service';
+type Push = {
+  senderId: string;
+  /** Names this push, so that it is sent once. */
+  key: string;
+  /** On the phone, a push replaces an earlier one of the same group. */
+  group: string;
+  rateLimit: RateLimit | null;
+  title: string;
+  body: string;
+  target: PushTarget;
+};
 
-/** Longer than a trigger can run, so an older claim belongs to one that died. */
-const CLAIM_LIFE = 6 * MINUTE;
-const RECORD_LIFE = 7 * DAY;
-
-type Push = { key: string; title: string; body: string; target: PushTarget };
-
-/** True if this run is the one to send. Throws, for a later retry, while another run is at it. */
-const claim = (delivery: DocumentReference) =>
+/** Asked again at the last moment, since a trigger may run long after its cause. */
+const mayPush = (userId: string, { senderId, key, rateLimit, target }: Push) =>
   inTransaction(async (transaction) => {
-    const earlier = (await transaction.get(delivery)).data();
-    if (earlier?.done) return false;
-    if (earlier && earlier.claimedAt.toMillis() > Date.now() - CLAIM_LIFE)
-      throw new Error('This push is being sent.');
-    transaction.set(delivery, { claimedAt: new Date(), expiresAt: new Date(Date.now() + RECORD_LIFE) });
-    return true;
+    const contact = await openContact(transaction, senderId, userId);
+    if (!contact.allows(target.kind)) return false;
+    return rateLimit === null || consumeRateLimit(transaction, userId, rateLimit, key);
   });
 
-async function sendOnce(key: string, device: DocumentReference, message: ExpoPushMessage) {
-  const delivery = db.doc(`pushDeliveries/${key}_${device.id}`);
-  if (!(await claim(delivery))) return;
-  const send = async () => {
-    const [ticket] = await pushService().sendPushNotificationsAsync([message]);
-    if (ticket?.status === 'error' && ticket.details?.error === 'MessageRateExceeded')
-      throw new Error(ticket.details.error);
-    return ticket;
-  };
-  const ticket = await pRetry(send, { retries: 3, minTimeout: 500 }).catch(async (error: unknown) => {
-    await delivery.delete();
-    throw error;
-  });
-  const awaitingReceipt =
-    ticket?.status === 'ok' ? { ticketId: ticket.id, deviceId: device.id, sentAt: new Date() } : {};
-  await delivery.update({ done: true, ...awaitingReceipt });
-  if (ticket?.status === 'error') await settleFailure(ticket.details?.error, device.id);
-}
+export async function pushTo(userId: string, push: Push) {
+  const { key, group, title, body, target } = push;
+  const reader = readerOf();
+  const devices = (await devicesOf(reader, userId)).slice(0, MAX_DEVICES);
+  if (devices.length === 0) return;
 
-export async function settleFailure(error: string | undefined, deviceId: string) {
-  if (error === 'DeviceNotRegistered') await db.doc(`pushTokens/${deviceId}`).delete();
-  else logError(`The push service refused a message: ${error}`);
-}
-
-export async function pushTo(userId: string, { key, title, body, target }: Push) {
-  const devices = await matching('pushTokens', { userId }).get();
-  if (devices.empty) return;
-  const [stored, unread] = await Promise.all([
-    readOne(readerOf(), `settings/${userId}`, preferencesSchema),
-    readOne(readerOf(), unreadPath(userId), unreadSchema),
+  const [[preferences = DEFAULT_PREFERENCES], [unread]] = await Promise.all([
+    readMany(reader, [settingsCollection.doc({ userId })]),
+    readMany(reader, [unreadCollection.doc({ userId })]),
   ]);
-  const preferences = stored ?? DEFAULT_PREFERENCES;
-  if (!(target.kind === 'message' ? preferences.pushMessages : preferences.pushNotices)) return;
+  const wanted = target.kind === 'message' ? preferences.pushMessages : preferences.pushNotices;
+  if (!wanted || !(await mayPush(userId, push))) return;
 
-  const badge = totalUnread(unreadCounts(unread?.threads ?? {}));
-  const message = { title, body, badge, data: { userId, target }, sound: 'default', channelId: PUSH_CHANNEL };
-  await Promise.all(
-    devices.docs.map((device) => sendOnce(key, device.ref, { ...message, to: device.get('token') })),
-  );
+  // Hashed, since Apple allows a collapse id 64 bytes.
+  const groupId = sha256(group);
+  const message = {
+    title,
+    body,
+    badge: totalUnread(unreadCounts(unread?.threads ?? {})),
+    data: { userId, target },
+    sound: 'default',
+    channelId: PUSH_CHANNEL,
+    collapseId: groupId,
+    tag: groupId,
+  };
+  await Promise.all(devices.map((device) => deliverOnce(key, device.id, { ...message, to: device.token })));
 }
 
-export const pushNotice = (userId: string, notice: Notice) =>
-  pushTo(userId, {
-    key: `${userId}_${notice.id}`,
+export async function pushNotice(userId: string, notice: Notice) {
+  const { id, kind, senderId, jobId, classes = [] } = notice;
+  if (!senderId) return;
+  // News that classes were booked or freed is never held back, nor replaced by later news.
+  const changesBookings = kind !== 'timetable' && classes.length > 0;
+
+  await pushTo(userId, {
+    senderId,
+    key: `${userId}_${id}`,
+    group: changesBookings ? id : `${jobId}_${kind}`,
+    rateLimit: changesBookings ? null : { name: `noticePushes_${senderId}`, uses: 10, period: HOUR },
     title: notice.jobTitle,
     body: noticeText(notice),
-    target: { kind: notice.kind, jobId: notice.jobId },
+    target: { kind, jobId },
   });
+}

@@ -1,4 +1,4 @@
-import type { Receipt } from '@/features/purchases/purchase.logic';
+import type { Receipt } from '@/features/purchases/purchase.collection';
 
 /** What a store says of a transaction. A store that cannot be reached throws instead. */
 export type Finding =

@@ -1,4 +1,4 @@
-import type { Receipt } from '@/features/purchases/purchase.logic';
+import type { Receipt } from '@/features/purchases/purchase.collection';
 import { Refusal } from '@/services/failure.logic';
 
 import { serviceKeys } from '../settings';

@@ -1,17 +1,18 @@
-import { createHash } from 'node:crypto';
-
-import { isFeatured, isOpen, jobSchema } from '@/features/jobs/job.logic';
+import { jobsCollection } from '@/features/jobs/job.collection';
+import { isFeatured, isOpen } from '@/features/jobs/job.logic';
+import { purchasesCollection } from '@/features/purchases/purchase.collection';
 import {
   FEATURE_DAYS,
   FEATURE_PRODUCT_ID,
-  purchaseSchema,
-  type Verification,
   verifyPurchaseCall,
+  type Verification,
 } from '@/features/purchases/purchase.logic';
 import { DAY } from '@/utils/dates';
 
 import { handler } from '../calls';
-import { db, inTransaction, readOne } from '../database';
+import { inTransaction, refOf } from '../database';
+import { readerOf, readMany, readOne } from '../reading';
+import { sha256 } from '../sha256';
 import type { Stores } from './store';
 
 /** Asks the store every time, so that a purchase refunded while it waited cannot be used. */
@@ -20,14 +21,18 @@ export const purchaseVerifier = (storeNamed: Stores) =>
     const store = storeNamed(receipt.store);
     const sale = await store.lookUp(receipt.storeTransactionId);
     if (sale.state === 'pending') return 'pending';
-    const path = `purchases/${receipt.store}_${createHash('sha256').update(receipt.storeTransactionId).digest('hex')}`;
+    const purchase = purchasesCollection.doc({
+      store: receipt.store,
+      transactionHash: sha256(receipt.storeTransactionId),
+    });
 
-    const outcome = await inTransaction(async (transaction, reader): Promise<Verification> => {
+    const outcome = await inTransaction(async (transaction): Promise<Verification> => {
+      const reader = readerOf(transaction);
       const now = Date.now();
-      const known = await readOne(reader, path, purchaseSchema);
+      const known = await readOne(reader, purchase);
       if (sale.state !== 'paid') {
         if (known?.userId === caller.id && !known.jobId)
-          transaction.update(db.doc(path), { status: 'failed' });
+          transaction.update(refOf(purchase), { status: 'failed' });
         return 'refused';
       }
       if (
@@ -38,14 +43,14 @@ export const purchaseVerifier = (storeNamed: Stores) =>
         return 'refused';
       if (known?.jobId) return jobId === null || known.jobId === jobId ? 'featured' : 'refused';
 
-      const job = jobId ? await readOne(reader, `jobs/${jobId}`, jobSchema) : null;
+      const [job] = await readMany(reader, jobId ? [jobsCollection.doc({ jobId })] : []);
       const usable = job?.studioId === caller.id && job.listed && isOpen(job, now) && !isFeatured(job, now);
       if (usable)
-        transaction.update(db.doc(`jobs/${jobId}`), {
+        transaction.update(refOf(jobsCollection.doc({ jobId: job.id })), {
           featured: true,
           featuredUntil: new Date(now + FEATURE_DAYS * DAY),
         });
-      transaction.set(db.doc(path), {
+      transaction.set(refOf(purchase), {
         ...receipt,
         userId: caller.id,
         jobId: usable ? jobId : null,

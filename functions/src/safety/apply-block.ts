@@ -1,34 +1,52 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
+import { ROLES } from '@/features/account/account.logic';
 import { threadIdOf } from '@/features/messaging/message.logic';
-import { hiddenPath } from '@/features/safety/safety.logic';
+import { blocksCollection, hiddenUsersCollection } from '@/features/safety/safety.collection';
 
-import { activeUser } from '../calls';
-import { inTransaction, db } from '../database';
+import { inTransaction, refOf } from '../database';
 import { releaseEverything } from '../hiring/release';
 import { recountUnread } from '../messaging/unread';
-import { areBlocked } from './blocked';
+import { openContact } from './contact';
+import { syncStudioAccess } from './studio-access';
+
+const updateHiddenUsers = (blockerId: string, blockedId: string) =>
+  inTransaction(async (transaction) => {
+    const [contact, block] = await Promise.all([
+      openContact(transaction, blockerId, blockedId),
+      transaction.get(refOf(blocksCollection.doc({ blockerId, blockedId }))),
+    ]);
+
+    const change = contact.isBlocked ? FieldValue.arrayUnion : FieldValue.arrayRemove;
+    const update = (userId: string, otherId: string) =>
+      transaction.set(
+        refOf(hiddenUsersCollection.doc({ userId })),
+        { userIds: change(otherId) },
+        { merge: true },
+      );
+    if (contact.sender) update(blockerId, blockedId);
+    if (contact.recipient) update(blockedId, blockerId);
+
+    // A block outlives either account, so that their thread stays hidden, but the name in it does not.
+    const eitherDeleted = !contact.sender || !contact.recipient;
+    if (eitherDeleted && block.get('blockedName')) transaction.update(block.ref, { blockedName: '' });
+
+    return block.exists;
+  });
 
 /** Works from what is stored now, since a block's and an unblock's events can arrive in either order. */
 export async function applyBlock(blockerId: string, blockedId: string) {
-  const { blocked, blocker } = await inTransaction(async (transaction, reader) => {
-    const [blocked, blocker, other] = await Promise.all([
-      areBlocked(reader, blockerId, blockedId),
-      activeUser(reader, blockerId),
-      activeUser(reader, blockedId),
-    ]);
-    const change = blocked ? FieldValue.arrayUnion : FieldValue.arrayRemove;
-    if (blocker)
-      transaction.set(db.doc(hiddenPath(blockerId)), { userIds: change(blockedId) }, { merge: true });
-    if (other)
-      transaction.set(db.doc(hiddenPath(blockedId)), { userIds: change(blockerId) }, { merge: true });
-    return { blocked, blocker };
-  });
+  const stands = await updateHiddenUsers(blockerId, blockedId);
 
-  if (blocked && blocker) {
-    const [studioId, instructorId] =
-      blocker.role === 'studio' ? [blockerId, blockedId] : [blockedId, blockerId];
-    await releaseEverything({ studioId, instructorId }, blocker.role);
+  const pairIfBlockerIs = {
+    studio: { studioId: blockerId, instructorId: blockedId },
+    instructor: { studioId: blockedId, instructorId: blockerId },
+  };
+  for (const role of ROLES) {
+    const pair = pairIfBlockerIs[role];
+    await syncStudioAccess(pair.studioId, pair.instructorId);
+    if (stands) await releaseEverything(pair, role);
   }
+
   for (const userId of [blockerId, blockedId]) await recountUnread(threadIdOf(blockerId, blockedId), userId);
 }

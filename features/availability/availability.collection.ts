@@ -1,0 +1,104 @@
+import { z } from 'zod';
+
+import { checkTimetable, datedSchema, storedDatedSchema } from '@/features/jobs/timetable.logic';
+import { chosenPlaceSchema, placeSchema, storedPlaceSchema } from '@/features/places/place.logic';
+import { defineCollection } from '@/services/collection.logic';
+import {
+  dateSchema,
+  endTimeSchema,
+  storedDateSchema,
+  timeSchema,
+  weekdaySchema,
+  zoneSchema,
+} from '@/utils/date-schemas';
+import { rangesOverlap, type DateRange } from '@/utils/dates';
+import { listSchema, reason, textSchema, wholeNumberSchema } from '@/utils/schemas';
+
+export const MAX_WINDOWS_A_DAY = 10;
+export const MAX_TRIPS = 50;
+export const MAX_DATED_ENTRIES = 1000;
+
+const timeOrder = [
+  (window: DateRange) => window.from < window.to,
+  { path: ['to'], error: reason('endTimeBeforeStart') },
+] satisfies [unknown, unknown];
+
+const dateOrder = [
+  (range: DateRange) => range.from <= range.to,
+  { path: ['to'], error: reason('endBeforeStart') },
+] satisfies [unknown, unknown];
+
+const windowFields = { from: timeSchema, to: endTimeSchema };
+
+const rangeFields = { from: dateSchema, to: dateSchema };
+
+export const windowsSchema = listSchema(z.object(windowFields).refine(...timeOrder), MAX_WINDOWS_A_DAY);
+
+export const timeOffSchema = z.object(rangeFields).refine(...dateOrder);
+
+export const commitmentSchema = datedSchema.extend({ label: textSchema(0, 60) }).superRefine(checkTimetable);
+
+export const tripFormSchema = (otherTrips: DateRange[]) =>
+  z
+    .object({ ...rangeFields, place: chosenPlaceSchema })
+    .refine(...dateOrder)
+    .refine((trip) => !otherTrips.some((other) => rangesOverlap(trip, other)), {
+      path: ['to'],
+      error: reason('tripsOverlap'),
+    });
+
+const areApart = (ranges: DateRange[]) =>
+  ranges.every((range, index) => !ranges.slice(0, index).some((other) => rangesOverlap(range, other)));
+
+export const availabilitySchema = z.object({
+  home: placeSchema,
+  radiusKm: wholeNumberSchema(1, 100),
+  gapMinutes: wholeNumberSchema(0, 240),
+  weeklyCapMinutes: wholeNumberSchema(60, 6000).nullable(),
+  /** Whether studios may find her through Who is free. */
+  discoverable: z.boolean(),
+  hours: listSchema(
+    z.object({ day: weekdaySchema, ...windowFields }).refine(...timeOrder),
+    7 * MAX_WINDOWS_A_DAY,
+  ),
+  overrides: listSchema(z.object({ date: dateSchema, windows: windowsSchema }), MAX_DATED_ENTRIES),
+  timeOff: listSchema(timeOffSchema, MAX_DATED_ENTRIES),
+  trips: listSchema(z.object({ ...rangeFields, place: placeSchema }).refine(...dateOrder), MAX_TRIPS).refine(
+    areApart,
+    reason('tripsOverlap'),
+  ),
+  commitments: listSchema(commitmentSchema, MAX_DATED_ENTRIES),
+});
+
+export type Availability = z.infer<typeof availabilitySchema>;
+
+export type Trip = Availability['trips'][number];
+
+export type Commitment = z.infer<typeof commitmentSchema>;
+
+// No entry is left out, since a week with a part missing would look freer than it is.
+const storedAvailabilitySchema = z.object({
+  home: storedPlaceSchema.extend({ zone: zoneSchema }),
+  radiusKm: z.number().positive(),
+  gapMinutes: z.number().nonnegative(),
+  weeklyCapMinutes: z.number().nullable(),
+  discoverable: z.boolean(),
+  hours: z.array(z.object({ day: weekdaySchema, ...windowFields })),
+  overrides: z.array(z.object({ date: storedDateSchema, windows: z.array(z.object(windowFields)) })),
+  timeOff: z.array(z.object({ from: storedDateSchema, to: storedDateSchema })),
+  trips: z.array(
+    z.object({
+      from: storedDateSchema,
+      to: storedDateSchema,
+      place: storedPlaceSchema.extend({ zone: zoneSchema }),
+    }),
+  ),
+  commitments: z.array(storedDatedSchema.extend({ label: z.string() })),
+});
+
+export const availabilityCollection = defineCollection({
+  path: 'availability',
+  id: '{userId}',
+  reader: storedAvailabilitySchema,
+  writable: { checkedBy: 'server', schema: availabilitySchema },
+});

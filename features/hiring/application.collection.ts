@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+import type { ClassSet } from '@/engine/classes';
+import { classSetSchema, readableClassesSchema } from '@/features/jobs/class-set.logic';
+import { defineCollection } from '@/services/collection.logic';
+import { idSchema } from '@/utils/ids';
+import { knownChoice, textSchema } from '@/utils/schemas';
+
+export const MAX_NOTE_LENGTH = 1000;
+
+/** The stages that a studio moves applicants through. */
+export const STUDIO_STAGES = ['new', 'shortlisted', 'interview', 'hired', 'declined'] as const;
+export type StudioStage = (typeof STUDIO_STAGES)[number];
+
+export const noteFormSchema = z.object({ note: textSchema(0, MAX_NOTE_LENGTH) });
+
+const invitationSchema = z.object({
+  id: z.string(),
+  jobId: idSchema,
+  studioId: idSchema,
+  instructorId: idSchema,
+  createdAt: z.number(),
+});
+export type Invitation = z.infer<typeof invitationSchema>;
+
+export const invitationsCollection = defineCollection({
+  path: 'invitations',
+  id: '{jobId}_{instructorId}',
+  reader: invitationSchema,
+});
+
+export const stageSchema = knownChoice([...STUDIO_STAGES, 'withdrawn']);
+export type Stage = z.infer<typeof stageSchema>;
+
+export const applicationSchema = invitationSchema.extend({
+  note: z.string(),
+  stage: stageSchema,
+  offer: readableClassesSchema,
+  /** Only her own writes move this. */
+  offeredAt: z.number(),
+  /** Set by Declined, and cleared when she confirms her offer again. */
+  offerLapsed: z.boolean(),
+});
+export type Application = z.infer<typeof applicationSchema>;
+
+export const applicationsCollection = defineCollection({
+  path: 'applications',
+  id: '{jobId}_{instructorId}',
+  reader: applicationSchema,
+  writable: { checkedBy: 'rules', schema: noteFormSchema.extend({ offer: classSetSchema }) },
+});
+
+const conflictsSchema = (classes: z.ZodType<ClassSet>) =>
+  z.object({ off: classes, far: classes, travel: classes });
+
+/** The classes that she offered in spite of an obstacle. Only she and the server read these. */
+export const acceptedConflictsCollection = defineCollection({
+  path: 'availability/{instructorId}/acceptedConflicts',
+  id: '{jobId}',
+  reader: conflictsSchema(readableClassesSchema),
+  writable: { checkedBy: 'rules', schema: conflictsSchema(classSetSchema) },
+});

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+
+import { APPARATUS, JOB_TYPES } from '@/constants/teaching';
+import { placeSchema, storedPlaceSchema } from '@/features/places/place.logic';
+import { defineCollection } from '@/services/collection.logic';
+import { zoneSchema } from '@/utils/date-schemas';
+import { idSchema } from '@/utils/ids';
+import { choicesSchema, knownChoice, knownEntries, reason, textSchema } from '@/utils/schemas';
+
+import { storedClassSetSchema } from './class-set.logic';
+import { datedSchema, storedDatedSchema } from './timetable.logic';
+
+export const JOB_LIMITS = { title: 80, description: 4000, payText: 120 };
+
+const jobTypeSchema = knownChoice(JOB_TYPES);
+
+export const jobDraftSchema = datedSchema.extend({
+  title: textSchema(4, JOB_LIMITS.title),
+  type: jobTypeSchema.refine((type): boolean => type !== 'other', reason('chooseOne')),
+  description: textSchema(0, JOB_LIMITS.description),
+  payText: textSchema(0, JOB_LIMITS.payText),
+  apparatus: choicesSchema(APPARATUS),
+  place: placeSchema,
+});
+export type JobForm = z.infer<typeof jobDraftSchema>;
+
+export const jobSchema = storedDatedSchema.extend({
+  ...storedPlaceSchema.shape,
+  zone: zoneSchema,
+  id: idSchema,
+  studioId: idSchema,
+  /** Empty once the studio's account is deleted. */
+  studioName: z.string(),
+  title: z.string(),
+  type: jobTypeSchema,
+  description: z.string(),
+  payText: z.string(),
+  apparatus: knownEntries(z.enum(APPARATUS)),
+  status: z.enum(['draft', 'open', 'closed']).catch('closed'),
+  /** Open, and not covered: what instructors' lists ask for. */
+  listed: z.boolean(),
+  createdAt: z.number(),
+  publishedAt: z.number().nullable(),
+  /** When it last moved to another place. Offers made before then were for other classes. */
+  movedAt: z.number().default(0),
+  featured: z.boolean(),
+  featuredUntil: z.number().nullable(),
+  counts: z.record(z.string(), z.number()),
+  taken: storedClassSetSchema,
+});
+export type Job = z.infer<typeof jobSchema>;
+
+export const jobsCollection = defineCollection({
+  path: 'jobs',
+  id: '{jobId}',
+  reader: jobSchema,
+  writable: { checkedBy: 'server', schema: jobDraftSchema },
+  mayBeHidden: true,
+});

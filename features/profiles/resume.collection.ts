@@ -1,0 +1,112 @@
+import { z } from 'zod';
+
+import { APPARATUS, CLASS_TYPES, JOB_TYPES } from '@/constants/teaching';
+import { placeSchema, storedPlaceSchema } from '@/features/places/place.logic';
+import { defineCollection } from '@/services/collection.logic';
+import { anyDateSchema } from '@/utils/date-schemas';
+import { idSchema } from '@/utils/ids';
+import {
+  choicesSchema,
+  knownEntries,
+  listSchema,
+  reason,
+  textSchema,
+  wholeNumberSchema,
+} from '@/utils/schemas';
+
+import { storedImageSchema, thumbnailSchema } from './photo.collection';
+
+export const RESUME_LIMITS = {
+  displayName: 60,
+  headline: 80,
+  bio: 2000,
+  availability: 200,
+  certifications: 20,
+  history: 30,
+  languages: 20,
+};
+
+export const certificationSchema = z.object({
+  name: textSchema(1, 100),
+  body: textSchema(1, 100),
+  year: wholeNumberSchema(1950, new Date().getFullYear() + 1),
+});
+
+export type Certification = z.infer<typeof certificationSchema>;
+
+export const positionSchema = z
+  .object({
+    studio: textSchema(1, 80),
+    role: textSchema(1, 80),
+    from: anyDateSchema,
+    to: anyDateSchema.nullable(),
+  })
+  .refine(({ from, to }) => to === null || from <= to, { path: ['to'], error: reason('endBeforeStart') });
+
+export type Position = z.infer<typeof positionSchema>;
+
+export const resumeDraftSchema = z.object({
+  displayName: textSchema(0, RESUME_LIMITS.displayName),
+  photoUrl: thumbnailSchema,
+  headline: textSchema(0, RESUME_LIMITS.headline),
+  bio: textSchema(0, RESUME_LIMITS.bio),
+  certifications: listSchema(certificationSchema, RESUME_LIMITS.certifications),
+  apparatus: choicesSchema(APPARATUS),
+  classTypes: choicesSchema(CLASS_TYPES),
+  yearsTeaching: wholeNumberSchema(0, 60),
+  languages: listSchema(z.string(), RESUME_LIMITS.languages).refine(
+    (languages) => languages.join('').length <= 400,
+    reason('tooLong', 400),
+  ),
+  history: listSchema(positionSchema, RESUME_LIMITS.history),
+  place: placeSchema.nullable(),
+  relocate: z.boolean(),
+  jobTypesWanted: choicesSchema(JOB_TYPES),
+  availability: textSchema(0, RESUME_LIMITS.availability),
+});
+
+export type ResumeForm = z.infer<typeof resumeDraftSchema>;
+
+const storedResumeSchema = z.object({
+  id: idSchema,
+  displayName: z.string(),
+  photoUrl: storedImageSchema,
+  headline: z.string(),
+  bio: z.string(),
+  certifications: knownEntries(z.object({ name: z.string(), body: z.string(), year: z.number() })),
+  apparatus: knownEntries(z.enum(APPARATUS)),
+  classTypes: knownEntries(z.enum(CLASS_TYPES)),
+  yearsTeaching: z.number(),
+  languages: knownEntries(z.string()),
+  history: knownEntries(
+    z.object({ studio: z.string(), role: z.string(), from: anyDateSchema, to: anyDateSchema.nullable() }),
+  ),
+  place: storedPlaceSchema.nullable(),
+  relocate: z.boolean(),
+  jobTypesWanted: knownEntries(z.enum(JOB_TYPES)),
+  availability: z.string(),
+  visible: z.boolean(),
+  status: z.enum(['draft', 'published']),
+});
+
+/** The place is stored as flat fields, which a draft may lack. */
+export const resumeSchema = z.preprocess(
+  (row: { city?: unknown } | null) => ({ ...row, place: row?.city === undefined ? null : row }),
+  storedResumeSchema,
+);
+export type Resume = z.infer<typeof resumeSchema>;
+
+export const resumesCollection = defineCollection({
+  path: 'resumes',
+  id: '{userId}',
+  reader: resumeSchema,
+  writable: { checkedBy: 'server', schema: resumeDraftSchema },
+  mayBeHidden: true,
+});
+
+/** The studios that may see her résumé even when it is hidden, because she has applied to them. */
+export const viewersCollection = defineCollection({
+  path: 'resumes/{instructorId}/viewers',
+  id: '{studioId}',
+  reader: z.object({}),
+});

@@ -1,0 +1,32 @@
+import { applyAvailabilityEdit } from '@/features/availability/availability-edits.logic';
+import { fitWithinLimits } from '@/features/availability/availability-limits.logic';
+import { availabilityCollection } from '@/features/availability/availability.collection';
+import {
+  blankAvailability,
+  saveAvailabilityCall,
+  storedAvailability,
+} from '@/features/availability/availability.logic';
+import { DAY } from '@/utils/dates';
+import { dateIn } from '@/utils/time-zones';
+
+import { transactionHandler } from '../calls';
+import { readForEdit } from '../editing';
+
+export const saveAvailability = transactionHandler(
+  saveAvailabilityCall,
+  ['instructor'],
+  async ({ edit, home }, caller, transaction) => {
+    const now = Date.now();
+    const { raw, preview, save } = await readForEdit(
+      transaction,
+      availabilityCollection.doc({ userId: caller.id }),
+    );
+
+    const before = { ...blankAvailability(home), ...raw };
+    const after = fitWithinLimits(applyAvailabilityEdit(before, edit), before, now);
+    const fields = storedAvailability(after, dateIn('UTC', now - DAY));
+
+    save(fields);
+    return preview(fields);
+  },
+);

@@ -1,0 +1,23 @@
+import { applicationsCollection } from '@/features/hiring/application.collection';
+import { bookingsCollection } from '@/features/hiring/booking.collection';
+import { jobsCollection } from '@/features/jobs/job.collection';
+import { CLOSED } from '@/features/jobs/job.logic';
+import { noticesCollection } from '@/features/notifications/notice.collection';
+import { text } from '@/localization';
+
+import { everywhere, matching, refOf, updateAll } from '../database';
+import { releaseEverything } from '../hiring/release';
+
+/** Closes a job for good, frees its classes, and erases its text wherever that was copied. Safe to repeat. */
+export async function removeJob(jobId: string) {
+  const job = refOf(jobsCollection.doc({ jobId }));
+  await job.update(CLOSED);
+  await updateAll(matching(applicationsCollection, { jobId }), { offer: [] });
+  // Before the title goes, so that the push can say which job it was.
+  await releaseEverything({ jobId }, 'studio');
+
+  const title = text.jobs.removed;
+  await job.update({ title, description: '', payText: '' });
+  await updateAll(matching(bookingsCollection, { jobId }), { jobTitle: title });
+  await updateAll(everywhere(noticesCollection).where('jobId', '==', jobId), { jobTitle: title });
+}

@@ -1,0 +1,96 @@
+import type { DocumentSnapshot, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+
+import { usersCollection } from '@/features/account/user.collection';
+import { availabilityCollection } from '@/features/availability/availability.collection';
+import { storedAvailability } from '@/features/availability/availability.logic';
+import {
+  acceptedConflictsCollection,
+  applicationsCollection,
+} from '@/features/hiring/application.collection';
+import { jobDraftSchema, jobsCollection } from '@/features/jobs/job.collection';
+import { CLOSED } from '@/features/jobs/job.logic';
+import {
+  messagesCollection,
+  sendersCollection,
+  threadsCollection,
+} from '@/features/messaging/message.collection';
+import { resumeDraftSchema, resumesCollection } from '@/features/profiles/resume.collection';
+import type { DocumentSpec } from '@/services/collection.logic';
+import { DAY } from '@/utils/dates';
+import { dateIn } from '@/utils/time-zones';
+
+import { eraseAccount } from '../account/erase';
+import { db, forEachInTransaction, forEachMatch, matching, refOf } from '../database';
+import { rateLimitsCollection } from '../rate-limit.collection';
+import { parseSnapshot } from '../reading';
+import { syncStudioAccess } from '../safety/studio-access';
+
+const parentIdOf = (snapshot: DocumentSnapshot) => String(snapshot.ref.parent.parent?.id);
+
+/** What the new release has written meanwhile is newer, and stays. */
+const moveAll = (
+  oldName: string,
+  convert: (old: QueryDocumentSnapshot) => [to: DocumentSpec, data: object],
+) =>
+  forEachInTransaction(db.collectionGroup(oldName), async (transaction, old) => {
+    const [to, data] = convert(old);
+    if (!(await transaction.get(refOf(to))).exists) transaction.create(refOf(to), data);
+    transaction.delete(old.ref);
+  });
+
+async function renameCollections() {
+  await moveAll('waivers', (old) => [
+    acceptedConflictsCollection.doc({ instructorId: parentIdOf(old), jobId: old.id }),
+    old.data(),
+  ]);
+  await moveAll('allowances', (old) => [
+    rateLimitsCollection.doc({ userId: parentIdOf(old), name: old.id }),
+    { uses: { ...old.get('times') } },
+  ]);
+}
+
+const countSentMessages = () =>
+  forEachInTransaction(matching(threadsCollection), async (transaction, { id: threadId }) => {
+    const senders = threadId.split('_').map(async (userId) => {
+      const sent = matching(messagesCollection.under({ threadId }), { senderId: userId });
+      return { userId, count: (await transaction.get(sent.count())).data().count };
+    });
+    for (const { userId, count } of await Promise.all(senders)) {
+      if (count > 0)
+        transaction.set(refOf(sendersCollection.doc({ threadId, userId })), { count }, { merge: true });
+    }
+  });
+
+/** Format 1's rules let other programs store what the app never would. It leaves the searches, and is otherwise kept. */
+async function unlistInvalidDocuments() {
+  await forEachInTransaction(matching(jobsCollection, { status: 'open' }), (transaction, job) => {
+    if (!jobDraftSchema.safeParse({ ...job.data(), place: job.data() }).success)
+      transaction.update(job.ref, CLOSED);
+  });
+
+  await forEachInTransaction(matching(resumesCollection, { status: 'published' }), (transaction, resume) => {
+    if (!resumeDraftSchema.safeParse({ ...resume.data(), place: resume.data() }).success)
+      transaction.update(resume.ref, { status: 'draft' });
+  });
+
+  await forEachInTransaction(matching(availabilityCollection), (transaction, snapshot) => {
+    const availability = parseSnapshot(availabilityCollection, snapshot);
+    const reach = availability ? storedAvailability(availability, dateIn('UTC', Date.now() - DAY)).reach : [];
+    transaction.update(snapshot.ref, { reach });
+  });
+}
+
+/** Applies the stricter rules on blocks, withdrawals and deletions to those that happened earlier. */
+async function closeLeaks() {
+  await forEachMatch(matching(applicationsCollection), (application) =>
+    syncStudioAccess(application.get('studioId'), application.get('instructorId')),
+  );
+  await forEachMatch(matching(usersCollection, { role: null }), (user) => eraseAccount(user.id));
+}
+
+export async function migrateToFormat2() {
+  await closeLeaks();
+  await renameCollections();
+  await countSentMessages();
+  await unlistInvalidDocuments();
+}

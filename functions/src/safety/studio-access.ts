@@ -1,0 +1,29 @@
+import { applicationsCollection } from '@/features/hiring/application.collection';
+import { viewersCollection } from '@/features/profiles/resume.collection';
+
+import { inTransaction, matching, refOf } from '../database';
+import { openContact } from './contact';
+
+/**
+ * Sets what a studio may see of an instructor from what is stored now, so it is safe to repeat. A block hides
+ * her applications, and her hidden résumé is open only while one of them stands.
+ */
+export const syncStudioAccess = (studioId: string, instructorId: string) =>
+  inTransaction(async (transaction) => {
+    const [contact, { docs: applications }] = await Promise.all([
+      openContact(transaction, studioId, instructorId),
+      transaction.get(
+        matching(applicationsCollection, { studioId, instructorId }).select('stage', 'blocked'),
+      ),
+    ]);
+
+    for (const application of applications) {
+      if (application.get('blocked') !== contact.isBlocked)
+        transaction.update(application.ref, { blocked: contact.isBlocked });
+    }
+
+    const viewer = refOf(viewersCollection.doc({ instructorId, studioId }));
+    const isApplicant = applications.some((application) => application.get('stage') !== 'withdrawn');
+    if (contact.isOpen && isApplicant) transaction.set(viewer, {});
+    else transaction.delete(viewer);
+  });

@@ -1,0 +1,44 @@
+import type { Person } from '@/tests/support/world';
+
+import type { StoredData } from './stored-data';
+
+export function findAcrossBlock({ blocks, notices, bookings, applications, viewers }: StoredData) {
+  return blocks.flatMap((block) => {
+    const joins = (a: unknown, b: unknown) =>
+      [a, b].includes(block.blockerId) && [a, b].includes(block.blockedId);
+    const crossings = [
+      ...notices
+        .filter((notice) => joins(notice.senderId, notice.parentId) && notice.createdMs > block.createdMs)
+        .filter((notice) => notice.kind !== 'released' || notice.senderId !== block.blockerId),
+      ...bookings.filter((booking) => joins(booking.studioId, booking.instructorId)),
+      ...applications
+        .filter((application) => joins(application.studioId, application.instructorId))
+        .filter(
+          ({ blocked, stage, stageChangedAt }) =>
+            !blocked || (stage !== 'withdrawn' && stageChangedAt.toMillis() > block.createdMs),
+        ),
+      ...viewers.filter((viewer) => joins(viewer.id, viewer.parentId)),
+    ];
+    return crossings.map(({ id }) => `${id} crosses the block ${block.id}.`);
+  });
+}
+
+/** Each person's name is unique, and is also in the titles of their jobs. */
+export function findLeftAfterDeletion(data: StoredData, deleted: Person[]) {
+  return deleted.flatMap(({ id, name }) => {
+    const left = [
+      ...Object.values(data)
+        .flat()
+        .filter((stored) => JSON.stringify(stored).includes(name)),
+      ...[...data.profiles, ...data.viewers, ...data.notices].filter((stored) =>
+        [stored.id, stored.parentId].includes(id),
+      ),
+      ...data.bookings.filter((booking) => [booking.studioId, booking.instructorId].includes(id)),
+      ...data.applications.filter((application) => application.instructorId === id),
+      ...data.jobs.filter(
+        (job) => job.studioId === id && (job.status !== 'closed' || !Number.isInteger(job.lat)),
+      ),
+    ];
+    return left.map((stored) => `${stored.id} is left after the deletion of ${id}.`);
+  });
+}
