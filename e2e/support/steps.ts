@@ -48,3 +48,16 @@ export async function swipeRight({ page }: Phone, row: Locator) {
   await page.mouse.move(x + 260, y + 40, { steps: 12 });
   await page.mouse.up();
 }
+
+export async function sendReport(phone: Phone) {
+  await phone.fill({ 'What is wrong?': 'Abuse' });
+  await phone.tap('Send report');
+  await phone.toast('Report sent');
+}
+
+/** The server gets these requests, and the phone never hears back. */
+export const loseAnswers = ({ page }: Phone, url: string) =>
+  page.route(url, async (route) => {
+    await route.fetch();
+    await route.abort();
+  });

@@ -13,5 +13,6 @@ const BOOKKEEPING =
 it.each(Object.entries(released.firestore))('opens %s with its values unchanged', (path, row) => {
   const { reader } = collectionAt(path.replace('waivers', 'acceptedConflicts'));
   const content = Object.entries(row).filter(([field]) => !BOOKKEEPING.test(field));
-  expect(reader.parse(row)).toMatchObject(Object.fromEntries(content));
+  const read = reader.parse(row);
+  expect({ ...read, ...read.place }).toMatchObject(Object.fromEntries(content));
 });
