@@ -13,7 +13,7 @@ export function useSearch<Item>(
   createSearch: () => Search<Item>,
   ready: boolean,
 ): PagedList<Item> {
-  const identity = hashKey([key, ready]);
+  const identity = hashKey(key);
 
   function start() {
     const search = createSearch();
@@ -25,7 +25,7 @@ export function useSearch<Item>(
   if (current !== latest) setLatest(current);
   const { search, goal } = current;
 
-  const subscription = { ...listSubscription(search.query), key: ['search', identity] };
+  const subscription = { ...listSubscription(search.query), key: ['search', ...key] };
   const { loaded, more, growTo, refresh } = useGrowingList(subscription, ready);
   const read = loaded.data;
   const matches = useMemo(() => read?.items.filter(search.keep) ?? [], [read, search]);

@@ -20,12 +20,22 @@ type Props<Item> = {
   header?: ReactElement | null;
 };
 
-export function ListFooter({ list }: { list: PagedList<unknown> }) {
+function MoreButton({ list }: { list: PagedList<unknown> }) {
   const palette = usePalette();
   if (list.more === 'none') return null;
   if (list.more === 'loading')
     return <ActivityIndicator color={palette.accent} accessibilityLabel={text.common.loading} />;
   return <Button look="tinted" label={text.common.more[list.more]} onPress={list.loadMore} />;
+}
+
+export function ListFooter({ list }: { list: PagedList<unknown> }) {
+  if (!list.unreadable) return <MoreButton list={list} />;
+  return (
+    <Stack>
+      <UnreadableNotice count={list.unreadable} />
+      <MoreButton list={list} />
+    </Stack>
+  );
 }
 
 /** A virtualised, paged list with its loading, failed and empty states. */
@@ -48,12 +58,7 @@ export function ItemList<Item extends { id: string }>({ list, renderItem, empty,
           {() => (list.more === 'none' ? empty : nothingYet)}
         </Loaded>
       }
-      ListFooterComponent={
-        <Stack>
-          <UnreadableNotice count={list.unreadable} />
-          <ListFooter list={list} />
-        </Stack>
-      }
+      ListFooterComponent={<ListFooter list={list} />}
       onEndReached={() => list.more === 'available' && list.loadMore()}
       onEndReachedThreshold={0.5}
       refreshControl={

@@ -1,4 +1,5 @@
 import { afterEach, expect, it, jest } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { queueMessage, useOutbox } from '@/features/messaging/messaging-store';
 import {

@@ -142,3 +142,8 @@ it('erases a deleted studio’s job titles and position, with every copy', async
   expect(await everythingStored()).not.toMatch(/Mill Lane|51\.5234/);
   expect([countClasses((await bookingOf(taught, maya))!.classes), await viewers()]).toEqual([2, []]);
 });
+
+it('keeps made-up accounts out of a hidden list', async () => {
+  await addBlock(studio, { ...maya, id: 'nobody' });
+  expect(await stored(`users/${studio.id}/state/hidden`)).toBeUndefined();
+});

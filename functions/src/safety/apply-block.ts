@@ -1,6 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { ROLES } from '@/features/account/account.logic';
+import { usersCollection } from '@/features/account/user.collection';
 import { threadIdOf } from '@/features/messaging/message.logic';
 import { blocksCollection, hiddenUsersCollection } from '@/features/safety/safety.collection';
 
@@ -12,10 +13,14 @@ import { syncStudioAccess } from './studio-access';
 
 const updateHiddenUsers = (blockerId: string, blockedId: string) =>
   inTransaction(async (transaction) => {
-    const [contact, block] = await Promise.all([
+    const [contact, block, blockedUser] = await Promise.all([
       openContact(transaction, blockerId, blockedId),
       transaction.get(refOf(blocksCollection.doc({ blockerId, blockedId }))),
+      transaction.get(refOf(usersCollection.doc({ userId: blockedId }))),
     ]);
+
+    // Made-up ids could otherwise fill a list until no block involving its owner could be applied.
+    if (!blockedUser.exists) return false;
 
     const change = contact.isBlocked ? FieldValue.arrayUnion : FieldValue.arrayRemove;
     const update = (userId: string, otherId: string) =>
