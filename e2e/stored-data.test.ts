@@ -1,11 +1,12 @@
 import { expect } from '@playwright/test';
 
 import { withoutTriggers } from '@/dev/local/emulator-data';
+import { jobRecord } from '@/dev/sample/records';
 import { db } from '@/functions/src/database';
 import { closeJob } from '@/functions/src/jobs/closing';
 import { setMinVersion } from '@/functions/src/support';
 import { block } from '@/tests/support/dates';
-import { addInstructor, addJob, addMessage, addStudio, stored } from '@/tests/support/world';
+import { addHire, addInstructor, addJob, addMessage, addStudio, stored } from '@/tests/support/world';
 
 import { test } from './support/fixtures';
 import { Phone } from './support/phone';
@@ -91,6 +92,19 @@ test('what a newer build stored is kept, and is never shown as blank', async ({ 
   await db.doc(`availability/${maya.id}`).update({ 'home.zone': 'Mars/Olympus' });
   await phone.sees('This version of the app cannot open this');
   await expect(phone.control('50 km')).toHaveCount(0);
+});
+
+test('the Jobs list and the calendar say what they could not read', async ({ openPhone }) => {
+  const [maya, studio] = [await addInstructor(), await addStudio()];
+  const booked = await addJob(studio, block([2], ['18:00']));
+  await addHire(booked, maya);
+  await db.doc(`bookings/${booked.id}_${maya.id}`).update({ zone: 'Mars/Olympus' });
+  await db.doc('jobs/junk').set(jobRecord(studio, { endDate: '2999-01-01' }));
+
+  const phone = await openPhone(maya);
+  await phone.sees('1 entry cannot be shown');
+  await phone.tab('Schedule');
+  await phone.sees(/This calendar is missing 1 booking.*1 entry cannot be shown/);
 });
 
 test('a thread that was scrolled back reopens offline with its newest messages', async ({ openPhone }) => {

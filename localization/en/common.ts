@@ -47,8 +47,12 @@ export const common = {
   offlinePublishing: 'Publishing needs a connection. Your changes are kept on this phone.',
   needsConnection: 'This needs a connection.',
   couldNotLoad: 'This could not be loaded',
-  unreadable: (count: number) =>
-    `${counted(count, 'entry', 'entries')} cannot be shown by this version of the app. Update it.`,
+  unreadable: {
+    entries: (count: number) =>
+      `${counted(count, 'entry', 'entries')} cannot be shown by this version of the app. Update it.`,
+    bookings: (count: number) =>
+      `This calendar is missing ${counted(count, 'booking')} that this version of the app cannot show. Update it.`,
+  },
   update: {
     title: 'Update the app',
     body: 'This version is too old to carry on. Your drafts and unsent messages stay on this phone, and will be there after the update.',

@@ -12,35 +12,17 @@ import { applicationsCollection } from '@/features/hiring/application.collection
 import { jobsCollection } from '@/features/jobs/job.collection';
 import { newJobSchema } from '@/features/jobs/job.logic';
 import { noticesCollection } from '@/features/notifications/notice.collection';
-import { JPEG_PREFIX } from '@/features/profiles/photo.collection';
 import { resumesCollection } from '@/features/profiles/resume.collection';
 import { createRowParsers } from '@/services/row.logic';
 import { COLLECTIONS, holds } from '@/tests/support/collections';
 import { block } from '@/tests/support/dates';
 import { jobRow } from '@/tests/support/jobs';
 
-import released from '../cases/format-1.json';
+import released from '../cases/format-2.json';
 
 const SAMPLES = {
-  ...released.firestore,
   'availability/maya/acceptedConflicts/job': { ...NO_CONFLICTS, off: classSetOf(block([2], ['18:00'])) },
-  'config/app': { minVersion: '2.0.0', updateUrl: null },
-  'config/format': { version: 2 },
-  'photos/maya': { image: `${JPEG_PREFIX}AAAA` },
-  'pushDeliveries/key_device': { claimedAt: 1, done: true },
-  'pushTokens/device': { id: 'device', token: 'token', userId: 'maya', registeredAt: 1 },
-  'readMarkers/a_b_a': { threadId: 'a_b', userId: 'a', lastReadAt: 1 },
-  'reports/one': {
-    id: 'one',
-    reporterId: 'a',
-    targetType: 'job',
-    targetId: 'b',
-    reason: 'Spam',
-    createdAt: 1,
-  },
-  'resumes/maya/viewers/north': { id: 'north' },
-  'threads/a_b/senders/a': { count: 1, lastClientId: 'one' },
-  'users/maya/rateLimits/alerts': { uses: { one: 1 } },
+  ...released.firestore,
 };
 
 const sampleOf = (collection) => Object.entries(SAMPLES).find(([path]) => holds(collection, path))![1];

@@ -2,17 +2,21 @@ import { expect, it } from 'vitest';
 
 import { collectionAt } from '@/tests/support/collections';
 
-import released from '../cases/format-1.json';
+import format1 from '../cases/format-1.json';
+import format2 from '../cases/format-2.json';
 
-// format-1.json is what the first release stored. It is never edited: a later format gets a file of its own.
+// Each file is what a release stored. It is never edited: a later format gets a file of its own.
 
 /** The id is part of the path. The rest is stored for queries, rules and support, and not read back. */
 const BOOKKEEPING =
-  /At$|^(id|authId|email|userId|clientId|memberIds|productId|status|cells|reach|firstDate|lastDate|jobOpen)$/;
+  /At$|^(id|authId|email|userId|clientId|memberIds|productId|status|cells|reach|firstDate|lastDate|jobOpen|blocked|lastClientId|ticketId|deviceId)$/;
 
-it.each(Object.entries(released.firestore))('opens %s with its values unchanged', (path, row) => {
-  const { reader } = collectionAt(path.replace('waivers', 'acceptedConflicts'));
-  const content = Object.entries(row).filter(([field]) => !BOOKKEEPING.test(field));
-  const read = reader.parse(row);
-  expect({ ...read, ...read.place }).toMatchObject(Object.fromEntries(content));
-});
+it.each([format1, format2].flatMap(({ firestore }) => Object.entries(firestore)))(
+  'opens %s with its values unchanged',
+  (path, row) => {
+    const { reader } = collectionAt(path.replace('waivers', 'acceptedConflicts'));
+    const content = Object.entries(row).filter(([field]) => !BOOKKEEPING.test(field));
+    const read = reader.parse(row);
+    expect({ ...read, ...read.place }).toMatchObject(Object.fromEntries(content));
+  },
+);

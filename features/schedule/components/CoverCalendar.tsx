@@ -27,7 +27,7 @@ export function CoverCalendar({ onOpenJob }: { onOpenJob(jobId: string): void })
   const uncovered = nextUncovered(jobs.data ?? [], now).slice(0, SOONEST_SHOWN);
   return (
     <FormScroll>
-      <UnreadableNotice count={unreadable} />
+      <UnreadableNotice count={unreadable} of="bookings" />
       <Calendar position={position} days={days} onOpenJob={onOpenJob} />
       {jobs.data && (
         <Section title={text.hiring.stillOpen} hint={uncovered.length === 0 ? text.hiring.nothingOpen : null}>

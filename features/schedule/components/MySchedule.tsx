@@ -42,7 +42,7 @@ export function MySchedule({
   const { range, date, view, today } = position;
   const week = useWeek(range.from);
   const openings = useOpenings(availability, range);
-  const unreadable = useUnreadableBookings(range.from) + (openings.data?.unreadable ?? 0);
+  const unreadableBookings = useUnreadableBookings(range.from);
   const change = useChangeOverBookings();
   const [editingDay, setEditingDay] = useState(false);
 
@@ -81,7 +81,8 @@ export function MySchedule({
         </Callout>
       )}
       {nothingFits && schedule?.hasHours && <Callout message={text.schedule.nothingFits} />}
-      <UnreadableNotice count={unreadable} />
+      <UnreadableNotice count={unreadableBookings} of="bookings" />
+      <UnreadableNotice count={openings.data?.unreadable} />
       {openings.data?.cutShort && <Callout tone="warning" message={text.schedule.tooManyOpenings} />}
     </>
   );
