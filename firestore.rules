@@ -57,6 +57,7 @@ service cloud.firestore {
     function isClassSet(value) {
       return value is list && value.size() <= 3000;
     }
+
     match /config/app {
       allow get: if true;
     }

@@ -11,7 +11,7 @@ import { seriesOf } from './slot-weeks';
 const INFLUENCE_DAYS = 3;
 
 /** A test of classes that answers alike every week, but for changes on these dates and in these zones' clocks. */
-export type WeeklyTest = { passes(time: ClassTime): boolean; changeDates: string[]; zones: string[] };
+type WeeklyTest = { passes(time: ClassTime): boolean; changeDates: string[]; zones: string[] };
 
 /** The first class after this one that a change could set apart from it. */
 function nextDayToTest(day: number, changeDay = Infinity) {

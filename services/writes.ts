@@ -8,7 +8,7 @@ import { failureReason, Refusal } from './failure.logic';
 import { firestore } from './firebase';
 
 /** How to tell, from one document, that a change has been made. */
-export type Evidence<Item> = { document: DocumentSpec<Item>; isDone(stored: Item | null): boolean };
+type Evidence<Item> = { document: DocumentSpec<Item>; isDone(stored: Item | null): boolean };
 
 /** False also when the server cannot be asked. */
 export const isConfirmed = <Item>({ document, isDone }: Evidence<Item>) =>

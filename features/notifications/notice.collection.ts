@@ -18,7 +18,7 @@ export const noticeKindSchema = knownChoice([
   'withdrawn',
 ]);
 
-export const noticeSchema = z.object({
+const noticeSchema = z.object({
   id: z.string(),
   kind: noticeKindSchema,
   /** Notices stored by version 1 have none. */

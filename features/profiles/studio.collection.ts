@@ -24,7 +24,7 @@ export const studioFormSchema = z.object({
 });
 export type StudioForm = z.input<typeof studioFormSchema>;
 
-export const studioSchema = storedPlaceSchema.extend({
+const studioSchema = storedPlaceSchema.extend({
   id: idSchema,
   name: z.string(),
   logoUrl: storedImageSchema,

@@ -118,7 +118,7 @@ export async function startOver(documents: Record<string, object | null> = {}) {
   });
 }
 
-export const isAllowed = (attempt: Promise<unknown>) =>
+const isAllowed = (attempt: Promise<unknown>) =>
   attempt.then(
     () => true,
     (error) => (error.code === 'permission-denied' ? false : Promise.reject(error)),
