@@ -116,18 +116,23 @@ service cloud.firestore {
         return isClassSet(data.offer) && data.offerLapsed == false && data.offeredAt == request.time
           && !isBlocked(data.studioId);
       }
+      function takesApplications(job) {
+        return job.listed && (job.get('listedUntil', null) == null || request.time < job.listedUntil);
+      }
+
       function isNew(data) {
         let job = get(at('jobs', data.jobId)).data;
         return hasExactly(data, ['jobId', 'studioId', 'instructorId', 'note', 'offer', 'offerLapsed', 'offeredAt',
             'stage', 'jobOpen', 'blocked', 'createdAt', 'stageChangedAt'])
           && id == data.jobId + '_' + me() && data.instructorId == me()
-          && job.status == 'open' && data.studioId == job.studioId && data.jobOpen == true
+          && takesApplications(job) && data.studioId == job.studioId && data.jobOpen == true
           && data.blocked == false
           && data.stage == 'new' && data.createdAt == request.time && data.stageChangedAt == request.time
           && isText(data.note, 1000) && hasFreshOffer(data);
       }
       function isAmendment() {
-        return changesOnly(['offer', 'offerLapsed', 'offeredAt']) && hasFreshOffer(incoming());
+        return changesOnly(['offer', 'offerLapsed', 'offeredAt']) && hasFreshOffer(incoming())
+          && resource.data.stage != 'declined' && get(at('jobs', resource.data.jobId)).data.status == 'open';
       }
       function isWithdrawal() {
         return changesOnly(['stage', 'stageChangedAt']) && resource.data.stage != 'hired'
@@ -158,8 +163,8 @@ service cloud.firestore {
 
       match /acceptedConflicts/{jobId} {
         function isValid(data) {
-          return hasExactly(data, ['off', 'far', 'travel'])
-            && isClassSet(data.off) && isClassSet(data.far) && isClassSet(data.travel);
+          return hasExactly(data, ['off', 'far', 'clash', 'travel'])
+            && isClassSet(data.off) && isClassSet(data.far) && isClassSet(data.clash) && isClassSet(data.travel);
         }
 
         allow get: if isMe(userId);

@@ -89,8 +89,10 @@ test('acceptance 6: shortlisting shows at once, with a notice and a push', async
 
   await expect(phone.cards('application-card')).toContainText('Shortlisted');
   await phone.tap('Notifications, 1 new');
-  await phone.sees('Your application moved to Shortlisted.');
-  await expect.poll(() => pushesTo(maya)).toMatchObject([{ body: 'Your application moved to Shortlisted.' }]);
+  await phone.sees('Northlight Pilates moved your application to Shortlisted.');
+  await expect
+    .poll(() => pushesTo(maya))
+    .toMatchObject([{ body: 'Northlight Pilates moved your application to Shortlisted.' }]);
 });
 
 test('acceptance 7: Clear all badges clears the threads, the tab and the icon', async ({ openPhone }) => {
@@ -170,7 +172,14 @@ test('acceptance 11: a verified purchase puts the job first for seven days', asy
   await addJob(owner, { title: 'Newer job' });
   const studio = await openPhone(owner);
   await studio.cards('job-card', 'Older job').click();
-  await studio.tap('Feature this job', /^Feature this job/, 'Cancel', /^Feature this job/, 'Buy');
+  await studio.tap(
+    'Manage job',
+    'Feature this job',
+    /^Feature this job/,
+    'Cancel',
+    /^Feature this job/,
+    'Buy',
+  );
   await studio.sees('Featured until');
   expect(await storedIn('purchases')).toMatchObject([{ status: 'verified', jobId: older.id }]);
   expect(((await readJob(older.id)).featuredUntil! - Date.now()) / DAY).toBeCloseTo(7);

@@ -4,7 +4,7 @@ import { withoutTriggers } from '@/dev/local/emulator-data';
 import { readJob } from '@/dev/sample/documents';
 import { CLOSED } from '@/features/jobs/job.logic';
 import { db } from '@/functions/src/database';
-import { block, dayOfWeek, MONDAY } from '@/tests/support/dates';
+import { block, classLabel, dayOfWeek, MONDAY } from '@/tests/support/dates';
 import {
   addApplication,
   addHire,
@@ -17,14 +17,7 @@ import {
 } from '@/tests/support/world';
 
 import { test } from './support/fixtures';
-import {
-  british,
-  pickCalendarDate,
-  publishJob,
-  sendApplication,
-  startJob,
-  swipeRight,
-} from './support/steps';
+import { pickCalendarDate, publishJob, sendApplication, startJob, swipeRight } from './support/steps';
 
 test('from two sign-ups to Hired, through the screens alone', async ({ openPhone }) => {
   const [studio, phone] = [await openPhone(), await openPhone()];
@@ -83,8 +76,8 @@ test('two instructors split a 32-class block, and one takes over a date that the
   ] as const) {
     await studio.control('Invite to apply', studio.cards('free-instructor', name)).click();
     await phone.tab('Applications');
-    await phone.sees('Invited to apply');
-    await phone.tap(/^Leave cover/, 'Apply', otherDays);
+    await phone.sees('invited you to apply');
+    await phone.tap(/^Leave cover/, 'Apply', `${otherDays} 18:00`, `${otherDays} 19:00`);
     await sendApplication(phone);
     await expect(studio.cards('free-instructor', name)).toContainText('Applied');
   }
@@ -97,8 +90,14 @@ test('two instructors split a 32-class block, and one takes over a date that the
   await studio.sees('32 of 32 covered');
 
   const date = dayOfWeek(2, 2);
-  const itsClasses = ['18:00', '19:00'].map((at) => `${british.day(date)}, ${at}`);
-  await maya.tap('Release classes', ...itsClasses, 'Release 2 classes');
+  const itsClasses = ['18:00', '19:00'].map((at) => classLabel(date, at));
+  await maya.tap(
+    'Release classes',
+    'Dates of Tuesdays 18:00',
+    'Dates of Tuesdays 19:00',
+    ...itsClasses,
+    'Release 2 classes',
+  );
   await studio.sees('30 of 32 covered');
   await maya.tap('Back');
   await maya.tab('Schedule');
@@ -160,7 +159,7 @@ test('a job goes from draft to published, edited, closed and posted again', asyn
   await studio.tap('Edit job', 'Close job', 'Close job');
   await phone.sees('Closed');
   await studio.cards('job-card', 'Closed').click();
-  await studio.tap('Post again');
+  await studio.tap('Manage job', 'Post again');
   await publishJob(studio);
   await expect.poll(() => noticesOf(maya)).toHaveLength(2);
 });
@@ -174,14 +173,14 @@ test('a paid purchase outlasts a server outage, closing the app and closing the 
   const studio = await openPhone(owner);
   await studio.page.context().route('**/api', (route) => route.abort());
   await studio.cards('job-card', 'First job').click();
-  await studio.tap('Feature this job', /^Feature this job/, 'Buy');
+  await studio.tap('Manage job', 'Feature this job', /^Feature this job/, 'Buy');
   await studio.sees('Paid, and waiting to be verified');
   await db.doc(`jobs/${first.id}`).update(CLOSED);
   await studio.restart();
   await studio.page.context().unrouteAll();
 
   await studio.cards('job-card', 'Second job').click();
-  await studio.tap('Feature this job', 'Use my saved purchase');
+  await studio.tap('Manage job', 'Feature this job', 'Use my saved purchase');
   await studio.sees('Featured until');
 });
 
@@ -204,7 +203,7 @@ test('moving one of sixty applicants asks the server about none of those on scre
       reviewed.push(...request.postDataJSON().data.input.instructorIds);
   });
   await studio.cards('job-card').click();
-  await studio.sees('All still possible');
+  await studio.sees('can be booked now');
   await studio.tapFirst('Shortlist');
   await studio.control('New 59').waitFor();
   expect(reviewed.length).toBeGreaterThan(1);

@@ -1,8 +1,10 @@
 import { expect } from '@playwright/test';
 
+import { readJob } from '@/dev/sample/documents';
 import { weeklyAt } from '@/dev/sample/records';
 import { db } from '@/functions/src/database';
-import { addStudio, storedIn } from '@/tests/support/world';
+import { block, dayOfWeek } from '@/tests/support/dates';
+import { addJob, addStudio, storedIn } from '@/tests/support/world';
 
 import { test } from './support/fixtures';
 import type { Phone } from './support/phone';
@@ -56,4 +58,31 @@ test('typing over a draft that was published unnoticed leaves that job alone', a
 
   await studio.tap('Post a job');
   await expect(studio.field('Title')).toHaveValue('');
+});
+
+test('a look at One day or To be agreed loses neither the type, the dates nor the skipped dates', async ({
+  openPhone,
+}) => {
+  const owner = await addStudio();
+  const form = {
+    ...block([2], ['18:00']),
+    type: 'seasonal',
+    timetable: { ...weeklyAt([2], ['18:00']), skip: [dayOfWeek(2, 2)] },
+  };
+  const job = await addJob(owner, form);
+  const studio = await openPhone(owner);
+
+  await studio.tap(
+    /Reformer teacher/,
+    'Edit job',
+    'One day',
+    'Every week',
+    'To be agreed',
+    'One day',
+    'Every week',
+  );
+  await studio.fill({ Title: 'Same classes' });
+  await studio.tap('Save changes');
+  await studio.toast('Changes saved');
+  expect(await readJob(job.id)).toMatchObject({ ...form, title: 'Same classes' });
 });

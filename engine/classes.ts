@@ -1,7 +1,6 @@
 import {
   addDays,
   dateOfDay,
-  type DateRange,
   dayNumber,
   earlier,
   firstDayOn,
@@ -12,7 +11,9 @@ import {
   OPEN_START,
   sharedRange,
   weeksFrom,
+  type DateRange,
 } from '@/utils/dates';
+import { byStart } from '@/utils/intervals';
 import { clockIn, dateIn } from '@/utils/time-zones';
 
 /** A weekday, a wall-clock start and a length. */
@@ -21,8 +22,11 @@ export type Slot = { day: number; at: string; minutes: number };
 export type Series = Slot & { from: string; to: string | null; except: string[] };
 /** Offers, bookings and a job's taken classes are all stored in this form. */
 export type ClassSet = Series[];
-/** One class: its local date, and its start and end as instants. */
-export type ClassTime = Slot & { date: string; start: number; end: number };
+/** One class, by its local date. */
+export type DatedClass = Slot & { date: string };
+
+/** One class, with its start and end as instants. */
+export type ClassTime = DatedClass & { start: number; end: number };
 
 export const slotKey = (slot: Slot) => `${slot.day} ${slot.at} ${slot.minutes}`;
 
@@ -48,7 +52,7 @@ export function classesIn(set: ClassSet, zone: string, range: DateRange) {
 export const runsOn = ({ from, to, except }: Series, date: string) =>
   from <= date && date <= (to ?? OPEN_END) && !except.includes(date);
 
-export const hasClass = (set: ClassSet, time: ClassTime) =>
+export const hasClass = (set: ClassSet, time: DatedClass) =>
   set.some(
     (series) =>
       series.day === time.day &&
@@ -81,6 +85,12 @@ export const within = (set: ClassSet, range: DateRange): ClassSet =>
     .map((series) => ({ ...series, ...sharedRange(range, { from: series.from, to: series.to ?? OPEN_END }) }))
     .filter(hasAnyClass);
 
+export const startingOn = (set: ClassSet, date: string): ClassSet =>
+  set.map((series) => ({ ...series, from: later(series.from, date) })).filter(hasAnyClass);
+
+export const ofSlot = (set: ClassSet, slot: Slot) =>
+  set.filter((series) => slotKey(series) === slotKey(slot));
+
 const isOpenEnded = (set: ClassSet) => set.some((series) => series.to === null);
 
 /** From the first class to the last, or to `OPEN_END`. */
@@ -88,6 +98,13 @@ export const spanOf = (set: ClassSet): DateRange => ({
   from: set.map(firstDateOf).reduce(earlier, OPEN_END),
   to: set.map((series) => series.to ?? OPEN_END).reduce(later, OPEN_START),
 });
+
+/** One date's classes, in order. */
+export const classesOnDate = (set: ClassSet, zone: string, date: string) =>
+  classesIn(set, zone, { from: date, to: date }).sort(byStart);
+
+export const firstClassOf = (set: ClassSet, zone: string) =>
+  classesOnDate(set, zone, spanOf(set.filter(hasAnyClass)).from).at(0);
 
 /** How far ahead open-ended classes are counted. */
 export const COUNTED_WEEKS = 8;
@@ -102,7 +119,7 @@ export const changeDatesOf = (set: ClassSet) =>
 /** After this date, every week of the set is the same. */
 export const settledDate = (set: ClassSet) => changeDatesOf(set).reduce(later, OPEN_START);
 
-export const setOfClass = ({ day, at, minutes, date }: ClassTime): ClassSet => [
+export const setOfClass = ({ day, at, minutes, date }: DatedClass): ClassSet => [
   { day, at, minutes, from: date, to: date, except: [] },
 ];
 

@@ -9,7 +9,7 @@ import { unique } from '@/utils/lists';
 import { classesIn, type ClassSet, type ClassTime } from './classes';
 import { filterClasses } from './filter-classes';
 import { createFit } from './fit';
-import { freeClasses, NO_CONFLICTS, stillPossible } from './offers';
+import { bookableClasses, freeClasses, NO_CONFLICTS } from './offers';
 import { createSchedule } from './schedule';
 
 const NOW = Date.parse('2027-01-04T00:00Z');
@@ -79,7 +79,7 @@ it('finds the same free classes as judging every one of five years, across zones
 it('finds the Monday, almost four years on, when Jerusalem has changed its clocks and Cairo has not', () => {
   const jerusalem = { studioId: 'rival', zone: 'Asia/Jerusalem', classes: endless(1, '09:00') };
   const schedule = createSchedule(availabilityRecord({ gapMinutes: 0 }), [jerusalem]);
-  const possible = stillPossible(endless(1, '10:30'), venueIn('Africa/Cairo'), schedule, NO_CONFLICTS, NOW);
+  const possible = bookableClasses(endless(1, '10:30'), venueIn('Africa/Cairo'), schedule, NO_CONFLICTS, NOW);
   expect(possible).toMatchObject([
     { except: expect.arrayContaining(['2030-10-28']), to: expect.stringMatching(/^2032-01/) },
   ]);

@@ -2,30 +2,33 @@ import { addDays } from '@/utils/dates';
 import { overlaps } from '@/utils/intervals';
 import { memo } from '@/utils/memo';
 
-import { classLookup, intersect } from './class-sets';
+import { classLookup, subtract } from './class-sets';
 import { changeDatesOf, classesIn, slotKey, type ClassSet, type ClassTime } from './classes';
 import { filterClasses } from './filter-classes';
 import { createFit, type Obstacle, type Venue, type Verdict } from './fit';
-import { openClassSet, type Opening } from './openings';
-import type { Schedule } from './schedule';
+import { createSchedule, type BookingTimes, type Schedule, type ScheduleAvailability } from './schedule';
 
 const ACCEPTABLE = ['off', 'far', 'travel'] as const;
 
-/** The part of an application that scheduling needs. */
-export type JobOffer = { jobId: string; stage: string; offer: ClassSet; offerLapsed: boolean };
+/** The classes that she offered, or stayed booked for, in spite of an obstacle. A clash is never booked anew. */
+export type AcceptedConflicts = Record<(typeof ACCEPTABLE)[number] | 'clash', ClassSet>;
 
-/** The classes that she offered in spite of an obstacle. */
-export type AcceptedConflicts = Record<(typeof ACCEPTABLE)[number], ClassSet>;
+export const conflictsBy = (
+  classesOf: (obstacle: keyof AcceptedConflicts) => ClassSet,
+): AcceptedConflicts => ({
+  off: classesOf('off'),
+  far: classesOf('far'),
+  clash: classesOf('clash'),
+  travel: classesOf('travel'),
+});
 
-export const NO_CONFLICTS: AcceptedConflicts = { off: [], far: [], travel: [] };
+export const NO_CONFLICTS = conflictsBy(() => []);
 
-export const isPending = ({ stage }: JobOffer) =>
-  stage === 'new' || stage === 'shortlisted' || stage === 'interview';
-
-function classesWithVerdict(classes: ClassSet, venue: Venue, schedule: Schedule, now: number) {
+/** Makes a function that gives those of the classes that get a verdict. */
+export function classesWithVerdict(classes: ClassSet, venue: Venue, schedule: Schedule, now: number) {
   const judge = createFit(schedule)(venue);
   const { changeDates, zones } = schedule;
-  return (verdict: Verdict, overlooked: Obstacle[]) =>
+  return (verdict: Verdict, overlooked: Obstacle[] = []) =>
     filterClasses(classes, venue.zone, now, {
       changeDates,
       zones,
@@ -47,42 +50,10 @@ export function conflictsIn(
   return {
     off: judged('off', []),
     far: judged('far', ['off']),
+    clash: [],
     travel: judged('travel', ['off', 'far', 'clash']),
   };
 }
-
-/** The classes that do not clash, and have met no obstacle that is new since she offered them. */
-export function stillPossible(
-  classes: ClassSet,
-  venue: Venue,
-  schedule: Schedule,
-  accepted: AcceptedConflicts,
-  now: number,
-) {
-  const judge = createFit(schedule)(venue);
-  const isAccepted = {
-    off: classLookup(accepted.off),
-    far: classLookup(accepted.far),
-    travel: classLookup(accepted.travel),
-  };
-  return filterClasses(classes, venue.zone, now, {
-    changeDates: [
-      ...schedule.changeDates,
-      ...ACCEPTABLE.flatMap((obstacle) => changeDatesOf(accepted[obstacle])),
-    ],
-    zones: schedule.zones,
-    passes(time) {
-      const overlooked = ACCEPTABLE.filter((obstacle) => isAccepted[obstacle](time));
-      return judge(time, [...overlooked, 'hours']) === 'free';
-    },
-  });
-}
-
-/** What she has offered and could yet be booked for. */
-export const standingOffer = (application: JobOffer, job: Opening, now: number) =>
-  application.offerLapsed || !(isPending(application) || application.stage === 'hired')
-    ? []
-    : intersect(application.offer, openClassSet(job, now));
 
 /** A clock change can push one of a job's classes onto the next. She cannot teach both, so the later goes. */
 function withoutOverlaps(set: ClassSet, zone: string, now: number) {
@@ -95,14 +66,43 @@ function withoutOverlaps(set: ClassSet, zone: string, now: number) {
   });
 }
 
+/** The offered classes that do not clash, and have met no obstacle that is new since she offered them. */
 export function bookableClasses(
-  job: Opening,
-  application: JobOffer,
+  offered: ClassSet,
+  venue: Venue,
   schedule: Schedule,
   accepted: AcceptedConflicts,
   now: number,
-): ClassSet {
-  if (application.offerLapsed || application.stage === 'withdrawn') return [];
-  const offeredAndOpen = intersect(application.offer, openClassSet(job, now));
-  return withoutOverlaps(stillPossible(offeredAndOpen, job, schedule, accepted, now), job.zone, now);
+) {
+  const judge = createFit(schedule)(venue);
+  const isAccepted = {
+    off: classLookup(accepted.off),
+    far: classLookup(accepted.far),
+    travel: classLookup(accepted.travel),
+  };
+  const possible = filterClasses(offered, venue.zone, now, {
+    changeDates: [
+      ...schedule.changeDates,
+      ...ACCEPTABLE.flatMap((obstacle) => changeDatesOf(accepted[obstacle])),
+    ],
+    zones: schedule.zones,
+    passes(time) {
+      const overlooked = ACCEPTABLE.filter((obstacle) => isAccepted[obstacle](time));
+      return judge(time, [...overlooked, 'hours']) === 'free';
+    },
+  });
+  return withoutOverlaps(possible, venue.zone, now);
+}
+
+/** The classes that she could no longer be booked for if another offer of hers were taken up. */
+export function classesRuledOutBy(
+  other: BookingTimes,
+  classes: ClassSet,
+  venue: Venue,
+  availability: ScheduleAvailability,
+  now: number,
+) {
+  const nothingElse = { ...availability, overrides: [], timeOff: [], trips: [], commitments: [] };
+  const judged = classesWithVerdict(classes, venue, createSchedule(nothingElse, [other]), now);
+  return subtract(classes, judged('free', ['far', 'hours']));
 }

@@ -1,16 +1,24 @@
-import { type DateRange, later, weeksFrom } from '@/utils/dates';
+import { later, OPEN_END, weeksFrom, type DateRange } from '@/utils/dates';
 import type { ZonedPoint } from '@/utils/geo';
 import { dateIn } from '@/utils/time-zones';
 
-import { subtract } from './class-sets';
-import { classesIn, type ClassSet, COUNTED_WEEKS, hasClass, upcoming } from './classes';
+import { normalize, subtract } from './class-sets';
+import {
+  classesIn,
+  classesOnDate,
+  COUNTED_WEEKS,
+  hasClass,
+  spanOf,
+  upcoming,
+  type ClassSet,
+} from './classes';
 import { classSetOf, type Dated } from './timetable';
 
 /** The part of a job that scheduling needs. */
 export type Opening = Dated & ZonedPoint & { id: string; studioId: string; taken: ClassSet };
 
 /** Classes that start after now, and that nobody is booked for. */
-export const openClassSet = (job: Opening, now: number) =>
+export const openClassSet = (job: Omit<Opening, 'id'>, now: number) =>
   subtract(upcoming(classSetOf(job), job.zone, now), job.taken);
 
 /** The dates over which fit and cover are counted: all of them, or the next eight weeks of an open-ended job. */
@@ -30,8 +38,10 @@ export function coverOf(job: Opening, now: number) {
   return { covered, total: covered + openClasses(job, now).length };
 }
 
-export const isCovered = (job: Opening, now: number) =>
-  job.endDate !== null &&
-  job.timetable !== null &&
-  job.taken.length > 0 &&
-  openClassSet(job, now).length === 0;
+/** When the last open class starts. Infinity if there is no last one, and in the past if there is none. */
+export function lastOpenStart(job: Omit<Opening, 'id'>, now: number) {
+  const open = normalize(openClassSet(job, now));
+  const lastDate = spanOf(open).to;
+  if (lastDate === OPEN_END) return Infinity;
+  return classesOnDate(open, job.zone, lastDate).at(-1)?.start ?? -Infinity;
+}

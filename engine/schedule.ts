@@ -1,19 +1,19 @@
 import {
   dateOfDay,
-  type DateRange,
   dayNumber,
   inRange,
   minuteOfDay,
   weekdayOfDay,
   weekOf,
+  type DateRange,
 } from '@/utils/dates';
 import type { ZonedPoint } from '@/utils/geo';
 import { groupBy, unique } from '@/utils/lists';
 import { memo } from '@/utils/memo';
 import { clockIn } from '@/utils/time-zones';
 
-import { changeDatesOf, classOn, type ClassSet, type ClassTime, runsOn, totalMinutes } from './classes';
-import { classSetOf, type Dated } from './timetable';
+import { changeDatesOf, classOn, runsOn, totalMinutes, type ClassSet, type ClassTime } from './classes';
+import { classSetOf, datesOf, type Dated } from './timetable';
 
 export type TimeWindow = { from: string; to: string };
 
@@ -30,11 +30,11 @@ export type ScheduleAvailability = {
   commitments: (Dated & { label: string })[];
 };
 
-/** Classes that she owes a studio: a booking or, for the planner, a pending offer. */
+/** Classes that she owes a studio: a booking or, for the planner, a standing offer. */
 export type BookingTimes = { studioId: string; zone: string; classes: ClassSet };
 
 /** A class that she teaches. Outside the app, it has a label and no studio. */
-type BusyTime = ClassTime & { studioId: string | null; label: string };
+type BusyTime = ClassTime & { zone: string; studioId: string | null; label: string };
 
 export const hasHours = ({ hours, overrides }: ScheduleAvailability) =>
   hours.length > 0 || overrides.some(({ windows }) => windows.length > 0);
@@ -54,17 +54,29 @@ export function circlesOfReach({ home, trips, radiusKm }: ScheduleAvailability, 
   return [home, ...destinations].map((centre) => ({ centre, radiusKm }));
 }
 
-function busySeriesOf({ commitments, home }: ScheduleAvailability, bookings: BookingTimes[]) {
-  const outside = commitments.flatMap((commitment) =>
-    classSetOf(commitment).map((series) => ({
-      series,
-      zone: home.zone,
-      studioId: null,
-      label: commitment.label,
-    })),
-  );
+/** Classes elsewhere pause during time off and trips, unless she dated them inside one. */
+function seriesElsewhere(
+  commitment: ScheduleAvailability['commitments'][number],
+  { home, timeOff, trips }: ScheduleAvailability,
+) {
+  const { from, to } = datesOf(commitment);
+  const holdsIt = (range: DateRange) => inRange(from, range) && inRange(to, range);
+  const trip = trips.find(holdsIt);
+  const pauses = !trip && !timeOff.some(holdsIt);
+  const { zone } = trip?.place ?? home;
+  return classSetOf(commitment).map((series) => ({
+    series,
+    zone,
+    studioId: null,
+    label: commitment.label,
+    pauses,
+  }));
+}
+
+function busySeriesOf(availability: ScheduleAvailability, bookings: BookingTimes[]) {
+  const outside = availability.commitments.flatMap((commitment) => seriesElsewhere(commitment, availability));
   const booked = bookings.flatMap(({ classes, zone, studioId }) =>
-    classes.map((series) => ({ series, zone, studioId, label: '' })),
+    classes.map((series) => ({ series, zone, studioId, label: '', pauses: false })),
   );
   return [...outside, ...booked];
 }
@@ -90,16 +102,17 @@ export function createSchedule(availability: ScheduleAvailability, bookings: Boo
     }));
 
     const busy: BusyTime[] = [];
-    for (const { series, zone, studioId, label } of busyByWeekday.get(weekday) ?? []) {
-      const paused = studioId === null && (off || away);
+    for (const { series, zone, studioId, label, pauses } of busyByWeekday.get(weekday) ?? []) {
+      const paused = pauses && (off || away);
       if (!paused && runsOn(series, date))
-        busy.push(Object.assign(classOn(day, series, zone), { studioId, label }));
+        busy.push(Object.assign(classOn(day, series, zone), { zone, studioId, label }));
     }
     return { off, place, windows, busy };
   });
 
   return {
     availability,
+    bookings,
     dayAt,
     on: (date: string) => dayAt(dayNumber(date)),
     hasHours: hasHours(availability),
@@ -119,3 +132,7 @@ export function createSchedule(availability: ScheduleAvailability, bookings: Boo
 }
 
 export type Schedule = ReturnType<typeof createSchedule>;
+
+/** Her schedule if she were booked for these too. */
+export const withBookings = ({ availability, bookings }: Schedule, more: BookingTimes[]) =>
+  createSchedule(availability, [...bookings, ...more]);

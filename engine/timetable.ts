@@ -1,5 +1,6 @@
-import { type DateRange, minuteOfDay, OPEN_END, OPEN_START, weekdayOf } from '@/utils/dates';
+import { minuteOfDay, OPEN_END, OPEN_START, weekdayOf, type DateRange } from '@/utils/dates';
 
+import { subtract } from './class-sets';
 import type { ClassSet, Slot } from './classes';
 
 const WEEK_MINUTES = 7 * 24 * 60;
@@ -10,6 +11,8 @@ export type Dated = {
   endDate: string | null;
   /** Null means "times to be agreed". */
   timetable: { weekly: Slot[]; skip: string[] } | null;
+  /** Classes of the timetable that belong to another posting of the same job. */
+  leftOut?: ClassSet;
 };
 
 export const datesOf = ({ startDate, endDate }: Pick<Dated, 'startDate' | 'endDate'>): DateRange => ({
@@ -17,17 +20,17 @@ export const datesOf = ({ startDate, endDate }: Pick<Dated, 'startDate' | 'endDa
   to: endDate ?? OPEN_END,
 });
 
-export function classSetOf({ startDate, endDate, timetable }: Dated): ClassSet {
+export function classSetOf({ startDate, endDate, timetable, leftOut = [] }: Dated): ClassSet {
   if (!timetable) return [];
-  const from = startDate ?? OPEN_START;
-  return timetable.weekly.map(({ day, at, minutes }) => ({
+  const classes = timetable.weekly.map(({ day, at, minutes }) => ({
     day,
     at,
     minutes,
-    from,
+    from: startDate ?? OPEN_START,
     to: endDate,
     except: timetable.skip.filter((date) => weekdayOf(date) === day),
   }));
+  return leftOut.length > 0 ? subtract(classes, leftOut) : classes;
 }
 
 export function slotsOverlap(weekly: Slot[]) {

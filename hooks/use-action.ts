@@ -1,10 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { reportProblem } from '@/services/crash-reports';
-import { failureReason, failureText } from '@/services/failure.logic';
+import { failureReason, failureText, isWorthRetrying } from '@/services/failure.logic';
 import { hideToast, showToast, type Toast } from '@/services/overlay-store';
-
-const WORTH_RETRYING = ['unreachable', 'offline', 'denied', 'unexpected'];
 
 /** Runs one thing at a time, so that a double tap does it once, and shows a failure with Retry. */
 export function useAction<Args extends unknown[]>(work: (...args: Args) => unknown) {
@@ -33,7 +31,7 @@ export function useAction<Args extends unknown[]>(work: (...args: Args) => unkno
       own.failure = {
         message: failureText(error),
         failed: true,
-        retry: WORTH_RETRYING.includes(cause) ? () => void run(...args) : undefined,
+        retry: isWorthRetrying(cause) ? () => void run(...args) : undefined,
       };
       showToast(own.failure);
     } finally {

@@ -12,15 +12,18 @@ import { loadableOf } from './query-result';
 
 const NOTHING = { status: 'ready', data: null } as const;
 
-const onlyResult = <Value>([result]: UseQueryResult<Value>[]) =>
-  result ? loadableOf<Value>(result) : NOTHING;
+const eachResult = <Value>(results: UseQueryResult<Value>[]) => results.map(loadableOf);
+
+/** Each loads and fails on its own. */
+export const useEachLiveDocument = <Item>(specs: DocumentSpec<Item>[]): Loadable<Item | null>[] =>
+  useQueries({
+    queries: specs.map((spec) => liveQuery(documentSubscription(spec))),
+    combine: eachResult<Item | null>,
+  });
 
 /** With no document named there is nothing to read, and the answer is null. */
 export const useLiveDocument = <Item>(spec: DocumentSpec<Item> | null): Loadable<Item | null> =>
-  useQueries({
-    queries: (spec ? [spec] : []).map((one) => liveQuery(documentSubscription(one))),
-    combine: onlyResult<Item | null>,
-  });
+  useEachLiveDocument(spec ? [spec] : [])[0] ?? NOTHING;
 
 function joinDocuments<Item>(results: UseQueryResult<Item | null>[]) {
   const readable = results.filter(({ error }) => failureReason(error) !== 'unreadable');

@@ -6,6 +6,7 @@ import { jobs, purchases, timetable } from './en/jobs';
 import { messages, notices } from './en/messages';
 import { apparatus, classTypes, filters, jobTypes, places, resumes, studios } from './en/profiles';
 import { availability, calendar, fit, plan, schedule } from './en/schedule';
+import { standing } from './en/standing';
 
 /** Every word that users read. Another language is another object of this type. */
 export const text = {
@@ -33,6 +34,7 @@ export const text = {
   safety,
   schedule,
   stages,
+  standing,
   studios,
   tabs,
   timetable,

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { AccountContext, useAccount, type Account } from '@/features/account/use-account';
 import { useAvailabilitySync } from '@/features/availability/use-availability';
 import { useMessageSync } from '@/features/messaging/use-message-sync';
+import { useNoticeSync } from '@/features/notifications/use-notices';
 import { usePushRegistration } from '@/features/notifications/use-push';
 import { useMyStudio } from '@/features/profiles/use-studios';
 import { useVisibilitySync } from '@/features/profiles/use-visibility';
@@ -12,11 +13,13 @@ import { AvailabilityScreen } from '@/screens/instructor/AvailabilityScreen';
 import { PlanScreen } from '@/screens/instructor/PlanScreen';
 import { ResumeEditorScreen } from '@/screens/instructor/ResumeEditorScreen';
 import { BlockedUsersScreen } from '@/screens/shared/BlockedUsersScreen';
+import { ClassScreen } from '@/screens/shared/ClassScreen';
 import { JobDetailScreen } from '@/screens/shared/JobDetailScreen';
 import { NoticesScreen } from '@/screens/shared/NoticesScreen';
 import { ResumeViewScreen } from '@/screens/shared/ResumeViewScreen';
 import { StudioDetailScreen } from '@/screens/shared/StudioDetailScreen';
 import { ThreadScreen } from '@/screens/shared/ThreadScreen';
+import { ApplicantScreen } from '@/screens/studio/ApplicantScreen';
 import { ApplicantsScreen } from '@/screens/studio/ApplicantsScreen';
 import { CoverScreen } from '@/screens/studio/CoverScreen';
 import { JobEditorScreen } from '@/screens/studio/JobEditorScreen';
@@ -42,6 +45,7 @@ function StudioSync() {
 /** What goes on whichever screen is open. */
 function BackgroundSync() {
   useMessageSync();
+  useNoticeSync();
   usePushRegistration();
   useHiddenUsers();
   return useAccount().role === 'instructor' ? <InstructorSync /> : <StudioSync />;
@@ -73,15 +77,22 @@ export function SignedIn({ userId, role, purchaseToken }: Account) {
               getId={byParams}
               options={{ fullScreenGestureEnabled: false }}
             />
+            <RouteStack.Screen
+              name="Applicant"
+              component={ApplicantScreen}
+              getId={byParams}
+              options={{ fullScreenGestureEnabled: false }}
+            />
             <RouteStack.Screen name="WhoIsFree" component={WhoIsFreeScreen} />
             <RouteStack.Screen name="Cover" component={CoverScreen} />
             <RouteStack.Screen name="Purchases" component={PurchasesScreen} />
           </>
         )}
         <RouteStack.Screen name="JobDetail" component={JobDetailScreen} getId={byParams} />
+        <RouteStack.Screen name="Class" component={ClassScreen} getId={byParams} />
         <RouteStack.Screen name="StudioDetail" component={StudioDetailScreen} />
         <RouteStack.Screen name="ResumeView" component={ResumeViewScreen} />
-        <RouteStack.Screen name="Thread" component={ThreadScreen} getId={byParams} />
+        <RouteStack.Screen name="Thread" component={ThreadScreen} getId={({ params }) => params.otherId} />
         <RouteStack.Screen name="Notices" component={NoticesScreen} />
         <RouteStack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
       </GuardedStack>

@@ -1,7 +1,7 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { ClassSet } from '@/engine/classes';
+import type { DatedClass } from '@/engine/classes';
 import type { Role } from '@/features/account/account.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import type { PushTarget } from '@/features/notifications/notice.logic';
@@ -22,16 +22,19 @@ export type Routes = {
   Availability: undefined;
   Plan: undefined;
   StudioEditor: undefined;
-  /** A new job; a job to edit; or a copy of one, perhaps for just its released classes. */
-  JobEditor: { jobId: string; copy?: boolean; released?: ClassSet } | undefined;
+  /** A new job, perhaps one that only this phone has; a job to edit; or a copy of one, perhaps for just its released classes. */
+  JobEditor: { draftKey?: string; jobId?: string; copy?: 'all' | 'released' } | undefined;
   Applicants: { jobId: string };
+  Applicant: { jobId: string; instructorId: string };
   WhoIsFree: { jobId: string };
   Cover: undefined;
   Purchases: { jobId: string } | undefined;
   JobDetail: { jobId: string };
+  Class: DatedClass & { jobId: string };
   StudioDetail: { studioId: string };
   ResumeView: { instructorId: string };
-  Thread: { otherId: string };
+  /** `name` is shown while the thread cannot be loaded. */
+  Thread: { otherId: string; name?: string };
   Notices: undefined;
   BlockedUsers: undefined;
 };
@@ -40,8 +43,28 @@ export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Rout
 
 export const useRoutes = () => useNavigation<NativeStackNavigationProp<Routes>>();
 
-/** The screen that a notice or a push leads to. */
-export function openTarget(navigation: ReturnType<typeof useRoutes>, target: PushTarget, role: Role) {
+type Navigation = Pick<ReturnType<typeof useRoutes>, 'navigate'>;
+
+export const openClass = (navigation: Navigation, jobId: string, { date, day, at, minutes }: DatedClass) =>
+  navigation.navigate('Class', { jobId, date, day, at, minutes });
+
+/** The profile of someone on the other side from `role`. */
+export const openProfile = (navigation: Navigation, role: Role, otherId: string) =>
+  role === 'studio'
+    ? navigation.navigate('ResumeView', { instructorId: otherId })
+    : navigation.navigate('StudioDetail', { studioId: otherId });
+
+/** The class, person or job that a notice or a push is about. */
+export function openTarget(navigation: Navigation, target: PushTarget, role: Role) {
   if (target.kind === 'message') return navigation.navigate('Thread', { otherId: target.senderId });
-  navigation.navigate(role === 'studio' ? 'Applicants' : 'JobDetail', { jobId: target.jobId });
+  const { jobId, senderId, firstClass } = target;
+  if (firstClass) openClass(navigation, jobId, firstClass);
+  else if (role === 'instructor') navigation.navigate('JobDetail', { jobId });
+  else if (senderId) navigation.navigate('Applicant', { jobId, instructorId: senderId });
+  else navigation.navigate('Applicants', { jobId });
 }
+
+/** For leaving a screen when a save ends, by which time the user may be on another one. */
+export const ifStillHere = (navigation: { isFocused(): boolean }, leave: () => void) => () => {
+  if (navigation.isFocused()) leave();
+};

@@ -35,3 +35,6 @@ export function failureReason(error: unknown): FailureReason {
 }
 
 export const failureText = (error: unknown) => failures[failureReason(error)];
+
+export const isWorthRetrying = (reason: FailureReason) =>
+  ['unreachable', 'unconfirmed', 'offline', 'denied', 'unexpected'].includes(reason);

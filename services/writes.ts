@@ -17,6 +17,16 @@ export const isConfirmed = <Item>({ document, isDone }: Evidence<Item>) =>
     () => false,
   );
 
+/** Null when the document is missing, or is of a kind that may be hidden and is. */
+export async function readInTransaction<Item>(transaction: Transaction, document: DocumentSpec<Item>) {
+  try {
+    return parseRow(document.schema, rowOfSnapshot(await transaction.get(documentRef(document))));
+  } catch (error) {
+    if (document.mayBeHidden && failureReason(error) === 'denied') return null;
+    throw error;
+  }
+}
+
 /**
  * Makes a change unless it is made already, and finds out whether it was if the answer is lost. Unlike a plain
  * write, a transaction fails when offline instead of waiting in a queue that closing the app would lose.
@@ -29,8 +39,8 @@ export async function writeOnce<Item>(
   await requireConnection();
 
   async function attempt(transaction: Transaction) {
-    const stored = parseRow(document.schema, rowOfSnapshot(await transaction.get(documentRef(document))));
-    if (!isDone(stored)) write(transaction, stored);
+    const stored = await readInTransaction(transaction, document);
+    if (!isDone(stored)) await write(transaction, stored);
   }
 
   try {

@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 
-import { STUDIO_STAGES } from '@/features/hiring/application.collection';
+import { STAGES } from '@/features/hiring/application.collection';
 import { MINUTE } from '@/utils/dates';
 
 import { auditBookings } from './audit-bookings';
@@ -30,7 +30,7 @@ function findWrongCounts({ jobs, applications }: StoredData) {
   const count = (jobId: string, stage: string) =>
     applications.filter((one) => one.jobId === jobId && one.stage === stage && !one.blocked).length;
   return jobs
-    .filter((job) => STUDIO_STAGES.some((stage) => (job.counts[stage] ?? 0) !== count(job.id, stage)))
+    .filter((job) => STAGES.some((stage) => (job.counts[stage] ?? 0) !== count(job.id, stage)))
     .map((job) => `The counts of ${job.id} disagree with its applications.`);
 }
 

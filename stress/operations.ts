@@ -95,7 +95,7 @@ export const operations = {
       job,
       instructor,
       { offer: arrayUnion(...classes), offerLapsed: false, offeredAt: serverTimestamp() },
-      (stage, blocked) => stage === 'withdrawn' || blocked,
+      (stage, blocked) => stage === 'withdrawn' || stage === 'declined' || blocked,
     ),
 
   block(blocker: Person, { id: blockedId, name: blockedName }: Person) {

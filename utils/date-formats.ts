@@ -6,7 +6,7 @@ import { type DateRange, MINUTE, minuteOfDay } from './dates';
 import { memo } from './memo';
 import { clockIn, dateIn, guessZone, isKnownZone } from './time-zones';
 
-type DeviceCalendar = { locale: string; firstWeekday: number; uses24Hours: boolean; zone: string };
+export type DeviceCalendar = { locale: string; firstWeekday: number; uses24Hours: boolean; zone: string };
 
 function putsMonthFirst(locale: string) {
   const options = { day: 'numeric', month: 'numeric' } as const;
@@ -15,39 +15,57 @@ function putsMonthFirst(locale: string) {
 
 const datePattern = (pattern: string) => memo((date: string) => moment.utc(date).format(pattern));
 
-/** English names, with the device's date order, clock and week start. */
-export function createFormats({ locale, firstWeekday, uses24Hours, zone: named }: DeviceCalendar) {
+/** English names, with the device's date order, clock and week start. A day has its year unless it is this one. */
+export function createFormats(
+  { locale, firstWeekday, uses24Hours, zone: named }: DeviceCalendar,
+  createdAt = Date.now(),
+) {
   // By name, since Hermes keeps its local time in the zone that the app started in.
   const deviceZone = isKnownZone(named) ? named : guessZone();
   const monthFirst = putsMonthFirst(locale);
   const dayAndMonth = monthFirst ? 'MMM D' : 'D MMM';
   const clock = uses24Hours ? 'HH:mm' : 'h:mm A';
   const minute = memo((minutes: number) => moment.utc(minutes * MINUTE).format(clock));
-  const shortDate = datePattern(dayAndMonth);
-  const date = datePattern(monthFirst ? 'MMM D, YYYY' : 'D MMM YYYY');
+  const thisYear = dateIn(deviceZone, createdAt).slice(0, 4);
+  const withYear = (pattern: string) => datePattern(pattern + (monthFirst ? ', YYYY' : ' YYYY'));
+
+  function withOtherYears(pattern: string) {
+    const [plain, full] = [datePattern(pattern), withYear(pattern)];
+    return (day: string) => (day.startsWith(thisYear) ? plain(day) : full(day));
+  }
+
+  const withoutYear = datePattern(dayAndMonth);
+  const shortDate = withOtherYears(dayAndMonth);
+  const date = withYear(dayAndMonth);
+
+  const rangeEndingIn =
+    (lastDate: typeof date) =>
+    ({ from, to }: DateRange) => {
+      if (from === to) return lastDate(to);
+      return `${from.slice(0, 4) === to.slice(0, 4) ? withoutYear(from) : date(from)} – ${lastDate(to)}`;
+    };
+
   return {
     zone: deviceZone,
     firstWeekday,
     weekdays: [0, 1, 2, 3, 4, 5, 6].map((offset) => ((firstWeekday - 1 + offset) % 7) + 1),
     date,
-    day: datePattern(`ddd ${dayAndMonth}`),
-    longDay: datePattern(monthFirst ? 'dddd, MMMM D' : 'dddd D MMMM'),
+    shortDate,
+    day: withOtherYears(`ddd ${dayAndMonth}`),
+    longDay: withOtherYears(monthFirst ? 'dddd, MMMM D' : 'dddd D MMMM'),
     month: datePattern('MMMM YYYY'),
     weekday: (weekday: number) => moment.weekdaysShort(weekday % 7),
     longWeekday: (weekday: number) => moment.weekdays(weekday % 7),
     hour: (hour: number) => moment.utc(hour * 60 * MINUTE).format(uses24Hours ? 'HH' : 'ha'),
     time: (time: string) => minute(minuteOfDay(time)),
     span: (at: string, minutes: number) => `${minute(minuteOfDay(at))}–${minute(minuteOfDay(at) + minutes)}`,
-    shortRange: ({ from, to }: DateRange) =>
-      from === to ? shortDate(from) : `${shortDate(from)} – ${shortDate(to)}`,
-    range({ from, to }: DateRange) {
-      if (from === to) return date(from);
-      return `${from.slice(0, 4) === to.slice(0, 4) ? shortDate(from) : date(from)} – ${date(to)}`;
+    shortRange: rangeEndingIn(shortDate),
+    range: rangeEndingIn(date),
+    instant(instant: number, now: number) {
+      const day = dateIn(deviceZone, instant);
+      const time = moment.utc(clockIn(deviceZone).wall(instant)).format(clock);
+      return day === dateIn(deviceZone, now) ? time : `${shortDate(day)}, ${time}`;
     },
-    instant: (instant: number, now: number) =>
-      moment
-        .utc(clockIn(deviceZone).wall(instant))
-        .format(dateIn(deviceZone, instant) === dateIn(deviceZone, now) ? clock : `${dayAndMonth}, ${clock}`),
     /** "Lisbon time", unless the phone's clock reads the same as that zone's at the given instant. */
     zoneNote(zone: string, instant: number) {
       if (clockIn(zone).wall(instant) === clockIn(deviceZone).wall(instant)) return null;

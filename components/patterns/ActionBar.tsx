@@ -1,15 +1,13 @@
 import type { PropsWithChildren } from 'react';
 
 import { SPACE } from '@/constants/tokens';
-import { useOnline } from '@/hooks/use-online';
 import { usePalette } from '@/hooks/use-palette';
 
 import { Inline, Stack } from '../primitives/Layout';
-import { AppText } from '../primitives/AppText';
+import { OfflineNote } from './OfflineNote';
 
 /** The main actions, below the scrolling content. `offlineNote` says why they are disabled without a connection. */
 export function ActionBar({ children, offlineNote }: PropsWithChildren<{ offlineNote?: string }>) {
-  const online = useOnline();
   return (
     <Stack
       gap="sm"
@@ -20,11 +18,7 @@ export function ActionBar({ children, offlineNote }: PropsWithChildren<{ offline
         borderColor: usePalette().line,
       }}
     >
-      {offlineNote && !online ? (
-        <AppText kind="tag" color="danger" centred>
-          {offlineNote}
-        </AppText>
-      ) : null}
+      <OfflineNote note={offlineNote} />
       <Inline wrap>{children}</Inline>
     </Stack>
   );

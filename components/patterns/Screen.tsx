@@ -15,11 +15,12 @@ type Props = PropsWithChildren<{
   /** A tab has a large title, and the tab bar below it. A first screen has nothing to go back to. */
   place?: 'tab' | 'first' | 'pushed';
   actions?: ReactNode;
-  /** Stays under the title while the content scrolls. */
+  /** These stay under the title while the content scrolls. */
+  banner?: ReactNode;
   toolbar?: ReactNode;
 }>;
 
-export function Screen({ title, place = 'pushed', actions, toolbar, children }: Props) {
+export function Screen({ title, place = 'pushed', actions, banner, toolbar, children }: Props) {
   const navigation = useNavigation();
   return (
     <Backdrop clearOfHomeBar={place !== 'tab'} testID={useIsFocused() ? 'focused-screen' : undefined}>
@@ -46,6 +47,7 @@ export function Screen({ title, place = 'pushed', actions, toolbar, children }: 
         {actions}
       </Inline>
       <OfflineBanner />
+      {banner}
       {toolbar && (
         <Stack gap="sm" style={{ paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm }}>
           {toolbar}

@@ -1,5 +1,5 @@
-import { type PropsWithChildren, type ReactNode, useId } from 'react';
-import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useId, type PropsWithChildren, type ReactNode } from 'react';
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,9 +10,9 @@ import { text } from '@/localization';
 import { ask, useOverlays } from '@/services/overlay-store';
 
 import { FormScroll } from '../fields/FormScroll';
+import { AppText } from '../primitives/AppText';
 import { IconButton } from '../primitives/IconButton';
 import { Inline } from '../primitives/Layout';
-import { AppText } from '../primitives/AppText';
 import { ActionBar } from './ActionBar';
 import { OverlayHost } from './OverlayHost';
 
@@ -20,6 +20,8 @@ type Props = PropsWithChildren<{
   title: string;
   onClose(): void;
   actions?: ReactNode;
+  /** Stays above the actions while the content scrolls. */
+  notice?: ReactNode;
   offlineNote?: string;
   /** Asks before closing. */
   unsaved?: boolean;
@@ -28,7 +30,7 @@ type Props = PropsWithChildren<{
 }>;
 
 /** Open for as long as it is rendered. */
-export function Sheet({ title, onClose, actions, offlineNote, unsaved, tall, children }: Props) {
+export function Sheet({ title, onClose, actions, notice, offlineNote, unsaved, tall, children }: Props) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const id = useId();
@@ -73,6 +75,7 @@ export function Sheet({ title, onClose, actions, offlineNote, unsaved, tall, chi
               <IconButton icon="close" label={text.common.close} onPress={close} />
             </Inline>
             <FormScroll liftedAboveKeyboard>{children}</FormScroll>
+            {notice ? <ScrollView style={styles.notice}>{notice}</ScrollView> : null}
             {actions && <ActionBar offlineNote={offlineNote}>{actions}</ActionBar>}
           </View>
         </KeyboardAvoidingView>
@@ -90,5 +93,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: CORNER.sheet,
     borderTopRightRadius: CORNER.sheet,
   },
+  notice: { flexGrow: 0, flexShrink: 0, maxHeight: 200, margin: SPACE.lg, marginVertical: SPACE.sm },
   header: { paddingLeft: SPACE.lg, paddingRight: SPACE.sm, paddingTop: SPACE.md },
 });

@@ -5,6 +5,7 @@ import { blankAvailability, storedAvailability } from '@/features/availability/a
 import { HOUR_PRESETS, withWindows } from '@/features/availability/hours.logic';
 import { newApplication } from '@/features/hiring/application.logic';
 import { blankJob } from '@/features/jobs/job-copies.logic';
+import { listingFields } from '@/features/jobs/job-state.logic';
 import type { JobForm } from '@/features/jobs/job.collection';
 import { storedJobFields, UNTOUCHED_BY_SERVER } from '@/features/jobs/job.logic';
 import { slotsOfGroups } from '@/features/jobs/slot-groups.logic';
@@ -65,20 +66,22 @@ export const sampleJobForm = (form: Partial<JobForm> = {}): JobForm => ({
   ...form,
 });
 
-export const jobRecord = (
+export function jobRecord(
   studio: { id: string; name: string },
   form: Partial<JobForm> = {},
   publishedAt = new Date(),
-) => ({
-  ...storedJobFields(sampleJobForm(form)),
-  ...UNTOUCHED_BY_SERVER,
-  studioId: studio.id,
-  studioName: studio.name,
-  status: 'open',
-  listed: true,
-  createdAt: publishedAt,
-  publishedAt,
-});
+) {
+  const job = {
+    ...storedJobFields(sampleJobForm(form)),
+    ...UNTOUCHED_BY_SERVER,
+    studioId: studio.id,
+    studioName: studio.name,
+    status: 'open',
+    createdAt: publishedAt,
+    publishedAt,
+  };
+  return { ...job, ...listingFields(job, publishedAt.getTime()), listed: true };
+}
 
 export const applicationRecord = (
   job: Dated & { id: string; studioId: string },

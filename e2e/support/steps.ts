@@ -1,15 +1,8 @@
 import type { Locator } from '@playwright/test';
 
-import { createFormats } from '@/utils/date-formats';
+import { british } from '@/tests/support/dates';
 
 import { Phone } from './phone';
-
-export const british = createFormats({
-  locale: 'en-GB',
-  firstWeekday: 1,
-  uses24Hours: true,
-  zone: 'Europe/London',
-});
 
 export async function startJob(phone: Phone, title: string, type: string) {
   await phone.tap('Post a job');

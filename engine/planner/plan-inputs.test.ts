@@ -5,6 +5,7 @@ import { applicationRecord, availabilityRecord, resumeRecord } from '@/dev/sampl
 import type { Availability } from '@/features/availability/availability.collection';
 import { HOUR_PRESETS, withWindows } from '@/features/availability/hours.logic';
 import { applicationSchema, type Application } from '@/features/hiring/application.collection';
+import { standingOffer } from '@/features/hiring/standing.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { resumeSchema } from '@/features/profiles/resume.collection';
 import { block, MONDAY } from '@/tests/support/dates';
@@ -12,6 +13,7 @@ import { parsedJob } from '@/tests/support/jobs';
 import { weeksFrom } from '@/utils/dates';
 import { runAtOnce } from '@/utils/generators';
 
+import { createSchedule } from '../schedule';
 import { planInSteps } from './plan';
 import { planInputs, planObstacle } from './plan-inputs';
 
@@ -19,7 +21,11 @@ const resume = resumeSchema.parse({ ...resumeRecord('maya'), id: 'maya' });
 const noon = parsedJob('noon', block([2], ['12:00'], 4));
 
 function planFor(jobs: Job[], changes: Partial<Availability> = {}, applications: Application[] = []) {
-  const sources = { availability: availabilityRecord(changes), bookings: [], jobs, applications };
+  const offers = applications.map((application) => ({
+    ...noon,
+    classes: standingOffer(application, noon, Date.now()),
+  }));
+  const sources = { schedule: createSchedule(availabilityRecord(changes), []), offers, jobs, applications };
   const { candidates, setting } = planInputs(sources, resume, weeksFrom(MONDAY, 8), Date.now());
   const runs = runAtOnce(planInSteps(candidates, setting));
   return runs.length > 0 ? runs.map(({ id }) => id) : planObstacle(candidates, jobs, setting);
@@ -41,6 +47,7 @@ describe('Fill my schedule', () => {
 
   it.each([
     ['shortlisted', 'busy'],
+    ['hired', 'busy'],
     ['declined', ['rival/2']],
   ])('treats a %s offer accordingly', (stage, outcome) => {
     const application = applicationSchema.parse({

@@ -1,37 +1,31 @@
 import type { DateRange } from '@/utils/dates';
 
 import { createFit } from '../fit';
-import { isPending, type JobOffer, standingOffer } from '../offers';
 import { openClasses, type Opening } from '../openings';
-import { type BookingTimes, createSchedule, type ScheduleAvailability } from '../schedule';
-import { type Needs, type Skills, suits } from '../skills';
+import { withBookings, type BookingTimes, type Schedule } from '../schedule';
+import { suits, type Needs, type Skills } from '../skills';
 import type { PlanSetting } from './runs';
 
 type Sources<Job> = {
-  availability: ScheduleAvailability;
-  bookings: BookingTimes[];
+  schedule: Schedule;
+  /** What studios could still book her for. */
+  offers: BookingTimes[];
   jobs: Job[];
-  applications: JobOffer[];
+  applications: { jobId: string }[];
 };
 
-/** The jobs that a plan may use, and her week with her pending offers counted as bookings. */
+/** The jobs that a plan may use, and her week with her standing offers counted as bookings. */
 export function planInputs<Job extends Opening & Needs>(
-  { availability, bookings, jobs, applications }: Sources<Job>,
+  { schedule: booked, offers, jobs, applications }: Sources<Job>,
   resume: (Skills & { status: string }) | null,
   range: DateRange,
   now: number,
 ) {
-  const applicationTo = new Map(applications.map((application) => [application.jobId, application]));
-  const pending = jobs.flatMap((job) => {
-    const application = applicationTo.get(job.id);
-    return application && isPending(application)
-      ? [{ studioId: job.studioId, zone: job.zone, classes: standingOffer(application, job, now) }]
-      : [];
-  });
-  const schedule = createSchedule(availability, [...bookings, ...pending]);
+  const appliedTo = new Set(applications.map(({ jobId }) => jobId));
+  const schedule = withBookings(booked, offers);
   // Until she publishes a résumé, she is shown what a plan could hold.
   const candidates = jobs.filter(
-    (job) => !applicationTo.has(job.id) && (resume?.status !== 'published' || suits(job, resume)),
+    (job) => !appliedTo.has(job.id) && (resume?.status !== 'published' || suits(job, resume)),
   );
   return { candidates, setting: { schedule, fit: createFit(schedule), range, now } };
 }

@@ -1,68 +1,71 @@
-import { addDays, dayNumber, OPEN_START, YEAR_DAYS } from '@/utils/dates';
-import { byStart } from '@/utils/intervals';
+import { addDays, weekOf } from '@/utils/dates';
+import { groupBy } from '@/utils/lists';
 
-import { subtract } from '../class-sets';
-import { classesIn, type ClassSet, type ClassTime, setOfClass, slotKey, totalMinutes } from '../classes';
+import { normalize, slotsOf, union } from '../class-sets';
+import { ofSlot, setOfClass, startingOn, totalMinutes, type ClassSet } from '../classes';
+import { filterClasses } from '../filter-classes';
+import { createFit } from '../fit';
 import { openClassSet, type Opening } from '../openings';
-import { collide, type PlanSetting, roomUnderCap, type Run, weekNumber } from './runs';
+import { withBookings, type Schedule } from '../schedule';
+import { planInSteps } from './plan';
+import { roomUnderCap, type PlanSetting, type Run } from './runs';
 
-export type PlannedOffer<Job> = { job: Job; offer: ClassSet };
+/** `planned` is what the plan shows. `later` carries those weekly classes on past its range. */
+export type PlannedOffer<Job> = { job: Job; planned: ClassSet; later: ClassSet };
 
-/** Takes classes one at a time, refusing any that would break the plan's rules. */
-function createLedger({ schedule }: PlanSetting) {
+const bookingOf = ({ studioId, zone }: Opening, classes: ClassSet) => ({ studioId, zone, classes });
+
+/** Those of one slot's classes that are free and keep her under her cap. */
+function classesWithRoom(classes: ClassSet, job: Opening, schedule: Schedule, now: number) {
+  const judge = createFit(schedule)(job);
   const roomOn = roomUnderCap(schedule);
-  const minutesByWeek: Record<number, number> = {};
-  const byDay: Record<number, { time: ClassTime; studioId: string }[]> = {};
-  return (time: ClassTime, studioId: string) => {
-    const [day, week] = [dayNumber(time.date), weekNumber(time.date)];
-    const minutes = (minutesByWeek[week] ?? 0) + time.minutes;
-    const neighbours = [-2, -1, 0, 1, 2].flatMap((offset) => byDay[day + offset] ?? []);
-    if (
-      minutes > roomOn(time.date) ||
-      neighbours.some((other) => collide(time, other.time, other.studioId === studioId, schedule))
-    )
-      return false;
-    minutesByWeek[week] = minutes;
-    (byDay[day] ??= []).push({ time, studioId });
-    return true;
-  };
+  return filterClasses(classes, job.zone, now, {
+    // Through the cap, a change reaches its whole week.
+    changeDates: schedule.changeDates.map((date) => weekOf(date)).flatMap(({ from, to }) => [from, to]),
+    zones: schedule.zones,
+    passes: (time) => judge(time) === 'free' && time.minutes <= roomOn(time.date),
+  });
 }
 
 /**
- * Offers each job its planned weekly classes to its end, less any within 53 weeks that she is not free for
- * or that would break the plan's rules. Beyond the plan's range, the job with more planned minutes goes first.
+ * Carries each planned weekly class on for as long as it keeps the plan's rules, but not across a break that
+ * is long enough to start a new series. Where two compete, the job with more planned minutes goes first.
  */
-export function* offersFromPlan<Job extends Opening>(
+function* offersFromPlan<Job extends Opening>(
   runs: Run<Job>[],
-  setting: PlanSetting,
+  { schedule, range, now }: PlanSetting,
 ): Generator<void, PlannedOffer<Job>[]> {
-  const { fit, range, now } = setting;
-  const accept = createLedger(setting);
-  for (const { job, classes } of runs) for (const time of classes) accept(time, job.studioId);
-
-  const jobs = [...new Set(runs.map((run) => run.job))]
-    .map((job) => ({ job, planned: runs.filter((run) => run.job === job).flatMap((run) => run.classes) }))
-    .sort((a, b) => totalMinutes(b.planned) - totalMinutes(a.planned));
-
-  const offers: PlannedOffer<Job>[] = [];
-  for (const { job, planned } of jobs) {
-    yield;
-    const judge = fit(job);
-    const [slots, starts] = [new Set(planned.map(slotKey)), new Set(planned.map(({ start }) => start))];
-    const weekly = openClassSet(job, now).filter((series) => slots.has(slotKey(series)));
-    const holds = (time: ClassTime) =>
-      time.date <= range.to ? starts.has(time.start) : judge(time) === 'free' && accept(time, job.studioId);
-    const year = classesIn(weekly, job.zone, { from: OPEN_START, to: addDays(range.from, YEAR_DAYS) });
-    offers.push({
-      job,
-      offer: subtract(
-        weekly,
-        year
-          .sort(byStart)
-          .filter((time) => !holds(time))
-          .flatMap(setOfClass),
-      ),
+  const offers = [...groupBy(runs, (run) => run.job)]
+    .sort(([, a], [, b]) => totalMinutes(b) - totalMinutes(a))
+    .map(([job, ofJob]): PlannedOffer<Job> => {
+      const planned = normalize(ofJob.flatMap((run) => run.classes).flatMap(setOfClass));
+      return { job, planned, later: [] };
     });
+  const promised = offers.map(({ job, planned }) => bookingOf(job, planned));
+  const afterPlan = addDays(range.to, 1);
+
+  for (const { job, planned, later } of offers) {
+    const open = startingOn(openClassSet(job, now), afterPlan);
+    for (const slot of slotsOf(planned)) {
+      const candidates = ofSlot(open, slot);
+      if (candidates.length === 0) continue;
+      yield;
+      const possible = classesWithRoom(candidates, job, withBookings(schedule, promised), now);
+      const unbroken = union(ofSlot(planned, slot), possible).filter((series) => series.from <= range.to);
+      const carried = startingOn(unbroken, afterPlan);
+      later.push(...carried);
+      promised.push(bookingOf(job, carried));
+    }
   }
   return offers;
+}
+
+/** The best runs, and what applying for them would offer each studio. */
+export function* planWithOffers<Job extends Opening>(
+  jobs: Job[],
+  setting: PlanSetting,
+  droppedRunIds?: string[],
+) {
+  const runs = yield* planInSteps(jobs, setting, droppedRunIds);
+  return { runs, plannedOffers: yield* offersFromPlan(runs, setting) };
 }

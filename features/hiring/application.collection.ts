@@ -29,7 +29,8 @@ export const invitationsCollection = defineCollection({
   reader: invitationSchema,
 });
 
-export const stageSchema = knownChoice([...STUDIO_STAGES, 'withdrawn']);
+export const STAGES = [...STUDIO_STAGES, 'withdrawn'] as const;
+export const stageSchema = knownChoice(STAGES);
 export type Stage = z.infer<typeof stageSchema>;
 
 export const applicationSchema = invitationSchema.extend({
@@ -38,8 +39,10 @@ export const applicationSchema = invitationSchema.extend({
   offer: readableClassesSchema,
   /** Only her own writes move this. */
   offeredAt: z.number(),
-  /** Set by Declined, and cleared when she confirms her offer again. */
+  /** Set by Declined. If the studio thinks again, she clears it by confirming her offer. */
   offerLapsed: z.boolean(),
+  /** Kept once she withdraws, when her résumé may close to the studio. */
+  instructorName: z.string().default(''),
 });
 export type Application = z.infer<typeof applicationSchema>;
 
@@ -51,9 +54,9 @@ export const applicationsCollection = defineCollection({
 });
 
 const conflictsSchema = (classes: z.ZodType<ClassSet>) =>
-  z.object({ off: classes, far: classes, travel: classes });
+  z.object({ off: classes, far: classes, clash: classes, travel: classes });
 
-/** The classes that she offered in spite of an obstacle. Only she and the server read these. */
+/** The classes that she offered, or stayed booked for, in spite of an obstacle. Only she and the server read these. */
 export const acceptedConflictsCollection = defineCollection({
   path: 'availability/{instructorId}/acceptedConflicts',
   id: '{jobId}',

@@ -1,11 +1,9 @@
 import type { Job } from '@/features/jobs/job.collection';
 import { whereEqual } from '@/services/query.logic';
 
-import { applicationsCollection, type Application, type StudioStage } from './application.collection';
+import { applicationsCollection, type Application, type Stage } from './application.collection';
 
 const MAX_ON_OPEN_JOBS = 1000;
-
-export const canWithdraw = ({ stage }: Application) => stage !== 'hired' && stage !== 'withdrawn';
 
 /** An offer made before its job moved was for classes at another place. */
 export const predatesMove = (application: Application, job: Job) => application.offeredAt < job.movedAt;
@@ -37,7 +35,7 @@ export const onOpenJobs = (instructorId: string) => ({
   limit: MAX_ON_OPEN_JOBS,
 });
 
-export const applicantsQuery = (studioId: string, jobId: string, stage: StudioStage) =>
+export const applicantsQuery = (studioId: string, jobId: string, stage: Stage) =>
   applicationsCollection.query({
     where: whereEqual({ studioId, jobId, stage, blocked: false }),
     orderBy: [['createdAt', 'desc']],

@@ -2,16 +2,15 @@ import { z } from 'zod';
 
 import type { Role } from '@/features/account/account.logic';
 import { classSetSchema } from '@/features/jobs/class-set.logic';
+import { text } from '@/localization';
 import { defineCall } from '@/services/call.logic';
 import type { Filter } from '@/services/query.logic';
 import { addDays } from '@/utils/dates';
 import { idSchema } from '@/utils/ids';
 
-import { bookingSchema, bookingsCollection } from './booking.collection';
+import { bookingsCollection, type Booking } from './booking.collection';
 
 export const MAX_CURRENT_BOOKINGS = 2000;
-
-export type Booking = z.infer<typeof bookingSchema>;
 
 /** Two days' margin takes in classes that another zone dates earlier, or that run past midnight. */
 const bookingsFrom = (from: string, whose: Filter, limit: number) =>
@@ -31,3 +30,9 @@ export const releaseCall = defineCall(
   'releaseClasses',
   z.object({ jobId: idSchema, instructorId: idSchema, classes: classSetSchema }),
 )<void>();
+
+export function otherSideOf(booking: Booking, role: Role) {
+  const other = role === 'studio' ? 'instructor' : 'studio';
+  const name = booking[`${other}Name`];
+  return { id: booking[`${other}Id`], name: name || text.common.deletedUser, deleted: name === '' };
+}

@@ -1,17 +1,17 @@
 import { useMemo } from 'react';
 
+import { NO_CONFLICTS } from '@/engine/offers';
 import { useAccount } from '@/features/account/use-account';
 import { useHiddenUsers } from '@/features/safety/use-blocks';
 import { allLoaded, mapLoaded } from '@/hooks/loadable.logic';
-import { useLiveDocument, useLiveItems } from '@/hooks/use-live';
+import { useEachLiveDocument, useLiveDocument, useLiveItems } from '@/hooks/use-live';
 import { useLiveList } from '@/hooks/use-live-list';
 
 import {
   acceptedConflictsCollection,
   applicationsCollection,
   invitationsCollection,
-  type Application,
-  type StudioStage,
+  type Stage,
 } from './application.collection';
 import { applicantsQuery, applicationsQuery, onOpenJobs } from './application.logic';
 
@@ -20,13 +20,19 @@ export const useMyApplications = () => useLiveList(applicationsQuery(useAccount(
 export const useMyApplication = (jobId: string) =>
   useLiveDocument(applicationsCollection.doc({ jobId, instructorId: useAccount().userId }));
 
-export const useAcceptedConflicts = (application: Application | null) =>
-  useLiveDocument(application && acceptedConflictsCollection.doc(application));
+/** One answer for each of her applications or bookings. */
+export function useAcceptedConflicts(links: { jobId: string; instructorId: string }[]) {
+  const documents = useEachLiveDocument(links.map((link) => acceptedConflictsCollection.doc(link)));
+  return useMemo(
+    () => documents.map((one) => mapLoaded(one, (stored) => stored ?? NO_CONFLICTS)),
+    [documents],
+  );
+}
 
 export const useApplicationsToOpenJobs = () =>
   useLiveItems(applicationsCollection.query(onOpenJobs(useAccount().userId)));
 
-export const useApplicants = (jobId: string, stage: StudioStage) =>
+export const useApplicants = (jobId: string, stage: Stage) =>
   useLiveList(applicantsQuery(useAccount().userId, jobId, stage));
 
 /** Invitations to open jobs that she has not yet applied to, newest first. */

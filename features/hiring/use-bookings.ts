@@ -1,4 +1,5 @@
 import { useAccount } from '@/features/account/use-account';
+import { mapLoaded } from '@/hooks/loadable.logic';
 import { useToday } from '@/hooks/use-clock';
 import { useLiveItems, useLiveQueries } from '@/hooks/use-live';
 import { addDays, earlier, monthOf, OPEN_END } from '@/utils/dates';
@@ -17,3 +18,10 @@ export const useBookings = (from = OPEN_END) => useLiveItems(useBookingsQuery(fr
 /** How many `useBookings` had to leave out. */
 export const useUnreadableBookings = (from: string) =>
   useLiveQueries([useBookingsQuery(from)]).data?.[0]?.unreadable ?? 0;
+
+/** Null when none is current. */
+export const useBooking = ({ jobId, instructorId }: { jobId: string; instructorId: string }) =>
+  mapLoaded(
+    useBookings(),
+    (bookings) => bookings.find((one) => one.jobId === jobId && one.instructorId === instructorId) ?? null,
+  );

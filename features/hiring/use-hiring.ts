@@ -1,4 +1,4 @@
-import { keepPreviousData, useQueries, useQuery } from '@tanstack/react-query';
+import { useQueries, useQuery } from '@tanstack/react-query';
 import { useId, useState } from 'react';
 
 import { classSetOf } from '@/engine/timetable';
@@ -8,6 +8,7 @@ import { resumesCollection } from '@/features/profiles/resume.collection';
 import { useWithoutHidden } from '@/features/safety/use-blocks';
 import { mapLoaded, type PagedList } from '@/hooks/loadable.logic';
 import { loadableOf } from '@/hooks/query-result';
+import { useNow } from '@/hooks/use-clock';
 import { useLiveItems } from '@/hooks/use-live';
 import { liveQuery } from '@/services/live-query';
 import { refetchNow } from '@/services/query-cache';
@@ -19,20 +20,14 @@ import { MINUTE } from '@/utils/dates';
 import { applicationsCollection, invitationsCollection, type Application } from './application.collection';
 import { reviewOffer } from './hiring-source';
 import { whoIsFreeCall, type FreeInstructor } from './hiring.logic';
+import { standingOffer } from './standing.logic';
 
-/** What the server could book of an offer now. Each caller asks afresh, and again when the offer or the cover changes. */
-export function usePossibleClasses(job: Job, application: Application) {
+/** What the server could book of an offer now. Each caller asks afresh, and again when the standing offer changes. */
+export function useBookableClasses(job: Job, application: Application) {
+  const offered = standingOffer(application, job, useNow());
   const result = useQuery({
-    queryKey: [
-      'possible',
-      useId(),
-      job.taken,
-      application.offer,
-      application.offeredAt,
-      application.offerLapsed,
-    ],
-    queryFn: async () => (application.offer.length > 0 ? reviewOffer(application) : []),
-    placeholderData: keepPreviousData,
+    queryKey: ['bookable', useId(), offered, application.offeredAt],
+    queryFn: async () => (offered.length > 0 ? reviewOffer(application) : []),
     gcTime: 0,
     meta: { persist: false },
   });
@@ -66,12 +61,16 @@ export function useWhoIsFree(job: Job) {
   return { list: useWithoutHidden(list, ({ id }) => id), total: result.data?.total ?? 0 };
 }
 
-/** Whether she has applied or been invited to this studio's job. Queries, since the rules hide a missing document. */
-export function useContactWith(jobId: string, instructorId: string) {
-  const ids = { studioId: useAccount().userId, jobId, instructorId };
-  const applications = useLiveItems(
-    applicationsCollection.query({ where: whereEqual({ ...ids, blocked: false }) }),
+// Queries, since the rules hide a missing document.
+export function useApplicant(jobId: string, instructorId: string) {
+  const where = whereEqual({ studioId: useAccount().userId, jobId, instructorId, blocked: false });
+  return mapLoaded(
+    useLiveItems(applicationsCollection.query({ where })),
+    ([application]) => application ?? null,
   );
-  const invitations = useLiveItems(invitationsCollection.query({ where: whereEqual(ids) }));
-  return { applied: Boolean(applications.data?.length), invited: Boolean(invitations.data?.length) };
+}
+
+export function useIsInvited(jobId: string, instructorId: string) {
+  const where = whereEqual({ studioId: useAccount().userId, jobId, instructorId });
+  return Boolean(useLiveItems(invitationsCollection.query({ where })).data?.length);
 }

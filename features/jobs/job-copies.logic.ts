@@ -1,10 +1,13 @@
-import { slotsOf } from '@/engine/class-sets';
-import { classesIn, countedSpan, type ClassSet } from '@/engine/classes';
+import { intersect, normalize, slotsOf, subtract } from '@/engine/class-sets';
+import { classesIn, countedSpan, spanOf, upcoming, type ClassSet } from '@/engine/classes';
+import { classSetOf } from '@/engine/timetable';
 import { placeOf, type Place } from '@/features/places/place.logic';
-import { datesIn, weekdayOf } from '@/utils/dates';
+import { addDays, datesIn, OPEN_END, weekdayOf } from '@/utils/dates';
+import { samePoint, type Point } from '@/utils/geo';
+import { dateIn } from '@/utils/time-zones';
 
 import type { Job, JobForm } from './job.collection';
-import { jobFormOf } from './job.logic';
+import { isOpen, jobFormOf } from './job.logic';
 
 export const blankJob = (studio: Place): JobForm => ({
   title: '',
@@ -18,20 +21,46 @@ export const blankJob = (studio: Place): JobForm => ({
   timetable: null,
 });
 
-/** "Post again": the same job and weekly classes, without dates that have passed. */
-export function repeatOf(job: Job, today: string): JobForm {
+/** What a job keeps from its other postings: every class while it is open, and then the booked ones. */
+export const heldClasses = (job: Job, now: number) =>
+  upcoming(isOpen(job, now) ? classSetOf(job) : job.taken, job.zone, now);
+
+/** A class at another place is another class. */
+export const classesHeldAt = (place: Point, postings: Job[], now: number) =>
+  normalize(postings.filter((job) => samePoint(job, place)).flatMap((job) => heldClasses(job, now)));
+
+function withoutPastDates(job: Job, today: string): JobForm {
   const ahead = (date: string | null) => (date && date >= today ? date : null);
+  const endDate = ahead(job.endDate);
   return {
     ...jobFormOf(job),
-    startDate: ahead(job.startDate),
-    endDate: ahead(job.endDate),
+    startDate: ahead(job.startDate) ?? (endDate && today),
+    endDate,
     timetable: job.timetable && { ...job.timetable, skip: job.timetable.skip.filter(ahead) },
   };
 }
 
+/** "Post again": the same job, narrowed to the classes that none of its postings holds, or else following them. */
+export function repeatOf(job: Job, postings: Job[], now: number): JobForm {
+  const form = withoutPastDates(job, dateIn(job.zone, now));
+  const classes = upcoming(classSetOf(form), job.zone, now);
+  const held = classesHeldAt(job, postings, now);
+  if (!form.timetable || intersect(classes, held).length === 0) return form;
+
+  const remaining = subtract(classes, held);
+  const lastHeld = spanOf(held).to;
+  if (remaining.length === 0 && lastHeld < OPEN_END)
+    return { ...form, startDate: addDays(lastHeld, 1), endDate: null };
+  if (remaining.length === 0) return { ...form, timetable: { weekly: [], skip: [] } };
+  const { from, to } = spanOf(remaining);
+  const timetable = { ...form.timetable, weekly: slotsOf(remaining) };
+  return { ...form, startDate: from, endDate: to === OPEN_END ? null : to, timetable };
+}
+
 /** A temporary job for classes released from a closed one. */
 export function coverJobFor(job: Job, released: ClassSet): JobForm {
-  const range = countedSpan(released);
+  if (released.length === 0) return jobFormOf(job);
+  const range = countedSpan(normalize(released));
   const classes = classesIn(released, job.zone, range);
   const weekly = slotsOf(classes);
   const dates = new Set(classes.map(({ date }) => date));

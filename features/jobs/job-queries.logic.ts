@@ -1,12 +1,14 @@
 import type { Apparatus, JobType } from '@/constants/teaching';
 import { searchCells } from '@/features/places/cells.logic';
-import { filterIf } from '@/services/query.logic';
+import { filterIf, whereEqual } from '@/services/query.logic';
 import { firstLimit, type Search } from '@/services/search.logic';
-import type { DateRange } from '@/utils/dates';
+import { DAY, type DateRange } from '@/utils/dates';
 import { isInside, type Circle } from '@/utils/geo';
+import { dateIn } from '@/utils/time-zones';
 
+import { takesApplications } from './job-state.logic';
 import { jobsCollection, type Job } from './job.collection';
-import { isFeatured, isOpen } from './job.logic';
+import { isFeatured } from './job.logic';
 
 export const MAX_CALENDAR_JOBS = 2000;
 
@@ -37,7 +39,7 @@ export const jobListQuery = (
 
 export const jobSearch = ({ circle, ...filters }: JobFilters): Search<Job> => ({
   query: jobListQuery(filters, circle),
-  keep: (job) => isInside(job, circle) && isOpen(job, Date.now()),
+  keep: (job) => isInside(job, circle) && takesApplications(job, Date.now()),
   readBudget: 500,
 });
 
@@ -70,3 +72,17 @@ export const studioJobsQuery = (studioId: string, status: Job['status']) =>
     ],
     orderBy: [['createdAt', 'desc']],
   });
+
+/** Two days' margin takes in every zone's today. */
+const studioJobsNotOver = (dateField: string, fields: Record<string, string>, now: number) =>
+  jobsCollection.query({
+    where: [...whereEqual(fields), [dateField, '>=', dateIn('UTC', now - 2 * DAY)]],
+    orderBy: [[dateField, 'asc']],
+    limit: MAX_CALENDAR_JOBS,
+  });
+
+export const postingsQuery = (studioId: string, originId: string, now: number) =>
+  studioJobsNotOver('lastDate', { studioId, originId }, now);
+
+export const closedWithReleasesQuery = (studioId: string, now: number) =>
+  studioJobsNotOver('releasedUntil', { studioId, status: 'closed' }, now);

@@ -1,11 +1,15 @@
+import type { ClassSet } from '@/engine/classes';
 import { callServer } from '@/services/server-calls';
 import type { Edit } from '@/utils/edits';
 
 import type { JobForm } from './job.collection';
-import { closeJobCall, deleteDraftCall, editJobCall, saveJobCall } from './job.logic';
+import { closeJobCall, deleteDraftCall, dismissReleasedCall, editJobCall, saveJobCall } from './job.logic';
 
-export const saveJob = (jobId: string, edit: Edit<JobForm>, publish: boolean) =>
-  callServer(saveJobCall, { jobId, edit, publish });
+export const saveJob = (
+  jobId: string,
+  edit: Edit<JobForm>,
+  options: { publish: boolean; copyOf: string | null },
+) => callServer(saveJobCall, { jobId, edit, ...options });
 
 export const editPublishedJob = (jobId: string, edit: Edit<JobForm>) =>
   callServer(editJobCall, { jobId, edit });
@@ -13,3 +17,6 @@ export const editPublishedJob = (jobId: string, edit: Edit<JobForm>) =>
 export const closeJob = (jobId: string) => callServer(closeJobCall, { jobId });
 
 export const deleteDraft = (jobId: string) => callServer(deleteDraftCall, { jobId });
+
+export const dismissReleased = (jobId: string, classes: ClassSet) =>
+  callServer(dismissReleasedCall, { jobId, classes });

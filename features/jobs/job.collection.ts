@@ -7,7 +7,7 @@ import { zoneSchema } from '@/utils/date-schemas';
 import { idSchema } from '@/utils/ids';
 import { choicesSchema, knownChoice, knownEntries, reason, textSchema } from '@/utils/schemas';
 
-import { storedClassSetSchema } from './class-set.logic';
+import { readableClassesSchema, storedClassSetSchema } from './class-set.logic';
 import { datedSchema, storedDatedSchema } from './timetable.logic';
 
 export const JOB_LIMITS = { title: 80, description: 4000, payText: 120 };
@@ -37,7 +37,7 @@ export const jobSchema = storedDatedSchema.extend({
   payText: z.string(),
   apparatus: knownEntries(z.enum(APPARATUS)),
   status: z.enum(['draft', 'open', 'closed']).catch('closed'),
-  /** Open, and not covered: what instructors' lists ask for. */
+  /** Whether it takes applications, which is what instructors' lists ask for. */
   listed: z.boolean(),
   createdAt: z.number(),
   publishedAt: z.number().nullable(),
@@ -47,6 +47,11 @@ export const jobSchema = storedDatedSchema.extend({
   featuredUntil: z.number().nullable(),
   counts: z.record(z.string(), z.number()),
   taken: storedClassSetSchema,
+  /** Classes that lost their instructor, until they are booked, posted again or dismissed. */
+  released: readableClassesSchema,
+  /** Shared by a job and all that were posted again from it. */
+  originId: idSchema.nullable().default(null),
+  leftOut: storedClassSetSchema.default([]),
 });
 export type Job = z.infer<typeof jobSchema>;
 

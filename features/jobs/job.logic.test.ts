@@ -2,15 +2,14 @@ import { describe, expect, it } from 'vitest';
 
 import { CITIES } from '@/dev/sample/people';
 import { sampleJobForm, weeklyAt } from '@/dev/sample/records';
-import { normalize, union } from '@/engine/class-sets';
-import { within } from '@/engine/classes';
-import { coverOf, isCovered } from '@/engine/openings';
+import { setOfClass } from '@/engine/classes';
+import { coverOf, openClasses } from '@/engine/openings';
 import { classSetOf } from '@/engine/timetable';
-import { block, dayOfWeek, MONDAY, only } from '@/tests/support/dates';
+import { block, MONDAY } from '@/tests/support/dates';
 import { parsedJob, problemsWith } from '@/tests/support/jobs';
 import { addDays } from '@/utils/dates';
 
-import { coverJobFor } from './job-copies.logic';
+import { jobStateOf, listingFields } from './job-state.logic';
 import type { JobForm } from './job.collection';
 import { isOpen, newJobSchema } from './job.logic';
 
@@ -52,13 +51,26 @@ describe('a job’s life', () => {
     const [all, now] = [classSetOf(job), Date.now()];
     const half = { ...job, taken: all.filter(({ day }) => day === 2) };
     expect(coverOf(half, now)).toEqual({ covered: 16, total: 32 });
-    expect([isCovered(half, now), isCovered({ ...job, taken: all }, now)]).toEqual([false, true]);
+    expect([jobStateOf(half, now), jobStateOf({ ...job, taken: all }, now)]).toEqual(['open', 'filled']);
   });
 
-  it('makes a temporary job of the classes released from a closed one', () => {
-    const job = parsedJob('closed', block([2, 4], ['18:00']));
-    const released = [1, 3].flatMap((week) => within(classSetOf(job), only(dayOfWeek(week, 2))));
-    const cover = newJobSchema.parse(coverJobFor(job, released));
-    expect(union(classSetOf(cover), [])).toEqual(normalize(released));
+  it('is filled once all of its endless classes are booked', () => {
+    const job = parsedJob('endless', { timetable: weeklyAt([2], ['18:00']) });
+    const filled = { ...job, taken: classSetOf(job) };
+    expect([jobStateOf(filled, Date.now()), listingFields(filled, Date.now()).listed]).toEqual([
+      'filled',
+      false,
+    ]);
+  });
+
+  it('takes applications until its last open class starts', () => {
+    const job = parsedJob('one-day', block([2], ['07:00', '18:00'], 1));
+    const [morning, evening] = openClasses(job, Date.now());
+    const halfBooked = { ...job, taken: setOfClass(evening) };
+    expect([evening.start - 1, evening.start].map((now) => jobStateOf(job, now))).toEqual(['open', 'ended']);
+    expect(listingFields(halfBooked, Date.now())).toEqual({
+      listed: true,
+      listedUntil: new Date(morning.start),
+    });
   });
 });

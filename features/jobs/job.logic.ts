@@ -11,6 +11,7 @@ import { idSchema } from '@/utils/ids';
 import { editSchema, refuseField, textSchema } from '@/utils/schemas';
 import { clockIn } from '@/utils/time-zones';
 
+import { classSetSchema } from './class-set.logic';
 import { JOB_LIMITS, jobDraftSchema, type Job, type JobForm } from './job.collection';
 import { checkTimetable } from './timetable.logic';
 
@@ -43,7 +44,13 @@ export const newJobSchema = jobFormSchema.superRefine((job, context) => {
 export const CLOSED = { status: 'closed', listed: false };
 
 /** What only the server changes, as every job starts. */
-export const UNTOUCHED_BY_SERVER = { featured: false, featuredUntil: null, counts: {}, taken: [] };
+export const UNTOUCHED_BY_SERVER = {
+  featured: false,
+  featuredUntil: null,
+  counts: {},
+  taken: [],
+  released: [],
+};
 
 export function jobFormOf(job: Job): JobForm {
   const { title, type, description, payText, apparatus, startDate, endDate, timetable } = job;
@@ -69,7 +76,8 @@ export const closingTime = ({ endDate, zone }: { endDate: string | null; zone: s
   endDate ? clockIn(zone).instant(dayNumber(endDate) + 1, 0) : Infinity;
 
 // The server's sweeps can run late, so these two also look at the time.
-export const isOpen = (job: Job, now: number) => job.status === 'open' && now < closingTime(job);
+export const isOpen = (job: Pick<Job, 'status' | 'endDate' | 'zone'>, now: number) =>
+  job.status === 'open' && now < closingTime(job);
 export const isFeatured = (job: Job, now: number) => job.featured && (job.featuredUntil ?? 0) > now;
 
 const oneJob = z.object({ jobId: idSchema });
@@ -79,10 +87,18 @@ const jobEdit = oneJob.extend({ edit: editSchema(jobDraftSchema) });
  * For a new job or a draft. The id is chosen before the first try, so that a retry cannot make a second job.
  * If that id is published already, and not as asked, nothing is written and the answer gives its title.
  */
-export const saveJobCall = defineCall('saveJob', jobEdit.extend({ publish: z.boolean() }))<{
+export const saveJobCall = defineCall(
+  'saveJob',
+  jobEdit.extend({ publish: z.boolean(), copyOf: idSchema.nullish() }),
+)<{
   publishedAs: string;
 } | null>();
 
 export const editJobCall = defineCall('editJob', jobEdit)<void>();
 export const closeJobCall = defineCall('closeJob', oneJob)<void>();
 export const deleteDraftCall = defineCall('deleteDraft', oneJob)<void>();
+
+export const dismissReleasedCall = defineCall(
+  'dismissReleased',
+  oneJob.extend({ classes: classSetSchema }),
+)<void>();

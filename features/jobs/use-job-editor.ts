@@ -9,15 +9,30 @@ import { newDocumentId } from '@/services/documents';
 import { ask, showToast } from '@/services/overlay-store';
 import { editBetween } from '@/utils/edits';
 
+import { isLocalDraft, keepLocalDraft } from './job-drafts-store';
 import { closeJob, deleteDraft, editPublishedJob, saveJob } from './job-source';
 import { jobDraftSchema, type Job, type JobForm } from './job.collection';
 import { JOB_MERGERS, jobFormSchema, newJobSchema } from './job.logic';
 
-export type JobStart = { draftKey: string; values: JobForm; job: Job | null };
+export type JobStart = {
+  draftKey: string;
+  values: JobForm;
+  /** The stored job that is being edited. */
+  job: Job | null;
+  /** The id of the job that is being posted again. */
+  copyOf?: string;
+};
 
-export function useJobEditor({ draftKey, values, job }: JobStart, onDone: (status: Job['status']) => void) {
+export function useJobEditor(
+  { draftKey, values, job, copyOf }: JobStart,
+  onDone: (status: Job['status']) => void,
+) {
   const online = useOnline();
-  const form = useDraftForm(draftKey, { ...values, id: job?.id ?? null }, JOB_MERGERS);
+  const form = useDraftForm(
+    draftKey,
+    { ...values, id: job?.id ?? null, copyOf: copyOf ?? null },
+    JOB_MERGERS,
+  );
 
   /** Kept with the draft, so that a retry after a restart finds the same job. */
   function chooseId() {
@@ -29,10 +44,11 @@ export function useJobEditor({ draftKey, values, job }: JobStart, onDone: (statu
   /** A draft outlives its publication when the server's answer is lost, and may have become another job since. */
   async function saveUnpublished(jobId: string, clean: JobForm, publish: boolean) {
     const whole = { base: {}, edited: clean };
-    const conflict = await saveJob(jobId, jobId === job?.id ? editBetween(values, clean) : whole, publish);
+    const options = { publish, copyOf: form.values.copyOf };
+    const conflict = await saveJob(jobId, jobId === job?.id ? editBetween(values, clean) : whole, options);
     if (!conflict) return true;
     if (!(await ask(text.jobs.publishedAlreadyQuestion(conflict.publishedAs)))) return false;
-    await saveJob(chooseId(), whole, publish);
+    await saveJob(chooseId(), whole, options);
     form.discard();
     return true;
   }
@@ -49,13 +65,26 @@ export function useJobEditor({ draftKey, values, job }: JobStart, onDone: (statu
     showToast({ message });
   }
 
+  async function saveOnDevice() {
+    if (!(await form.validate(jobDraftSchema))) return;
+    if (!job && !isLocalDraft(draftKey)) {
+      keepLocalDraft(form.values.id ?? newDocumentId(), form.values);
+      form.discard();
+    }
+    onDone('draft');
+    showToast({ message: text.common.draftOnDevice });
+  }
+
   return {
     form,
     saveDraft: useAction(() =>
-      online
-        ? store(jobDraftSchema, 'draft', text.common.draftSaved)
-        : showToast({ message: text.common.draftOnDevice }),
+      online ? store(jobDraftSchema, 'draft', text.common.draftSaved) : saveOnDevice(),
     ),
+    deleteLocalDraft: useAction(async () => {
+      if (!(await ask({ ...text.jobs.deleteQuestion, destructive: true }))) return;
+      form.discard();
+      onDone('draft');
+    }),
     publish: useAction(() =>
       job?.status === 'open'
         ? store(jobFormSchema, 'open', text.jobs.updated)

@@ -15,8 +15,8 @@ import { useSearch } from '@/hooks/use-search';
 import type { Search } from '@/services/search.logic';
 
 import { inListOrder, jobListQuery, jobSearch } from './job-queries.logic';
+import { takesApplications } from './job-state.logic';
 import type { Job } from './job.collection';
-import { isOpen } from './job.logic';
 
 type InstructorWeek = {
   availability: ScheduleAvailability;
@@ -51,7 +51,7 @@ export function useJobSearch(origin: Origin, week: Loadable<InstructorWeek | nul
   const list = useWithoutHidden(useSearch(key, search, ready), (job) => job.studioId);
   return mapList(list, (jobs) =>
     inListOrder(
-      jobs.filter((job) => isOpen(job, now)),
+      jobs.filter((job) => takesApplications(job, now)),
       now,
     ),
   );

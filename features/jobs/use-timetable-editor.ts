@@ -11,7 +11,7 @@ import { DEFAULT_CLASS_MINUTES } from './timetable.logic';
 export type DatedForm = {
   values: Dated;
   set(changes: Partial<Dated>): void;
-  errorOf(name: keyof Dated): string | undefined;
+  errorOf(name: 'startDate' | 'endDate' | 'timetable'): string | undefined;
 };
 export type Rhythm = 'weekly' | 'once' | 'agreed';
 
@@ -39,15 +39,19 @@ export function useTimetableEditor({ values, set }: DatedForm) {
   const [entry, setEntry] = useState(() => entryOf(values));
   if (entry.weekly !== weeklyOf(values)) setEntry(entryOf(values));
 
+  // What the other choices of rhythm have no field for, kept for the way back.
+  const [span, setSpan] = useState<Partial<Dated>>({ endDate: null });
+  const [weeklySkip, setWeeklySkip] = useState<string[]>([]);
+  const skip = entry.rhythm === 'weekly' ? (values.timetable?.skip ?? []) : weeklySkip;
+
   function changesFor(rhythm: Rhythm, groups: SlotGroup[], date: string): Partial<Dated> {
     if (rhythm === 'once') {
       const weekly = slotsOfGroups(groups.map((group) => ({ ...group, days: [weekdayOf(date)] })));
       return { startDate: date, endDate: date, timetable: { weekly, skip: [] } };
     }
     return {
-      ...(entry.rhythm === 'once' && { endDate: null }),
-      timetable:
-        rhythm === 'agreed' ? null : { weekly: slotsOfGroups(groups), skip: values.timetable?.skip ?? [] },
+      ...(entry.rhythm === 'once' && span),
+      timetable: rhythm === 'agreed' ? null : { weekly: slotsOfGroups(groups), skip },
     };
   }
 
@@ -57,6 +61,8 @@ export function useTimetableEditor({ values, set }: DatedForm) {
     date = values.startDate ?? addDays(today, 1),
   }) {
     const changes = changesFor(rhythm, groups, date);
+    if (entry.rhythm !== 'once') setSpan({ startDate: values.startDate, endDate: values.endDate });
+    setWeeklySkip(skip);
     setEntry({ rhythm, groups, weekly: weeklyOf(changes) });
     set(changes);
   }

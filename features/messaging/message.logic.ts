@@ -1,3 +1,5 @@
+import { shortened } from '@/utils/shortened';
+
 import { messagesCollection, threadsCollection } from './message.collection';
 
 const PREVIEW_LENGTH = 160;
@@ -6,8 +8,7 @@ export const threadIdOf = (a: string, b: string) => [a, b].sort().join('_');
 export const otherMember = (threadId: string, userId: string) =>
   threadId.split('_').find((id) => id !== userId) ?? '';
 
-/** Cut between code points, so that no emoji is halved. */
-export const previewOf = (text: string) => [...text].slice(0, PREVIEW_LENGTH).join('');
+export const previewOf = (text: string) => shortened(text, PREVIEW_LENGTH);
 
 export const threadsQuery = (userId: string) =>
   threadsCollection.query({

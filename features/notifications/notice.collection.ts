@@ -2,7 +2,9 @@ import { z } from 'zod';
 
 import { stageSchema } from '@/features/hiring/application.collection';
 import { storedClassSetSchema } from '@/features/jobs/class-set.logic';
+import { jobChangesSchema } from '@/features/jobs/job-changes.logic';
 import { defineCollection } from '@/services/collection.logic';
+import { zoneSchema } from '@/utils/date-schemas';
 import { idSchema } from '@/utils/ids';
 import { knownChoice } from '@/utils/schemas';
 
@@ -10,7 +12,12 @@ export const noticeKindSchema = knownChoice([
   'stage',
   'booked',
   'released',
+  'jobChanged',
+  // What version 1 called a changed job.
   'timetable',
+  'jobFilled',
+  'jobEnded',
+  'jobClosed',
   'invited',
   'opening',
   'applied',
@@ -21,13 +28,19 @@ export const noticeKindSchema = knownChoice([
 const noticeSchema = z.object({
   id: z.string(),
   kind: noticeKindSchema,
-  /** Notices stored by version 1 have none. */
+  /** Notices stored by version 1 have no sender and no zone. */
   senderId: idSchema.optional(),
+  /** Empty once the sender's account is deleted. */
+  senderName: z.string().optional(),
+  zone: zoneSchema.optional().catch(undefined),
   jobId: idSchema,
   jobTitle: z.string(),
   stage: stageSchema.optional(),
-  /** The classes that were booked, freed or dropped. */
+  /** The classes that were offered, opened, booked, freed or dropped. */
   classes: storedClassSetSchema.optional(),
+  changes: jobChangesSchema.optional(),
+  /** With a new stage: that she must confirm her offer before she can be booked. */
+  offerLapsed: z.boolean().optional(),
   createdAt: z.number(),
 });
 export type Notice = z.infer<typeof noticeSchema>;

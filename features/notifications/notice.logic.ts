@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { countClasses } from '@/engine/class-sets';
-import { text } from '@/localization';
+import { firstClassOf, upcoming } from '@/engine/classes';
+import { storedSlotSchema } from '@/features/jobs/class-set.logic';
+import { storedDateSchema } from '@/utils/date-schemas';
 import { idSchema } from '@/utils/ids';
 
 import { noticeKindSchema, noticesCollection, type Notice } from './notice.collection';
@@ -9,17 +10,25 @@ import { noticeKindSchema, noticesCollection, type Notice } from './notice.colle
 /** What a push carries, so that a tap opens the right screen. */
 export const pushTargetSchema = z.union([
   z.object({ kind: z.literal('message'), senderId: idSchema }),
-  z.object({ kind: noticeKindSchema, jobId: idSchema }),
+  z.object({
+    kind: noticeKindSchema,
+    jobId: idSchema,
+    senderId: idSchema.optional(),
+    /** For news of a booking. */
+    firstClass: storedSlotSchema.extend({ date: storedDateSchema }).optional(),
+  }),
 ]);
 
 export type PushTarget = z.infer<typeof pushTargetSchema>;
 
-/** Notices name the job and never a person, so a deleted account leaves no name in them. */
-export function noticeText({ kind, stage = 'new', classes = [] }: Notice) {
-  const count = countClasses(classes);
-  return kind === 'stage'
-    ? text.notices.stage(text.stages[stage], stage === 'hired', count)
-    : text.notices[kind](count);
+export const changesBookings = ({ kind, classes = [] }: Notice) =>
+  classes.length > 0 && (kind === 'stage' || kind === 'booked' || kind === 'released');
+
+/** The first of its classes that is still to come or, if none is, the first of all. */
+export function targetOfNotice(notice: Notice, now: number): PushTarget {
+  const { kind, jobId, senderId, classes = [], zone = 'UTC' } = notice;
+  const first = firstClassOf(upcoming(classes, zone, now), zone) ?? firstClassOf(classes, zone);
+  return { kind, jobId, senderId, firstClass: changesBookings(notice) ? first : undefined };
 }
 
 export const noticesQuery = (userId: string) =>

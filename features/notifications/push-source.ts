@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import pLimit from 'p-limit';
 
 import { withDeadline } from '@/services/deadline';
+import { readDeviceCalendar } from '@/services/device-calendar';
 import { callServer } from '@/services/server-calls';
 
 import { readPushToken } from './push-token';
@@ -17,7 +18,7 @@ export const registerDevice = () =>
     const token = await withDeadline(readPushToken());
     if (!token) return;
     await AsyncStorage.setItem(REGISTERED_KEY, token);
-    await callServer(registerDeviceCall, { token });
+    await callServer(registerDeviceCall, { token, calendar: readDeviceCalendar() });
   });
 
 export const forgetDevice = () =>

@@ -1,31 +1,58 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useAccount } from '@/features/account/use-account';
 import { mapLoaded } from '@/hooks/loadable.logic';
 import { useBackgroundTask } from '@/hooks/use-background-task';
+import { useIsWatching } from '@/hooks/use-is-watching';
 import { useLiveDocument } from '@/hooks/use-live';
 import { useLiveList } from '@/hooks/use-live-list';
 
 import type { Notice } from './notice.collection';
 import { noticesQuery } from './notice.logic';
+import { useNoticesSeen } from './notices-store';
 import { markNoticesRead } from './preferences-source';
 import { DEFAULT_PREFERENCES, settingsCollection } from './settings.collection';
+
+/** A badge shows no larger number. */
+const MAX_COUNTED = 99;
 
 export const usePreferences = () =>
   mapLoaded(useLiveDocument(settingsCollection.doc(useAccount())), (stored) => stored ?? DEFAULT_PREFERENCES);
 
 export const useNotices = () => useLiveList(noticesQuery(useAccount().userId));
 
+/** On this phone or another. Until that is known, nothing counts as unread. */
+function useNoticesReadAt() {
+  const stored = usePreferences().data?.noticesReadAt ?? Infinity;
+  return Math.max(stored, useNoticesSeen().upTo);
+}
+
 export function useUnreadNoticeCount() {
-  const readAt = usePreferences().data?.noticesReadAt ?? Infinity;
-  return useNotices().data?.filter(({ createdAt }) => createdAt > readAt).length ?? 0;
+  const readAt = useNoticesReadAt();
+  const notices = useNotices();
+  const count = notices.data?.filter(({ createdAt }) => createdAt > readAt).length ?? 0;
+
+  const mayBeMore = count === notices.data?.length && count <= MAX_COUNTED && notices.more === 'available';
+  const loadMore = useEffectEvent(notices.loadMore);
+  useEffect(() => {
+    if (mayBeMore) loadMore();
+  }, [mayBeMore, count]);
+  return count;
 }
 
 /** Marks notices read as they are shown, and tells which were new when the screen opened. */
 export function useReadingNotices(newestAt = 0) {
-  const { userId } = useAccount();
-  const readAt = usePreferences().data?.noticesReadAt ?? 0;
-  const [readAtOpening] = useState(readAt);
-  useBackgroundTask(async () => newestAt > readAt && markNoticesRead(userId, newestAt), newestAt);
+  const [readAtOpening] = useState(useNoticesReadAt());
+  const watching = useIsWatching();
+  useEffect(() => {
+    if (watching && newestAt > useNoticesSeen.getState().upTo) useNoticesSeen.setState({ upTo: newestAt });
+  }, [watching, newestAt]);
   return (notice: Notice) => notice.createdAt > readAtOpening;
+}
+
+export function useNoticeSync() {
+  const { userId } = useAccount();
+  const { upTo } = useNoticesSeen();
+  const isDue = upTo > (usePreferences().data?.noticesReadAt ?? Infinity);
+  useBackgroundTask(async () => isDue && markNoticesRead(userId, upTo), isDue && upTo);
 }

@@ -18,11 +18,11 @@ export const useResume = (instructorId: string | null) =>
 export const useMyResume = () => useResume(useAccount().userId);
 
 /** The server opens a hidden résumé to a studio a moment after she applies, so a refusal is tried again. */
-export const useApplicantResume = (instructorId: string) =>
+export const useApplicantResume = (instructorId: string, expectsAccess: boolean) =>
   useQuery({
     ...liveQuery(documentSubscription(resumesCollection.doc({ userId: instructorId }))),
 
-    refetchInterval: ({ state }) => state.data === null && 3000,
+    refetchInterval: ({ state }) => expectsAccess && state.data === null && 3000,
   }).data;
 
 export function useTalentSearch(origin: Origin) {

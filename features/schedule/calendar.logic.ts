@@ -1,8 +1,8 @@
 import { classesIn, type ClassTime } from '@/engine/classes';
 import type { Role } from '@/features/account/account.logic';
-import type { Booking } from '@/features/hiring/booking.logic';
-import { text } from '@/localization';
-import { type DateRange, DAY, dayNumber, MINUTE, minuteOfDay } from '@/utils/dates';
+import type { Booking } from '@/features/hiring/booking.collection';
+import { otherSideOf } from '@/features/hiring/booking.logic';
+import { DAY, dayNumber, MINUTE, minuteOfDay, type DateRange } from '@/utils/dates';
 import { clockIn } from '@/utils/time-zones';
 
 /** In the order in which they are listed. */
@@ -26,6 +26,9 @@ export type Entry = {
   detail: string;
   jobId: string | null;
 };
+
+/** What decides where a tap on an entry leads. */
+export type EntryLink = Pick<Entry, 'kind' | 'time'> & { jobId: string };
 
 export type CalendarDay = {
   date: string;
@@ -76,7 +79,11 @@ export function stretchesOf({ date, zone, entries }: CalendarDay) {
     const from = Math.min(Math.max(minute, 0), DAY_MINUTES - 30);
     return { kind: entry.kind, from, to: Math.min(from + entry.time.minutes, DAY_MINUTES), entries: [entry] };
   });
-  const blocks = joinNear(single, (one) => `${one.kind} ${one.entries[0]?.jobId}`, BACK_TO_BACK_MINUTES + 1);
+  const blocks = joinNear(
+    single,
+    (one) => `${one.kind} ${one.entries[0]?.jobId} ${one.entries[0]?.detail}`,
+    BACK_TO_BACK_MINUTES + 1,
+  );
   return joinNear(blocks, ({ kind }) => kind, 0);
 }
 
@@ -102,15 +109,17 @@ export function rowsOfDay({ entries }: CalendarDay) {
   return [...rows.values()].sort((a, b) => Number(a.kind === 'opening') - Number(b.kind === 'opening'));
 }
 
-/** `otherSide` is the name that goes beside each class. */
-export const bookedEntries = (bookings: Booking[], range: DateRange, otherSide: `${Role}Name`) =>
-  bookings.flatMap(({ classes, zone, jobId, jobTitle: title, [otherSide]: name }) =>
-    classesIn(classes, zone, range).map((time): Entry => ({
+/** Each with the name of the side that is not reading. */
+export const bookedEntries = (bookings: Booking[], range: DateRange, reader: Role) =>
+  bookings.flatMap((booking) => {
+    const { classes, zone, jobId, jobTitle: title } = booking;
+    const detail = otherSideOf(booking, reader).name;
+    return classesIn(classes, zone, range).map((time): Entry => ({
       kind: 'booked',
       time,
       zone,
       jobId,
       title,
-      detail: name || text.common.deletedUser,
-    })),
-  );
+      detail,
+    }));
+  });

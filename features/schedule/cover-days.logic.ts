@@ -1,6 +1,6 @@
-import { classesIn, spanOf } from '@/engine/classes';
-import { openClasses, openClassSet } from '@/engine/openings';
-import type { Booking } from '@/features/hiring/booking.logic';
+import { classesIn, firstClassOf } from '@/engine/classes';
+import type { Booking } from '@/features/hiring/booking.collection';
+import { uncoveredClasses } from '@/features/jobs/job-state.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { datesIn, type DateRange } from '@/utils/dates';
 import { byStart } from '@/utils/intervals';
@@ -10,9 +10,9 @@ import { bookedEntries, entriesByDate, type CalendarDay, type Entry } from './ca
 /** A studio's classes: who teaches each, and which are still open. */
 export function coverDays(jobs: Job[], bookings: Booking[], range: DateRange, now: number): CalendarDay[] {
   const byDate = entriesByDate([
-    ...bookedEntries(bookings, range, 'instructorName'),
+    ...bookedEntries(bookings, range, 'studio'),
     ...jobs.flatMap((job) =>
-      openClasses(job, now, range).map((time): Entry => ({
+      classesIn(uncoveredClasses(job, now), job.zone, range).map((time): Entry => ({
         kind: 'uncovered',
         time,
         zone: job.zone,
@@ -35,9 +35,8 @@ export function coverDays(jobs: Job[], bookings: Booking[], range: DateRange, no
 export const nextUncovered = (jobs: Job[], now: number) =>
   jobs
     .flatMap((job) => {
-      const open = openClassSet(job, now);
-      const { from } = spanOf(open);
-      const [next] = classesIn(open, job.zone, { from, to: from }).sort(byStart);
+      const open = uncoveredClasses(job, now);
+      const next = firstClassOf(open, job.zone);
       return next ? [{ job, next, open }] : [];
     })
     .sort((a, b) => byStart(a.next, b.next));

@@ -1,11 +1,12 @@
 import { hasClass, type ClassTime } from '@/engine/classes';
 import type { Fit } from '@/engine/fit';
-import { standingOffer } from '@/engine/offers';
 import { openClasses } from '@/engine/openings';
 import type { Schedule, ScheduleAvailability } from '@/engine/schedule';
 import { datesOf } from '@/engine/timetable';
 import type { Application, Invitation } from '@/features/hiring/application.collection';
-import type { Booking } from '@/features/hiring/booking.logic';
+import type { Booking } from '@/features/hiring/booking.collection';
+import { isInvolved } from '@/features/hiring/standing.logic';
+import type { Offer } from '@/features/hiring/use-standing';
 import { calendarJobsQuery } from '@/features/jobs/job-queries.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { text } from '@/localization';
@@ -20,6 +21,7 @@ type Sources = {
   bookings: Booking[];
   jobs: Job[];
   applications: Application[];
+  offers: Offer[];
   invitations: Invitation[];
 };
 
@@ -33,17 +35,17 @@ export function openingsQueries({ home, trips, radiusKm }: ScheduleAvailability,
 }
 
 export function scheduleDays(
-  { schedule, fit, bookings, jobs, applications, invitations }: Sources,
+  { schedule, fit, bookings, jobs, applications, offers, invitations }: Sources,
   range: DateRange,
   now: number,
 ): CalendarDay[] {
-  const applicationTo = new Map(applications.map((application) => [application.jobId, application]));
+  const ruledOut = new Set(applications.filter((one) => !isInvolved(one)).map(({ jobId }) => jobId));
+  const offerTo = new Map(offers.map(({ job, classes }) => [job.id, classes]));
   const invited = new Set(invitations.map(({ jobId }) => jobId));
 
   function entriesOf(job: Job) {
-    const application = applicationTo.get(job.id);
-    if (application?.stage === 'withdrawn' || application?.stage === 'declined') return [];
-    const offer = application ? standingOffer(application, job, now) : [];
+    if (ruledOut.has(job.id)) return [];
+    const offer = offerTo.get(job.id) ?? [];
     const judge = fit(job);
     const kindOf = (time: ClassTime) => {
       if (hasClass(offer, time)) return 'offered';
@@ -60,14 +62,14 @@ export function scheduleDays(
 
   const dates = datesIn(range);
   const byDate = entriesByDate([
-    ...bookedEntries(bookings, range, 'studioName'),
+    ...bookedEntries(bookings, range, 'instructor'),
     ...dates
       .flatMap((date) => schedule.on(date).busy)
       .filter(({ studioId }) => studioId === null)
       .map((time): Entry => ({
         kind: 'outside',
         time,
-        zone: schedule.availability.home.zone,
+        zone: time.zone,
         jobId: null,
         title: time.label || text.calendar.kinds.outside,
         detail: '',

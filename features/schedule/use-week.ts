@@ -4,7 +4,7 @@ import { createFit, type Fit } from '@/engine/fit';
 import { createSchedule, type Schedule } from '@/engine/schedule';
 import type { Availability } from '@/features/availability/availability.collection';
 import { useAvailability } from '@/features/availability/use-availability';
-import type { Booking } from '@/features/hiring/booking.logic';
+import type { Booking } from '@/features/hiring/booking.collection';
 import { useBookings } from '@/features/hiring/use-bookings';
 import { allLoaded, mapLoaded, type Loadable } from '@/hooks/loadable.logic';
 

@@ -9,7 +9,7 @@ import { invite } from './hiring/invite';
 import { moveStage } from './hiring/move-stage';
 import { releaseClasses } from './hiring/release';
 import { whoIsFree } from './hiring/who-is-free';
-import { closeJob } from './jobs/closing';
+import { closeJob, dismissReleased } from './jobs/closing';
 import { editJob } from './jobs/edit-job';
 import { deleteDraft, saveJob } from './jobs/save-job';
 import { forgetDevice, registerDevice } from './notifications/devices';
@@ -32,6 +32,7 @@ export const createApi = (storeNamed: Stores) =>
       saveJob,
       editJob,
       closeJob,
+      dismissReleased,
       deleteDraft,
       moveStage,
       hire,

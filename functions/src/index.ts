@@ -14,10 +14,10 @@ import { blocksCollection } from '@/features/safety/safety.collection';
 import { eraseAccount } from './account/erase';
 import { refreshNameCopies } from './account/name-copies';
 import { createApi } from './api';
-import { alertFreed, alertPublished } from './hiring/alerts';
+import { alertFreed } from './hiring/alerts';
 import { followApplication } from './hiring/application-changed';
-import { retireJob, sweepJobs } from './jobs/closing';
-import { copyTitleToBookings, trimOffers } from './jobs/job-edited';
+import { sweepJobs } from './jobs/closing';
+import { followJob } from './jobs/follow-job';
 import { announceMessage } from './messaging/message-sent';
 import { recountUnread } from './messaging/unread';
 import { pushNotice } from './notifications/push';
@@ -32,15 +32,7 @@ export const api = createApi(storeNamed);
 
 export const jobWritten = onDocumentWritten(
   { ...everyDocumentOf(jobsCollection), memory: '512MiB' },
-  async ({ data, params }) => {
-    if (data?.before.get('status') === 'open') {
-      if (changed(data, 'title')) await copyTitleToBookings(params.id);
-      if (changed(data, 'timetable', 'startDate', 'endDate', 'movedAt')) await trimOffers(params.id);
-    }
-    if (!changed(data, 'status')) return;
-    if (data?.after.get('status') === 'open') await alertPublished(params.id);
-    if (data?.after.get('status') === 'closed') await retireJob(params.id);
-  },
+  ({ data, params, id }) => followJob(params.id, data ?? {}, id),
 );
 
 export const applicationWritten = onDocumentWritten(everyDocumentOf(applicationsCollection), ({ data }) =>

@@ -28,6 +28,13 @@ export const failures = {
   tooManyDrafts: 'A studio can have 100 drafts. Publish or delete some first.',
   tooManyPublished: 'A studio can publish 100 jobs a day. Save this as a draft, and publish it tomorrow.',
   jobClosed: 'This job is closed.',
+  jobFilled: 'Every class of this job now has an instructor, so it takes no applications.',
+  jobEnded: 'This job’s last class has started, so it takes no applications.',
+  jobGone: 'This job is no longer available.',
+  jobChanged: 'This job has just changed, so nothing was sent. Check it first.',
+  nothingLeftToPost:
+    'All of these classes are booked or still open in another posting of this job. Choose other dates or times.',
+  declined: 'The studio has declined this application, so its offer cannot be changed.',
   releaseFirst: 'That would move or remove a booked class. Release it under Hired first.',
   alreadyApplied: 'You already applied',
   alreadyHired: 'You have just been hired, so release classes instead.',

@@ -16,23 +16,28 @@ export const applications = {
   publishFirst: 'Publish your résumé to apply',
   note: 'Cover note',
   noteHint: 'Optional. Your published résumé is attached.',
-  nothingTicked:
-    'No class is selected. You can still apply, but a studio can only book classes that you offer.',
+  nothingTicked: 'No class is selected. A studio can only book classes that you offer.',
   send: 'Send application',
   sent: 'Application sent',
   offline: 'Applying needs a connection.',
-  changeOffer: 'Change my offer',
+  yours: 'Your application',
+  yourNote: (note: string) => `Your note: ${note}`,
+  yourOffer: 'Your offer',
+  replacesOffer:
+    'This replaces your earlier offer, with any classes in it that went to someone else. Booked classes stay booked.',
+  changedMeanwhile: 'This job has just changed.',
+  noLongerOpen: 'No longer open',
+  acceptChanges: 'Continue with the changed job',
   saveOffer: 'Confirm offer',
   offerSaved: 'Offer updated',
-  offering: (amount: string) => `You offer ${amount}`,
-  lapsed: 'Your offer has lapsed. Confirm it again on the job if you can still teach these classes.',
+
   withdraw: 'Withdraw',
   withdrawQuestion: {
     title: 'Withdraw this application?',
     body: 'You cannot apply to this job again.',
     confirm: 'Withdraw',
   },
-  invited: 'Invited to apply',
+
   invitedBy: (studio: string) => `${studio} invited you to apply.`,
   jobGone: 'This job is no longer available',
   none: {
@@ -43,20 +48,25 @@ export const applications = {
 };
 
 export const bookings = {
-  bookedFor: (amount: string) => `Booked for ${amount}`,
+  class: 'Class',
+  wholeBooking: 'See the whole booking',
+  giveUp: { instructor: 'I can’t teach this', studio: 'Release' },
+  notBooked: { instructor: 'You are not booked for this class', studio: 'Nobody is booked' },
   release: 'Release classes',
-  releaseHint: 'Select the classes to give up. They open again, and the other side is told.',
+  releaseHint: (name: string) => `The selected classes will have no instructor, and ${name} is told.`,
   releaseAmount: (amount: string) => `Release ${amount}`,
   released: (amount: string) => `Released ${amount}`,
-  awayQuestion: (amount: string, bookings: string[]) => ({
-    title: `You are booked for ${amount} then`,
-    body: [
-      ...bookings,
-      'Releasing tells the studio, so that it can find cover. Otherwise you are still expected.',
-    ].join('\n\n'),
-    confirm: 'Release',
-    cancel: 'Stay booked',
-  }),
+  stillBooked: (amount: string) => `You are still booked for ${amount} that you are not free for.`,
+  settle: 'Settle',
+  conflictTitle: 'Still booked',
+  conflictHint: 'Releasing tells the studio, so that it can find cover. Until then you are expected.',
+  conflictOffline: 'This needs a connection. It stays here until you have settled it.',
+  conflicts: {
+    off: 'In your time off',
+    far: 'Too far from where you will be',
+    clash: 'While you teach elsewhere',
+  },
+  stayBooked: 'Stay booked',
 };
 
 export const hiring = {
@@ -64,7 +74,7 @@ export const hiring = {
   applicant: 'Applicant',
   noApplicants: 'No applicants yet',
 
-  noResume: 'This résumé cannot be shown yet',
+  noResume: 'This résumé is hidden.',
   nobodyIn: (stage: string) => `Nobody in ${stage}`,
   noNewBody: 'New applicants appear here. Who is free finds instructors to invite.',
   swipeHint: 'Swipe an applicant right to move them on, or left to decline.',
@@ -81,20 +91,15 @@ export const hiring = {
     body: 'Any future classes booked for this job open again.',
     confirm: 'Move',
   }),
-  offers: (amount: string) => `Offers ${amount}`,
-  offersNothing: 'Offers no particular classes',
-  lapsed: 'Offer lapsed, until confirmed again',
-  unchecked: 'Not checked yet',
-  allPossible: 'All still possible',
-  somePossible: (amount: string) => `${amount} still possible`,
+  allApplicants: 'All applicants',
+  message: (name: string) => `Message ${name}`,
   hire: (name: string) => `Hire ${name}`,
   book: (amount: string) => `Book ${amount}`,
   bookMore: 'Book more classes',
   hireWithoutClasses: 'Hire without booking classes',
   hired: (name: string) => `${name} is hired`,
   booked: (name: string) => `${name} is booked`,
-  nothingToBook:
-    'None of the offered classes can be booked now. You can still hire, and book classes when the offer changes.',
+  nothingMore: 'No more classes can be booked now.',
   noTimetable: 'This job has times to be agreed, so hiring books no classes.',
   whoIsFree: 'Who is free',
   freeFor: (free: number, total: number) => `Free for ${free} of ${total}`,
@@ -110,8 +115,13 @@ export const hiring = {
   noJobToInviteTo: { title: 'No open jobs', body: 'Post one from My Jobs, then invite instructors to it.' },
   coverCalendar: 'Cover calendar',
   stillOpen: 'Still open, soonest first',
-  nothingOpen: 'No class of an open job needs an instructor.',
+  nothingOpen: 'No class needs an instructor.',
   releasedWhileClosed: (amount: string) =>
-    `Released and without an instructor: ${amount}. This job is closed, so nobody sees them.`,
-  postCover: 'Post a temporary job for them',
+    `Released and without an instructor: ${amount}. This job is closed, so nobody can apply.`,
+  postCover: 'Post a temporary job',
+  dismissQuestion: {
+    title: 'Stop looking for cover?',
+    body: 'These classes leave your cover calendar.',
+    confirm: 'No cover needed',
+  },
 };

@@ -1,4 +1,4 @@
-import { common } from './common';
+import { counted } from './common';
 
 export const messages = {
   message: 'Message',
@@ -8,6 +8,8 @@ export const messages = {
   sending: 'Sending…',
   waiting: 'Waiting for connection',
   unsent: 'Not sent yet',
+  refused: 'Not sent',
+  newBelow: (count: number) => counted(count, 'new message'),
   refusals: {
     closed: 'Not sent. This person cannot be messaged.',
     unanswered: 'Not sent. You can send 20 messages before they first answer.',
@@ -32,30 +34,46 @@ export const messages = {
   },
 };
 
-/** A count of null means weekly classes with no end. */
-const amount = (count: number | null) => (count === null ? 'weekly classes' : common.classes(count));
+/** The classes in words, or null if a notice is about none. */
+type When = string | null;
 
 export const notices = {
   title: 'Notifications',
-  bell: (count: number) => (count > 0 ? `Notifications, ${count} new` : 'Notifications'),
+  bell: (count: string) => `Notifications, ${count} new`,
   unread: 'Unread',
   none: 'Nothing yet',
   noneBody: {
     instructor: 'News of your applications, and of jobs that fit, appears here.',
     studio: 'News of applicants and released classes appears here.',
   },
-  stage(stage: string, hired: boolean, count: number | null) {
-    if (hired) return count === 0 ? 'You are hired.' : `You are hired, and booked for ${amount(count)}.`;
-    return `Your application moved to ${stage}.${count === 0 ? '' : ` You are no longer booked for ${amount(count)}.`}`;
+  /** By the reader's role, for a notice that was stored without a name. */
+  someone: { instructor: 'The studio', studio: 'An instructor' },
+  needsCover: (jobTitle: string) => `⚠️ Needs cover: ${jobTitle}`,
+  moved: (who: string, stage: string) => `${who} moved your application to ${stage}.`,
+  declined: (who: string) => `${who} declined your application.`,
+  hired: (who: string, when: When) =>
+    when ? `${who} hired you for ${when}.` : `${who} hired you. No classes are booked.`,
+  noLongerBooked: (when: string) => `You are no longer booked for ${when}.`,
+  confirmOffer: 'Confirm your offer, so that you can be booked.',
+  booked: (who: string, when: When) => `${who} also booked you for ${when}.`,
+  released: {
+    instructor: (who: string, when: When) => `${who} cancelled your booking for ${when}.`,
+    studio: (who: string, when: When) => `${who} can’t teach ${when}.`,
   },
-  booked: (count: number | null) => `You are also booked for ${amount(count)}.`,
-  released: (count: number | null) => `Released, and no longer booked: ${amount(count)}.`,
-  timetable: (count: number | null) => `The job changed, which dropped ${amount(count)} from your offer.`,
-  invited: () => 'You are invited to apply.',
-  opening: () => 'This job has open classes that fit your schedule.',
-  applied: () => 'You have a new applicant.',
-  offerChanged: () => 'An applicant changed their offer.',
-  withdrawn: () => 'An applicant withdrew.',
+  jobChanged: (who: string) => `${who} changed this job.`,
+  dropped: (when: string) => `Your offer no longer has ${when}.`,
+  jobFilled: (who: string, when: When) =>
+    `${who} filled this job.${when ? ` Someone else teaches ${when}.` : ''}`,
+  jobEnded: (who: string) => `This job at ${who} has no open class left.`,
+  jobClosed: (who: string, when: When) =>
+    `This job at ${who} has closed.${when ? ` You can no longer be booked for ${when}.` : ''}`,
+  invited: (who: string, when: When) => `${who} invited you to apply${when ? ` for ${when}` : ''}.`,
+  opening: (who: string, when: When) =>
+    `${who} has openings that fit your schedule.${when ? ` You are free for ${when}.` : ''}`,
+  applied: (who: string, when: When) => `${who} applied${when ? ` for ${when}` : ''}.`,
+  offerChanged: (who: string, when: When) =>
+    when ? `${who} now offers ${when}.` : `${who} changed their offer.`,
+  withdrawn: (who: string, when: When) => `${who} withdrew${when ? `, and no longer offers ${when}` : ''}.`,
   other: () => 'There is news of this job. Update the app to read it.',
   channel: 'Messages and updates',
   switches: {

@@ -1,8 +1,10 @@
 import { common, counted } from './common';
 
 export const schedule = {
-  load: (booked: string, planned: string | null, cap: string | null) =>
-    `${booked} booked${planned ? ` and ${planned} planned` : ''}${cap ? ` of your ${cap} cap` : ''}`,
+  load({ booked, offered, planned, cap }: Record<'booked' | 'offered' | 'planned' | 'cap', string | null>) {
+    const parts = [`${booked} booked`, offered && `${offered} offered`, planned && `${planned} planned`];
+    return parts.filter(Boolean).join(' + ') + (cap ? ` of your ${cap} cap` : '');
+  },
   changeHours: 'Change this day’s hours',
   looking: 'Looking for openings…',
   openingsFailed: 'Openings could not be loaded, so only your own classes are shown.',
@@ -44,12 +46,14 @@ export const fit = {
     hours: (count: number) => `${count} outside your hours`,
   },
   short: {
-    off: 'time off',
-    far: 'too far',
-    clash: 'already teaching',
-    travel: 'no time to travel',
-    hours: 'outside your hours',
+    off: 'Time off',
+    far: 'Too far',
+    clash: 'Already teaching',
+    travel: 'No time to travel',
+    hours: 'Outside your hours',
   },
+  slotFits: 'Fits',
+  alsoOffered: (studio: string) => `Also offered to ${studio}`,
 };
 
 export const availability = {
@@ -74,6 +78,7 @@ export const availability = {
   overridesHint: 'Tap a day in your Schedule to change its hours.',
   commitments: 'Classes elsewhere',
   commitmentsHint: 'What you teach outside this app, so that nothing is booked over it.',
+  pauseHint: 'Weekly ones pause during time off and trips, unless you date them inside one.',
   addCommitment: 'Add classes',
   commitmentLabel: 'Studio or client',
   timeOff: 'Time off',
@@ -115,8 +120,10 @@ export const plan = {
     dropped: 'You have dropped everything that fits.',
   },
   applyToAll: 'Apply to all',
-  offerHint:
-    'Each studio is offered these weekly classes until its job ends, except on dates that do not fit.',
+  thenCarriesOn: (amount: string, lastDate: string | null) =>
+    `${amount} in the plan, then ${lastDate ? `on until ${lastDate}` : 'on with no end'}`,
+  carryOn: (lastDate: string) => `Carry on after ${lastDate}`,
+  backToPlan: 'Back to the plan',
   send: (count: number) => `Send ${counted(count, 'application')}`,
   retry: (count: number) => `Retry ${counted(count, 'application')}`,
   unsent: (count: number) => `${counted(count, 'application')} could not be sent. Any others went through.`,

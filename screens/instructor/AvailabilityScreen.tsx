@@ -8,16 +8,16 @@ import { Limits } from '@/features/availability/components/Limits';
 import { QuickStart } from '@/features/availability/components/QuickStart';
 import { WeeklyHours } from '@/features/availability/components/WeeklyHours';
 import { useAvailability } from '@/features/availability/use-availability';
-import { useChangeOverBookings } from '@/features/schedule/use-change-over-bookings';
+import { BookingConflicts } from '@/features/hiring/components/BookingConflicts';
 import { allLoaded } from '@/hooks/loadable.logic';
 import { text } from '@/localization';
 
 export function AvailabilityScreen() {
-  const change = useChangeOverBookings();
   const waiting = useUnsentAvailability().edit !== null;
   return (
     <Screen
       title={text.availability.title}
+      banner={<BookingConflicts />}
       actions={waiting && <Tag icon="cloud-upload-outline" label={text.availability.waiting} />}
     >
       <Loaded from={allLoaded(useAvailability())}>
@@ -27,10 +27,7 @@ export function AvailabilityScreen() {
             {availability && (
               <>
                 <WeeklyHours availability={availability} />
-                <DatedEntries
-                  availability={availability}
-                  onChange={(changes) => change(availability, changes)}
-                />
+                <DatedEntries availability={availability} />
                 <Limits availability={availability} />
               </>
             )}

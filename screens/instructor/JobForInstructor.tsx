@@ -1,16 +1,19 @@
 import { useState } from 'react';
 
 import { ActionBar } from '@/components/patterns/ActionBar';
-import { Callout } from '@/components/patterns/Callout';
+import { Fact } from '@/components/patterns/Fact';
 import { Section } from '@/components/patterns/Section';
 import { Button } from '@/components/primitives/Button';
 import { NO_CONFLICTS } from '@/engine/offers';
-import { openClassSet } from '@/engine/openings';
+import { useAccount } from '@/features/account/use-account';
 import { ApplicationStatus } from '@/features/hiring/components/ApplicationStatus';
+import { InvitationStatus } from '@/features/hiring/components/InvitationStatus';
 import { OfferSheet } from '@/features/hiring/components/OfferSheet';
+import { isPending, standingOf } from '@/features/hiring/standing.logic';
 import { useAcceptedConflicts, useInvitations, useMyApplication } from '@/features/hiring/use-applications';
+import { useBooking } from '@/features/hiring/use-bookings';
+import { takesApplications } from '@/features/jobs/job-state.logic';
 import type { Job } from '@/features/jobs/job.collection';
-import { isOpen } from '@/features/jobs/job.logic';
 import { askForPush } from '@/features/notifications/use-push';
 import { useMyResume } from '@/features/profiles/use-resumes';
 import { FitSummary } from '@/features/schedule/components/FitSummary';
@@ -25,22 +28,22 @@ import { JobDescription } from '../shared/JobDescription';
 
 export function JobForInstructor({ job }: { job: Job }) {
   const navigation = useRoutes();
+  const { userId } = useAccount();
   const now = useNow();
   const online = useOnline();
   const week = useWeek();
   const applied = useMyApplication(job.id);
   const application = applied.data ?? null;
-  const known = allLoaded(useMyResume(), week, useAcceptedConflicts(application), applied);
+  const booking = useBooking({ jobId: job.id, instructorId: userId }).data;
+  const resume = useMyResume();
+  const accepted = useAcceptedConflicts(application ? [application] : []);
+  const known = allLoaded<unknown[]>(resume, week, applied, ...accepted);
   const invited = useInvitations().data?.some(({ jobId }) => jobId === job.id);
   const [offering, setOffering] = useState(false);
-  // Kept apart from `known`, which loads afresh when her application appears.
-  const [resume, , acceptedConflicts] = known.data ?? [];
   const words = text.applications;
-  const amendable =
-    application &&
-    application.stage !== 'withdrawn' &&
-    job.studioName !== '' &&
-    openClassSet(job, now).length > 0;
+
+  const next =
+    application && standingOf({ application, job, booking, bookable: undefined }, now).next.instructor;
 
   function sent() {
     setOffering(false);
@@ -50,12 +53,12 @@ export function JobForInstructor({ job }: { job: Job }) {
   function mainAction() {
     if (known.status === 'failed' && online)
       return <Button label={text.common.retry} onPress={known.retry} grow />;
-    if (known.data && resume?.status !== 'published')
+    if (known.data && resume.data?.status !== 'published')
       return <Button label={words.publishFirst} onPress={() => navigation.navigate('ResumeEditor')} grow />;
     return (
       <Button
-        look={application ? 'tinted' : 'filled'}
-        label={application ? words.changeOffer : words.apply}
+        look={next === 'changeOffer' ? 'tinted' : 'filled'}
+        label={next ? text.standing.instructor.actions[next] : words.apply}
         onPress={() => setOffering(true)}
         disabled={!online || !known.data}
         grow
@@ -66,15 +69,18 @@ export function JobForInstructor({ job }: { job: Job }) {
   return (
     <>
       <JobDescription job={job}>
-        {invited && <Callout icon="mail-outline" message={words.invitedBy(job.studioName)} />}
-        <FitSummary job={job} week={week.data} />
-        {application && (
-          <Section title={text.failures.alreadyApplied}>
-            <ApplicationStatus application={application} job={job} />
+        {invited && <InvitationStatus job={job} />}
+        {application ? (
+          <Section title={isPending(application) ? text.failures.alreadyApplied : words.yours}>
+            <ApplicationStatus application={application} job={job} schedule={week.data?.schedule}>
+              <Fact icon="document-text-outline">{application.note && words.yourNote(application.note)}</Fact>
+            </ApplicationStatus>
           </Section>
+        ) : (
+          applied.status !== 'loading' && <FitSummary job={job} week={week.data} />
         )}
       </JobDescription>
-      {(application ? amendable : isOpen(job, now)) && (
+      {(application ? next : takesApplications(job, now)) && (
         <ActionBar offlineNote={words.offline}>{mainAction()}</ActionBar>
       )}
       {offering && week.data && (
@@ -82,7 +88,7 @@ export function JobForInstructor({ job }: { job: Job }) {
           job={job}
           schedule={week.data.schedule}
           application={application}
-          acceptedConflicts={acceptedConflicts ?? NO_CONFLICTS}
+          acceptedConflicts={accepted[0]?.data ?? NO_CONFLICTS}
           onSent={sent}
           onClose={() => setOffering(false)}
         />

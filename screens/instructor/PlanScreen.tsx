@@ -14,7 +14,7 @@ import { useToday } from '@/hooks/use-clock';
 import { text } from '@/localization';
 import { weeksFrom } from '@/utils/dates';
 
-import type { ScreenProps } from '../routes';
+import { ifStillHere, openClass, type ScreenProps } from '../routes';
 
 const LENGTHS = [4, COUNTED_WEEKS, 12];
 
@@ -24,10 +24,10 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>) {
   const week = useWeek();
   const sources = allLoaded(week, useOpenings(week.data?.availability, range), useMyResume());
 
-  function sent() {
+  const sent = ifStillHere(navigation, () => {
     navigation.popTo('Home', { screen: 'Applications' });
     askForPush();
-  }
+  });
 
   return (
     <Screen
@@ -43,6 +43,7 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>) {
               resume={resume}
               range={range}
               onOpenJob={(jobId) => navigation.navigate('JobDetail', { jobId })}
+              onOpenClass={(jobId, time) => openClass(navigation, jobId, time)}
               onEditAvailability={() => navigation.navigate('Availability')}
               onEditResume={() => navigation.navigate('ResumeEditor')}
               onSent={sent}

@@ -6,13 +6,13 @@ import { useMyResume } from '@/features/profiles/use-resumes';
 import { allLoaded } from '@/hooks/loadable.logic';
 import { text } from '@/localization';
 
-import type { ScreenProps } from '../routes';
+import { ifStillHere, type ScreenProps } from '../routes';
 
 export function ResumeEditorScreen({ navigation }: ScreenProps<'ResumeEditor'>) {
-  function published() {
+  const published = ifStillHere(navigation, () => {
     navigation.goBack();
     askForPush();
-  }
+  });
   return (
     <Screen title={text.resumes.yours}>
       <Loaded from={allLoaded(useMyResume())}>

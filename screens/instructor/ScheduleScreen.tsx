@@ -8,7 +8,7 @@ import { useWeek } from '@/features/schedule/use-week';
 import { allLoaded } from '@/hooks/loadable.logic';
 import { text } from '@/localization';
 
-import { useRoutes } from '../routes';
+import { openClass, useRoutes } from '../routes';
 import { TabScreen } from '../shared/TabScreen';
 
 export function ScheduleScreen() {
@@ -23,6 +23,7 @@ export function ScheduleScreen() {
             {own && (
               <MySchedule
                 availability={own.availability}
+                onOpenClass={(jobId, time) => openClass(navigation, jobId, time)}
                 onOpenJob={(jobId) => navigation.navigate('JobDetail', { jobId })}
               />
             )}

@@ -9,26 +9,24 @@ import { Avatar } from '@/components/primitives/Avatar';
 import { Card } from '@/components/primitives/Card';
 import { SPACE } from '@/constants/tokens';
 import { datesOf } from '@/engine/timetable';
+import { ClassSummary } from '@/features/jobs/components/ClassSummary';
 import { JobFacts } from '@/features/jobs/components/JobFacts';
 import { JobTags } from '@/features/jobs/components/JobTags';
 import type { Job } from '@/features/jobs/job.collection';
-import { placeLabel } from '@/features/places/place.logic';
 import { apparatusLabel } from '@/features/profiles/apparatus.logic';
 import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
 import { inRange } from '@/utils/dates';
 
 import { useRoutes } from '../routes';
-import { useMyOrigin } from './use-my-origin';
+import { useJobPlace } from './use-my-origin';
 
 const LONG_TITLE = 40;
 
 export function JobDescription({ job, children }: PropsWithChildren<{ job: Job }>) {
   const navigation = useRoutes();
   const formats = useFormats();
-  const origin = useMyOrigin();
-  // A deleted studio's position is erased, so no distance can be told.
-  const where = job.studioName ? origin.describe(job) : placeLabel(job);
+  const where = useJobPlace(job);
   const skipped = job.timetable?.skip.filter((date) => inRange(date, datesOf(job))) ?? [];
   return (
     <FormScroll>
@@ -50,7 +48,10 @@ export function JobDescription({ job, children }: PropsWithChildren<{ job: Job }
         <Fact icon="calendar-clear-outline">
           {skipped.length > 0 && text.timetable.except(skipped.map(formats.day).join(', '))}
         </Fact>
-      </Card>
+        {job.leftOut.length > 0 && (
+          <ClassSummary title={text.jobs.notIncluded} classes={job.leftOut} zone={job.zone} />
+        )}
+      </Card>{' '}
       {job.description ? (
         <Section title={text.jobs.description}>
           <AppText selectable>{job.description}</AppText>

@@ -8,7 +8,7 @@ import { mapLoaded } from '@/hooks/loadable.logic';
 import { text } from '@/localization';
 
 import { JobForInstructor } from '../instructor/JobForInstructor';
-import type { ScreenProps } from '../routes';
+import { ifStillHere, type ScreenProps } from '../routes';
 import { JobDescription } from './JobDescription';
 
 export function JobDetailScreen({ route, navigation }: ScreenProps<'JobDetail'>) {
@@ -22,7 +22,7 @@ export function JobDetailScreen({ route, navigation }: ScreenProps<'JobDetail'>)
       otherId={job.data.studioId}
       name={job.data.studioName}
       jobId={job.data.id}
-      onBlocked={navigation.popToTop}
+      onBlocked={ifStillHere(navigation, navigation.popToTop)}
     />
   ) : null;
   return (

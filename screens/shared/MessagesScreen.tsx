@@ -51,7 +51,10 @@ export function MessagesScreen() {
         list={showsBlocked ? blockedThreads : threads}
         empty={<EmptyState icon="chatbubbles-outline" {...whenEmpty} />}
         renderItem={(thread) => (
-          <ThreadRow thread={thread} onOpen={(otherId) => navigation.navigate('Thread', { otherId })} />
+          <ThreadRow
+            thread={thread}
+            onOpen={(otherId, name) => navigation.navigate('Thread', { otherId, name })}
+          />
         )}
       />
     </TabScreen>

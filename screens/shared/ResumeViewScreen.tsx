@@ -14,7 +14,7 @@ import { SafetyMenu } from '@/features/safety/components/SafetyMenu';
 import { useHiddenUsers } from '@/features/safety/use-blocks';
 import { text } from '@/localization';
 
-import { type ScreenProps, useRoutes } from '../routes';
+import { ifStillHere, useRoutes, type ScreenProps } from '../routes';
 
 function StudioActions({ instructorId }: { instructorId: string }) {
   const navigation = useRoutes();
@@ -53,7 +53,11 @@ export function ResumeViewScreen({ route, navigation }: ScreenProps<'ResumeView'
       title={text.resumes.resume}
       actions={
         resume.data && (
-          <SafetyMenu otherId={instructorId} name={resume.data.displayName} onBlocked={navigation.popToTop} />
+          <SafetyMenu
+            otherId={instructorId}
+            name={resume.data.displayName}
+            onBlocked={ifStillHere(navigation, navigation.popToTop)}
+          />
         )
       }
     >

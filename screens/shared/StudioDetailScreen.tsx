@@ -29,7 +29,7 @@ import { useAction } from '@/hooks/use-action';
 import { useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
-import type { ScreenProps } from '../routes';
+import { ifStillHere, type ScreenProps } from '../routes';
 import { useMyOrigin } from './use-my-origin';
 
 function About({ studio }: { studio: Studio }) {
@@ -65,9 +65,7 @@ export function StudioDetailScreen({ route, navigation }: ScreenProps<'StudioDet
   const now = useNow();
   const week = useWeek().data;
   const studio = useStudio(useHiddenUsers().data?.includes(studioId) ? null : studioId);
-  const jobs = mapList(useStudioJobs(studioId, 'open'), (all) =>
-    all.filter((job) => job.listed && isOpen(job, now)),
-  );
+  const jobs = mapList(useStudioJobs(studioId, 'open'), (all) => all.filter((job) => isOpen(job, now)));
 
   function card(job: Job) {
     const onPress = () => navigation.push('JobDetail', { jobId: job.id });
@@ -83,7 +81,11 @@ export function StudioDetailScreen({ route, navigation }: ScreenProps<'StudioDet
       title={text.account.roles.studio.title}
       actions={
         studio.data && (
-          <SafetyMenu otherId={studioId} name={studio.data.name} onBlocked={navigation.popToTop} />
+          <SafetyMenu
+            otherId={studioId}
+            name={studio.data.name}
+            onBlocked={ifStillHere(navigation, navigation.popToTop)}
+          />
         )
       }
     >

@@ -1,19 +1,18 @@
 import { useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FormScroll } from '@/components/fields/FormScroll';
 import { Callout } from '@/components/patterns/Callout';
 import { EmptyState } from '@/components/patterns/EmptyState';
-import { ListFooter } from '@/components/patterns/ItemList';
 import { Loaded } from '@/components/patterns/Loaded';
 import { Screen } from '@/components/patterns/Screen';
 import { IconButton } from '@/components/primitives/IconButton';
 import { SPACE } from '@/constants/tokens';
 import { useAccount } from '@/features/account/use-account';
 import { Composer } from '@/features/messaging/components/Composer';
-import { MessageBubble } from '@/features/messaging/components/MessageBubble';
+import { MessageList } from '@/features/messaging/components/MessageList';
 import { useConversation } from '@/features/messaging/use-threads';
 import { askForPush } from '@/features/notifications/use-push';
 import { ReportButton } from '@/features/safety/components/ReportButton';
@@ -22,23 +21,27 @@ import { SafetyMenu } from '@/features/safety/components/SafetyMenu';
 import { useHiddenUsers } from '@/features/safety/use-blocks';
 import { text } from '@/localization';
 
-import type { ScreenProps } from '../routes';
+import { ifStillHere, openProfile, type ScreenProps } from '../routes';
 
 export function ThreadScreen({ route, navigation }: ScreenProps<'Thread'>) {
-  const { otherId } = route.params;
+  const { otherId, name } = route.params;
   const { role } = useAccount();
-  const { threadId, counterpart, messages, bubbles } = useConversation(otherId);
+  const { threadId, counterpart, messages, bubbles } = useConversation(otherId, name);
   const closed = useHiddenUsers().data?.includes(otherId) || counterpart.deleted;
   const [reportedId, setReportedId] = useState<string | null>(null);
 
-  const openProfile = () =>
-    role === 'studio'
-      ? navigation.navigate('ResumeView', { instructorId: otherId })
-      : navigation.navigate('StudioDetail', { studioId: otherId });
   const actions = !closed && (
     <>
-      <IconButton icon="person-circle-outline" label={text.messages.viewProfile} onPress={openProfile} />
-      <SafetyMenu otherId={otherId} name={counterpart.name} onBlocked={navigation.popToTop} />
+      <IconButton
+        icon="person-circle-outline"
+        label={text.messages.viewProfile}
+        onPress={() => openProfile(navigation, role, otherId)}
+      />
+      <SafetyMenu
+        otherId={otherId}
+        name={counterpart.name}
+        onBlocked={ifStillHere(navigation, navigation.popToTop)}
+      />
     </>
   );
 
@@ -62,16 +65,7 @@ export function ThreadScreen({ route, navigation }: ScreenProps<'Thread'>) {
             </Loaded>
           </FormScroll>
         ) : (
-          <FlatList
-            inverted
-            tabIndex={0}
-            data={bubbles}
-            renderItem={({ item }) => <MessageBubble bubble={item} onReport={() => setReportedId(item.id)} />}
-            ListFooterComponent={<ListFooter list={messages} />}
-            onEndReached={() => messages.more === 'available' && messages.loadMore()}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ gap: SPACE.md, padding: SPACE.lg }}
-          />
+          <MessageList threadId={threadId} messages={messages} bubbles={bubbles} onReport={setReportedId} />
         )}
         {closed ? (
           <View style={{ padding: SPACE.lg }}>

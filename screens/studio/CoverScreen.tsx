@@ -2,12 +2,12 @@ import { Screen } from '@/components/patterns/Screen';
 import { CoverCalendar } from '@/features/schedule/components/CoverCalendar';
 import { text } from '@/localization';
 
-import type { ScreenProps } from '../routes';
+import { openClass, type ScreenProps } from '../routes';
 
 export function CoverScreen({ navigation }: ScreenProps<'Cover'>) {
   return (
     <Screen title={text.hiring.coverCalendar}>
-      <CoverCalendar onOpenJob={(jobId) => navigation.navigate('Applicants', { jobId })} />
+      <CoverCalendar onOpenEntry={({ jobId, time }) => openClass(navigation, jobId, time)} />
     </Screen>
   );
 }

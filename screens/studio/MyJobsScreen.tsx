@@ -6,12 +6,20 @@ import { ItemList } from '@/components/patterns/ItemList';
 import { Segments } from '@/components/patterns/Segments';
 import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
+import { Card } from '@/components/primitives/Card';
+import { Inline, Stack } from '@/components/primitives/Layout';
+import { Tag } from '@/components/primitives/Tag';
+import { intersect } from '@/engine/class-sets';
 import { useAccount } from '@/features/account/use-account';
 import { STUDIO_STAGES } from '@/features/hiring/application.collection';
 import { CoverMeter } from '@/features/jobs/components/CoverMeter';
 import { JobCard } from '@/features/jobs/components/JobCard';
+import { useHasLocalChanges, useLocalDrafts } from '@/features/jobs/job-drafts-store';
+import { uncoveredClasses } from '@/features/jobs/job-state.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { useStudioJobs } from '@/features/jobs/use-jobs';
+import { MARK_LOOKS } from '@/features/schedule/components/Marks';
+import { useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
 import { useRoutes, type TabRoutes } from '../routes';
@@ -30,10 +38,51 @@ function StageCounts({ job }: { job: Job }) {
   );
 }
 
+function OwnJobCard({ job }: { job: Job }) {
+  const navigation = useRoutes();
+  const now = useNow();
+  const hasLocalChanges = useHasLocalChanges(job.id) && job.status !== 'closed';
+  const lostAnInstructor = intersect(uncoveredClasses(job, now), job.released).length > 0;
+  const tags = (
+    <>
+      {lostAnInstructor && <Tag {...MARK_LOOKS.uncovered} label={text.calendar.kinds.uncovered} />}
+      {hasLocalChanges && <Tag icon="phone-portrait-outline" label={text.jobs.changedOnThisPhone} />}
+    </>
+  );
+  const open = () =>
+    navigation.navigate(job.status === 'draft' ? 'JobEditor' : 'Applicants', { jobId: job.id });
+
+  return (
+    <JobCard job={job} showStudio={false} tags={tags} onPress={open}>
+      <CoverMeter job={job} />
+      <StageCounts job={job} />
+    </JobCard>
+  );
+}
+
+function LocalDrafts() {
+  const navigation = useRoutes();
+  return (
+    <Stack>
+      {useLocalDrafts().map(({ key, title }) => (
+        <Card key={key} testID="job-card" onPress={() => navigation.navigate('JobEditor', { draftKey: key })}>
+          <AppText kind="heading">{title || text.jobs.job}</AppText>
+          <Inline wrap>
+            <Tag tone="warning" label={text.jobs.states.draft} />
+            <Tag icon="phone-portrait-outline" label={text.jobs.onThisPhone} />
+          </Inline>
+        </Card>
+      ))}
+    </Stack>
+  );
+}
+
 export function MyJobsScreen({ route, navigation: tabs }: BottomTabScreenProps<TabRoutes, 'MyJobs'>) {
   const navigation = useRoutes();
   const status = route.params?.status ?? 'open';
   const jobs = useStudioJobs(useAccount().userId, status);
+  const hasLocalDrafts = useLocalDrafts().length > 0 && status === 'draft';
+
   return (
     <TabScreen
       title={text.tabs.MyJobs}
@@ -48,19 +97,9 @@ export function MyJobsScreen({ route, navigation: tabs }: BottomTabScreenProps<T
     >
       <ItemList
         list={jobs}
-        empty={<EmptyState icon="briefcase-outline" {...text.jobs.noneOfStatus[status]} />}
-        renderItem={(job) => (
-          <JobCard
-            job={job}
-            showStudio={false}
-            onPress={() =>
-              navigation.navigate(job.status === 'draft' ? 'JobEditor' : 'Applicants', { jobId: job.id })
-            }
-          >
-            <CoverMeter job={job} />
-            <StageCounts job={job} />
-          </JobCard>
-        )}
+        header={hasLocalDrafts ? <LocalDrafts /> : null}
+        empty={!hasLocalDrafts && <EmptyState icon="briefcase-outline" {...text.jobs.noneOfStatus[status]} />}
+        renderItem={(job) => <OwnJobCard job={job} />}
       />
       <ActionBar>
         <Button

@@ -5,13 +5,15 @@ import { useMyStudio } from '@/features/profiles/use-studios';
 import { allLoaded } from '@/hooks/loadable.logic';
 import { text } from '@/localization';
 
-import type { ScreenProps } from '../routes';
+import { ifStillHere, type ScreenProps } from '../routes';
 
 export function StudioEditorScreen({ navigation }: ScreenProps<'StudioEditor'>) {
   return (
     <Screen title={text.studios.profile}>
       <Loaded from={allLoaded(useMyStudio())}>
-        {([studio]) => <StudioProfileForm studio={studio} onSaved={navigation.goBack} />}
+        {([studio]) => (
+          <StudioProfileForm studio={studio} onSaved={ifStillHere(navigation, navigation.goBack)} />
+        )}
       </Loaded>
     </Screen>
   );

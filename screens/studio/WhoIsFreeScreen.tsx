@@ -51,7 +51,7 @@ function FreeInstructors({ job }: { job: Job }) {
                 label={text.hiring.freeFor(instructor.free, total)}
               />
             )}
-            <InviteButton jobId={job.id} instructorId={instructor.id} />
+            <InviteButton job={job} instructorId={instructor.id} />
           </Inline>
         </Card>
       )}

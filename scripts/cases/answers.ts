@@ -1,14 +1,17 @@
 import { z } from 'zod';
 
-import { classesIn, setOfClass } from '@/engine/classes';
+import { union } from '@/engine/class-sets';
+import { classesIn, classesOnDate, setOfClass } from '@/engine/classes';
 import { createFit } from '@/engine/fit';
 import { openClasses, type Opening } from '@/engine/openings';
 import { planInSteps } from '@/engine/planner/plan';
+import { planWithOffers } from '@/engine/planner/plan-offers';
 import { createSchedule } from '@/engine/schedule';
 import { classSetOf } from '@/engine/timetable';
 import { endTimeSchema, timeSchema, weekdaySchema, zoneSchema } from '@/utils/date-schemas';
-import { weekdayOf } from '@/utils/dates';
+import { addDays, addMonths, weekdayOf } from '@/utils/dates';
 import { runAtOnce } from '@/utils/generators';
+import { dateIn } from '@/utils/time-zones';
 
 const list = <Item extends z.ZodType>(item: Item) =>
   z
@@ -69,18 +72,23 @@ export function settingOf({ now, range, instructor }: ScheduleCase) {
   return { schedule, fit: createFit(schedule), range, now };
 }
 
-export const openingsOf = ({ jobs, range }: ScheduleCase) =>
+export const openingsOf = ({ jobs }: ScheduleCase) =>
   jobs.map((job): Opening => {
-    const classes = classesIn(classSetOf(datedOf(job)), job.place.zone, range);
-    const taken = classes.filter(({ start }) => job.taken.includes(start)).flatMap(setOfClass);
+    const { zone } = job.place;
+    const taken = job.taken.flatMap((start) =>
+      classesOnDate(classSetOf(datedOf(job)), zone, dateIn(zone, start))
+        .filter((time) => time.start === start)
+        .flatMap(setOfClass),
+    );
     return { id: job.id, studioId: job.studio, ...job.place, ...datedOf(job), taken };
   });
+
+const utc = (start: number) => `${new Date(start).toISOString().slice(0, 16)}Z`;
 
 export function answerFit(input: ScheduleCase) {
   const { fit, now, range } = settingOf(input);
   const verdictsOf = (job: Opening) => {
     const judge = fit(job);
-    const utc = (start: number) => `${new Date(start).toISOString().slice(0, 16)}Z`;
     return Object.fromEntries(
       openClasses(job, now, range)
         .map((time) => [utc(time.start), judge(time)])
@@ -92,3 +100,14 @@ export function answerFit(input: ScheduleCase) {
 
 export const answerPlan = (input: ScheduleCase) =>
   runAtOnce(planInSteps(openingsOf(input), settingOf(input))).map((run) => run.id);
+
+/** What Apply to all sends if she accepts its defaults, over three years. */
+export function answerOffers(input: ScheduleCase) {
+  const { plannedOffers } = runAtOnce(planWithOffers(openingsOf(input), settingOf(input)));
+  const threeYears = { from: input.range.from, to: addDays(addMonths(input.range.from, 36), -1) };
+  const entries = plannedOffers.map(({ job, planned, later }) => {
+    const classes = classesIn(union(planned, later), job.zone, threeYears);
+    return [job.id, classes.map(({ start }) => utc(start)).sort()] as const;
+  });
+  return Object.fromEntries(entries);
+}

@@ -5,7 +5,7 @@ import { messageDeliverer } from '@/features/messaging/deliver-source';
 import { MAX_UNANSWERED_MESSAGES } from '@/features/messaging/message.collection';
 import type { Filter } from '@/services/query.logic';
 
-import { firestoreOf, may, NOW, startOver, store, WRITTEN } from './setting';
+import { EARLIER, firestoreOf, may, NOW, startOver, store, WRITTEN } from './setting';
 
 const APPLICATION = 'applications/open_maya';
 const CONFLICTS = 'availability/maya/acceptedConflicts/open';
@@ -27,6 +27,10 @@ const VIEWER = 'resumes/maya/viewers/north';
 it.each<[string, () => Promise<boolean>, object, object]>([
   ['applying twice', apply, UNAPPLIED, { [APPLICATION]: WRITTEN[APPLICATION] }],
   ['applying to a closed job', apply, UNAPPLIED, { 'jobs/open': CLOSED }],
+  ['applying to a covered job', apply, UNAPPLIED, { 'jobs/open': { listed: false } }],
+  ['applying once the last class has started', apply, UNAPPLIED, { 'jobs/open': { listedUntil: EARLIER } }],
+  ['amending a declined offer', amend, {}, { [APPLICATION]: { stage: 'declined' } }],
+  ['amending an offer to a closed job', amend, {}, { 'jobs/open': CLOSED }],
   ['applying with a draft résumé', apply, UNAPPLIED, UNPUBLISHED],
   ['applying to a studio that she blocked', apply, UNAPPLIED, SHE_BLOCKED],
   ['applying to a studio that blocked her', apply, UNAPPLIED, THEY_BLOCKED],

@@ -75,7 +75,7 @@ export const WRITTEN = {
     offeredAt: NOW,
   },
   'availability/maya': availabilityRecord(),
-  'availability/maya/acceptedConflicts/open': { off: classes, far: classes, travel: classes },
+  'availability/maya/acceptedConflicts/open': { off: classes, far: classes, clash: classes, travel: classes },
   'threads/maya_north/senders/maya': { count: 1, lastClientId: 'one' },
   'threads/maya_north/messages/one': {
     clientId: 'one',

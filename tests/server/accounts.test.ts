@@ -14,7 +14,7 @@ import { invite } from '@/functions/src/hiring/invite';
 import { moveStage } from '@/functions/src/hiring/move-stage';
 import { releaseClasses } from '@/functions/src/hiring/release';
 import { whoIsFree } from '@/functions/src/hiring/who-is-free';
-import { closeJob } from '@/functions/src/jobs/closing';
+import { closeJob, dismissReleased } from '@/functions/src/jobs/closing';
 import { editJob } from '@/functions/src/jobs/edit-job';
 import { announceMessage } from '@/functions/src/messaging/message-sent';
 import { registerDevice } from '@/functions/src/notifications/devices';
@@ -82,29 +82,36 @@ it('sets a role once', async () => {
   expect(await stored('users/newcomer')).toMatchObject({ role: 'studio', email: 'new@example.com' });
 });
 
-it.each([editJob, closeJob, moveStage, hire, reviewOffers, releaseClasses, invite, whoIsFree])(
-  'answers $name only for the job’s own studio',
-  async (handler) => {
-    const input = {
-      jobId: job.id,
-      instructorId: maya.id,
-      instructorIds: [maya.id],
-      classes: [],
-      stage: 'declined',
-      edit: { base: {}, edited: { title: 'Reworded' } },
-    };
-    const outsiders = [
-      undefined,
-      await addStudio('Rival'),
-      await addInstructor('Hannah'),
-      ...(handler === releaseClasses ? [] : [maya]),
-    ];
-    await expect(handler.run({ ...input, jobId: '../users' }, studio)).rejects.toThrow('badRequest');
-    await db.doc(`users/${studio.id}`).update({ deletedAt: serverTime });
-    for (const caller of [...outsiders, studio])
-      await expect(handler.run(input, caller)).rejects.toThrow('denied');
-  },
-);
+it.each([
+  editJob,
+  closeJob,
+  dismissReleased,
+  moveStage,
+  hire,
+  reviewOffers,
+  releaseClasses,
+  invite,
+  whoIsFree,
+])('answers $name only for the job’s own studio', async (handler) => {
+  const input = {
+    jobId: job.id,
+    instructorId: maya.id,
+    instructorIds: [maya.id],
+    classes: [],
+    stage: 'declined',
+    edit: { base: {}, edited: { title: 'Reworded' } },
+  };
+  const outsiders = [
+    undefined,
+    await addStudio('Rival'),
+    await addInstructor('Hannah'),
+    ...(handler === releaseClasses ? [] : [maya]),
+  ];
+  await expect(handler.run({ ...input, jobId: '../users' }, studio)).rejects.toThrow('badRequest');
+  await db.doc(`users/${studio.id}`).update({ deletedAt: serverTime });
+  for (const caller of [...outsiders, studio])
+    await expect(handler.run(input, caller)).rejects.toThrow('denied');
+});
 
 describe('support', () => {
   it('changes a role, taking the old role’s profile and classes with it', async () => {

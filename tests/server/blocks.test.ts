@@ -11,7 +11,8 @@ import { refreshNameCopies } from '@/functions/src/account/name-copies';
 import { db } from '@/functions/src/database';
 import { alertPublished } from '@/functions/src/hiring/alerts';
 import { reviewOffers } from '@/functions/src/hiring/bookable';
-import { copyTitleToBookings, trimOffers } from '@/functions/src/jobs/job-edited';
+import { closeJob } from '@/functions/src/jobs/closing';
+import { copyTitleToBookings } from '@/functions/src/jobs/job-edited';
 import { announceMessage } from '@/functions/src/messaging/message-sent';
 import { registerDevice } from '@/functions/src/notifications/devices';
 import { applyBlock } from '@/functions/src/safety/apply-block';
@@ -37,7 +38,7 @@ import {
   type Person,
 } from '@/tests/support/world';
 
-import { changeAndFollow, pushAllNotices } from './triggers';
+import { changeAndFollow, changeAndFollowJob, editAndFollow, pushAllNotices } from './triggers';
 
 let maya: Person, studio: Person, job: Job;
 
@@ -60,12 +61,16 @@ const viewers = () => storedIn(`resumes/${maya.id}/viewers`);
 describe('after she blocks a studio', () => {
   it('nothing that it does reaches her, and it cannot see or move her application', async () => {
     await addBlock(maya, studio);
-    await changeJob(job, { title: 'Read this', timetable: weeklyAt([3], ['18:00']) });
-    await trimOffers(job.id);
+    await editAndFollow(job, {
+      title: 'Read this',
+      payText: 'And this',
+      timetable: weeklyAt([3], ['18:00']),
+    });
     await alertPublished(job.id);
 
     await expect(moveTo(job, maya, 'declined')).rejects.toThrow('personUnavailable');
     expect(await reviewOffers.run({ jobId: job.id, instructorIds: [maya.id] }, studio)).toEqual({});
+    await changeAndFollowJob(job, () => closeJob.run({ jobId: job.id }, studio));
     expect(await storedIn('applications')).toMatchObject([{ stage: 'new', blocked: true }]);
     expect([await noticesOf(maya), await viewers()]).toEqual([[], []]);
   });
@@ -120,7 +125,9 @@ it.each([
   await hireInto(job, maya);
   await leave();
   await pushAllNotices(maya);
-  expect(await pushesTo(maya)).toMatchObject([{ body: 'Released, and no longer booked: 8 classes.' }]);
+  expect(await pushesTo(maya)).toMatchObject([
+    { body: expect.stringContaining('cancelled your booking for 8 classes') },
+  ]);
 });
 
 it('closes her hidden résumé to a studio when she withdraws her last application there', async () => {

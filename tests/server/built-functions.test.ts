@@ -90,6 +90,6 @@ it('counts and announces an application once, however often its trigger runs', a
   await followApplication({ after });
   expect([(await readJob(job.id)).counts.new, await noticesOf(studio)]).toEqual([
     1,
-    ['You have a new applicant.'],
+    ['Maya Okafor applied.'],
   ]);
 });

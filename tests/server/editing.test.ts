@@ -14,7 +14,6 @@ import { BLANK_RESUME, resumeFormOf } from '@/features/profiles/resume.logic';
 import { saveAvailability } from '@/functions/src/availability/save-availability';
 import { db } from '@/functions/src/database';
 import { closeJob } from '@/functions/src/jobs/closing';
-import { trimOffers } from '@/functions/src/jobs/job-edited';
 import { deleteDraft, saveJob } from '@/functions/src/jobs/save-job';
 import { saveResume, setVisibility } from '@/functions/src/profiles/save-resume';
 import { saveStudio } from '@/functions/src/profiles/save-studio';
@@ -34,6 +33,8 @@ import {
   type Person,
 } from '@/tests/support/world';
 import { editBetween } from '@/utils/edits';
+
+import { changeAndFollowJob, editAndFollow } from './triggers';
 
 let maya: Person, studio: Person;
 
@@ -149,8 +150,7 @@ describe('a job', () => {
     await changeJob(opened, newer);
     await addApplication(await readJob(opened.id), maya);
 
-    await changeJob(opened, { title: 'New title' });
-    await trimOffers(opened.id);
+    await editAndFollow(opened, { title: 'New title' });
     expect(await readJob(opened.id)).toMatchObject({ ...newer, title: 'New title' });
     expect(countClasses((await storedIn('applications'))[0].offer)).toBe(8);
   });
@@ -164,10 +164,13 @@ describe('a job', () => {
   it('books no offer at a new place, even before its trigger has run', async () => {
     const job = await addJob(studio, form);
     await addApplication(job, maya);
-    await changeJob(job, { place: { ...CITIES.london, lat: 51.55 } });
-    expect(await hireInto(job, maya)).toEqual({ outcome: 'impossible', possible: [] });
-    await trimOffers(job.id);
-    expect(await noticesOf(maya)).toEqual(['The job changed, which dropped 8 classes from your offer.']);
+    await changeAndFollowJob(job, async () => {
+      await changeJob(job, { place: { ...CITIES.london, city: 'Camden', lat: 51.55 } });
+      expect(await hireInto(job, maya)).toEqual({ outcome: 'impossible', possible: [] });
+    });
+    expect(await noticesOf(maya)).toEqual([
+      expect.stringContaining('New location: Camden. Your offer no longer has 8 classes'),
+    ]);
   });
 
   it('takes nothing from a studio that is the server’s to set', async () => {

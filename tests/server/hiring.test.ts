@@ -16,8 +16,7 @@ import type { Job, JobForm } from '@/features/jobs/job.collection';
 import { db, refOf, serverTime } from '@/functions/src/database';
 import { reviewOffers } from '@/functions/src/hiring/bookable';
 import { sweepJobs } from '@/functions/src/jobs/closing';
-import { trimOffers } from '@/functions/src/jobs/job-edited';
-import { block, dayOfWeek, MONDAY, only } from '@/tests/support/dates';
+import { block, british, dayOfWeek, MONDAY, only } from '@/tests/support/dates';
 import {
   addApplication,
   addBlock,
@@ -27,7 +26,6 @@ import {
   addStudio,
   applicationOf,
   bookingOf,
-  changeJob,
   hireInto,
   moveTo,
   noticesOf,
@@ -36,6 +34,8 @@ import {
   type Person,
 } from '@/tests/support/world';
 import { weeksFrom } from '@/utils/dates';
+
+import { editAndFollow } from './triggers';
 
 let maya: Person, studio: Person, job: Job;
 
@@ -61,7 +61,9 @@ describe('hiring', () => {
     expect(await hireInto(job, maya, tuesdays)).toEqual({ outcome: 'hired' });
     expect(await hireInto(job, maya, tuesdays)).toEqual({ outcome: 'unchanged' });
     expect(coverOf(await readJob(job.id), Date.now())).toEqual({ covered: 16, total: 32 });
-    expect(await noticesOf(maya)).toEqual(['You are hired, and booked for 16 classes.']);
+    expect(await noticesOf(maya)).toEqual([
+      `Northlight Pilates hired you for 16 classes: Tue 18:00–18:50, 19:00–19:50 (${british.shortRange({ from: dayOfWeek(1, 2), to: dayOfWeek(8, 2) })}).`,
+    ]);
   });
 
   it('books nothing, sends nothing and names no studio when week three clashes', async () => {
@@ -143,7 +145,9 @@ describe('after hiring', () => {
     await releaseFrom(job, maya, classesOn(dayOfWeek(2, 2)));
     await releaseFrom(job, maya, classesOn(dayOfWeek(2, 2)));
     expect([(await readJob(job.id)).listed, await bookedCount(), await stage()]).toEqual([true, 30, 'hired']);
-    expect(await noticesOf(studio)).toEqual(['Released, and no longer booked: 2 classes.']);
+    expect(await noticesOf(studio)).toEqual([
+      `Maya Okafor can’t teach 2 classes: ${british.day(dayOfWeek(2, 2))}, 18:00–18:50, 19:00–19:50.`,
+    ]);
   });
 
   it('Hired → Interview → Hired does not rebook what she released', async () => {
@@ -181,7 +185,7 @@ describe('after hiring', () => {
 });
 
 describe('editing a published job', () => {
-  const edit = (changes: Partial<JobForm>) => changeJob(job, changes).then(() => trimOffers(job.id));
+  const edit = (changes: Partial<JobForm>) => editAndFollow(job, changes);
 
   it.each<Partial<JobForm>>([
     { timetable: weeklyAt([2, 4], ['18:00']) },
@@ -197,6 +201,8 @@ describe('editing a published job', () => {
     await edit(moved);
     await edit(moved);
     expect(countClasses(await possible())).toBe(16);
-    expect(await noticesOf(maya)).toEqual(['The job changed, which dropped 16 classes from your offer.']);
+    expect(await noticesOf(maya)).toEqual([
+      expect.stringContaining('Your offer no longer has 16 classes: Tue, Thu 19:00–19:50'),
+    ]);
   });
 });

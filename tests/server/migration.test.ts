@@ -1,8 +1,12 @@
 import { beforeEach, expect, it } from 'vitest';
 
 import { clearDatabase } from '@/dev/local/emulator-data';
-import { availabilityRecord, jobRecord } from '@/dev/sample/records';
+import { applicationRecord, availabilityRecord, jobRecord } from '@/dev/sample/records';
+import { normalize } from '@/engine/class-sets';
+import { within } from '@/engine/classes';
+import { classSetOf } from '@/engine/timetable';
 import { applicantsQuery } from '@/features/hiring/application.logic';
+import { closedWithReleasesQuery } from '@/features/jobs/job-queries.logic';
 import { CLOSED } from '@/features/jobs/job.logic';
 import { newUser } from '@/functions/src/account/choose-role';
 import { db, inTransaction, serverTime } from '@/functions/src/database';
@@ -10,7 +14,9 @@ import { WHO_IS_FREE_LIMIT } from '@/functions/src/hiring/who-is-free';
 import { CURRENT_FORMAT, migrate } from '@/functions/src/migrations/migrate';
 import { consumeRateLimit } from '@/functions/src/rate-limits';
 import { readerOf, readList, rowOfSnapshot } from '@/functions/src/reading';
+import { block, MONDAY } from '@/tests/support/dates';
 import { everythingStored, stored, storedIn } from '@/tests/support/world';
+import { weeksFrom } from '@/utils/dates';
 
 import released from '../cases/format-1.json';
 
@@ -35,7 +41,8 @@ beforeEach(async () => {
 it('keeps every value that format 1 stored', async () => {
   await migrate();
   for (const [path, row] of Object.entries(released.firestore)) {
-    const { reach, ...content } = row;
+    // These two are derived, and depend on today's date.
+    const { reach, listed, ...content } = row;
     expect(rowOfSnapshot(await db.doc(path.replace('waivers', 'acceptedConflicts')).get())).toMatchObject(
       content,
     );
@@ -59,6 +66,27 @@ it('adds what format 2 needs', async () => {
       consumeRateLimit(transaction, STUDIO, { ...WHO_IS_FREE_LIMIT, uses: 1 }),
     ),
   ).toBe(false);
+});
+
+it('finds the released classes of a closed job, and counts and names withdrawals', async () => {
+  const job = {
+    ...jobRecord({ id: STUDIO, name: 'Northlight' }, block([2], ['18:00'])),
+    ...CLOSED,
+    id: 'closed',
+  };
+  const { released: _released, ...asStored } = job;
+  const classes = normalize(within(classSetOf(job), weeksFrom(MONDAY, 1)));
+  await db.doc('jobs/closed').set(asStored);
+  await db
+    .doc(`users/${STUDIO}/notices/one`)
+    .set({ kind: 'released', jobId: 'closed', jobTitle: '', classes, createdAt: serverTime });
+  await db.doc(`applications/closed_${MAYA}`).set({ ...applicationRecord(job, MAYA), stage: 'withdrawn' });
+  await migrate();
+
+  expect(await readList(readerOf(), closedWithReleasesQuery(STUDIO, Date.now()))).toMatchObject([
+    { released: classes, counts: { withdrawn: 1 } },
+  ]);
+  expect(await stored(`applications/closed_${MAYA}`)).toMatchObject({ instructorName: 'Maya Okafor' });
 });
 
 it('takes what the old rules let through out of the searches, and finishes earlier deletions', async () => {

@@ -1,4 +1,5 @@
 import { weeklyAt } from '@/dev/sample/records';
+import { createFormats } from '@/utils/date-formats';
 import { addDays, weekOf } from '@/utils/dates';
 import { dateIn } from '@/utils/time-zones';
 
@@ -16,3 +17,13 @@ export const block = (days: number[], times: string[], weeks = 8) => ({
 });
 
 export const only = (date: string) => ({ from: date, to: date });
+
+export const british = createFormats({
+  locale: 'en-GB',
+  firstWeekday: 1,
+  uses24Hours: true,
+  zone: 'Europe/London',
+});
+
+/** As in "Tue 19 Jan, 18:00". */
+export const classLabel = (date: string, at: string) => `${british.day(date)}, ${at}`;

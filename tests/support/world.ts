@@ -23,7 +23,9 @@ import { jobsCollection, type Job, type JobForm } from '@/features/jobs/job.coll
 import { jobFormOf } from '@/features/jobs/job.logic';
 import { unreadCollection } from '@/features/messaging/message.collection';
 import { totalUnread, unreadCounts } from '@/features/messaging/unread.logic';
-import { noticesQuery, noticeText } from '@/features/notifications/notice.logic';
+import { noticeText } from '@/features/notifications/notice-text.logic';
+import { noticesCollection } from '@/features/notifications/notice.collection';
+import { noticesQuery } from '@/features/notifications/notice.logic';
 import { resumesCollection, type Resume } from '@/features/profiles/resume.collection';
 import { studiosCollection } from '@/features/profiles/studio.collection';
 import { blocksCollection } from '@/features/safety/safety.collection';
@@ -36,6 +38,8 @@ import { readerOf, readList, readOne } from '@/functions/src/reading';
 import { applyBlock } from '@/functions/src/safety/apply-block';
 import { editBetween } from '@/utils/edits';
 import { fold } from '@/utils/fold';
+
+import { british } from './dates';
 
 // Puts people and jobs straight into the emulator, for the server, phone, browser and stress tests.
 
@@ -51,7 +55,7 @@ export const freshId = (name: string) =>
 
 async function addPerson(name: string, role: Role) {
   const account = await addAccount(freshId(name), role);
-  return { ...account, name, uid: account.id, token: {} };
+  return { ...account, name, role, uid: account.id, token: {} };
 }
 
 export async function addStudio(
@@ -138,13 +142,19 @@ export async function addBlock(blocker: Person, blocked: Person) {
   return block;
 }
 
+export async function addNotices({ id: userId }: Person, job: Job, count: number) {
+  const notice = { kind: 'offerChanged', jobId: job.id, jobTitle: job.title, createdAt: serverTime };
+  for (let index = 0; index < count; index++)
+    await refOf(noticesCollection.doc({ userId, noticeId: `n${index}` })).set(notice);
+}
+
 export const stored = async (path: string) => (await db.doc(path).get()).data();
 export const storedIn = async (path: string) =>
   (await db.collection(path).get()).docs.map((one) => one.data());
 
 /** Oldest first, in the words that the user reads. */
-export const noticesOf = async ({ id }: Person) =>
-  (await readList(readerOf(), noticesQuery(id))).map(noticeText).reverse();
+export const noticesOf = async ({ id, role }: Person) =>
+  (await readList(readerOf(), noticesQuery(id))).map((notice) => noticeText(notice, role, british)).reverse();
 
 export const unreadOf = async ({ id }: Person) =>
   totalUnread(unreadCounts((await readOne(readerOf(), unreadCollection.doc({ userId: id })))?.threads ?? {}));

@@ -28,12 +28,14 @@ const window = fc.oneof(
   })),
 );
 
-/** `crowded` packs the jobs into two mornings of open hours, so that a plan has to choose. */
-export const anyCase = ({ crowded = false, maxJobs = 6 } = {}) =>
+/** `crowded` packs the jobs into two mornings of open hours, so that a plan has to choose. Half the dates reach `daysAhead`. */
+export const anyCase = ({ crowded = false, maxJobs = 6, daysAhead = 30 } = {}) =>
   fc
     .tuple(fc.constantFrom(...RANGES), fc.constantFrom(...ZONES))
     .chain(([range, homeZone]): fc.Arbitrary<ScheduleCase> => {
-      const date = fc.integer({ min: -3, max: 30 }).map((offset) => addDays(range.from, offset));
+      const date = fc
+        .oneof(fc.integer({ min: -3, max: 30 }), fc.integer({ min: -3, max: daysAhead }))
+        .map((offset) => addDays(range.from, offset));
       const dates = fc.tuple(date, fc.nat(8)).map(([from, length]) => ({ from, to: addDays(from, length) }));
       const zone = fc.oneof({ weight: 4, arbitrary: fc.constant(homeZone) }, fc.constantFrom(...ZONES));
       const place = fc.record({ lat: fc.constantFrom(50, 50.05, 50.1, 50.4), lng: fc.constant(0), zone });

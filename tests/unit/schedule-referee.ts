@@ -3,19 +3,20 @@ import moment from 'moment-timezone';
 import type { ScheduleCase } from '@/scripts/cases/answers';
 import type { DateRange } from '@/utils/dates';
 import { distanceKm, type Point } from '@/utils/geo';
+import { memo } from '@/utils/memo';
 
 // The rules of docs/scheduling.md, written the slow and obvious way, to check the app's logic against.
 
 type Pattern = ScheduleCase['instructor']['commitments'][number];
 
 const shift = (date: string, days: number) => moment.utc(date).add(days, 'days').format('YYYY-MM-DD');
-const weekday = (date: string) => moment.utc(date).isoWeekday();
+const weekday = memo((date: string) => moment.utc(date).isoWeekday());
 const monday = (date: string) => shift(date, 1 - weekday(date));
 const covers = (date: string) => (range: DateRange) => range.from <= date && date <= range.to;
 const sum = (classes: { minutes: number }[]) => classes.reduce((total, one) => total + one.minutes, 0);
 
-const instant = (date: string, time: string, zone: string) =>
-  +moment.tz(time === '24:00' ? shift(date, 1) : `${date} ${time}`, zone);
+const instantsIn = memo((zone: string) => memo((wallTime: string) => +moment.tz(wallTime, zone)));
+const instant = (date: string, time: string, zone: string) => instantsIn(zone)(`${date}T${time}`);
 
 const datesAround = ({ from, to }: DateRange, margin: number) =>
   Array.from({ length: moment.utc(to).diff(moment.utc(from), 'days') + 1 + 2 * margin }, (_, index) =>
@@ -53,8 +54,17 @@ export function refereeFor({ now, range, instructor: her, jobs }: ScheduleCase) 
   const placeOn = (date: string) => her.trips.find(covers(date))?.place ?? her.home;
   const workDates = datesAround(range, 8).filter((date) => !isOff(date));
   const homeDates = workDates.filter((date) => !her.trips.some(covers(date)));
+
+  function lessonsElsewhere(pattern: Pattern) {
+    const holdsIt = (span: DateRange) =>
+      [pattern.startDate ?? '0', pattern.endDate ?? '9'].every((date) => covers(date)(span));
+    const trip = her.trips.find(holdsIt);
+    const dates = trip || her.timeOff.some(holdsIt) ? datesAround(range, 8) : homeDates;
+    return lessonsOf(pattern, dates, (trip?.place ?? her.home).zone, null);
+  }
+
   const busy = [
-    ...her.commitments.flatMap((pattern) => lessonsOf(pattern, homeDates, her.home.zone, null)),
+    ...her.commitments.flatMap(lessonsElsewhere),
     ...her.bookings.map((booking) => lesson(booking.date, booking, booking.zone, booking.studio)),
   ];
   const windows = workDates.flatMap((date) =>
@@ -107,11 +117,15 @@ export function refereeFor({ now, range, instructor: her, jobs }: ScheduleCase) 
     }
   }
 
+  const couldTeach = (lessons) =>
+    lessons.every(
+      (one, index) => one.verdict === 'free' && !lessons.slice(0, index).some((other) => rushes(one, other)),
+    ) && isUnderCap(lessons);
+
   /** A plan's minutes, or null if it breaks a rule. */
   function score(runIds: string[]) {
     const all = runIds.flatMap((id) => runs.get(id) ?? []);
-    const apart = all.every((one, index) => !all.slice(0, index).some((other) => rushes(one, other)));
-    return runIds.every((id) => runs.has(id)) && apart && isUnderCap(all) ? sum(all) : null;
+    return runIds.every((id) => runs.has(id)) && couldTeach(all) ? sum(all) : null;
   }
 
   function bestFrom(chosen: string[], [next, ...rest]: string[]): number {
@@ -128,6 +142,10 @@ export function refereeFor({ now, range, instructor: her, jobs }: ScheduleCase) 
   return {
     verdicts: Object.fromEntries(verdicts),
     score,
+    couldTeach,
+    /** The open classes that start at these instants, given by job. */
+    lessonsAt: (starts: Record<string, string[]>) =>
+      judged.flatMap(({ id, open }) => open.filter(({ start }) => starts[id]?.includes(utc(start)))),
     bestByBruteForce: () => bestFrom([], [...runs.keys()]),
   };
 }

@@ -11,16 +11,16 @@ import { text } from '@/localization';
 
 import type { Availability, Commitment } from '../availability.collection';
 import { describeWindows } from '../hours.logic';
+import { changeAvailability } from '../use-availability';
 import { CommitmentSheet, TimeOffSheet, TripSheet } from './DatedEntrySheets';
 import { DaySheet } from './DaySheet';
 
-type Props = { availability: Availability; onChange(changes: Partial<Availability>): void };
-
-export function DatedEntries({ availability, onChange: change }: Props) {
+export function DatedEntries({ availability }: { availability: Availability }) {
   const formats = useFormats();
   const today = useToday();
   const [editedDate, setEditedDate] = useState<string | null>(null);
   const words = text.availability;
+  const change = (changes: Partial<Availability>) => changeAvailability(availability, changes);
   const overrides = availability.overrides
     .filter(({ date }) => date >= today)
     .sort((a, b) => (a.date < b.date ? -1 : 1));
@@ -32,7 +32,7 @@ export function DatedEntries({ availability, onChange: change }: Props) {
 
   return (
     <>
-      <Section title={words.commitments} hint={words.commitmentsHint}>
+      <Section title={words.commitments} hint={`${words.commitmentsHint} ${words.pauseHint}`}>
         <EntryList
           value={availability.commitments}
           onChange={(commitments) => change({ commitments })}
@@ -76,7 +76,7 @@ export function DatedEntries({ availability, onChange: change }: Props) {
         <DaySheet
           availability={availability}
           date={editedDate}
-          onChange={change}
+
           onClose={() => setEditedDate(null)}
         />
       )}

@@ -3,6 +3,7 @@ import { FieldPair } from '@/components/fields/FieldPair';
 import { TextField } from '@/components/fields/TextField';
 import type { EntryEditorProps } from '@/components/patterns/EntryList';
 import { FormSheet } from '@/components/patterns/FormSheet';
+import { AppText } from '@/components/primitives/AppText';
 import { TimetableFields } from '@/features/jobs/components/TimetableFields';
 import { CityField } from '@/features/places/components/CityField';
 import type { Place } from '@/features/places/place.logic';
@@ -98,6 +99,7 @@ export function CommitmentSheet({ entry, onSave, onClose }: EntryEditorProps<Com
     >
       <TextField label={text.availability.commitmentLabel} {...form.field('label')} />
       <TimetableFields form={form} rhythms={['weekly', 'once']} mayBeOpen />
+      <AppText color="quiet">{text.availability.pauseHint}</AppText>
     </FormSheet>
   );
 }

@@ -11,6 +11,7 @@ import { inRange, weekdayOf } from '@/utils/dates';
 
 import { windowsSchema, type Availability } from '../availability.collection';
 import { describeWindows, weeklyWindows, withoutDayOff } from '../hours.logic';
+import { changeAvailability } from '../use-availability';
 import { WindowsField } from './WindowsField';
 
 const dayFormSchema = z.object({ windows: windowsSchema, off: z.boolean() });
@@ -18,12 +19,12 @@ const dayFormSchema = z.object({ windows: windowsSchema, off: z.boolean() });
 type Props = {
   availability: Availability;
   date: string;
-  onChange(changes: Partial<Availability>): void;
+
   onClose(): void;
 };
 
 /** Changes one date's hours, or takes it off. */
-export function DaySheet({ availability, date, onChange, onClose }: Props) {
+export function DaySheet({ availability, date, onClose }: Props) {
   const formats = useFormats();
   const { hours, overrides, timeOff } = availability;
   const usual = weeklyWindows(hours, weekdayOf(date));
@@ -36,7 +37,7 @@ export function DaySheet({ availability, date, onChange, onClose }: Props) {
   function save({ windows, off }: typeof form.values) {
     const day = { from: date, to: date };
     const changedTimeOff = off ? [...timeOff, day] : withoutDayOff(timeOff, date);
-    onChange({
+    changeAvailability(availability, {
       overrides: [
         ...overrides.filter((override) => override.date !== date),
         ...(isUsual(windows) ? [] : [{ date, windows }]),

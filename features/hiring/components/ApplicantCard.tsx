@@ -1,8 +1,10 @@
+import { useState } from 'react';
+
 import { SwipeRow } from '@/components/patterns/SwipeRow';
 import { AppText } from '@/components/primitives/AppText';
-import { Button } from '@/components/primitives/Button';
+import { Caption } from '@/components/primitives/Caption';
 import { Card } from '@/components/primitives/Card';
-import { Chip } from '@/components/primitives/Chip';
+import { IconButton } from '@/components/primitives/IconButton';
 import { Inline } from '@/components/primitives/Layout';
 import { Tappable } from '@/components/primitives/Tappable';
 import type { Tone } from '@/constants/tokens';
@@ -13,11 +15,13 @@ import { useAction } from '@/hooks/use-action';
 import { text } from '@/localization';
 import { ask, showToast } from '@/services/overlay-store';
 
-import { STUDIO_STAGES, type Application, type Stage, type StudioStage } from '../application.collection';
+import type { Application, Stage, StudioStage } from '../application.collection';
 import { moveStage } from '../hiring-source';
-import { usePossibleClasses } from '../use-hiring';
-import { ApplicantOffer } from './ApplicantOffer';
-import { BookedClasses } from './BookedClasses';
+import { useBookableClasses } from '../use-hiring';
+import { useStanding } from '../use-standing';
+import { ApplicantActions } from './ApplicantActions';
+import { HireSheet } from './HireSheet';
+import { StandingDetails } from './StandingDetails';
 
 const NEXT_STAGE: Partial<Record<Stage, StudioStage>> = {
   new: 'shortlisted',
@@ -26,70 +30,71 @@ const NEXT_STAGE: Partial<Record<Stage, StudioStage>> = {
   declined: 'new',
 };
 
-type Props = {
-  job: Job;
-  application: Application;
-  onOpen(): void;
-  onHire(name: string): void;
+export type ApplicantLinks = {
+  onOpenResume(instructorId: string): void;
+  onMessage(instructorId: string, name: string): void;
 };
 
-export function ApplicantCard({ job, application, onOpen, onHire }: Props) {
-  const resume = useApplicantResume(application.instructorId);
-  const possible = usePossibleClasses(job, application).data;
-  const name = resume ? resume.displayName : text.hiring.applicant;
+export function ApplicantCard({
+  job,
+  application,
+  ...links
+}: ApplicantLinks & { job: Job; application: Application }) {
+  const { instructorId, stage: current } = application;
+  const withdrawn = current === 'withdrawn';
+  const resume = useApplicantResume(instructorId, !withdrawn);
+  const standing = useStanding(application, job, useBookableClasses(job, application).data);
+  const [hiring, setHiring] = useState(false);
   const words = text.hiring;
-
-  const withoutResume = resume === null ? words.noResume : text.common.loading;
+  const name = resume?.displayName || application.instructorName || words.applicant;
 
   const move = useAction(async (stage: StudioStage) => {
-    if (stage === 'hired') return onHire(name);
-    if (
-      application.stage === 'hired' &&
-      !(await ask({ ...words.leaveHiredQuestion(name), destructive: true }))
-    )
-      return;
+    if (stage === 'hired') return setHiring(true);
+    if (current === 'hired' && !(await ask({ ...words.leaveHiredQuestion(name), destructive: true }))) return;
     await moveStage(application, stage);
     showToast({ message: words.moved(name, text.stages[stage]) });
   });
 
   const swipeTo = (stage: StudioStage | undefined, tone: Tone) =>
-    stage && stage !== application.stage
+    stage && stage !== current && !withdrawn
       ? { label: words.moveTo[stage], tone, run: () => move.run(stage) }
       : null;
 
   return (
-    <SwipeRow
-      rightwards={swipeTo(NEXT_STAGE[application.stage], 'accent')}
-      leftwards={swipeTo('declined', 'danger')}
-    >
-      <Card testID="applicant-card">
-        {resume ? (
-          <Tappable onPress={onOpen}>
-            <InstructorSummary resume={resume} />
-          </Tappable>
-        ) : (
-          <AppText kind="strong" color="quiet">
-            {withoutResume}
-          </AppText>
-        )}
-        {application.note ? <AppText>{application.note}</AppText> : null}
-        <BookedClasses applicationId={application.id} />
-        <ApplicantOffer job={job} application={application} possible={possible} />
-        {application.stage === 'hired' && Boolean(possible?.length) && (
-          <Button label={words.bookMore} onPress={() => onHire(name)} />
-        )}
-        <Inline wrap gap="xs">
-          {STUDIO_STAGES.filter((stage) => stage !== application.stage).map((stage) => (
-            <Chip
-              key={stage}
-              label={words.moveTo[stage]}
-              selected={stage === NEXT_STAGE[application.stage]}
-              onPress={() => move.run(stage)}
-              disabled={move.busy}
+    <>
+      <SwipeRow rightwards={swipeTo(NEXT_STAGE[current], 'accent')} leftwards={swipeTo('declined', 'danger')}>
+        <Card testID="applicant-card">
+          {resume ? (
+            <Inline gap={null} style={{ alignItems: 'flex-start' }}>
+              <Tappable onPress={() => links.onOpenResume(instructorId)} style={{ flex: 1 }}>
+                <InstructorSummary resume={resume} />
+              </Tappable>
+              <IconButton
+                icon="chatbubble-outline"
+                label={words.message(name)}
+                onPress={() => links.onMessage(instructorId, name)}
+              />
+            </Inline>
+          ) : (
+            <Inline>
+              <Caption title={name} detail={resume === null ? words.noResume : text.common.loading} />
+            </Inline>
+          )}
+          {application.note ? <AppText>{application.note}</AppText> : null}
+          {standing && <StandingDetails standing={standing} zone={job.zone} />}
+          {standing && !withdrawn && (
+            <ApplicantActions
+              application={application}
+              next={standing.next.studio}
+              onMove={move.run}
+              busy={move.busy}
             />
-          ))}
-        </Inline>
-      </Card>
-    </SwipeRow>
+          )}
+        </Card>
+      </SwipeRow>
+      {hiring && (
+        <HireSheet job={job} application={application} name={name} onClose={() => setHiring(false)} />
+      )}
+    </>
   );
 }

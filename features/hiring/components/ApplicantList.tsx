@@ -7,51 +7,42 @@ import { Stack } from '@/components/primitives/Layout';
 import type { Job } from '@/features/jobs/job.collection';
 import { text } from '@/localization';
 
-import { STUDIO_STAGES, type Application } from '../application.collection';
+import { STAGES, STUDIO_STAGES, type Stage } from '../application.collection';
 import { useApplicants } from '../use-applications';
-import { ApplicantCard } from './ApplicantCard';
-import { HireSheet } from './HireSheet';
+import { ApplicantCard, type ApplicantLinks } from './ApplicantCard';
 
-type Props = { job: Job; header: ReactNode; onOpenResume(instructorId: string): void };
+type Props = ApplicantLinks & { job: Job; header: ReactNode };
 
-export function ApplicantList({ job, header, onOpenResume }: Props) {
-  const [stage, setStage] = useState(() => STUDIO_STAGES.find((option) => job.counts[option]) ?? 'new');
-  const [hiring, setHiring] = useState<{ application: Application; name: string } | null>(null);
+export function ApplicantList({ job, header, ...links }: Props) {
+  const [stage, setStage] = useState<Stage>(
+    () => STUDIO_STAGES.find((option) => job.counts[option]) ?? 'new',
+  );
   const applicants = useApplicants(job.id, stage);
+  const withdrawn = job.counts.withdrawn ?? 0;
 
   return (
-    <>
-      <ItemList
-        list={applicants}
-        header={
-          <Stack>
-            {header}
-            <Segments
-              options={STUDIO_STAGES}
-              value={stage}
-              onChange={setStage}
-              labelOf={(option) => text.stages[option]}
-              countOf={(option) => job.counts[option] ?? 0}
-            />
-          </Stack>
-        }
-        empty={
-          <EmptyState
-            icon="people-outline"
-            title={text.hiring.nobodyIn(text.stages[stage])}
-            body={stage === 'new' ? text.hiring.noNewBody : text.hiring.swipeHint}
+    <ItemList
+      list={applicants}
+      header={
+        <Stack gap="sm">
+          {header}
+          <Segments<Stage>
+            options={withdrawn > 0 ? STAGES : STUDIO_STAGES}
+            value={stage}
+            onChange={setStage}
+            labelOf={(option) => text.stages[option]}
+            countOf={(option) => job.counts[option] ?? 0}
           />
-        }
-        renderItem={(application) => (
-          <ApplicantCard
-            job={job}
-            application={application}
-            onOpen={() => onOpenResume(application.instructorId)}
-            onHire={(name) => setHiring({ application, name })}
-          />
-        )}
-      />
-      {hiring && <HireSheet job={job} {...hiring} onClose={() => setHiring(null)} />}
-    </>
+        </Stack>
+      }
+      empty={
+        <EmptyState
+          icon="people-outline"
+          title={text.hiring.nobodyIn(text.stages[stage])}
+          body={stage === 'new' ? text.hiring.noNewBody : text.hiring.swipeHint}
+        />
+      }
+      renderItem={(application) => <ApplicantCard job={job} application={application} {...links} />}
+    />
   );
 }

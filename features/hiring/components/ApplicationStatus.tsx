@@ -1,12 +1,9 @@
 import type { PropsWithChildren } from 'react';
 
-import { Fact } from '@/components/patterns/Fact';
 import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
 import { Inline } from '@/components/primitives/Layout';
-import { intersect } from '@/engine/class-sets';
-import { openClassSet } from '@/engine/openings';
-import { describeAmount, describeClasses } from '@/features/jobs/class-labels.logic';
+import type { Schedule } from '@/engine/schedule';
 import type { Job } from '@/features/jobs/job.collection';
 import { useAction } from '@/hooks/use-action';
 import { useFormats, useNow } from '@/hooks/use-clock';
@@ -15,47 +12,46 @@ import { ask } from '@/services/overlay-store';
 
 import { withdraw } from '../application-source';
 import type { Application } from '../application.collection';
-import { canWithdraw } from '../application.logic';
-import { BookedClasses } from './BookedClasses';
-import { StageTag } from './StageTag';
+import { canWithdraw } from '../standing.logic';
+import { useBooking } from '../use-bookings';
+import { useMyStanding } from '../use-standing';
+import { ReleaseButton } from './ReleaseButton';
+import { StandingDetails } from './StandingDetails';
+import { StatusTag } from './StatusTag';
 
-/** Where her application stands, and what she can do about it. */
-export function ApplicationStatus({
-  application,
-  job,
-  children,
-}: PropsWithChildren<{ application: Application; job: Job | null | undefined }>) {
-  const formats = useFormats();
-  const now = useNow();
+type Props = PropsWithChildren<{ application: Application; job: Job; schedule: Schedule | undefined }>;
+
+export function WithdrawButton({ application }: { application: Application }) {
   const words = text.applications;
-  // A studio can still book an offer after closing its job, but not after deleting its account.
-  const active = application.stage !== 'withdrawn' && job && job.studioName !== '';
-  const offered = active ? intersect(application.offer, openClassSet(job, now)) : [];
-
   const withdrawal = useAction(async () => {
     if (await ask({ ...words.withdrawQuestion, destructive: true })) await withdraw(application);
   });
+  return (
+    canWithdraw(application) && (
+      <Button look="warning" label={words.withdraw} onPress={withdrawal.run} busy={withdrawal.busy} />
+    )
+  );
+}
+
+/** Where her application stands, and the ways out of it. */
+export function ApplicationStatus({ application, job, schedule, children }: Props) {
+  const formats = useFormats();
+  const now = useNow();
+  const standing = useMyStanding(application, job, schedule);
+  const booking = useBooking(application).data;
 
   return (
     <>
       <Inline wrap>
-        <StageTag stage={application.stage} />
-        <AppText kind="caption" color="quiet" style={{ flexGrow: 1 }}>
-          {words.appliedOn(formats.instant(application.createdAt, now))}
+        <StatusTag application={application} job={job} />
+        <AppText kind="caption" color="quiet">
+          {text.applications.appliedOn(formats.instant(application.createdAt, now))}
         </AppText>
-        {canWithdraw(application) && (
-          <Button look="bare" label={words.withdraw} onPress={withdrawal.run} busy={withdrawal.busy} />
-        )}
       </Inline>
-      <BookedClasses applicationId={application.id} />
-      {offered.length > 0 && (
-        <Fact icon="hourglass-outline">
-          {application.offerLapsed
-            ? words.lapsed
-            : `${words.offering(describeAmount(offered))}\n${describeClasses(offered, formats)}`}
-        </Fact>
-      )}
+      {standing && <StandingDetails standing={standing} zone={job.zone} />}
       {children}
+      {booking && <ReleaseButton booking={booking} />}
+      <WithdrawButton application={application} />
     </>
   );
 }

@@ -8,6 +8,7 @@ import { intersect } from '@/engine/class-sets';
 import type { ClassSet } from '@/engine/classes';
 import { describeAmount } from '@/features/jobs/class-labels.logic';
 import { ClassPicker } from '@/features/jobs/components/ClassPicker';
+import { JobCaption } from '@/features/jobs/components/JobCaption';
 import type { Job } from '@/features/jobs/job.collection';
 import { useAction } from '@/hooks/use-action';
 import { useOnline } from '@/hooks/use-online';
@@ -17,19 +18,21 @@ import { showToast } from '@/services/overlay-store';
 
 import type { Application } from '../application.collection';
 import { hireFor } from '../hiring-source';
-import { usePossibleClasses } from '../use-hiring';
+import { useBookableClasses } from '../use-hiring';
+import { useStanding } from '../use-standing';
 
 type Props = { job: Job; application: Application; name: string; onClose(): void };
 
 export function HireSheet({ job, application, name, onClose }: Props) {
   const online = useOnline();
-  const reviewed = usePossibleClasses(job, application);
+  const reviewed = useBookableClasses(job, application);
   // Fixed once a hire is sent, since its own booking may arrive before its answer and leave nothing possible.
   const [fixed, setFixed] = useState<ClassSet | null>(null);
   const [chosen, setChosen] = useState<ClassSet | null>(null);
   const possible = fixed ?? reviewed.data ?? [];
   const ticked = chosen ? intersect(chosen, possible) : possible;
-  const alreadyHired = application.stage === 'hired';
+  const [alreadyHired] = useState(application.stage === 'hired');
+  const situation = useStanding(application, job, possible)?.situation;
   const words = text.hiring;
 
   const hiring = useAction(async () => {
@@ -46,6 +49,8 @@ export function HireSheet({ job, application, name, onClose }: Props) {
 
   const label =
     ticked.length > 0 || alreadyHired ? words.book(describeAmount(ticked)) : words.hireWithoutClasses;
+  const outlook = situation && text.standing.studio.outlooks[situation];
+  const whyNothing = job.timetable ? (outlook ?? words.nothingMore) : words.noTimetable;
   const disabled = !online || !(fixed ?? reviewed.data) || (alreadyHired && ticked.length === 0);
   return (
     <Sheet
@@ -54,12 +59,13 @@ export function HireSheet({ job, application, name, onClose }: Props) {
       offlineNote={text.common.needsConnection}
       actions={<Button label={label} onPress={hiring.run} busy={hiring.busy} disabled={disabled} grow />}
     >
+      <JobCaption job={job} />
       <Loaded from={fixed ? { status: 'ready', data: fixed } : reviewed} nested>
         {() =>
           possible.length > 0 ? (
             <ClassPicker available={possible} zone={job.zone} value={ticked} onChange={setChosen} />
           ) : (
-            <Callout message={job.timetable ? words.nothingToBook : words.noTimetable} />
+            <Callout message={whyNothing} />
           )
         }
       </Loaded>

@@ -1,15 +1,25 @@
 import { Button } from '@/components/primitives/Button';
 import { Tag } from '@/components/primitives/Tag';
+import { JobStateTag } from '@/features/jobs/components/JobTags';
+import { takesApplications } from '@/features/jobs/job-state.logic';
+import type { Job } from '@/features/jobs/job.collection';
 import { useAction } from '@/hooks/use-action';
+import { useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
 import { inviteTo } from '../hiring-source';
-import { useContactWith } from '../use-hiring';
+import { useApplicant, useIsInvited } from '../use-hiring';
+import { StatusTag } from './StatusTag';
 
-export function InviteButton({ jobId, instructorId }: { jobId: string; instructorId: string }) {
-  const { applied, invited } = useContactWith(jobId, instructorId);
-  const invitation = useAction(() => inviteTo(jobId, instructorId));
-  if (applied) return <Tag tone="info" icon="paper-plane-outline" label={text.applications.applied} />;
+export function InviteButton({ job, instructorId }: { job: Job; instructorId: string }) {
+  const application = useApplicant(job.id, instructorId).data;
+  const invited = useIsInvited(job.id, instructorId);
+  const now = useNow();
+  const invitation = useAction(() => inviteTo(job.id, instructorId));
+
+  if (application)
+    return <StatusTag application={application} job={job} newLabel={text.applications.applied} />;
+  if (!takesApplications(job, now)) return <JobStateTag job={job} />;
   if (invited) return <Tag tone="info" icon="mail-outline" label={text.hiring.invited} />;
   return <Button look="tinted" label={text.hiring.invite} onPress={invitation.run} busy={invitation.busy} />;
 }

@@ -27,7 +27,7 @@ export function InviteSheet({ instructorId, onClose }: { instructorId: string; o
                 <Inline grow style={{ minWidth: '50%' }}>
                   <Caption title={job.title} detail={describeDates(job, formats)} />
                 </Inline>
-                <InviteButton jobId={job.id} instructorId={instructorId} />
+                <InviteButton job={job} instructorId={instructorId} />
               </Inline>
             ))
           )

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { LinkRow } from '@/components/patterns/LinkRow';
 import { AppText } from '@/components/primitives/AppText';
 import { Card } from '@/components/primitives/Card';
+import { describeJob } from '@/features/jobs/components/JobCaption';
 import type { Job } from '@/features/jobs/job.collection';
 import { useJob } from '@/features/jobs/use-jobs';
 import { ReportButton } from '@/features/safety/components/ReportButton';
@@ -12,7 +13,7 @@ import { failureText } from '@/services/failure.logic';
 
 import type { Invitation } from '../application.collection';
 
-type Props = { about: Invitation; onOpen(): void; children(job: Job | null | undefined): ReactNode };
+type Props = { about: Invitation; onOpen(): void; children(job: Job | null): ReactNode };
 
 /** A card that names the job of an application or invitation, and leads to it. */
 export function JobLink({ about: { jobId, studioId }, onOpen, children }: Props) {
@@ -23,17 +24,13 @@ export function JobLink({ about: { jobId, studioId }, onOpen, children }: Props)
   return (
     <Card testID="application-card">
       {job ? (
-        <LinkRow
-          title={job.title}
-          detail={`${job.studioName || text.common.deletedUser} · ${job.city}`}
-          onPress={onOpen}
-        />
+        <LinkRow title={job.title} detail={describeJob(job)} onPress={onOpen} />
       ) : (
         <AppText kind="strong" color="quiet">
           {job === null ? text.applications.jobGone : whileAbsent}
         </AppText>
       )}
-      {children(job)}
+      {job !== undefined && children(job)}
       {hidden && <ReportButton otherId={studioId} />}
     </Card>
   );

@@ -1,20 +1,22 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { TextField } from '@/components/fields/TextField';
 import { Callout } from '@/components/patterns/Callout';
 import { Sheet } from '@/components/patterns/Sheet';
+import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
-import { intersect, subtract, union } from '@/engine/class-sets';
-import type { ClassTime } from '@/engine/classes';
-import { createFit } from '@/engine/fit';
-import { conflictsIn, freeClasses, stillPossible, type AcceptedConflicts } from '@/engine/offers';
-import { openClassSet } from '@/engine/openings';
+import { intersect, union } from '@/engine/class-sets';
+import { bookableClasses, conflictsBy, conflictsIn, type AcceptedConflicts } from '@/engine/offers';
 import type { Schedule } from '@/engine/schedule';
 import { useAccount } from '@/features/account/use-account';
 import { ClassPicker } from '@/features/jobs/components/ClassPicker';
+import { ClassSummary } from '@/features/jobs/components/ClassSummary';
+import { JobCaption } from '@/features/jobs/components/JobCaption';
+import { describeChanges, hasChanges } from '@/features/jobs/job-changes.logic';
+import { refusalToApply } from '@/features/jobs/job-state.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { useAction } from '@/hooks/use-action';
-import { useNow } from '@/hooks/use-clock';
+import { useFormats, useNow } from '@/hooks/use-clock';
 import { useOnline } from '@/hooks/use-online';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
@@ -22,6 +24,10 @@ import { showToast } from '@/services/overlay-store';
 
 import { amendOffer, applyTo } from '../application-source';
 import { MAX_NOTE_LENGTH, noteFormSchema, type Application } from '../application.collection';
+import { refusalToAmend } from '../standing.logic';
+import { useBooking } from '../use-bookings';
+import { useClassNotes } from '../use-class-notes';
+import { useOfferSelection } from '../use-offer-selection';
 
 type Props = {
   job: Job;
@@ -43,67 +49,74 @@ export function OfferSheet({
 }: Props) {
   const { userId } = useAccount();
   const online = useOnline();
+  const formats = useFormats();
   const now = useNow();
   // An application that arrives from elsewhere must not turn this into an amendment.
-  const [application] = useState(current);
-  const standing = application && !application.offerLapsed ? application.offer : null;
+  const [amends] = useState(current !== null);
+  const application = amends ? current : null;
+  const booked = useBooking({ jobId: job.id, instructorId: userId }).data?.classes ?? [];
 
-  const open = useMemo(() => openClassSet(job, now), [job, now]);
-  const free = useMemo(() => freeClasses(open, job, schedule, now), [open, job, schedule, now]);
-  const judge = useMemo(() => createFit(schedule)(job), [schedule, job]);
-  const [ticked, setTicked] = useState(() =>
-    application
-      ? stillPossible(intersect(application.offer, open), job, schedule, acceptedConflicts, now)
-      : free,
+  const { open, free, ticked, setTicked, changes, lost, acceptChanges } = useOfferSelection(
+    job,
+    schedule,
+    (all, fitting) =>
+      application
+        ? bookableClasses(intersect(application.offer, all), job, schedule, acceptedConflicts, now)
+        : fitting,
   );
+  const notes = useClassNotes(job, open, schedule);
   const form = useSchemaForm({ note: '' });
+  const words = text.applications;
 
   const send = useAction(async () => {
     const written = await form.validate(noteFormSchema);
     if (!written) return;
-    // Classes that are no longer open, her booked ones among them, stay in the offer.
+    const ofTicked = conflictsIn(ticked, job, schedule, now);
     const proposal = {
-      offer: union(ticked, subtract(standing ?? [], open)),
-      acceptedConflicts: conflictsIn(ticked, job, schedule, now),
+      offer: union(ticked, booked),
+      acceptedConflicts: conflictsBy((obstacle) =>
+        union(ofTicked[obstacle], intersect(acceptedConflicts[obstacle], booked)),
+      ),
     };
-    if (application) await amendOffer(current ?? application, proposal);
+    if (application) await amendOffer(job, application, proposal);
     else await applyTo(job, userId, { ...proposal, ...written });
     onSent();
-    showToast({ message: application ? text.applications.offerSaved : text.applications.sent });
+    showToast({ message: application ? words.offerSaved : words.sent });
   });
 
-  function noteOf(time: ClassTime) {
-    const verdict = judge(time, schedule.hasHours ? [] : ['hours']);
-    return verdict === 'free' ? null : text.fit.short[verdict];
-  }
+  const refusal = application ? refusalToAmend(application, job, now) : refusalToApply(job, now);
+  const mustReview = !refusal && (hasChanges(changes) || lost.length > 0);
+  const action = mustReview ? (
+    <Button key="review" look="tinted" label={words.acceptChanges} onPress={acceptChanges} grow />
+  ) : (
+    <Button
+      label={application ? words.saveOffer : words.send}
+      onPress={send.run}
+      busy={send.busy}
+      disabled={!online || refusal !== null}
+      grow
+    />
+  );
+  const news = mustReview && (
+    <Callout
+      tone="warning"
+      icon="warning"
+      message={[words.changedMeanwhile, ...describeChanges(changes, formats)].join(' ')}
+    >
+      {lost.length > 0 && <ClassSummary title={words.noLongerOpen} classes={lost} zone={job.zone} />}
+    </Callout>
+  );
 
-  const words = text.applications;
   return (
     <Sheet
-      title={application ? words.changeOffer : words.applyTo(job.studioName)}
+      title={application ? words.yourOffer : words.applyTo(job.studioName)}
       onClose={onClose}
       unsaved={form.isDirty}
       offlineNote={words.offline}
-      actions={
-        <Button
-          label={application ? words.saveOffer : words.send}
-          onPress={send.run}
-          busy={send.busy}
-          disabled={!online}
-          grow
-        />
-      }
+      notice={refusal ? <Callout tone="danger" icon="alert-circle" message={text.failures[refusal]} /> : news}
+      actions={action}
     >
-      {!application && (
-        <TextField
-          label={words.note}
-          hint={words.noteHint}
-          limit={MAX_NOTE_LENGTH}
-          multiline
-          {...form.field('note')}
-        />
-      )}
-      {open.length > 0 && ticked.length === 0 && <Callout tone="warning" message={words.nothingTicked} />}
+      <JobCaption job={job} />
       {open.length > 0 && (
         <ClassPicker
           available={open}
@@ -111,7 +124,21 @@ export function OfferSheet({
           zone={job.zone}
           value={ticked}
           onChange={setTicked}
-          noteOf={noteOf}
+          notes={notes}
+        />
+      )}
+      {open.length > 0 && ticked.length === 0 && !mustReview && (
+        <Callout tone="warning" message={words.nothingTicked} />
+      )}
+      {application ? (
+        <AppText color="quiet">{words.replacesOffer}</AppText>
+      ) : (
+        <TextField
+          label={words.note}
+          hint={words.noteHint}
+          limit={MAX_NOTE_LENGTH}
+          multiline
+          {...form.field('note')}
         />
       )}
     </Sheet>

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { ApparatusField } from '@/components/fields/ApparatusField';
 import { OneOfField } from '@/components/fields/ChoiceFields';
 import { FormScroll } from '@/components/fields/FormScroll';
@@ -9,23 +11,45 @@ import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
 import { JOB_TYPES } from '@/constants/teaching';
 import { CityField } from '@/features/places/components/CityField';
+import { useNow } from '@/hooks/use-clock';
 import { useOnline } from '@/hooks/use-online';
 import { text } from '@/localization';
 
+import { classesHeldAt } from '../job-copies.logic';
+import { isLocalDraft } from '../job-drafts-store';
 import { JOB_LIMITS, type Job } from '../job.collection';
 import { useJobEditor, type JobStart } from '../use-job-editor';
+import { useJob, usePostings } from '../use-jobs';
 import { TimetableFields } from './TimetableFields';
 
-export function JobEditor({ start, onDone }: { start: JobStart; onDone(status: Job['status']): void }) {
+type Props = { start: JobStart; onDone(status: Job['status']): void };
+
+export function JobEditor({ start, onDone }: Props) {
   const online = useOnline();
-  const { form, saveDraft, publish, retire } = useJobEditor(start, onDone);
+  const now = useNow();
+  const { form, saveDraft, publish, retire, deleteLocalDraft } = useJobEditor(start, onDone);
   const { job } = start;
   const published = job?.status === 'open';
   const words = text.jobs;
+  const original = useJob(form.values.copyOf).data;
+  const otherPostings = usePostings(job ?? original).filter(({ id }) => id !== form.values.id);
+
+  // One day's work is temporary, but a look at that choice must not change the type for good.
+  const [typeBeforeOneDay, setTypeBeforeOneDay] = useState(form.values.type);
+  function followOneDay(oneDay: boolean) {
+    const { type } = form.values;
+    if (oneDay) {
+      setTypeBeforeOneDay(type);
+      form.set({ type: 'temporary' });
+    } else if (type === 'temporary') {
+      form.set({ type: typeBeforeOneDay });
+    }
+  }
+
   return (
     <>
       <FormScroll>
-        <DraftNotice form={form} />
+        {!isLocalDraft(start.draftKey) && <DraftNotice form={form} />}
         <Card>
           <TextField label={words.jobTitle} limit={JOB_LIMITS.title} {...form.field('title')} />
           <OneOfField
@@ -47,7 +71,8 @@ export function JobEditor({ start, onDone }: { start: JobStart; onDone(status: J
             form={form}
             rhythms={['weekly', 'once', 'agreed']}
             mayBeOpen={form.values.type === 'permanent'}
-            onOnce={() => form.set({ type: 'temporary' })}
+            held={classesHeldAt(form.values.place, otherPostings, now)}
+            onOneDayChange={followOneDay}
           />
         </Section>
         <Card>
@@ -68,6 +93,9 @@ export function JobEditor({ start, onDone }: { start: JobStart; onDone(status: J
             busy={retire.busy}
             disabled={!online}
           />
+        )}
+        {isLocalDraft(start.draftKey) && (
+          <Button look="danger" label={words.deleteDraft} onPress={deleteLocalDraft.run} />
         )}
       </FormScroll>
       <ActionBar offlineNote={text.common.offlinePublishing}>

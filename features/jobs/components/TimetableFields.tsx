@@ -4,28 +4,40 @@ import { FieldFrame } from '@/components/fields/FieldFrame';
 import { removedAt, replacedAt } from '@/components/fields/list-edits.logic';
 import { Callout } from '@/components/patterns/Callout';
 import { Button } from '@/components/primitives/Button';
+import { intersect } from '@/engine/class-sets';
+import type { ClassSet } from '@/engine/classes';
 import { classSetOf } from '@/engine/timetable';
 import { text } from '@/localization';
 
 import { describeAmount } from '../class-labels.logic';
 import { checkTimetable, datedSchema } from '../timetable.logic';
-import { BLANK_GROUP, type DatedForm, type Rhythm, useTimetableEditor } from '../use-timetable-editor';
+import { BLANK_GROUP, useTimetableEditor, type DatedForm, type Rhythm } from '../use-timetable-editor';
 import { DateRangeFields } from './DateRangeFields';
 import { SkippedDates } from './SkippedDates';
 import { SlotGroupFields } from './SlotGroupFields';
 
 const completeSchema = datedSchema.superRefine(checkTimetable);
 
-type Props = { form: DatedForm; rhythms: Rhythm[]; mayBeOpen: boolean; onOnce?(): void };
+type Props = {
+  form: DatedForm;
+  rhythms: Rhythm[];
+  mayBeOpen: boolean;
+  /** Classes that belong to the job's other postings. */
+  held?: ClassSet;
+  onOneDayChange?(oneDay: boolean): void;
+};
 
-export function TimetableFields({ form, rhythms, mayBeOpen, onOnce }: Props) {
+export function TimetableFields({ form, rhythms, mayBeOpen, held = [], onOneDayChange }: Props) {
   const { rhythm, groups, update } = useTimetableEditor(form);
   const { timetable, startDate } = form.values;
   const complete = completeSchema.safeParse(form.values).data;
 
+  const leftOut = complete ? intersect(classSetOf(complete), held) : [];
+
   function chooseRhythm(chosen: Rhythm) {
+    if (chosen === rhythm) return;
     update({ rhythm: chosen });
-    if (chosen === 'once') onOnce?.();
+    if (chosen === 'once' || rhythm === 'once') onOneDayChange?.(chosen === 'once');
   }
 
   return (
@@ -78,8 +90,13 @@ export function TimetableFields({ form, rhythms, mayBeOpen, onOnce }: Props) {
               />
             )}
           {complete && (
-            <Callout tone="accent" icon="calendar-outline" message={describeAmount(classSetOf(complete))} />
+            <Callout
+              tone="accent"
+              icon="calendar-outline"
+              message={describeAmount(classSetOf({ ...complete, leftOut }))}
+            />
           )}
+          {leftOut.length > 0 && <Callout message={text.jobs.leftOut(describeAmount(leftOut))} />}
         </>
       )}
     </>

@@ -9,18 +9,38 @@ import { Caption } from '@/components/primitives/Caption';
 import { Card } from '@/components/primitives/Card';
 import { CountBadge } from '@/components/primitives/CountBadge';
 import { Inline, Stack } from '@/components/primitives/Layout';
+import { Tag } from '@/components/primitives/Tag';
 import { useAccount } from '@/features/account/use-account';
 import { useFormats, useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
 import type { Thread } from '../message.collection';
 import { otherMember } from '../message.logic';
+import { useOutbox } from '../messaging-store';
+import type { Outgoing } from '../outbox.logic';
 import { useCounterpart } from '../use-threads';
 import { useUnread } from '../use-unread';
 
-export function ThreadRow({ thread, onOpen }: { thread: Thread; onOpen(otherId: string): void }) {
+/** When the last message came or, if some are unsent, what has become of them. */
+function ThreadStatus({ thread, unsent }: { thread: Thread; unsent: Outgoing[] }) {
   const formats = useFormats();
   const now = useNow();
+  if (unsent.some(({ refusal }) => refusal)) return <Tag tone="danger" label={text.messages.refused} />;
+  return (
+    <AppText kind="caption" color="quiet">
+      {unsent.length > 0 ? text.messages.unsent : formats.instant(thread.lastMessageAt, now)}
+    </AppText>
+  );
+}
+
+export function ThreadRow({
+  thread,
+  onOpen,
+}: {
+  thread: Thread;
+  onOpen(otherId: string, name: string): void;
+}) {
+  const unsent = useOutbox().messages.filter(({ threadId }) => threadId === thread.id);
   const otherId = otherMember(thread.id, useAccount().userId);
   const { name, photoUrl, deleted } = useCounterpart(otherId, thread);
   const unread = useUnread();
@@ -36,17 +56,15 @@ export function ThreadRow({ thread, onOpen }: { thread: Thread; onOpen(otherId: 
     <>
       <Card
         testID="thread-row"
-        onPress={() => onOpen(otherId)}
+        onPress={() => onOpen(otherId, name)}
         onLongPress={() => setMenuOpen(true)}
         accessibilityHint={text.messages.holdHint}
       >
         <Inline gap="md">
           <Avatar name={deleted ? '' : name} image={photoUrl} />
-          <Caption title={name} detail={thread.lastText} lines={1} />
+          <Caption title={name} detail={unsent.at(-1)?.text ?? thread.lastText} lines={1} />
           <Stack gap="xs" style={{ alignItems: 'flex-end', maxWidth: '35%' }}>
-            <AppText kind="caption" color="quiet">
-              {thread.lastMessageAt ? formats.instant(thread.lastMessageAt, now) : text.messages.unsent}
-            </AppText>
+            <ThreadStatus thread={thread} unsent={unsent} />
             {count > 0 && (
               <View role="img" aria-label={text.messages.unread(count)}>
                 <CountBadge count={count} />

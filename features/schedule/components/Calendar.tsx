@@ -10,7 +10,7 @@ import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
 import { inRange } from '@/utils/dates';
 
-import type { CalendarDay } from '../calendar.logic';
+import type { CalendarDay, EntryLink } from '../calendar.logic';
 import { CALENDAR_VIEWS, type CalendarPosition } from '../use-calendar-position';
 import { DayList } from './DayList';
 import { MonthGrid } from './MonthGrid';
@@ -20,14 +20,14 @@ import { WeekGrid } from './WeekGrid';
 type Props = {
   position: CalendarPosition;
   days: Loadable<CalendarDay[]>;
-  onOpenJob(jobId: string): void;
+  onOpenEntry(entry: EntryLink): void;
   summary?: ReactNode;
   aboveDay?: ReactNode;
   belowDay?: ReactNode;
 };
 
 /** Month, week and day, for an instructor's schedule and a studio's cover alike. */
-export function Calendar({ position, days, onOpenJob, summary, aboveDay, belowDay }: Props) {
+export function Calendar({ position, days, onOpenEntry, summary, aboveDay, belowDay }: Props) {
   const formats = useFormats();
   const { date, setDate, view, setView, week, today } = position;
   const titles = { month: formats.month(date), week: formats.shortRange(week), day: formats.day(date) };
@@ -62,14 +62,14 @@ export function Calendar({ position, days, onOpenJob, summary, aboveDay, belowDa
             {view === 'week' && (
               <WeekGrid
                 days={all.filter((one) => inRange(one.date, week))}
-                onOpenJob={onOpenJob}
+                onOpenEntry={onOpenEntry}
                 onOpenDay={openDay}
               />
             )}
             {view !== 'week' && day && (
               <>
                 {aboveDay}
-                <DayList key={date} day={day} onOpenJob={onOpenJob} />
+                <DayList key={date} day={day} onOpenEntry={onOpenEntry} />
                 {belowDay}
               </>
             )}

@@ -10,12 +10,12 @@ import { SPACE } from '@/constants/tokens';
 import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
-import { type CalendarDay, rowsOfDay } from '../calendar.logic';
+import { rowsOfDay, type CalendarDay, type EntryLink } from '../calendar.logic';
 import { MARK_LOOKS } from './Marks';
 
 const ROWS_AT_ONCE = 30;
 
-export function DayList({ day, onOpenJob }: { day: CalendarDay; onOpenJob(jobId: string): void }) {
+export function DayList({ day, onOpenEntry }: { day: CalendarDay; onOpenEntry(entry: EntryLink): void }) {
   const formats = useFormats();
   const [shown, setShown] = useState(ROWS_AT_ONCE);
   const rows = rowsOfDay(day);
@@ -26,7 +26,7 @@ export function DayList({ day, onOpenJob }: { day: CalendarDay; onOpenJob(jobId:
         <Card
           key={id}
           testID="day-entry"
-          onPress={jobId ? () => onOpenJob(jobId) : undefined}
+          onPress={jobId ? () => onOpenEntry({ kind, time, jobId }) : undefined}
           style={{ gap: SPACE.xs, paddingVertical: SPACE.md }}
         >
           <Inline wrap style={{ justifyContent: 'space-between' }}>

@@ -7,8 +7,8 @@ import { COUNTED_WEEKS } from '@/engine/classes';
 import { OBSTACLES, tallyFit, type FitTally } from '@/engine/fit';
 import { openClasses } from '@/engine/openings';
 import { missingApparatus } from '@/engine/skills';
+import { takesApplications } from '@/features/jobs/job-state.logic';
 import type { Job } from '@/features/jobs/job.collection';
-import { isOpen } from '@/features/jobs/job.logic';
 import { apparatusLabel } from '@/features/profiles/apparatus.logic';
 import { useMyResume } from '@/features/profiles/use-resumes';
 import { useNow } from '@/hooks/use-clock';
@@ -35,7 +35,7 @@ function headlineOf(
 export function FitSummary({ job, week }: Props) {
   const now = useNow();
   const resume = useMyResume().data;
-  if (!isOpen(job, now) || week === undefined) return null;
+  if (!takesApplications(job, now) || week === undefined) return null;
 
   const missing = resume?.apparatus.length ? missingApparatus(job, resume) : [];
   if (!job.timetable && missing.length === 0) return null;

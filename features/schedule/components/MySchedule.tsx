@@ -8,10 +8,12 @@ import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
 import { SPACE } from '@/constants/tokens';
+import type { DatedClass } from '@/engine/classes';
 import type { Availability } from '@/features/availability/availability.collection';
 import { DaySheet } from '@/features/availability/components/DaySheet';
 import { describeWindows } from '@/features/availability/hours.logic';
 import { useUnreadableBookings } from '@/features/hiring/use-bookings';
+import { useOffers } from '@/features/hiring/use-standing';
 import { describeDates } from '@/features/jobs/class-labels.logic';
 import { rememberJob } from '@/features/jobs/use-jobs';
 import { mapLoaded } from '@/hooks/loadable.logic';
@@ -20,7 +22,6 @@ import { text } from '@/localization';
 
 import { scheduleDays, untimedJobsOn } from '../schedule-days.logic';
 import { useCalendarPosition } from '../use-calendar-position';
-import { useChangeOverBookings } from '../use-change-over-bookings';
 import { useOpenings } from '../use-openings';
 import { useWeek } from '../use-week';
 import { Calendar } from './Calendar';
@@ -32,9 +33,11 @@ const UNTIMED_SHOWN = 10;
 export function MySchedule({
   availability,
   onOpenJob,
+  onOpenClass,
 }: {
   availability: Availability;
   onOpenJob(jobId: string): void;
+  onOpenClass(jobId: string, time: DatedClass): void;
 }) {
   const formats = useFormats();
   const now = useNow();
@@ -43,18 +46,18 @@ export function MySchedule({
   const week = useWeek(range.from);
   const openings = useOpenings(availability, range);
   const unreadableBookings = useUnreadableBookings(range.from);
-  const change = useChangeOverBookings();
+  const schedule = week.data?.schedule;
+  const offers = useOffers(schedule, openings.data?.applications, openings.data?.jobs);
   const [editingDay, setEditingDay] = useState(false);
 
   // Her own classes are drawn without waiting for the openings.
   const days = useMemo(
     () =>
       mapLoaded(week, (own) =>
-        own ? scheduleDays({ ...own, ...(openings.data ?? NO_OPENINGS) }, range, now) : [],
+        own ? scheduleDays({ ...own, ...(openings.data ?? NO_OPENINGS), offers }, range, now) : [],
       ),
-    [week, openings, range, now],
+    [week, openings, offers, range, now],
   );
-  const schedule = week.data?.schedule;
   const untimed =
     schedule && date >= today
       ? untimedJobsOn(date, openings.data?.jobs ?? [], schedule).slice(0, UNTIMED_SHOWN)
@@ -73,7 +76,11 @@ export function MySchedule({
   const summary = (
     <>
       {schedule && (
-        <WeekLoad schedule={schedule} shown={view === 'week' ? position.week : { from: date, to: date }} />
+        <WeekLoad
+          schedule={schedule}
+          offers={offers}
+          shown={view === 'week' ? position.week : { from: date, to: date }}
+        />
       )}
       {openings.status === 'failed' && (
         <Callout tone="warning" message={text.schedule.openingsFailed}>
@@ -118,7 +125,9 @@ export function MySchedule({
       <Calendar
         position={position}
         days={days}
-        onOpenJob={openJob}
+        onOpenEntry={({ kind, jobId, time }) =>
+          kind === 'booked' ? onOpenClass(jobId, time) : openJob(jobId)
+        }
         summary={summary}
         aboveDay={hours}
         belowDay={untimedList}
@@ -132,7 +141,7 @@ export function MySchedule({
         <DaySheet
           availability={availability}
           date={date}
-          onChange={(changes) => change(availability, changes)}
+
           onClose={() => setEditingDay(false)}
         />
       )}

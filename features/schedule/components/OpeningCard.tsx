@@ -1,4 +1,4 @@
-import { Tag } from '@/components/primitives/Tag';
+import { StatusTag } from '@/features/hiring/components/StatusTag';
 import { useApplicationsToOpenJobs } from '@/features/hiring/use-applications';
 import { JobCard } from '@/features/jobs/components/JobCard';
 import type { Job } from '@/features/jobs/job.collection';
@@ -11,13 +11,14 @@ type Props = { job: Job; week: Week | null | undefined; where?: string; onPress(
 
 /** A job as an instructor sees it in a list. */
 export function OpeningCard({ week, ...card }: Props) {
-  const applied = useApplicationsToOpenJobs().data?.some(({ jobId }) => jobId === card.job.id);
+  const { job } = card;
+  const application = useApplicationsToOpenJobs().data?.find(({ jobId }) => jobId === job.id);
+  const status = application && (
+    <StatusTag application={application} job={job} newLabel={text.applications.applied} />
+  );
   return (
-    <JobCard
-      {...card}
-      tags={applied && <Tag tone="info" icon="paper-plane-outline" label={text.applications.applied} />}
-    >
-      <FitSummary job={card.job} week={week} />
+    <JobCard {...card} tags={status}>
+      {!application && <FitSummary job={job} week={week} />}
     </JobCard>
   );
 }

@@ -7,15 +7,12 @@ import { Section } from '@/components/patterns/Section';
 import { Skeleton } from '@/components/patterns/Skeleton';
 import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
-import { Caption } from '@/components/primitives/Caption';
 import { Card } from '@/components/primitives/Card';
-import { IconButton } from '@/components/primitives/IconButton';
-import { Inline, Stack } from '@/components/primitives/Layout';
-import { Tappable } from '@/components/primitives/Tappable';
-import { setOfClass, totalMinutes } from '@/engine/classes';
+import { Stack } from '@/components/primitives/Layout';
+import { totalMinutes, type DatedClass } from '@/engine/classes';
 import type { Run } from '@/engine/planner/runs';
 import { WeeklyCap } from '@/features/availability/components/WeeklyCap';
-import { describeClasses } from '@/features/jobs/class-labels.logic';
+import { useOffers } from '@/features/hiring/use-standing';
 import type { Job } from '@/features/jobs/job.collection';
 import type { Resume } from '@/features/profiles/resume.collection';
 import { useFormats } from '@/hooks/use-clock';
@@ -26,10 +23,12 @@ import type { Openings } from '../use-openings';
 import { useProposal } from '../use-plan';
 import type { Week } from '../use-week';
 import { ApplyToAllSheet } from './ApplyToAllSheet';
+import { PlanRun } from './PlanRun';
 import { PlanWeek } from './PlanWeek';
 
 type PlanLinks = {
   onOpenJob(jobId: string): void;
+  onOpenClass(jobId: string, time: DatedClass): void;
   onEditAvailability(): void;
   onEditResume(): void;
   onSent(): void;
@@ -39,32 +38,28 @@ type Props = PlanLinks & { week: Week; openings: Openings; resume: Resume | null
 export function PlanProposal({ week, openings, resume, range, ...links }: Props) {
   const formats = useFormats();
   const [dropped, setDropped] = useState<string[]>([]);
-  const proposal = useProposal(week, openings, resume, range, dropped);
+  const offers = useOffers(week.schedule, openings.applications, openings.jobs);
+  const proposal = useProposal(week, openings, offers, resume, range, dropped);
   // Held still while she applies, since each application changes the plan.
   const [applying, setApplying] = useState<typeof proposal>(null);
   if (!proposal) return <Skeleton inset />;
 
-  const { runs, obstacle } = proposal;
+  const { runs, plannedOffers, obstacle } = proposal;
   const words = text.plan;
   const undo = dropped.length > 0 && (
     <Button look="bare" label={words.undoDrops} onPress={() => setDropped([])} />
   );
 
-  function runRow({ id, job, weekday, classes }: Run<Job>) {
-    const detail = `${job.studioName}\n${describeClasses(classes.flatMap(setOfClass), formats)}\n${text.common.classes(classes.length)}${job.payText && ` · ${job.payText}`}`;
+  function runRow(run: Run<Job>) {
+    const later = plannedOffers.find(({ job }) => job === run.job)?.later ?? [];
     return (
-      <Inline key={id} gap={null} testID="plan-run">
-        <Tappable onPress={() => links.onOpenJob(job.id)} style={{ flex: 1 }}>
-          <Inline>
-            <Caption title={job.title} detail={detail} />
-          </Inline>
-        </Tappable>
-        <IconButton
-          icon="close-circle-outline"
-          label={words.drop(job.title, formats.longWeekday(weekday))}
-          onPress={() => setDropped([...dropped, id])}
-        />
-      </Inline>
+      <PlanRun
+        key={run.id}
+        run={run}
+        later={later.filter(({ day }) => day === run.weekday)}
+        onOpen={() => links.onOpenJob(run.job.id)}
+        onDrop={() => setDropped([...dropped, run.id])}
+      />
     );
   }
 
@@ -94,7 +89,16 @@ export function PlanProposal({ week, openings, resume, range, ...links }: Props)
                 )}
               </AppText>
             </Stack>
-            <PlanWeek week={week} openings={openings} runs={runs} range={range} onOpenJob={links.onOpenJob} />
+            <PlanWeek
+              week={week}
+              openings={openings}
+              offers={offers}
+              runs={runs}
+              range={range}
+              onOpenEntry={({ kind, jobId, time }) =>
+                kind === 'booked' ? links.onOpenClass(jobId, time) : links.onOpenJob(jobId)
+              }
+            />
             <Section title={words.inPlan} hint={words.dropHint}>
               {[...runs].sort((a, b) => a.weekday - b.weekday).map(runRow)}
               {undo}
@@ -121,8 +125,8 @@ export function PlanProposal({ week, openings, resume, range, ...links }: Props)
       )}
       {applying && (
         <ApplyToAllSheet
-          runs={applying.runs}
-          setting={applying.setting}
+          offers={applying.plannedOffers}
+          lastDate={applying.setting.range.to}
           onSent={() => {
             setApplying(null);
             links.onSent();

@@ -3,12 +3,13 @@ import { useState } from 'react';
 import { Sheet } from '@/components/patterns/Sheet';
 import { Stack } from '@/components/primitives/Layout';
 import { fullestWeek, type Run } from '@/engine/planner/runs';
+import type { Offer } from '@/features/hiring/use-standing';
 import type { Job } from '@/features/jobs/job.collection';
 import { useFormats, useNow } from '@/hooks/use-clock';
 import { addDays, earlier, weekOf, type DateRange } from '@/utils/dates';
 import { byStart } from '@/utils/intervals';
 
-import { entriesByDate, type Entry } from '../calendar.logic';
+import { entriesByDate, type Entry, type EntryLink } from '../calendar.logic';
 import { scheduleDays } from '../schedule-days.logic';
 import type { Openings } from '../use-openings';
 import type { Week } from '../use-week';
@@ -20,13 +21,14 @@ import { WeekLoad } from './WeekLoad';
 type Props = {
   week: Week;
   openings: Openings;
+  offers: Offer[];
   runs: Run<Job>[];
   range: DateRange;
-  onOpenJob(jobId: string): void;
+  onOpenEntry(entry: EntryLink): void;
 };
 
 /** A plan drawn on her week, beside what she already teaches and has offered. */
-export function PlanWeek({ week, openings, runs, range, onOpenJob }: Props) {
+export function PlanWeek({ week, openings, offers, runs, range, onOpenEntry }: Props) {
   const formats = useFormats();
   const now = useNow();
   const planned = entriesByDate(
@@ -45,7 +47,7 @@ export function PlanWeek({ week, openings, runs, range, onOpenJob }: Props) {
   const [openedDate, setOpenedDate] = useState<string | null>(null);
   const shown = weekOf(earlier(date, range.to), formats.firstWeekday);
 
-  const days = scheduleDays({ ...week, ...openings, invitations: [] }, shown, now).map((day) => ({
+  const days = scheduleDays({ ...week, ...openings, offers, invitations: [] }, shown, now).map((day) => ({
     ...day,
     entries: [...day.entries.filter(({ kind }) => kind !== 'opening'), ...(planned[day.date] ?? [])].sort(
       (a, b) => byStart(a.time, b.time),
@@ -62,15 +64,20 @@ export function PlanWeek({ week, openings, runs, range, onOpenJob }: Props) {
         atStart={shown.from <= range.from}
         atEnd={shown.to >= range.to}
       />
-      <WeekLoad schedule={week.schedule} shown={shown} planned={runs.flatMap((run) => run.classes)} />
-      <WeekGrid days={days} onOpenJob={onOpenJob} onOpenDay={setOpenedDate} />
+      <WeekLoad
+        schedule={week.schedule}
+        offers={offers}
+        shown={shown}
+        planned={runs.flatMap((run) => run.classes)}
+      />
+      <WeekGrid days={days} onOpenEntry={onOpenEntry} onOpenDay={setOpenedDate} />
       {opened && (
         <Sheet title={formats.longDay(opened.date)} onClose={() => setOpenedDate(null)}>
           <DayList
             day={opened}
-            onOpenJob={(jobId) => {
+            onOpenEntry={(entry) => {
               setOpenedDate(null);
-              onOpenJob(jobId);
+              onOpenEntry(entry);
             }}
           />
         </Sheet>

@@ -11,7 +11,7 @@ import { usePalette } from '@/hooks/use-palette';
 import { text } from '@/localization';
 import { minuteOfDay, timeOfMinute } from '@/utils/dates';
 
-import { type CalendarDay, ENTRY_KINDS, type Stretch, stretchesOf } from '../calendar.logic';
+import { ENTRY_KINDS, stretchesOf, type CalendarDay, type EntryLink, type Stretch } from '../calendar.logic';
 import { MARK_LOOKS, MarkIcon } from './Marks';
 
 export const HOUR_HEIGHT = 28;
@@ -19,7 +19,7 @@ export const HOUR_HEIGHT = 28;
 type Props = {
   day: CalendarDay;
   firstHour: number;
-  onOpenJob(jobId: string): void;
+  onOpenEntry(entry: EntryLink): void;
   onOpenDay(date: string): void;
 };
 
@@ -53,7 +53,7 @@ function StretchShape({
   );
 }
 
-export function WeekColumn({ day, firstHour, onOpenJob, onOpenDay }: Props) {
+export function WeekColumn({ day, firstHour, onOpenEntry, onOpenDay }: Props) {
   const palette = usePalette();
   const formats = useFormats();
   const stretches = stretchesOf(day);
@@ -68,12 +68,15 @@ export function WeekColumn({ day, firstHour, onOpenJob, onOpenDay }: Props) {
       stretches.some((other) => other.kind === kind && other.from < stretch.to && stretch.from < other.to),
     );
     const [jobId, otherJobId] = new Set(stretch.entries.map((entry) => entry.jobId));
+    const [first] = stretch.entries;
     const titles = [...new Set(stretch.entries.map(({ title }) => title))].slice(0, 3).join(', ');
     return (
       <Tappable
         key={`${stretch.kind} ${stretch.from}`}
         aria-label={`${text.calendar.kinds[stretch.kind]}: ${titles}, ${formats.day(day.date)}, ${formats.span(timeOfMinute(stretch.from), stretch.to - stretch.from)}`}
-        onPress={() => (jobId && !otherJobId ? onOpenJob(jobId) : onOpenDay(day.date))}
+        onPress={() =>
+          first && jobId && !otherJobId ? onOpenEntry({ ...first, jobId }) : onOpenDay(day.date)
+        }
         style={[
           styles.target,
           {

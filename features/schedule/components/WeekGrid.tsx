@@ -7,7 +7,7 @@ import { useFormats, useToday } from '@/hooks/use-clock';
 import { usePalette } from '@/hooks/use-palette';
 import { weekdayOf } from '@/utils/dates';
 
-import { axisHours, type CalendarDay } from '../calendar.logic';
+import { axisHours, type CalendarDay, type EntryLink } from '../calendar.logic';
 import { DayNumber } from './DayNumber';
 import { GridCard } from './GridCard';
 import { spokenDay } from './Marks';
@@ -15,7 +15,7 @@ import { HOUR_HEIGHT, WeekColumn } from './WeekColumn';
 
 const AXIS_WIDTH = 30;
 
-type Props = { days: CalendarDay[]; onOpenJob(jobId: string): void; onOpenDay(date: string): void };
+type Props = { days: CalendarDay[]; onOpenEntry(entry: EntryLink): void; onOpenDay(date: string): void };
 
 export function WeekGrid({ days, ...handlers }: Props) {
   const formats = useFormats();

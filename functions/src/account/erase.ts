@@ -16,12 +16,14 @@ import { blocksCollection, hiddenUsersCollection } from '@/features/safety/safet
 import {
   db,
   deleteAll,
+  everywhere,
   forEachInTransaction,
   forEachMatch,
   inTransaction,
   matching,
   refOf,
   serverTime,
+  updateAll,
 } from '../database';
 import { releaseEverything } from '../hiring/release';
 import { removeJob } from '../jobs/remove-job';
@@ -83,6 +85,7 @@ export async function eraseAccount(userId: string) {
   await eraseProfile(userId);
   await Promise.all([
     refreshNameCopies(userId),
+    updateAll(everywhere(noticesCollection).where('senderId', '==', userId), { senderName: '' }),
     ...[settingsCollection, hiddenUsersCollection, unreadCollection].map((collection) =>
       refOf(collection.doc({ userId })).delete(),
     ),

@@ -1,7 +1,7 @@
 import { intersect, subtract } from '@/engine/class-sets';
 import { classesIn, countedSpan, type ClassSet } from '@/engine/classes';
 import { openClassSet } from '@/engine/openings';
-import type { Booking } from '@/features/hiring/booking.logic';
+import type { Booking } from '@/features/hiring/booking.collection';
 import { jobsCollection, type Job } from '@/features/jobs/job.collection';
 import { isOpen } from '@/features/jobs/job.logic';
 import { DAILY_ALERT_LIMIT } from '@/features/notifications/push.logic';
@@ -12,14 +12,14 @@ import { chunksOf } from '@/utils/lists';
 import { inTransaction } from '../database';
 import { consumeRateLimit } from '../rate-limits';
 import { readerOf, readMany } from '../reading';
-import { openContact } from '../safety/contact';
+import { aboutJob, openContact } from '../safety/contact';
 import { findCandidates } from './candidates';
-import { countFree } from './count-free';
+import { findFree } from './find-free';
 
 const RATE_LIMIT = { name: 'alerts', uses: DAILY_ALERT_LIMIT, period: DAY };
 const ALERTS_AT_ONCE = 25;
 
-const alertOne = (userId: string, job: Job, id: string) =>
+const alertOne = (userId: string, job: Job, id: string, classes: ClassSet) =>
   inTransaction(async (transaction) => {
     const [contact, [preferences = DEFAULT_PREFERENCES]] = await Promise.all([
       openContact(transaction, job.studioId, userId),
@@ -27,7 +27,7 @@ const alertOne = (userId: string, job: Job, id: string) =>
     ]);
     if (!contact.isOpen || !preferences.jobAlerts || (await contact.hasNotified(id))) return;
     if (await consumeRateLimit(transaction, userId, RATE_LIMIT))
-      contact.notify({ id, kind: 'opening', jobId: job.id, jobTitle: job.title });
+      contact.notify({ ...aboutJob(job), id, kind: 'opening', classes });
   });
 
 async function alertFitting(
@@ -43,10 +43,10 @@ async function alertFitting(
   if (open.length === 0) return;
 
   const classes = classesIn(open, job.zone, countedSpan(open));
-  const matches = await countFree(reader, await findCandidates(reader, job, classes), job, classes);
-  const fitting = matches.filter(({ resume, free }) => free && resume.id !== freed?.instructorId);
+  const matches = await findFree(reader, await findCandidates(reader, job, classes), job, classes);
+  const fitting = matches.filter(({ resume, free }) => free?.length && resume.id !== freed?.instructorId);
   for (const group of chunksOf(fitting, ALERTS_AT_ONCE)) {
-    await Promise.all(group.map(({ resume }) => alertOne(resume.id, job, noticeId)));
+    await Promise.all(group.map(({ resume, free }) => alertOne(resume.id, job, noticeId, free ?? [])));
   }
 }
 

@@ -1,8 +1,10 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { applicationsCollection } from '@/features/hiring/application.collection';
+import type { Role } from '@/features/account/account.logic';
+import { applicationsCollection, type StudioStage } from '@/features/hiring/application.collection';
 import { bookingsCollection } from '@/features/hiring/booking.collection';
+import { standingOf } from '@/features/hiring/standing.logic';
 import { readableClassesSchema } from '@/features/jobs/class-set.logic';
 import { jobsCollection } from '@/features/jobs/job.collection';
 import { Refusal } from '@/services/failure.logic';
@@ -19,8 +21,10 @@ const jobEssentials = z.object({
   title: z.string().catch(''),
   zone: zoneOrUtc,
   taken: readableClassesSchema,
+  released: readableClassesSchema,
+  studioName: z.string().catch(''),
 });
-const bookingEssentials = z.object({ classes: readableClassesSchema });
+const bookingEssentials = z.object({ classes: readableClassesSchema, instructorName: z.string().catch('') });
 
 /** One instructor and one job. `job` and `application` are null when missing or unreadable. */
 export async function readApplicant(transaction: Transaction, { jobId, instructorId }: ApplicantIds) {
@@ -33,20 +37,31 @@ export async function readApplicant(transaction: Transaction, { jobId, instructo
   const link = bookingRow ?? applicationRow;
   if (!link) return null;
 
-  const { title, zone, taken } = jobEssentials.parse(jobRow ?? link);
+  const { title, zone, taken, released, studioName } = jobEssentials.parse(jobRow ?? link);
+  const { classes: booked, instructorName } = bookingEssentials.parse(bookingRow ?? {});
   return {
     ...ids,
     studioId: String(link.studioId),
     jobTitle: title,
     zone,
     taken: jobRow ? taken : null,
-    booked: bookingEssentials.parse(bookingRow ?? {}).classes,
+    released,
+    booked,
+    names: { studio: studioName, instructor: instructorName },
     job: parseOrSkip(jobsCollection.reader, jobRow),
     application: parseOrSkip(applicationsCollection.reader, applicationRow),
   };
 }
 
 export type Applicant = NonNullable<Awaited<ReturnType<typeof readApplicant>>>;
+
+/** What a notice from one side says of that side and the job. */
+export const sentBy = (role: Role, { jobId, jobTitle, zone, names }: Applicant) => ({
+  jobId,
+  jobTitle,
+  zone,
+  senderName: names[role],
+});
 
 /** An applicant whom this studio may hire or move, and its door to her. */
 export async function openApplicant(transaction: Transaction, ids: ApplicantIds, studioId: string) {
@@ -61,4 +76,11 @@ export async function openApplicant(transaction: Transaction, ids: ApplicantIds,
   if (!application) throw new Refusal('unreadable');
   if (application.stage === 'withdrawn') throw new Refusal('withdrawn');
   return { applicant, application, contact };
+}
+
+/** Whether her offer, having lapsed, is all that would keep her from being booked in this stage. */
+export function mustConfirmOffer({ application, job }: Applicant, stage: StudioStage) {
+  if (!application || !job) return false;
+  const facts = { application: { ...application, stage }, job, booking: null, bookable: undefined };
+  return standingOf(facts, Date.now()).situation === 'lapsed';
 }

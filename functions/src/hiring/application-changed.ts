@@ -1,24 +1,22 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
-import { sameClasses } from '@/engine/class-sets';
-import {
-  applicationsCollection,
-  STUDIO_STAGES,
-  type Application,
-} from '@/features/hiring/application.collection';
+import { intersect, sameClasses } from '@/engine/class-sets';
+import { openClassSet } from '@/engine/openings';
+import { applicationsCollection, STAGES, type Application } from '@/features/hiring/application.collection';
 import { classSetSchema } from '@/features/jobs/class-set.logic';
 import { jobsCollection } from '@/features/jobs/job.collection';
 import type { Notice } from '@/features/notifications/notice.collection';
+import { resumesCollection } from '@/features/profiles/resume.collection';
 import { MINUTE } from '@/utils/dates';
 
 import { inTransaction, matching, refOf } from '../database';
 import { parseSnapshot, readerOf, readMany } from '../reading';
-import { openContact } from '../safety/contact';
+import { aboutJob, openContact } from '../safety/contact';
 import { syncStudioAccess } from '../safety/studio-access';
 import { changed } from '../triggers';
 import type { ApplicantIds } from './applicant';
 
-/** However often she changes an offer, the studio hears of it once in this time. */
+/** However often she changes an offer, the studio gets one notice in this time, which is kept up to date. */
 const OFFER_NOTICE_PERIOD = 10 * MINUTE;
 
 /** The notice for what the instructor did, if this change was hers. Its id makes a repeat harmless. */
@@ -39,12 +37,16 @@ async function tellStudio(before: Application | null, after: Application) {
   const notice = noticeOfChange(before, after);
   if (!notice) return;
   await inTransaction(async (transaction) => {
-    const [contact, [job]] = await Promise.all([
+    const reader = readerOf(transaction);
+    const [contact, [job], [resume], [latest]] = await Promise.all([
       openContact(transaction, after.instructorId, after.studioId),
-      readMany(readerOf(transaction), [jobsCollection.doc(after)]),
+      readMany(reader, [jobsCollection.doc(after)]),
+      readMany(reader, [resumesCollection.doc({ userId: after.instructorId })]),
+      readMany(reader, [applicationsCollection.doc(after)]),
     ]);
-    if (job && !(await contact.hasNotified(notice.id)))
-      contact.notify({ ...notice, jobId: job.id, jobTitle: job.title });
+    if (!job || !latest || (notice.kind !== 'offerChanged' && (await contact.hasNotified(notice.id)))) return;
+    const classes = intersect(latest.offer, openClassSet(job, Date.now()));
+    contact.notify({ ...aboutJob(job), ...notice, senderName: resume?.displayName ?? '', classes });
   });
 }
 
@@ -58,10 +60,10 @@ const emptyInvalidOffer = (ids: ApplicantIds) =>
 const hasInvalidOffer = (application: DocumentSnapshot | undefined) =>
   application?.exists && !classSetSchema.safeParse(application.get('offer')).success;
 
-const recountStages = (jobId: string) =>
+export const recountStages = (jobId: string) =>
   inTransaction(async (transaction) => {
     const job = await transaction.get(refOf(jobsCollection.doc({ jobId })));
-    const counts = STUDIO_STAGES.map(async (stage) => {
+    const counts = STAGES.map(async (stage) => {
       const counted = await transaction.get(
         matching(applicationsCollection, { jobId, stage, blocked: false }).count(),
       );

@@ -8,10 +8,10 @@ import {
   applicationsCollection,
   type Application,
 } from '@/features/hiring/application.collection';
-import { predatesMove } from '@/features/hiring/application.logic';
 import { bookingsCollection } from '@/features/hiring/booking.collection';
 import { bookingsQuery, MAX_CURRENT_BOOKINGS } from '@/features/hiring/booking.logic';
 import { reviewOffersCall } from '@/features/hiring/hiring.logic';
+import { standingOffer } from '@/features/hiring/standing.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { placeOf } from '@/features/places/place.logic';
 import { hiddenUsersCollection } from '@/features/safety/safety.collection';
@@ -23,9 +23,10 @@ import { ownJob } from '../jobs/own-job';
 import { parseOrSkip, readerOf, readMany, readOne, type Reader } from '../reading';
 
 export async function readBookable(reader: Reader, job: Job, application: Application) {
-  if (predatesMove(application, job)) return [];
-  const userId = application.instructorId;
   const now = Date.now();
+  const offered = standingOffer(application, job, now);
+  if (offered.length === 0) return [];
+  const userId = application.instructorId;
   const [[availabilityRow, conflictsRow], bookingRows] = await Promise.all([
     reader.get([availabilityCollection.doc({ userId }), acceptedConflictsCollection.doc(application)]),
     reader.list(bookingsQuery('instructor', userId, dateIn(job.zone, now))),
@@ -42,7 +43,7 @@ export async function readBookable(reader: Reader, job: Job, application: Applic
   if (!availability || !isWithinLimits(availability) || !hasAllBookings) return [];
 
   const accepted = parseOrSkip(acceptedConflictsCollection.reader, conflictsRow) ?? NO_CONFLICTS;
-  return bookableClasses(job, application, createSchedule(availability, bookings), accepted, now);
+  return bookableClasses(offered, job, createSchedule(availability, bookings), accepted, now);
 }
 
 export const reviewOffers = handler(

@@ -1,9 +1,9 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { intersect, subtract, union } from '@/engine/class-sets';
+import { intersect, normalize, subtract, union } from '@/engine/class-sets';
 import { spanOf, upcoming, type ClassSet } from '@/engine/classes';
-import { isCovered } from '@/engine/openings';
 import { bookingsCollection } from '@/features/hiring/booking.collection';
+import { listingFields, releasedFields } from '@/features/jobs/job-state.logic';
 import { jobsCollection, type Job } from '@/features/jobs/job.collection';
 import { Refusal } from '@/services/failure.logic';
 
@@ -15,10 +15,17 @@ import type { Applicant } from './applicant';
 /** Half of a document, which leaves room for every later release to cut the sets further. */
 const MAX_TAKEN_BYTES = 500_000;
 
-function setTaken(transaction: Transaction, { jobId, job }: Applicant, taken: ClassSet) {
+function setTaken(
+  transaction: Transaction,
+  { jobId, job, zone }: Applicant,
+  taken: ClassSet,
+  released: ClassSet,
+) {
+  const now = Date.now();
   transaction.update(refOf(jobsCollection.doc({ jobId })), {
     taken,
-    ...(job && { listed: job.status === 'open' && !isCovered({ ...job, taken }, Date.now()) }),
+    ...releasedFields(normalize(upcoming(released, zone, now))),
+    ...(job && listingFields({ ...job, taken }, now)),
   });
 }
 
@@ -33,7 +40,7 @@ export function addToBooking(
   const { jobId, jobTitle, studioId, instructorId, job } = applicant;
   const taken = union(job.taken, classes);
   if (JSON.stringify(taken).length > MAX_TAKEN_BYTES) throw new Refusal('tooIntricate');
-  setTaken(transaction, applicant, taken);
+  setTaken(transaction, applicant, taken, subtract(job.released, classes));
 
   const { studioName, lat, lng, zone } = job;
   const about = { jobId, jobTitle, studioId, studioName, instructorId, instructorName, lat, lng, zone };
@@ -48,7 +55,8 @@ export function addToBooking(
 export function removeFromBooking(transaction: Transaction, applicant: Applicant, classes: ClassSet) {
   const freed = intersect(upcoming(applicant.booked, applicant.zone, Date.now()), classes);
   if (freed.length === 0) return freed;
-  if (applicant.taken) setTaken(transaction, applicant, subtract(applicant.taken, freed));
+  if (applicant.taken)
+    setTaken(transaction, applicant, subtract(applicant.taken, freed), union(applicant.released, freed));
 
   const booking = refOf(bookingsCollection.doc(applicant));
   const remaining = subtract(applicant.booked, freed);

@@ -5,7 +5,8 @@ import { Refusal } from '@/services/failure.logic';
 
 import { transactionHandler } from '../calls';
 import { readerOf, readMany } from '../reading';
-import { openApplicant } from './applicant';
+import { aboutJob } from '../safety/contact';
+import { mustConfirmOffer, openApplicant } from './applicant';
 import { readBookable } from './bookable';
 import { addToBooking } from './bookings';
 
@@ -16,7 +17,7 @@ export const hire = transactionHandler(hireCall, ['studio'], async (input, calle
     openApplicant(transaction, input, caller.id),
     readMany(reader, [resumesCollection.doc({ userId: input.instructorId })]),
   ]);
-  const { job, jobId, jobTitle, booked } = applicant;
+  const { job, jobId, booked } = applicant;
   if (!job) throw new Refusal('unreadable');
 
   const classes = normalize(input.classes);
@@ -30,6 +31,12 @@ export const hire = transactionHandler(hireCall, ['studio'], async (input, calle
   }
 
   if (!alreadyHired) contact.setStage(jobId, 'hired');
-  contact.notify({ kind: alreadyHired ? 'booked' : 'stage', jobId, jobTitle, stage: 'hired', classes });
+  contact.notify({
+    ...aboutJob(job),
+    kind: alreadyHired ? 'booked' : 'stage',
+    stage: 'hired',
+    classes,
+    offerLapsed: mustConfirmOffer(applicant, 'hired'),
+  });
   return { outcome: 'hired' as const };
 });

@@ -1,15 +1,17 @@
+import { openClassSet } from '@/engine/openings';
 import { applicationsCollection, invitationsCollection } from '@/features/hiring/application.collection';
 import { inviteCall } from '@/features/hiring/hiring.logic';
+import { refusalToApply } from '@/features/jobs/job-state.logic';
 import { resumesCollection, viewersCollection } from '@/features/profiles/resume.collection';
 import { Refusal } from '@/services/failure.logic';
 import { DAY } from '@/utils/dates';
 
 import { transactionHandler } from '../calls';
 import { refOf, serverTime } from '../database';
-import { ownOpenJob } from '../jobs/own-job';
+import { ownJob } from '../jobs/own-job';
 import { consumeRateLimit } from '../rate-limits';
 import { readerOf } from '../reading';
-import { openContact } from '../safety/contact';
+import { aboutJob, openContact } from '../safety/contact';
 
 const RATE_LIMIT = { name: 'invitations', uses: 300, period: DAY };
 
@@ -20,7 +22,7 @@ export const invite = transactionHandler(
     const ids = { jobId, instructorId, studioId: caller.id };
     const reader = readerOf(transaction);
     const [job, contact, [invitation, application, resume, viewer]] = await Promise.all([
-      ownOpenJob(reader, jobId, caller.id),
+      ownJob(reader, jobId, caller.id),
       openContact(transaction, caller.id, instructorId),
       reader.get([
         invitationsCollection.doc(ids),
@@ -33,6 +35,8 @@ export const invite = transactionHandler(
     contact.requireOpen();
     if (resume?.status !== 'published' || !(resume.visible || viewer)) throw new Refusal('personUnavailable');
     if (invitation) return;
+    const refusal = refusalToApply(job, Date.now());
+    if (refusal) throw new Refusal(refusal);
     if (application) throw new Refusal('sheApplied');
     if (!(await consumeRateLimit(transaction, caller.id, RATE_LIMIT))) throw new Refusal('tooOften');
 
@@ -41,6 +45,6 @@ export const invite = transactionHandler(
       jobOpen: true,
       createdAt: serverTime,
     });
-    contact.notify({ kind: 'invited', jobId, jobTitle: job.title });
+    contact.notify({ ...aboutJob(job), kind: 'invited', classes: openClassSet(job, Date.now()) });
   },
 );

@@ -1,7 +1,7 @@
 import { moveStageCall } from '@/features/hiring/hiring.logic';
 
 import { transactionHandler } from '../calls';
-import { openApplicant } from './applicant';
+import { mustConfirmOffer, openApplicant, sentBy } from './applicant';
 import { removeFromBooking } from './bookings';
 
 export const moveStage = transactionHandler(
@@ -11,9 +11,15 @@ export const moveStage = transactionHandler(
     const { applicant, application, contact } = await openApplicant(transaction, ids, caller.id);
     if (application.stage === stage) return;
 
-    const { jobId, jobTitle, booked } = applicant;
+    const { jobId, booked } = applicant;
     const freed = removeFromBooking(transaction, applicant, booked);
     contact.setStage(jobId, stage);
-    contact.notify({ kind: 'stage', jobId, jobTitle, stage, classes: freed });
+    contact.notify({
+      ...sentBy('studio', applicant),
+      kind: 'stage',
+      stage,
+      classes: freed,
+      offerLapsed: mustConfirmOffer(applicant, stage),
+    });
   },
 );

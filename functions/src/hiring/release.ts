@@ -11,11 +11,11 @@ import { Refusal } from '@/services/failure.logic';
 import { transactionHandler } from '../calls';
 import { forEachMatch, inTransaction, matching, refOf } from '../database';
 import { openContact } from '../safety/contact';
-import { readApplicant, type Applicant, type ApplicantIds } from './applicant';
+import { readApplicant, sentBy, type Applicant, type ApplicantIds } from './applicant';
 import { removeFromBooking } from './bookings';
 
 async function release(transaction: Transaction, applicant: Applicant, classes: ClassSet, by: Role) {
-  const { jobId, jobTitle, studioId, instructorId, application } = applicant;
+  const { studioId, instructorId, application } = applicant;
   const contact = await (by === 'instructor'
     ? openContact(transaction, instructorId, studioId)
     : openContact(transaction, studioId, instructorId));
@@ -26,7 +26,7 @@ async function release(transaction: Transaction, applicant: Applicant, classes: 
     transaction.update(refOf(applicationsCollection.doc(applicant)), {
       offer: subtract(application.offer, freed),
     });
-  contact.notify({ kind: 'released', jobId, jobTitle, classes: freed });
+  contact.notify({ ...sentBy(by, applicant), kind: 'released', classes: freed });
 }
 
 export const releaseClasses = transactionHandler(releaseCall, ROLES, async (input, caller, transaction) => {

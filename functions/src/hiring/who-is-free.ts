@@ -1,3 +1,4 @@
+import { countClasses } from '@/engine/class-sets';
 import { openClasses } from '@/engine/openings';
 import { MAX_FREE_INSTRUCTORS, whoIsFreeCall, type FreeInstructor } from '@/features/hiring/hiring.logic';
 import { summaryOf } from '@/features/profiles/resume.logic';
@@ -11,7 +12,7 @@ import { ownOpenJob } from '../jobs/own-job';
 import { consumeRateLimit } from '../rate-limits';
 import { readerOf, readOne } from '../reading';
 import { findVisibleCandidates } from './candidates';
-import { countFree } from './count-free';
+import { findFree } from './find-free';
 
 /** Keeps a studio from mapping someone's week by editing a job and asking again. */
 export const WHO_IS_FREE_LIMIT = { name: 'whoIsFree', uses: 30, period: HOUR };
@@ -30,8 +31,8 @@ export const whoIsFree = handler(whoIsFreeCall, ['studio'], async ({ jobId }, ca
 
   const classes = openClasses(job, Date.now());
   const candidates = await findVisibleCandidates(reader, job, classes);
-  const instructors = (await countFree(reader, candidates, job, classes))
-    .filter(({ resume, free }) => free !== 0 && !hidden?.userIds.includes(resume.id))
-    .map(({ resume, free }) => ({ ...summaryOf(resume), free }));
+  const instructors = (await findFree(reader, candidates, job, classes))
+    .filter(({ resume, free }) => free?.length !== 0 && !hidden?.userIds.includes(resume.id))
+    .map(({ resume, free }) => ({ ...summaryOf(resume), free: free && countClasses(free) }));
   return { total: classes.length, instructors: instructors.sort(bestFirst).slice(0, MAX_FREE_INSTRUCTORS) };
 });

@@ -1,12 +1,15 @@
-import { applicationsCollection, invitationsCollection } from '@/features/hiring/application.collection';
+import { subtract } from '@/engine/class-sets';
+import { releasedFields } from '@/features/jobs/job-state.logic';
 import { jobsCollection } from '@/features/jobs/job.collection';
-import { CLOSED, closeJobCall, closingTime } from '@/features/jobs/job.logic';
+import { CLOSED, closeJobCall, closingTime, dismissReleasedCall } from '@/features/jobs/job.logic';
 import { Refusal } from '@/services/failure.logic';
 import { DAY } from '@/utils/dates';
 import { dateIn, isKnownZone } from '@/utils/time-zones';
 
 import { transactionHandler } from '../calls';
-import { forEachInTransaction, matching, refOf, updateAll } from '../database';
+import { forEachInTransaction, matching, refOf } from '../database';
+import { readerOf } from '../reading';
+import { ownJob } from './own-job';
 
 export const closeJob = transactionHandler(
   closeJobCall,
@@ -15,6 +18,16 @@ export const closeJob = transactionHandler(
     const job = await transaction.get(refOf(jobsCollection.doc({ jobId })));
     if (job.get('studioId') !== caller.id) throw new Refusal('denied');
     if (job.get('status') === 'open') transaction.update(job.ref, CLOSED);
+  },
+);
+
+/** For released classes that the studio has cancelled, or covered some other way. */
+export const dismissReleased = transactionHandler(
+  dismissReleasedCall,
+  ['studio'],
+  async ({ jobId, classes }, caller, transaction) => {
+    const job = await ownJob(readerOf(transaction), jobId, caller.id);
+    transaction.update(refOf(jobsCollection.doc({ jobId })), releasedFields(subtract(job.released, classes)));
   },
 );
 
@@ -27,6 +40,12 @@ export async function sweepJobs(now: number) {
     if (closingTime({ endDate: job.get('endDate'), zone }) <= now) transaction.update(job.ref, CLOSED);
   });
 
+  const listedTooLong = matching(jobsCollection).where('listedUntil', '<=', new Date(now));
+  await forEachInTransaction(listedTooLong, (transaction, job) => {
+    if (job.get('listedUntil')?.toMillis() <= now)
+      transaction.update(job.ref, { listed: false, listedUntil: null });
+  });
+
   const featuredTooLong = matching(jobsCollection, { featured: true }).where(
     'featuredUntil',
     '<=',
@@ -35,10 +54,4 @@ export async function sweepJobs(now: number) {
   await forEachInTransaction(featuredTooLong, (transaction, job) => {
     if (job.get('featuredUntil').toMillis() <= now) transaction.update(job.ref, { featured: false });
   });
-}
-
-export async function retireJob(jobId: string) {
-  for (const collection of [applicationsCollection, invitationsCollection]) {
-    await updateAll(matching(collection, { jobId, jobOpen: true }), { jobOpen: false });
-  }
 }

@@ -1,6 +1,5 @@
 import { isSubset } from '@/engine/class-sets';
 import { upcoming } from '@/engine/classes';
-import { isCovered } from '@/engine/openings';
 import { classSetOf } from '@/engine/timetable';
 import { jobsCollection } from '@/features/jobs/job.collection';
 import {
@@ -18,6 +17,7 @@ import { samePoint } from '@/utils/geo';
 import { transactionHandler } from '../calls';
 import { serverTime } from '../database';
 import { readForEdit, requireValid } from '../editing';
+import { shareClasses } from './postings';
 
 /** Writes the job alone, however many have applied. Its trigger then brings their offers into line. */
 export const editJob = transactionHandler(
@@ -33,11 +33,14 @@ export const editJob = transactionHandler(
     const edited = preview(fields);
     requireValid(jobFormSchema, jobFormOf(edited));
 
+    const share = await shareClasses(transaction, edited, job);
+
     // A class at another place is another class.
     const moved = !samePoint(job, edited) || job.zone !== edited.zone;
-    const kept = moved ? [] : classSetOf(edited);
+    const kept = moved ? [] : classSetOf({ ...edited, ...share.fields });
     if (!isSubset(upcoming(job.taken, job.zone, now), kept)) throw new Refusal('releaseFirst');
 
-    save({ ...fields, listed: !isCovered(edited, now), ...(moved && { movedAt: serverTime }) });
+    share.save();
+    save({ ...fields, ...share.fields, ...(moved && { movedAt: serverTime }) });
   },
 );

@@ -1,5 +1,8 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
 import { applicationsCollection } from '@/features/hiring/application.collection';
 import { bookingsCollection } from '@/features/hiring/booking.collection';
+import { releasedFields } from '@/features/jobs/job-state.logic';
 import { jobsCollection } from '@/features/jobs/job.collection';
 import { CLOSED } from '@/features/jobs/job.logic';
 import { noticesCollection } from '@/features/notifications/notice.collection';
@@ -17,7 +20,10 @@ export async function removeJob(jobId: string) {
   await releaseEverything({ jobId }, 'studio');
 
   const title = text.jobs.removed;
-  await job.update({ title, description: '', payText: '' });
+  await job.update({ title, description: '', payText: '', ...releasedFields([]) });
   await updateAll(matching(bookingsCollection, { jobId }), { jobTitle: title });
-  await updateAll(everywhere(noticesCollection).where('jobId', '==', jobId), { jobTitle: title });
+  await updateAll(everywhere(noticesCollection).where('jobId', '==', jobId), {
+    jobTitle: title,
+    changes: FieldValue.delete(),
+  });
 }

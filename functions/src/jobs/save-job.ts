@@ -21,6 +21,8 @@ import { matching, refOf, serverTime } from '../database';
 import { readForEdit, requireValid } from '../editing';
 import { consumeRateLimit } from '../rate-limits';
 import { readerOf, readOne } from '../reading';
+import { ownJob } from './own-job';
+import { shareClasses } from './postings';
 
 export const JOB_COUNT_LIMITS = {
   open: { max: 200, refusal: 'tooManyOpenJobs' },
@@ -40,7 +42,7 @@ async function requireRoom(transaction: Transaction, studioId: string, status: '
 export const saveJob = transactionHandler(
   saveJobCall,
   ['studio'],
-  async ({ jobId, edit, publish }, caller, transaction) => {
+  async ({ jobId, edit, publish, copyOf }, caller, transaction) => {
     const [{ raw, stored, preview, save }, studio] = await Promise.all([
       readForEdit(transaction, jobsCollection.doc({ jobId })),
       readOne(readerOf(transaction), studiosCollection.doc({ userId: caller.id })),
@@ -67,8 +69,17 @@ export const saveJob = transactionHandler(
     const job = preview({ ...fields, createdAt: Date.now(), publishedAt: null });
     requireValid(publish ? newJobSchema : jobDraftSchema, jobFormOf(job));
 
+    const source = copyOf ? await ownJob(readerOf(transaction), copyOf, caller.id) : stored;
+    const share = await shareClasses(transaction, job, source);
+    if (publish && !share.fields.listed) throw new Refusal('nothingLeftToPost');
     if (stored?.status !== status) await requireRoom(transaction, caller.id, status);
-    save({ ...fields, createdAt: raw.createdAt ?? serverTime, publishedAt: publish ? serverTime : null });
+    share.save();
+    save({
+      ...fields,
+      ...share.fields,
+      createdAt: raw.createdAt ?? serverTime,
+      publishedAt: publish ? serverTime : null,
+    });
     return null;
   },
 );

@@ -44,8 +44,7 @@ export async function announceMessage({ id, threadId, senderId, text: body }: Me
     key: `${threadId}_${id}`,
     group: threadId,
     rateLimit: { name: `messagePushes_${senderId}`, uses: 10, period: MINUTE },
-    title: members[senderId]?.name || text.messages.newMessage,
-    body: previewOf(body),
+    wordsFor: () => ({ title: members[senderId]?.name || text.messages.newMessage, body: previewOf(body) }),
     target: { kind: 'message', senderId },
   });
 }

@@ -1,5 +1,7 @@
 import type { DocumentSnapshot, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
+import { intersect } from '@/engine/class-sets';
+import { openClassSet } from '@/engine/openings';
 import { usersCollection } from '@/features/account/user.collection';
 import { availabilityCollection } from '@/features/availability/availability.collection';
 import { storedAvailability } from '@/features/availability/availability.logic';
@@ -7,6 +9,7 @@ import {
   acceptedConflictsCollection,
   applicationsCollection,
 } from '@/features/hiring/application.collection';
+import { listingFields, releasedFields } from '@/features/jobs/job-state.logic';
 import { jobDraftSchema, jobsCollection } from '@/features/jobs/job.collection';
 import { CLOSED } from '@/features/jobs/job.logic';
 import {
@@ -14,15 +17,18 @@ import {
   sendersCollection,
   threadsCollection,
 } from '@/features/messaging/message.collection';
+import { noticesCollection } from '@/features/notifications/notice.collection';
 import { resumeDraftSchema, resumesCollection } from '@/features/profiles/resume.collection';
 import type { DocumentSpec } from '@/services/collection.logic';
+import { whereEqual } from '@/services/query.logic';
 import { DAY } from '@/utils/dates';
 import { dateIn } from '@/utils/time-zones';
 
 import { eraseAccount } from '../account/erase';
 import { db, forEachInTransaction, forEachMatch, matching, refOf } from '../database';
+import { recountStages } from '../hiring/application-changed';
 import { rateLimitsCollection } from '../rate-limit.collection';
-import { parseSnapshot } from '../reading';
+import { parseSnapshot, readerOf, readList } from '../reading';
 import { syncStudioAccess } from '../safety/studio-access';
 
 const parentIdOf = (snapshot: DocumentSnapshot) => String(snapshot.ref.parent.parent?.id);
@@ -88,9 +94,37 @@ async function closeLeaks() {
   await forEachMatch(matching(usersCollection, { role: null }), (user) => eraseAccount(user.id));
 }
 
+/** Format 1 knew of a released class only through its notice. */
+const deriveJobFields = () =>
+  forEachInTransaction(matching(jobsCollection), async (transaction, snapshot) => {
+    const job = parseSnapshot(jobsCollection, snapshot);
+    if (!job) return;
+    const now = Date.now();
+    const where = whereEqual({ jobId: job.id });
+    const notices = await readList(
+      readerOf(transaction),
+      noticesCollection.query({ where, limit: 10_000 }, { userId: job.studioId }),
+    );
+    const everReleased = notices.flatMap(({ kind, classes = [] }) => (kind === 'released' ? classes : []));
+    transaction.update(snapshot.ref, {
+      ...listingFields(job, now),
+      ...(!snapshot.get('released') && releasedFields(intersect(everReleased, openClassSet(job, now)))),
+    });
+  });
+
+async function countWithdrawals() {
+  const jobIds = new Set<string>();
+  await forEachMatch(matching(applicationsCollection, { stage: 'withdrawn' }), (one) =>
+    jobIds.add(one.get('jobId')),
+  );
+  for (const jobId of jobIds) await recountStages(jobId);
+}
+
 export async function migrateToFormat2() {
   await closeLeaks();
   await renameCollections();
   await countSentMessages();
   await unlistInvalidDocuments();
+  await deriveJobFields();
+  await countWithdrawals();
 }

@@ -20,7 +20,7 @@ export async function devicesOf(reader: Reader, userId: string) {
 export const registerDevice = transactionHandler(
   registerDeviceCall,
   ROLES,
-  async ({ token }, caller, transaction) => {
+  async ({ token, calendar }, caller, transaction) => {
     const others = (await devicesOf(readerOf(transaction), caller.id)).filter(
       (device) => device.token !== token,
     );
@@ -28,6 +28,7 @@ export const registerDevice = transactionHandler(
       transaction.delete(refOf(pushTokensCollection.doc({ deviceId: id })));
     transaction.set(refOf(pushTokensCollection.doc({ deviceId: sha256(token) })), {
       token,
+      calendar,
       userId: caller.id,
       registeredAt: serverTime,
     });

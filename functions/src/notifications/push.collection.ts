@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { deviceCalendarSchema } from '@/features/notifications/push.logic';
 import { defineCollection } from '@/services/collection.logic';
 import { idSchema } from '@/utils/ids';
 
@@ -12,6 +13,7 @@ export const pushTokensCollection = defineCollection({
     token: z.string(),
     userId: idSchema,
     registeredAt: z.number().default(0),
+    calendar: deviceCalendarSchema,
   }),
 });
 

@@ -1,10 +1,17 @@
+import { z } from 'zod';
+
+import type { Role } from '@/features/account/account.logic';
 import { unreadCollection } from '@/features/messaging/message.collection';
 import { totalUnread, unreadCounts } from '@/features/messaging/unread.logic';
+import { noticeText } from '@/features/notifications/notice-text.logic';
 import type { Notice } from '@/features/notifications/notice.collection';
-import { noticeText, type PushTarget } from '@/features/notifications/notice.logic';
-import { PUSH_CHANNEL } from '@/features/notifications/push.logic';
+import { changesBookings, targetOfNotice, type PushTarget } from '@/features/notifications/notice.logic';
+import { deviceCalendarSchema, PUSH_CHANNEL } from '@/features/notifications/push.logic';
 import { DEFAULT_PREFERENCES, settingsCollection } from '@/features/notifications/settings.collection';
+import { text } from '@/localization';
+import { createFormats } from '@/utils/date-formats';
 import { HOUR } from '@/utils/dates';
+import { shortened } from '@/utils/shortened';
 
 import { inTransaction } from '../database';
 import { consumeRateLimit, type RateLimit } from '../rate-limits';
@@ -14,6 +21,9 @@ import { sha256 } from '../sha256';
 import { deliverOnce } from './delivery';
 import { devicesOf, MAX_DEVICES } from './devices';
 
+/** A whole push may have 4,096 bytes, and a character up to four. */
+const MAX_BODY_LENGTH = 600;
+
 type Push = {
   senderId: string;
   /** Names this push, so that it is sent once. */
@@ -21,21 +31,22 @@ type Push = {
   /** On the phone, a push replaces an earlier one of the same group. */
   group: string;
   rateLimit: RateLimit | null;
-  title: string;
-  body: string;
+  /** Each phone gets dates in its own style. */
+  wordsFor(role: Role, calendar: z.infer<typeof deviceCalendarSchema>): { title: string; body: string };
   target: PushTarget;
 };
 
-/** Asked again at the last moment, since a trigger may run long after its cause. */
-const mayPush = (userId: string, { senderId, key, rateLimit, target }: Push) =>
+/** The recipient, if this may reach her. Asked at the last moment, since a trigger may run long after its cause. */
+const allowedRecipient = (userId: string, { senderId, key, rateLimit, target }: Push) =>
   inTransaction(async (transaction) => {
     const contact = await openContact(transaction, senderId, userId);
-    if (!contact.allows(target.kind)) return false;
-    return rateLimit === null || consumeRateLimit(transaction, userId, rateLimit, key);
+    if (!contact.allows(target.kind)) return null;
+    const withinLimit = rateLimit === null || (await consumeRateLimit(transaction, userId, rateLimit, key));
+    return withinLimit ? contact.recipient : null;
   });
 
 export async function pushTo(userId: string, push: Push) {
-  const { key, group, title, body, target } = push;
+  const { key, group, wordsFor, target } = push;
   const reader = readerOf();
   const devices = (await devicesOf(reader, userId)).slice(0, MAX_DEVICES);
   if (devices.length === 0) return;
@@ -45,13 +56,12 @@ export async function pushTo(userId: string, push: Push) {
     readMany(reader, [unreadCollection.doc({ userId })]),
   ]);
   const wanted = target.kind === 'message' ? preferences.pushMessages : preferences.pushNotices;
-  if (!wanted || !(await mayPush(userId, push))) return;
+  const recipient = wanted && (await allowedRecipient(userId, push));
+  if (!recipient) return;
 
   // Hashed, since Apple allows a collapse id 64 bytes.
   const groupId = sha256(group);
   const message = {
-    title,
-    body,
     badge: totalUnread(unreadCounts(unread?.threads ?? {})),
     data: { userId, target },
     sound: 'default',
@@ -59,22 +69,30 @@ export async function pushTo(userId: string, push: Push) {
     collapseId: groupId,
     tag: groupId,
   };
-  await Promise.all(devices.map((device) => deliverOnce(key, device.id, { ...message, to: device.token })));
+  await Promise.all(
+    devices.map(({ id, token, calendar }) =>
+      deliverOnce(key, id, { ...message, ...wordsFor(recipient.role, calendar), to: token }),
+    ),
+  );
 }
 
 export async function pushNotice(userId: string, notice: Notice) {
-  const { id, kind, senderId, jobId, classes = [] } = notice;
+  const { id, kind, senderId, jobId, jobTitle } = notice;
   if (!senderId) return;
   // News that classes were booked or freed is never held back, nor replaced by later news.
-  const changesBookings = kind !== 'timetable' && classes.length > 0;
-
+  const isVital = changesBookings(notice);
   await pushTo(userId, {
     senderId,
     key: `${userId}_${id}`,
-    group: changesBookings ? id : `${jobId}_${kind}`,
-    rateLimit: changesBookings ? null : { name: `noticePushes_${senderId}`, uses: 10, period: HOUR },
-    title: notice.jobTitle,
-    body: noticeText(notice),
-    target: { kind, jobId },
+    group: isVital ? id : `${jobId}_${senderId}_${kind}`,
+    rateLimit: isVital ? null : { name: `noticePushes_${senderId}`, uses: 10, period: HOUR },
+    wordsFor: (role, { zone, ...calendar }) => ({
+      title: role === 'studio' && kind === 'released' ? text.notices.needsCover(jobTitle) : jobTitle,
+      body: shortened(
+        noticeText(notice, role, createFormats({ ...calendar, zone: zone ?? notice.zone ?? 'UTC' })),
+        MAX_BODY_LENGTH,
+      ),
+    }),
+    target: targetOfNotice(notice, Date.now()),
   });
 }

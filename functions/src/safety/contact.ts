@@ -4,6 +4,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { usersCollection } from '@/features/account/user.collection';
 import { applicationsCollection, type StudioStage } from '@/features/hiring/application.collection';
+import type { Job } from '@/features/jobs/job.collection';
 import { noticesCollection, type Notice } from '@/features/notifications/notice.collection';
 import type { PushTarget } from '@/features/notifications/notice.logic';
 import { blocksCollection } from '@/features/safety/safety.collection';
@@ -13,10 +14,21 @@ import { activeUserOf } from '../account/active-user';
 import { refOf, serverTime } from '../database';
 import { readerOf } from '../reading';
 
-type NewNotice = Pick<Notice, 'kind' | 'jobId' | 'jobTitle' | 'stage' | 'classes'> & {
+type NewNotice = Omit<Notice, 'id' | 'senderId' | 'createdAt'> & {
+  senderName: string;
+  zone: string;
+
   /** Triggers repeat, so theirs is made from the event. */
   id?: string;
 };
+
+/** What every notice says of its job. The name is the studio's, for a notice that it sends. */
+export const aboutJob = ({ id, title, zone, studioName }: Job) => ({
+  jobId: id,
+  jobTitle: title,
+  zone,
+  senderName: studioName,
+});
 
 /**
  * The one door from one person to another. Every notice, push and change of stage goes through it, in the
@@ -33,9 +45,11 @@ export async function openContact(transaction: Transaction, senderId: string, re
   const isBlocked = Boolean(blockBySender ?? blockByRecipient);
   const isOpen = sender !== null && recipient !== null && !isBlocked;
 
-  /** Blocking someone or leaving frees classes that the other still expects, so that news alone gets through. */
-  const allows = (kind: PushTarget['kind']) =>
-    isOpen || (kind === 'released' && recipient !== null && !blockByRecipient);
+  /** Blocking someone frees classes that the other still expects, and leaving also closes jobs. That news gets through. */
+  function allows(kind: PushTarget['kind']) {
+    if (recipient === null || blockByRecipient) return false;
+    return isOpen || kind === 'released' || (kind === 'jobClosed' && !isBlocked);
+  }
 
   const noticeRef = (noticeId: string) => refOf(noticesCollection.doc({ userId: recipientId, noticeId }));
 
@@ -53,9 +67,11 @@ export async function openContact(transaction: Transaction, senderId: string, re
 
     hasNotified: async (noticeId: string) => (await transaction.get(noticeRef(noticeId))).exists,
 
+    /** Under an id that was used before, it replaces that notice and makes no push. */
     notify({ id = randomUUID(), ...notice }: NewNotice) {
+      const senderName = sender ? notice.senderName : '';
       if (allows(notice.kind))
-        transaction.create(noticeRef(id), { ...notice, senderId, createdAt: serverTime });
+        transaction.set(noticeRef(id), { ...notice, senderId, senderName, createdAt: serverTime });
     },
 
     /** Moves the recipient's application to one of the sender's jobs. */

@@ -1,4 +1,4 @@
-import { countClasses, normalize } from '@/engine/class-sets';
+import { normalize } from '@/engine/class-sets';
 import { setOfClass, spanOf, type ClassTime } from '@/engine/classes';
 import { freeClasses } from '@/engine/offers';
 import { createSchedule, hasHours } from '@/engine/schedule';
@@ -18,8 +18,8 @@ async function readBookingsByInstructor(reader: Reader, instructorIds: string[],
   return groupBy(lists.flat(), ({ instructorId }) => instructorId);
 }
 
-/** How many of the classes each is free for. Null when she has set no hours, or there is no class to count. */
-export async function countFree(reader: Reader, candidates: Candidate[], job: Job, classes: ClassTime[]) {
+/** Which of the classes each is free for. Null when she has set no hours, or there is no class to count. */
+export async function findFree(reader: Reader, candidates: Candidate[], job: Job, classes: ClassTime[]) {
   if (classes.length === 0) return candidates.map(({ resume }) => ({ resume, free: null }));
 
   const wanted = normalize(classes.flatMap(setOfClass));
@@ -33,6 +33,6 @@ export async function countFree(reader: Reader, candidates: Candidate[], job: Jo
   return candidates.map(({ resume, availability }) => {
     if (!availability || !hasHours(availability)) return { resume, free: null };
     const schedule = createSchedule(availability, bookings.get(resume.id) ?? []);
-    return { resume, free: countClasses(freeClasses(wanted, job, schedule, Date.now())) };
+    return { resume, free: freeClasses(wanted, job, schedule, Date.now()) };
   });
 }

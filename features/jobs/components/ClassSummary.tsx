@@ -1,0 +1,41 @@
+import { useState } from 'react';
+
+import { Fact } from '@/components/patterns/Fact';
+import { AppText } from '@/components/primitives/AppText';
+import { Stack } from '@/components/primitives/Layout';
+import { Tappable } from '@/components/primitives/Tappable';
+import type { Palette } from '@/constants/tokens';
+import type { ClassSet } from '@/engine/classes';
+import { useFormats } from '@/hooks/use-clock';
+import { text } from '@/localization';
+
+import { BRIEF, describeClasses, zoneNoteFor } from '../class-labels.logic';
+
+type Props = { title?: string; classes: ClassSet; zone: string; color?: keyof Palette };
+
+/** A set of classes in words. Whatever is cut for length is one tap away. */
+export function ClassSummary({ title, classes, zone, color = 'ink' }: Props) {
+  const formats = useFormats();
+  const [showsAll, setShowsAll] = useState(false);
+  const brief = describeClasses(classes, formats, BRIEF).join('\n');
+  const whole = describeClasses(classes, formats).join('\n');
+
+  return (
+    <Stack gap={null} testID="class-summary">
+      {title ? (
+        <AppText kind="strong" color={color}>
+          {title}
+        </AppText>
+      ) : null}
+      <AppText color="quiet">{showsAll ? whole : brief}</AppText>
+      <Fact icon="globe-outline">{zoneNoteFor(classes, zone, formats)}</Fact>
+      {brief !== whole && (
+        <Tappable aria-expanded={showsAll} onPress={() => setShowsAll(!showsAll)}>
+          <AppText kind="strong" color="accent">
+            {showsAll ? text.timetable.showFewer : text.timetable.showAll}
+          </AppText>
+        </Tappable>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,60 @@
+import { AppText } from '@/components/primitives/AppText';
+import { Card } from '@/components/primitives/Card';
+import { Inline } from '@/components/primitives/Layout';
+import { Tag } from '@/components/primitives/Tag';
+import { Tappable } from '@/components/primitives/Tappable';
+import { SPACE } from '@/constants/tokens';
+import { intersect } from '@/engine/class-sets';
+import { upcoming } from '@/engine/classes';
+import { useAccount } from '@/features/account/use-account';
+import { ClassSummary } from '@/features/jobs/components/ClassSummary';
+import { uncoveredClasses } from '@/features/jobs/job-state.logic';
+import { useJob, usePostings } from '@/features/jobs/use-jobs';
+import { ReportButton } from '@/features/safety/components/ReportButton';
+import { useHiddenUsers } from '@/features/safety/use-blocks';
+import { useFormats, useNow } from '@/hooks/use-clock';
+import { usePalette } from '@/hooks/use-palette';
+import { text } from '@/localization';
+
+import { isCutShort, noticeText } from '../notice-text.logic';
+import type { Notice } from '../notice.collection';
+
+/** Whether a class that a studio was told it had lost is still without an instructor. */
+function useStillUncovered({ kind, jobId, classes = [], zone = 'UTC' }: Notice) {
+  const now = useNow();
+  const mayBe =
+    useAccount().role === 'studio' && kind === 'released' && upcoming(classes, zone, now).length > 0;
+  const job = useJob(mayBe ? jobId : null).data;
+  return usePostings(job).some((posting) => intersect(classes, uncoveredClasses(posting, now)).length > 0);
+}
+
+export function NoticeCard({ notice, isNew, onOpen }: { notice: Notice; isNew: boolean; onOpen(): void }) {
+  const { role } = useAccount();
+  const formats = useFormats();
+  const palette = usePalette();
+  const now = useNow();
+  const urgent = useStillUncovered(notice);
+  const { senderId, classes = [], zone = formats.zone } = notice;
+  const hidden = useHiddenUsers().data;
+
+  return (
+    <Card
+      testID="notice"
+      style={[{ gap: SPACE.xs }, urgent && { borderColor: palette.warning, borderWidth: 2 }]}
+    >
+      <Tappable onPress={onOpen} style={{ gap: SPACE.xs }}>
+        <Inline wrap>
+          {urgent && <Tag tone="warning" icon="warning" label={text.calendar.kinds.uncovered} />}
+          {isNew && <Tag tone="accent" label={text.notices.unread} />}
+          <AppText kind="caption" color="quiet">
+            {formats.instant(notice.createdAt, now)}
+          </AppText>
+        </Inline>
+        <AppText kind="strong">{notice.jobTitle}</AppText>
+        <AppText>{noticeText(notice, role, formats)}</AppText>
+      </Tappable>
+      {isCutShort(notice, formats) && <ClassSummary classes={classes} zone={zone} />}
+      {senderId && hidden?.includes(senderId) ? <ReportButton otherId={senderId} /> : null}
+    </Card>
+  );
+}

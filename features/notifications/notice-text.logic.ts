@@ -1,0 +1,56 @@
+import { countClasses } from '@/engine/class-sets';
+import { firstClassOf } from '@/engine/classes';
+import type { Role } from '@/features/account/account.logic';
+import { describeAmount, describeClasses } from '@/features/jobs/class-labels.logic';
+import { describeChanges } from '@/features/jobs/job-changes.logic';
+import { text } from '@/localization';
+import type { Formats } from '@/utils/date-formats';
+
+import type { Notice } from './notice.collection';
+
+/** What a lock screen has room for. */
+const IN_A_SENTENCE = { groups: 2, dates: 3 };
+
+const words = text.notices;
+
+/** "Wed 13 Jan, 07:00", or how many classes and when. Null if there are none. */
+function describeWhen({ classes = [], zone }: Notice, formats: Formats) {
+  const first = firstClassOf(classes, zone ?? 'UTC');
+  if (!first) return null;
+  const when =
+    countClasses(classes) === 1
+      ? `${formats.day(first.date)}, ${formats.time(first.at)}`
+      : `${describeAmount(classes)}: ${describeClasses(classes, formats, IN_A_SENTENCE).join('; ')}`;
+  return [when, zone && formats.zoneNote(zone, first.start)].filter(Boolean).join(', ');
+}
+
+export const isCutShort = ({ classes = [] }: Notice, formats: Formats) =>
+  describeClasses(classes, formats, IN_A_SENTENCE).join() !== describeClasses(classes, formats).join();
+
+function stageSentences({ stage = 'new', offerLapsed }: Notice, who: string, when: string | null) {
+  const confirm = offerLapsed && words.confirmOffer;
+  if (stage === 'hired') return [words.hired(who, when), confirm];
+  const moved = stage === 'declined' ? words.declined(who) : words.moved(who, text.stages[stage]);
+  return [moved, when && words.noLongerBooked(when), confirm];
+}
+
+function sentencesOf(notice: Notice, role: Role, formats: Formats) {
+  const { kind, senderName = words.someone[role], changes = {} } = notice;
+  const who = senderName || text.common.deletedUser;
+  const when = describeWhen(notice, formats);
+  switch (kind) {
+    case 'stage':
+      return stageSentences(notice, who, when);
+    case 'released':
+      return [words.released[role](who, when)];
+    case 'jobChanged':
+    case 'timetable':
+      return [words.jobChanged(who), ...describeChanges(changes, formats), when && words.dropped(when)];
+    default:
+      return [words[kind](who, when)];
+  }
+}
+
+/** Who did what to which classes, for a reader of this role. It goes under the job's title. */
+export const noticeText = (notice: Notice, role: Role, formats: Formats) =>
+  sentencesOf(notice, role, formats).filter(Boolean).join(' ');

@@ -1,0 +1,67 @@
+import { FormScroll } from '@/components/fields/FormScroll';
+import { ActionBar } from '@/components/patterns/ActionBar';
+import { LinkRow } from '@/components/patterns/LinkRow';
+import { Avatar } from '@/components/primitives/Avatar';
+import { Button } from '@/components/primitives/Button';
+import { Card } from '@/components/primitives/Card';
+import { Tag } from '@/components/primitives/Tag';
+import { SPACE } from '@/constants/tokens';
+import { within } from '@/engine/classes';
+import { useAccount } from '@/features/account/use-account';
+import type { Booking } from '@/features/hiring/booking.collection';
+import { otherSideOf } from '@/features/hiring/booking.logic';
+import { ReleaseButton } from '@/features/hiring/components/ReleaseButton';
+import type { Job } from '@/features/jobs/job.collection';
+import { useHiddenUsers } from '@/features/safety/use-blocks';
+import { MARK_LOOKS } from '@/features/schedule/components/Marks';
+import { text } from '@/localization';
+
+import { openProfile, useRoutes } from '../routes';
+import { ClassHeader } from './ClassHeader';
+
+type Props = { booking: Booking; job: Job | null | undefined; date: string };
+
+export function BookedClass({ booking, job, date }: Props) {
+  const navigation = useRoutes();
+  const { role } = useAccount();
+  const { jobId, instructorId, zone } = booking;
+  const other = otherSideOf(booking, role);
+  const isReachable = !useHiddenUsers().data?.includes(other.id) && !other.deleted;
+  const classes = within(booking.classes, { from: date, to: date });
+  const words = text.bookings;
+
+  const openBooking = () =>
+    role === 'studio'
+      ? navigation.navigate('Applicant', { jobId, instructorId })
+      : navigation.navigate('JobDetail', { jobId });
+
+  return (
+    <>
+      <FormScroll>
+        <ClassHeader date={date} classes={classes} zone={zone} job={job}>
+          <Tag {...MARK_LOOKS.booked} label={text.calendar.kinds.booked} />
+        </ClassHeader>
+        <Card style={{ gap: SPACE.sm }}>
+          <LinkRow
+            leading={<Avatar name={other.deleted ? '' : other.name} />}
+            title={other.name}
+            detail={text.messages.viewProfile}
+            onPress={() => openProfile(navigation, role, other.id)}
+          />
+          <LinkRow title={booking.jobTitle} detail={words.wholeBooking} onPress={openBooking} />
+        </Card>
+      </FormScroll>
+      {isReachable && (
+        <ActionBar>
+          <ReleaseButton booking={booking} classes={classes} look="danger" label={words.giveUp[role]} grow />
+          <Button
+            icon="chatbubble-outline"
+            label={text.messages.message}
+            onPress={() => navigation.navigate('Thread', { otherId: other.id, name: other.name })}
+            grow
+          />
+        </ActionBar>
+      )}
+    </>
+  );
+}

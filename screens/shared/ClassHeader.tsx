@@ -1,0 +1,40 @@
+import type { PropsWithChildren } from 'react';
+
+import { Fact } from '@/components/patterns/Fact';
+import { AppText } from '@/components/primitives/AppText';
+import { Inline, Stack } from '@/components/primitives/Layout';
+import { classesOnDate, type ClassSet } from '@/engine/classes';
+import { zoneNoteFor } from '@/features/jobs/class-labels.logic';
+import type { Job } from '@/features/jobs/job.collection';
+import { apparatusLabel } from '@/features/profiles/apparatus.logic';
+import { useFormats } from '@/hooks/use-clock';
+
+import { useJobPlace } from './use-my-origin';
+
+type Props = PropsWithChildren<{
+  date: string;
+  classes: ClassSet;
+  zone: string;
+  job: Job | null | undefined;
+}>;
+
+/** When, where and for how much. The children are its tags. */
+export function ClassHeader({ date, classes, zone, job, children }: Props) {
+  const formats = useFormats();
+  const where = useJobPlace(job);
+  const times = classesOnDate(classes, zone, date).map(({ at, minutes }) => formats.span(at, minutes));
+
+  return (
+    <Stack gap="sm">
+      <AppText kind="display" role="heading" maxFontSizeMultiplier={1.4}>
+        {formats.longDay(date)}
+      </AppText>
+      <AppText kind="title">{times.join(', ')}</AppText>
+      <Inline wrap>{children}</Inline>
+      <Fact icon="globe-outline">{zoneNoteFor(classes, zone, formats)}</Fact>
+      <Fact icon="location-outline">{where}</Fact>
+      <Fact icon="cash-outline">{job?.payText}</Fact>
+      <Fact icon="barbell-outline">{job && apparatusLabel(job.apparatus)}</Fact>
+    </Stack>
+  );
+}

@@ -1,0 +1,71 @@
+import { FormScroll } from '@/components/fields/FormScroll';
+import { ActionBar } from '@/components/patterns/ActionBar';
+import { LinkRow } from '@/components/patterns/LinkRow';
+import { Button } from '@/components/primitives/Button';
+import { Card } from '@/components/primitives/Card';
+import { Tag } from '@/components/primitives/Tag';
+import { hasClass, setOfClass, within, type DatedClass } from '@/engine/classes';
+import { useAccount } from '@/features/account/use-account';
+import { describeJob } from '@/features/jobs/components/JobCaption';
+import { ReleasedClasses } from '@/features/jobs/components/ReleasedClasses';
+import { takesApplications, uncoveredClasses } from '@/features/jobs/job-state.logic';
+import type { Job } from '@/features/jobs/job.collection';
+import { MARK_LOOKS } from '@/features/schedule/components/Marks';
+import { useNow } from '@/hooks/use-clock';
+import { text } from '@/localization';
+
+import { useRoutes } from '../routes';
+import { ClassHeader } from './ClassHeader';
+
+/** A class that has no instructor or, for an instructor, one that is no longer hers. */
+export function UnbookedClass({ job, time }: { job: Job; time: DatedClass }) {
+  const navigation = useRoutes();
+  const { role } = useAccount();
+  const now = useNow();
+  const { date } = time;
+  const jobId = job.id;
+  const uncovered = role === 'studio' ? within(uncoveredClasses(job, now), { from: date, to: date }) : [];
+  const needsCover = hasClass(uncovered, time);
+
+  return (
+    <>
+      <FormScroll>
+        <ClassHeader
+          date={date}
+          classes={needsCover ? uncovered : setOfClass(time)}
+          zone={job.zone}
+          job={job}
+        >
+          {needsCover ? (
+            <Tag {...MARK_LOOKS.uncovered} label={text.calendar.kinds.uncovered} />
+          ) : (
+            <Tag label={text.bookings.notBooked[role]} />
+          )}
+        </ClassHeader>
+        {needsCover && (
+          <ReleasedClasses
+            job={job}
+            onPostCover={() => navigation.navigate('JobEditor', { jobId, copy: 'released' })}
+          />
+        )}
+        <Card>
+          <LinkRow
+            title={job.title}
+            detail={role === 'studio' ? text.hiring.allApplicants : describeJob(job)}
+            onPress={() => navigation.navigate(role === 'studio' ? 'Applicants' : 'JobDetail', { jobId })}
+          />
+        </Card>
+      </FormScroll>
+      {needsCover && takesApplications(job, now) && (
+        <ActionBar>
+          <Button
+            icon="search"
+            label={text.hiring.whoIsFree}
+            onPress={() => navigation.navigate('WhoIsFree', { jobId })}
+            grow
+          />
+        </ActionBar>
+      )}
+    </>
+  );
+}
