@@ -71,6 +71,7 @@ test('a scrolled-up thread leaves a new message unread until she goes to it', as
   await openThread(phone);
   await expect.poll(() => unreadOf(maya)).toBe(0);
   await phone.cards('message', 'Line 1.').scrollIntoViewIfNeeded();
+  await phone.control('Latest').waitFor();
 
   await addMessage(studio, maya, 'Can you come early?');
   await iconBadge(phone).toBe(1);

@@ -9,7 +9,7 @@ export const messages = {
   waiting: 'Waiting for connection',
   unsent: 'Not sent yet',
   refused: 'Not sent',
-  newBelow: (count: number) => counted(count, 'new message'),
+  toLatest: (unread: number) => (unread > 0 ? counted(unread, 'new message') : 'Latest'),
   refusals: {
     closed: 'Not sent. This person cannot be messaged.',
     unanswered: 'Not sent. You can send 20 messages before they first answer.',

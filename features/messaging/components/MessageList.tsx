@@ -57,11 +57,12 @@ export function MessageList({ threadId, messages, bubbles, onReport }: Props) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ gap: SPACE.md, padding: SPACE.lg }}
       />
-      {!atEnd && waiting > 0 && (
+      {!atEnd && (
         <View style={{ position: 'absolute', bottom: SPACE.sm, alignSelf: 'center' }}>
           <Button
             icon="arrow-down"
-            label={text.messages.newBelow(waiting)}
+            look={waiting > 0 ? 'filled' : 'tinted'}
+            label={text.messages.toLatest(waiting)}
             onPress={() => list.current?.scrollToOffset({ offset: 0 })}
           />
         </View>
