@@ -1,6 +1,7 @@
 import { intersect, subtract } from '@/engine/class-sets';
 import { upcoming, type ClassSet } from '@/engine/classes';
 import { openClassSet } from '@/engine/openings';
+import type { BookingTimes } from '@/engine/schedule';
 import { jobStateOf, type JobState } from '@/features/jobs/job-state.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { isOpen } from '@/features/jobs/job.logic';
@@ -37,6 +38,9 @@ function bindingOffer(application: Application, job: Job, now: number) {
 /** What she has offered that is open. The server books nothing else. */
 export const standingOffer = (application: Application, job: Job, now: number) =>
   intersect(bindingOffer(application, job, now), openClassSet(job, now));
+
+/** What a studio could book her for now, at one job. */
+export type Offer = BookingTimes & { job: Job };
 
 /** What decides what happens next. */
 type Situation =

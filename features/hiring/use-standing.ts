@@ -2,18 +2,15 @@ import { useMemo } from 'react';
 
 import type { ClassSet } from '@/engine/classes';
 import { bookableClasses } from '@/engine/offers';
-import type { BookingTimes, Schedule } from '@/engine/schedule';
+import type { Schedule } from '@/engine/schedule';
 import type { Job } from '@/features/jobs/job.collection';
 import { useJobsById } from '@/features/jobs/use-jobs';
 import { useNow } from '@/hooks/use-clock';
 
 import type { Application } from './application.collection';
-import { isInvolved, standingOf, standingOffer } from './standing.logic';
+import { isInvolved, standingOf, standingOffer, type Offer } from './standing.logic';
 import { useAcceptedConflicts, useApplicationsToOpenJobs } from './use-applications';
 import { useBooking } from './use-bookings';
-
-/** What a studio could book her for now, at one job. */
-export type Offer = BookingTimes & { job: Job };
 
 /** For either side. Undefined until the bookings are known, without which her classes would read as someone else's. */
 export function useStanding(application: Application, job: Job, bookable: ClassSet | undefined) {

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { planInputs, planObstacle } from '@/engine/planner/plan-inputs';
 import { planWithOffers, type PlannedOffer } from '@/engine/planner/plan-offers';
 import type { PlanSetting, Run } from '@/engine/planner/runs';
-import type { Offer } from '@/features/hiring/use-standing';
+import type { Offer } from '@/features/hiring/standing.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import type { Resume } from '@/features/profiles/resume.collection';
 import { text } from '@/localization';

@@ -15,7 +15,6 @@ import { WeeklyCap } from '@/features/availability/components/WeeklyCap';
 import { useOffers } from '@/features/hiring/use-standing';
 import type { Job } from '@/features/jobs/job.collection';
 import type { Resume } from '@/features/profiles/resume.collection';
-import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
 import { datesIn, type DateRange } from '@/utils/dates';
 
@@ -36,7 +35,6 @@ type PlanLinks = {
 type Props = PlanLinks & { week: Week; openings: Openings; resume: Resume | null; range: DateRange };
 
 export function PlanProposal({ week, openings, resume, range, ...links }: Props) {
-  const formats = useFormats();
   const [dropped, setDropped] = useState<string[]>([]);
   const offers = useOffers(week.schedule, openings.applications, openings.jobs);
   const proposal = useProposal(week, openings, offers, resume, range, dropped);

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Sheet } from '@/components/patterns/Sheet';
 import { Stack } from '@/components/primitives/Layout';
 import { fullestWeek, type Run } from '@/engine/planner/runs';
-import type { Offer } from '@/features/hiring/use-standing';
+import type { Offer } from '@/features/hiring/standing.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { useFormats, useNow } from '@/hooks/use-clock';
 import { addDays, earlier, weekOf, type DateRange } from '@/utils/dates';

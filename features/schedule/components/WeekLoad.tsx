@@ -2,7 +2,7 @@ import { AppText } from '@/components/primitives/AppText';
 import { Meter } from '@/components/primitives/Meter';
 import { classesIn, totalMinutes, type ClassTime } from '@/engine/classes';
 import type { Schedule } from '@/engine/schedule';
-import type { Offer } from '@/features/hiring/use-standing';
+import type { Offer } from '@/features/hiring/standing.logic';
 import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
 import { addDays, earlier, inRange, weekOf, type DateRange } from '@/utils/dates';
