@@ -83,6 +83,11 @@ test('she drops a weekly slot in one tap, and both sides read the dates that she
     await side.sees(`no end, except ${skipped.map(british.shortDate).join(', ')})`);
   }
   expect(await storedOffers()).toMatchObject([[{ at: '18:00', to: null, except: skipped }]]);
+
+  await studio.tap('Back', /^Notifications/);
+  await studio.sees('and 2 more dates');
+  await studio.tap('Show all dates');
+  await studio.sees(skipped.map(british.shortDate).join(', '));
 });
 
 test('a changed offer is all that she offers, even if a colleague’s classes open again', async ({

@@ -12,7 +12,7 @@ const words = text.timetable;
 
 /** How much a short description holds before it says how much more there is. */
 export const BRIEF = { groups: 3, dates: 4 };
-const WHOLE = { groups: Infinity, dates: Infinity };
+export const WHOLE = { groups: Infinity, dates: Infinity };
 
 const listOf = <Item>(items: Item[], format: (item: Item) => string) => items.map(format).join(', ');
 

@@ -14,18 +14,15 @@ const IN_A_SENTENCE = { groups: 2, dates: 3 };
 const words = text.notices;
 
 /** "Wed 13 Jan, 07:00", or how many classes and when. Null if there are none. */
-function describeWhen({ classes = [], zone }: Notice, formats: Formats) {
+function describeWhen({ classes = [], zone }: Notice, formats: Formats, limits: typeof IN_A_SENTENCE) {
   const first = firstClassOf(classes, zone ?? 'UTC');
   if (!first) return null;
   const when =
     countClasses(classes) === 1
       ? `${formats.day(first.date)}, ${formats.time(first.at)}`
-      : `${describeAmount(classes)}: ${describeClasses(classes, formats, IN_A_SENTENCE).join('; ')}`;
+      : `${describeAmount(classes)}: ${describeClasses(classes, formats, limits).join('; ')}`;
   return [when, zone && formats.zoneNote(zone, first.start)].filter(Boolean).join(', ');
 }
-
-export const isCutShort = ({ classes = [] }: Notice, formats: Formats) =>
-  describeClasses(classes, formats, IN_A_SENTENCE).join() !== describeClasses(classes, formats).join();
 
 function stageSentences({ stage = 'new', offerLapsed }: Notice, who: string, when: string | null) {
   const confirm = offerLapsed && words.confirmOffer;
@@ -34,10 +31,9 @@ function stageSentences({ stage = 'new', offerLapsed }: Notice, who: string, whe
   return [moved, when && words.noLongerBooked(when), confirm];
 }
 
-function sentencesOf(notice: Notice, role: Role, formats: Formats) {
+function sentencesOf(notice: Notice, role: Role, when: string | null, formats: Formats) {
   const { kind, senderName = words.someone[role], changes = {} } = notice;
   const who = senderName || text.common.deletedUser;
-  const when = describeWhen(notice, formats);
   switch (kind) {
     case 'stage':
       return stageSentences(notice, who, when);
@@ -52,5 +48,7 @@ function sentencesOf(notice: Notice, role: Role, formats: Formats) {
 }
 
 /** Who did what to which classes, for a reader of this role. It goes under the job's title. */
-export const noticeText = (notice: Notice, role: Role, formats: Formats) =>
-  sentencesOf(notice, role, formats).filter(Boolean).join(' ');
+export function noticeText(notice: Notice, role: Role, formats: Formats, limits = IN_A_SENTENCE) {
+  const when = describeWhen(notice, formats, limits);
+  return sentencesOf(notice, role, when, formats).filter(Boolean).join(' ');
+}

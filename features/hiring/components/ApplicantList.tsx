@@ -1,19 +1,24 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 
 import { EmptyState } from '@/components/patterns/EmptyState';
 import { ItemList } from '@/components/patterns/ItemList';
 import { Segments } from '@/components/patterns/Segments';
-import { Stack } from '@/components/primitives/Layout';
+import { AppText } from '@/components/primitives/AppText';
+import { Chip } from '@/components/primitives/Chip';
+import { Inline, Stack } from '@/components/primitives/Layout';
+import { CoverMeter } from '@/features/jobs/components/CoverMeter';
+import { JobStateTag } from '@/features/jobs/components/JobTags';
+import { ReleasedClasses } from '@/features/jobs/components/ReleasedClasses';
 import type { Job } from '@/features/jobs/job.collection';
 import { text } from '@/localization';
 
-import { STAGES, STUDIO_STAGES, type Stage } from '../application.collection';
+import { STUDIO_STAGES, type Stage } from '../application.collection';
 import { useApplicants } from '../use-applications';
 import { ApplicantCard, type ApplicantLinks } from './ApplicantCard';
 
-type Props = ApplicantLinks & { job: Job; header: ReactNode };
+type Props = ApplicantLinks & { job: Job; onPostCover(): void };
 
-export function ApplicantList({ job, header, ...links }: Props) {
+export function ApplicantList({ job, onPostCover, ...links }: Props) {
   const [stage, setStage] = useState<Stage>(
     () => STUDIO_STAGES.find((option) => job.counts[option]) ?? 'new',
   );
@@ -25,9 +30,25 @@ export function ApplicantList({ job, header, ...links }: Props) {
       list={applicants}
       header={
         <Stack gap="sm">
-          {header}
+          <Inline>
+            <AppText kind="strong" numberOfLines={2} grow>
+              {job.title}
+            </AppText>
+            <JobStateTag job={job} />
+            {/* A sixth tab would not fit a phone's width. */}
+            {withdrawn > 0 && (
+              <Chip
+                role="radio"
+                label={`${text.stages.withdrawn} ${withdrawn}`}
+                selected={stage === 'withdrawn'}
+                onPress={() => setStage('withdrawn')}
+              />
+            )}
+          </Inline>
+          <CoverMeter job={job} />
+          <ReleasedClasses job={job} onPostCover={onPostCover} />
           <Segments<Stage>
-            options={withdrawn > 0 ? STAGES : STUDIO_STAGES}
+            options={STUDIO_STAGES}
             value={stage}
             onChange={setStage}
             labelOf={(option) => text.stages[option]}

@@ -3,13 +3,12 @@ import { useState } from 'react';
 import { Fact } from '@/components/patterns/Fact';
 import { AppText } from '@/components/primitives/AppText';
 import { Stack } from '@/components/primitives/Layout';
-import { Tappable } from '@/components/primitives/Tappable';
 import type { Palette } from '@/constants/tokens';
 import type { ClassSet } from '@/engine/classes';
 import { useFormats } from '@/hooks/use-clock';
-import { text } from '@/localization';
 
 import { BRIEF, describeClasses, zoneNoteFor } from '../class-labels.logic';
+import { AllDatesToggle } from './AllDatesToggle';
 
 type Props = { title?: string; classes: ClassSet; zone: string; color?: keyof Palette };
 
@@ -29,13 +28,7 @@ export function ClassSummary({ title, classes, zone, color = 'ink' }: Props) {
       ) : null}
       <AppText color="quiet">{showsAll ? whole : brief}</AppText>
       <Fact icon="globe-outline">{zoneNoteFor(classes, zone, formats)}</Fact>
-      {brief !== whole && (
-        <Tappable aria-expanded={showsAll} onPress={() => setShowsAll(!showsAll)}>
-          <AppText kind="strong" color="accent">
-            {showsAll ? text.timetable.showFewer : text.timetable.showAll}
-          </AppText>
-        </Tappable>
-      )}
+      {brief !== whole && <AllDatesToggle value={showsAll} onChange={setShowsAll} />}
     </Stack>
   );
 }

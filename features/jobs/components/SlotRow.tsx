@@ -27,7 +27,7 @@ type Props = FieldProps<ClassSet> & {
 
 const BOXES = {
   all: { icon: 'checkbox', checked: true },
-  some: { icon: 'remove-circle', checked: 'mixed' },
+  some: { icon: 'checkbox-outline', checked: 'mixed' },
   none: { icon: 'square-outline', checked: false },
 } as const;
 

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { AppText } from '@/components/primitives/AppText';
 import { Card } from '@/components/primitives/Card';
 import { Inline } from '@/components/primitives/Layout';
@@ -7,7 +9,8 @@ import { SPACE } from '@/constants/tokens';
 import { intersect } from '@/engine/class-sets';
 import { upcoming } from '@/engine/classes';
 import { useAccount } from '@/features/account/use-account';
-import { ClassSummary } from '@/features/jobs/components/ClassSummary';
+import { WHOLE } from '@/features/jobs/class-labels.logic';
+import { AllDatesToggle } from '@/features/jobs/components/AllDatesToggle';
 import { uncoveredClasses } from '@/features/jobs/job-state.logic';
 import { useJob, usePostings } from '@/features/jobs/use-jobs';
 import { ReportButton } from '@/features/safety/components/ReportButton';
@@ -16,7 +19,7 @@ import { useFormats, useNow } from '@/hooks/use-clock';
 import { usePalette } from '@/hooks/use-palette';
 import { text } from '@/localization';
 
-import { isCutShort, noticeText } from '../notice-text.logic';
+import { noticeText } from '../notice-text.logic';
 import type { Notice } from '../notice.collection';
 
 /** Whether a class that a studio was told it had lost is still without an instructor. */
@@ -34,8 +37,11 @@ export function NoticeCard({ notice, isNew, onOpen }: { notice: Notice; isNew: b
   const palette = usePalette();
   const now = useNow();
   const urgent = useStillUncovered(notice);
-  const { senderId, classes = [], zone = formats.zone } = notice;
+  const { senderId } = notice;
   const hidden = useHiddenUsers().data;
+  const [showsAll, setShowsAll] = useState(false);
+  const brief = noticeText(notice, role, formats);
+  const whole = noticeText(notice, role, formats, WHOLE);
 
   return (
     <Card
@@ -51,9 +57,9 @@ export function NoticeCard({ notice, isNew, onOpen }: { notice: Notice; isNew: b
           </AppText>
         </Inline>
         <AppText kind="strong">{notice.jobTitle}</AppText>
-        <AppText>{noticeText(notice, role, formats)}</AppText>
+        <AppText>{showsAll ? whole : brief}</AppText>
       </Tappable>
-      {isCutShort(notice, formats) && <ClassSummary classes={classes} zone={zone} />}
+      {brief !== whole && <AllDatesToggle value={showsAll} onChange={setShowsAll} />}
       {senderId && hidden?.includes(senderId) ? <ReportButton otherId={senderId} /> : null}
     </Card>
   );
