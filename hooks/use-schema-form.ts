@@ -1,11 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef } from 'react';
 import {
   type DefaultValues,
+  type FieldErrors,
   type FieldValues,
   type Path,
   type PathValue,
-  type Resolver,
   useForm,
   useWatch,
 } from 'react-hook-form';
@@ -21,10 +20,13 @@ export type FieldProps<Value> = { value: Value; onChange(value: Value): void; er
 /** Counts refused submissions, which is each field's cue to scroll its error into view. */
 export const useFailedSubmits = create(() => 0);
 
-function firstMessage(error: unknown): string | undefined {
-  if (typeof error !== 'object' || error === null) return undefined;
-  if ('message' in error && typeof error.message === 'string') return error.message;
-  return Object.values(error).map(firstMessage).find(Boolean);
+/** Each field's first problem, however deep in it. `zodResolver` would make Metro bundle react-hook-form twice. */
+function fieldErrors<Values extends FieldValues>(schema: z.ZodType | null, values: Values) {
+  const errors: Record<PropertyKey, unknown> = {};
+  for (const { path, code, message } of schema?.safeParse(values).error?.issues ?? []) {
+    errors[path[0] ?? 'root'] ??= { type: code, message };
+  }
+  return errors as FieldErrors<Values>;
 }
 
 /** A form whose schema is chosen when it is submitted, since Save draft asks for less than Publish. */
@@ -32,10 +34,10 @@ export function useSchemaForm<Values extends FieldValues>(
   initial: Values,
   onEdit?: (values: Values) => void,
 ) {
-  const lastResolver = useRef<Resolver<Values>>(null);
+  const lastSchema = useRef<z.ZodType>(null);
   const form = useForm<Values>({
     defaultValues: initial as DefaultValues<Values>,
-    resolver: (values, ...rest) => lastResolver.current?.(values, ...rest) ?? { values, errors: {} },
+    resolver: (values) => ({ values: {}, errors: fieldErrors(lastSchema.current, values) }),
   });
   const values = useWatch({ control: form.control }) as Values;
   const { errors, isDirty } = form.formState;
@@ -45,11 +47,11 @@ export function useSchemaForm<Values extends FieldValues>(
       form.setValue(name as Path<Values>, value as PathValue<Values, Path<Values>>, { shouldDirty: true });
     }
     onEdit?.(form.getValues());
-    if (lastResolver.current) void form.trigger();
+    if (lastSchema.current) void form.trigger();
   }
 
   function errorOf(name: keyof Values) {
-    const message = firstMessage(errors[name]);
+    const message = errors[name]?.message as string | undefined;
     return message && errors[name]?.type !== 'refusal' ? describeReason(message) : message;
   }
 
@@ -59,7 +61,7 @@ export function useSchemaForm<Values extends FieldValues>(
     set,
     errorOf,
     reset(to: Values) {
-      lastResolver.current = null;
+      lastSchema.current = null;
       form.reset(to);
     },
     /** Makes a handler that shows these refusals beside the field at fault, and passes any other failure on. */
@@ -75,7 +77,7 @@ export function useSchemaForm<Values extends FieldValues>(
     }),
     /** The cleaned values, or null after showing each error beside its field. */
     async validate<Clean extends FieldValues>(schema: z.ZodType<Clean, FieldValues>) {
-      lastResolver.current = zodResolver(schema) as unknown as Resolver<Values>;
+      lastSchema.current = schema;
       if (await form.trigger()) return schema.parse(form.getValues());
       useFailedSubmits.setState((count) => count + 1);
       return null;
