@@ -86,7 +86,7 @@ export const studioTour = tourOf([
   ['Uncovered class', opening(/evenings · \d+ class/)],
   leaving('Back', 'Back'),
   ['', tapping(/^Notifications/)],
-  ['Applicant', opening(/Priya Raman applied/)],
+  ['Applicant', opening(/ applied for /)],
   leaving('Back', 'Back'),
   ['Talent', tab('Talent')],
   ['Résumé', opening(/teaching/)],
