@@ -4,9 +4,9 @@ import { arrayUnion, deleteDoc, doc, serverTimestamp, setDoc, updateDoc } from '
 import type { ClassSet } from '@/engine/classes';
 import { openClassSet } from '@/engine/openings';
 import type { Stage } from '@/features/hiring/application.collection';
-import type { Job } from '@/features/jobs/job.collection';
+import { jobsCollection, type Job } from '@/features/jobs/job.collection';
 import { blocksCollection } from '@/features/safety/safety.collection';
-import { inTransaction } from '@/functions/src/database';
+import { inTransaction, refOf } from '@/functions/src/database';
 import { openContact } from '@/functions/src/safety/contact';
 import type { FailureReason } from '@/localization/en/failures';
 import { failureReason } from '@/services/failure.logic';
@@ -44,13 +44,15 @@ async function changeOwnApplication(
   job: Job,
   instructor: Person,
   changes: object,
-  forbids: (stage: Stage, blocked: boolean) => boolean,
+  forbids: (stage: Stage, blockedOrClosed: boolean) => boolean,
 ) {
   const application = applicationOf(job, instructor);
   const isForbidden = () =>
     inTransaction(async (transaction) => {
       const contact = await openContact(transaction, job.studioId, instructor.id);
-      return forbids((await transaction.get(application)).get('stage'), contact.isBlocked);
+      const stage = (await transaction.get(application)).get('stage');
+      const status = (await transaction.get(refOf(jobsCollection.doc({ jobId: job.id })))).get('status');
+      return forbids(stage, contact.isBlocked || status === 'closed');
     });
 
   const wasForbidden = await isForbidden();
@@ -95,7 +97,7 @@ export const operations = {
       job,
       instructor,
       { offer: arrayUnion(...classes), offerLapsed: false, offeredAt: serverTimestamp() },
-      (stage, blocked) => stage === 'withdrawn' || stage === 'declined' || blocked,
+      (stage, blockedOrClosed) => stage === 'withdrawn' || stage === 'declined' || blockedOrClosed,
     ),
 
   block(blocker: Person, { id: blockedId, name: blockedName }: Person) {
