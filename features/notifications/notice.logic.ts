@@ -33,3 +33,7 @@ export function targetOfNotice(notice: Notice, now: number): PushTarget {
 
 export const noticesQuery = (userId: string) =>
   noticesCollection.query({ orderBy: [['createdAt', 'desc']] }, { userId });
+
+/** Enough for a badge, which stops at "99+". */
+export const unreadNoticesQuery = (userId: string, readAt: number) =>
+  noticesCollection.query({ where: [['createdAt', '>=', new Date(readAt + 1)]], limit: 100 }, { userId });

@@ -1,20 +1,18 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useAccount } from '@/features/account/use-account';
 import { mapLoaded } from '@/hooks/loadable.logic';
 import { useBackgroundTask } from '@/hooks/use-background-task';
 import { useIsWatching } from '@/hooks/use-is-watching';
-import { useLiveDocument } from '@/hooks/use-live';
+import { useLiveDocument, useLiveQueries } from '@/hooks/use-live';
 import { useLiveList } from '@/hooks/use-live-list';
+import { PAGE_SIZE } from '@/services/query.logic';
 
 import type { Notice } from './notice.collection';
-import { noticesQuery } from './notice.logic';
+import { noticesQuery, unreadNoticesQuery } from './notice.logic';
 import { useNoticesSeen } from './notices-store';
 import { markNoticesRead } from './preferences-source';
 import { DEFAULT_PREFERENCES, settingsCollection } from './settings.collection';
-
-/** A badge shows no larger number. */
-const MAX_COUNTED = 99;
 
 export const usePreferences = () =>
   mapLoaded(useLiveDocument(settingsCollection.doc(useAccount())), (stored) => stored ?? DEFAULT_PREFERENCES);
@@ -28,16 +26,15 @@ function useNoticesReadAt() {
 }
 
 export function useUnreadNoticeCount() {
+  const { userId } = useAccount();
   const readAt = useNoticesReadAt();
-  const notices = useNotices();
-  const count = notices.data?.filter(({ createdAt }) => createdAt > readAt).length ?? 0;
+  const countUnread = (notices: Notice[] = []) =>
+    notices.filter(({ createdAt }) => createdAt > readAt).length;
 
-  const mayBeMore = count === notices.data?.length && count <= MAX_COUNTED && notices.more === 'available';
-  const loadMore = useEffectEvent(notices.loadMore);
-  useEffect(() => {
-    if (mayBeMore) loadMore();
-  }, [mayBeMore, count]);
-  return count;
+  const inList = countUnread(useNotices().data);
+  const mayBeMore = inList >= PAGE_SIZE;
+  const [unread] = useLiveQueries(mayBeMore ? [unreadNoticesQuery(userId, readAt)] : []).data ?? [];
+  return Math.max(inList, countUnread(unread?.items));
 }
 
 /** Marks notices read as they are shown, and tells which were new when the screen opened. */
