@@ -6,7 +6,7 @@ import { type DateRange, MINUTE, minuteOfDay } from './dates';
 import { memo } from './memo';
 import { clockIn, dateIn, guessZone, isKnownZone } from './time-zones';
 
-export type DeviceCalendar = { locale: string; firstWeekday: number; uses24Hours: boolean; zone: string };
+type DeviceCalendar = { locale: string; firstWeekday: number; uses24Hours: boolean; zone: string };
 
 function putsMonthFirst(locale: string) {
   const options = { day: 'numeric', month: 'numeric' } as const;
