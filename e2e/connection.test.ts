@@ -66,7 +66,8 @@ test('Hire keeps its classes in view while its answer is slow, and finds out whe
 
   await studio.tap('Book 8 classes');
 
-  await expect(studio.page.getByText('8 of 8 covered').last()).toBeAttached();
+  for (const behindSheet of ['8 of 8 covered', 'Nobody in New'])
+    await expect(studio.page.getByText(behindSheet).last()).toBeAttached();
   await studio.sees('Book 8 classes');
 
   letGo();

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { SwipeRow } from '@/components/patterns/SwipeRow';
 import { AppText } from '@/components/primitives/AppText';
 import { Caption } from '@/components/primitives/Caption';
@@ -20,7 +18,7 @@ import { moveStage } from '../hiring-source';
 import { useBookableClasses } from '../use-hiring';
 import { useStanding } from '../use-standing';
 import { ApplicantActions } from './ApplicantActions';
-import { HireSheet } from './HireSheet';
+import type { Candidate } from './HireSheet';
 import { StandingDetails } from './StandingDetails';
 
 const NEXT_STAGE: Partial<Record<Stage, StudioStage>> = {
@@ -35,21 +33,18 @@ export type ApplicantLinks = {
   onMessage(instructorId: string, name: string): void;
 };
 
-export function ApplicantCard({
-  job,
-  application,
-  ...links
-}: ApplicantLinks & { job: Job; application: Application }) {
+type Props = ApplicantLinks & { job: Job; application: Application; onHire(candidate: Candidate): void };
+
+export function ApplicantCard({ job, application, onHire, ...links }: Props) {
   const { instructorId, stage: current } = application;
   const withdrawn = current === 'withdrawn';
   const resume = useApplicantResume(instructorId, !withdrawn);
   const standing = useStanding(application, job, useBookableClasses(job, application).data);
-  const [hiring, setHiring] = useState(false);
   const words = text.hiring;
   const name = resume?.displayName || application.instructorName || words.applicant;
 
   const move = useAction(async (stage: StudioStage) => {
-    if (stage === 'hired') return setHiring(true);
+    if (stage === 'hired') return onHire({ application, name });
     if (current === 'hired' && !(await ask({ ...words.leaveHiredQuestion(name), destructive: true }))) return;
     await moveStage(application, stage);
     showToast({ message: words.moved(name, text.stages[stage]) });
@@ -61,40 +56,35 @@ export function ApplicantCard({
       : null;
 
   return (
-    <>
-      <SwipeRow rightwards={swipeTo(NEXT_STAGE[current], 'accent')} leftwards={swipeTo('declined', 'danger')}>
-        <Card testID="applicant-card">
-          {resume ? (
-            <Inline gap={null} style={{ alignItems: 'flex-start' }}>
-              <Tappable onPress={() => links.onOpenResume(instructorId)} style={{ flex: 1 }}>
-                <InstructorSummary resume={resume} />
-              </Tappable>
-              <IconButton
-                icon="chatbubble-outline"
-                label={words.message(name)}
-                onPress={() => links.onMessage(instructorId, name)}
-              />
-            </Inline>
-          ) : (
-            <Inline>
-              <Caption title={name} detail={resume === null ? words.noResume : text.common.loading} />
-            </Inline>
-          )}
-          {application.note ? <AppText>{application.note}</AppText> : null}
-          {standing && <StandingDetails standing={standing} zone={job.zone} />}
-          {standing && !withdrawn && (
-            <ApplicantActions
-              application={application}
-              next={standing.next.studio}
-              onMove={move.run}
-              busy={move.busy}
+    <SwipeRow rightwards={swipeTo(NEXT_STAGE[current], 'accent')} leftwards={swipeTo('declined', 'danger')}>
+      <Card testID="applicant-card">
+        {resume ? (
+          <Inline gap={null} style={{ alignItems: 'flex-start' }}>
+            <Tappable onPress={() => links.onOpenResume(instructorId)} style={{ flex: 1 }}>
+              <InstructorSummary resume={resume} />
+            </Tappable>
+            <IconButton
+              icon="chatbubble-outline"
+              label={words.message(name)}
+              onPress={() => links.onMessage(instructorId, name)}
             />
-          )}
-        </Card>
-      </SwipeRow>
-      {hiring && (
-        <HireSheet job={job} application={application} name={name} onClose={() => setHiring(false)} />
-      )}
-    </>
+          </Inline>
+        ) : (
+          <Inline>
+            <Caption title={name} detail={resume === null ? words.noResume : text.common.loading} />
+          </Inline>
+        )}
+        {application.note ? <AppText>{application.note}</AppText> : null}
+        {standing && <StandingDetails standing={standing} zone={job.zone} />}
+        {standing && !withdrawn && (
+          <ApplicantActions
+            application={application}
+            next={standing.next.studio}
+            onMove={move.run}
+            busy={move.busy}
+          />
+        )}
+      </Card>
+    </SwipeRow>
   );
 }

@@ -15,6 +15,7 @@ import { text } from '@/localization';
 import { STUDIO_STAGES, type Stage } from '../application.collection';
 import { useApplicants } from '../use-applications';
 import { ApplicantCard, type ApplicantLinks } from './ApplicantCard';
+import { HireSheet, type Candidate } from './HireSheet';
 
 type Props = ApplicantLinks & { job: Job; onPostCover(): void };
 
@@ -22,48 +23,57 @@ export function ApplicantList({ job, onPostCover, ...links }: Props) {
   const [stage, setStage] = useState<Stage>(
     () => STUDIO_STAGES.find((option) => job.counts[option]) ?? 'new',
   );
+  // Kept above the cards, since hers leaves this list as soon as she is hired.
+  const [hiring, setHiring] = useState<Candidate | null>(null);
   const applicants = useApplicants(job.id, stage);
   const withdrawn = job.counts.withdrawn ?? 0;
 
-  return (
-    <ItemList
-      list={applicants}
-      header={
-        <Stack gap="sm">
-          <Inline>
-            <AppText kind="strong" numberOfLines={2} grow>
-              {job.title}
-            </AppText>
-            <JobStateTag job={job} />
-            {/* A sixth tab would not fit a phone's width. */}
-            {withdrawn > 0 && (
-              <Chip
-                role="radio"
-                label={`${text.stages.withdrawn} ${withdrawn}`}
-                selected={stage === 'withdrawn'}
-                onPress={() => setStage('withdrawn')}
-              />
-            )}
-          </Inline>
-          <CoverMeter job={job} />
-          <ReleasedClasses job={job} onPostCover={onPostCover} />
-          <Segments<Stage>
-            options={STUDIO_STAGES}
-            value={stage}
-            onChange={setStage}
-            labelOf={(option) => text.stages[option]}
-            countOf={(option) => job.counts[option] ?? 0}
+  const header = (
+    <Stack gap="sm">
+      <Inline>
+        <AppText kind="strong" numberOfLines={2} grow>
+          {job.title}
+        </AppText>
+        <JobStateTag job={job} />
+        {/* A sixth tab would not fit a phone's width. */}
+        {withdrawn > 0 && (
+          <Chip
+            role="radio"
+            label={`${text.stages.withdrawn} ${withdrawn}`}
+            selected={stage === 'withdrawn'}
+            onPress={() => setStage('withdrawn')}
           />
-        </Stack>
-      }
-      empty={
-        <EmptyState
-          icon="people-outline"
-          title={text.hiring.nobodyIn(text.stages[stage])}
-          body={stage === 'new' ? text.hiring.noNewBody : text.hiring.swipeHint}
-        />
-      }
-      renderItem={(application) => <ApplicantCard job={job} application={application} {...links} />}
-    />
+        )}
+      </Inline>
+      <CoverMeter job={job} />
+      <ReleasedClasses job={job} onPostCover={onPostCover} />
+      <Segments<Stage>
+        options={STUDIO_STAGES}
+        value={stage}
+        onChange={setStage}
+        labelOf={(option) => text.stages[option]}
+        countOf={(option) => job.counts[option] ?? 0}
+      />
+    </Stack>
+  );
+
+  return (
+    <>
+      <ItemList
+        list={applicants}
+        header={header}
+        empty={
+          <EmptyState
+            icon="people-outline"
+            title={text.hiring.nobodyIn(text.stages[stage])}
+            body={stage === 'new' ? text.hiring.noNewBody : text.hiring.swipeHint}
+          />
+        }
+        renderItem={(application) => (
+          <ApplicantCard job={job} application={application} onHire={setHiring} {...links} />
+        )}
+      />
+      {hiring && <HireSheet job={job} candidate={hiring} onClose={() => setHiring(null)} />}
+    </>
   );
 }

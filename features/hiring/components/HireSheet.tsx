@@ -18,12 +18,16 @@ import { showToast } from '@/services/overlay-store';
 
 import type { Application } from '../application.collection';
 import { hireFor } from '../hiring-source';
-import { useBookableClasses } from '../use-hiring';
+import { useApplicant, useBookableClasses } from '../use-hiring';
 import { useStanding } from '../use-standing';
 
-type Props = { job: Job; application: Application; name: string; onClose(): void };
+export type Candidate = { application: Application; name: string };
 
-export function HireSheet({ job, application, name, onClose }: Props) {
+type Props = { job: Job; candidate: Candidate; onClose(): void };
+
+export function HireSheet({ job, candidate, onClose }: Props) {
+  const { name, application: asOpened } = candidate;
+  const application = useApplicant(job.id, asOpened.instructorId).data ?? asOpened;
   const online = useOnline();
   const reviewed = useBookableClasses(job, application);
   // Fixed once a hire is sent, since its own booking may arrive before its answer and leave nothing possible.
