@@ -17,6 +17,7 @@ const LAYERS = [
 ];
 const FEATURES = [
   'places',
+  'pay',
   'search',
   'account',
   'safety',

@@ -93,6 +93,11 @@ service cloud.firestore {
     match /studios/{userId} {
       allow get: if isActive() && (me() == userId || !isBlocked(userId));
       allow list: if isActive();
+
+      // An instructor gets her own site's notes from a server call, which can tell when her last class ends.
+      match /private/arrivalNotes {
+        allow get: if isMe(userId);
+      }
     }
 
     match /photos/{userId} {
@@ -114,7 +119,7 @@ service cloud.firestore {
     match /applications/{id} {
       function hasFreshOffer(data) {
         return isClassSet(data.offer) && data.offerLapsed == false && data.offeredAt == request.time
-          && !isBlocked(data.studioId);
+          && data.rate == get(at('jobs', data.jobId)).data.get('rate', null) && !isBlocked(data.studioId);
       }
       function takesApplications(job) {
         return job.listed && (job.get('listedUntil', null) == null || request.time < job.listedUntil);
@@ -123,7 +128,7 @@ service cloud.firestore {
       function isNew(data) {
         let job = get(at('jobs', data.jobId)).data;
         return hasExactly(data, ['jobId', 'studioId', 'instructorId', 'note', 'offer', 'offerLapsed', 'offeredAt',
-            'stage', 'jobOpen', 'blocked', 'createdAt', 'stageChangedAt'])
+            'rate', 'stage', 'jobOpen', 'blocked', 'createdAt', 'stageChangedAt'])
           && id == data.jobId + '_' + me() && data.instructorId == me()
           && takesApplications(job) && data.studioId == job.studioId && data.jobOpen == true
           && data.blocked == false
@@ -131,7 +136,7 @@ service cloud.firestore {
           && isText(data.note, 1000) && hasFreshOffer(data);
       }
       function isAmendment() {
-        return changesOnly(['offer', 'offerLapsed', 'offeredAt']) && hasFreshOffer(incoming())
+        return changesOnly(['offer', 'rate', 'offerLapsed', 'offeredAt']) && hasFreshOffer(incoming())
           && resource.data.stage != 'declined' && get(at('jobs', resource.data.jobId)).data.status == 'open';
       }
       function isWithdrawal() {

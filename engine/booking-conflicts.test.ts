@@ -1,11 +1,9 @@
 import { expect, it } from 'vitest';
-
 import { CITIES } from '@/dev/sample/people';
 import { availabilityRecord } from '@/dev/sample/records';
 import { block, dayOfWeek, MONDAY, only } from '@/tests/support/dates';
 import { weeksFrom } from '@/utils/dates';
-
-import { bookingConflicts, classesInConflict, withoutAccepted } from './booking-conflicts';
+import { classesInConflict, withoutAccepted } from './booking-conflicts';
 import { countClasses } from './class-sets';
 import { classSetOf } from './timetable';
 

@@ -1,10 +1,10 @@
 import { DAY, dayNumber, MINUTE } from '@/utils/dates';
 import { distanceKm, type ZonedPoint } from '@/utils/geo';
-import { type Interval, joinIntervals, overlaps } from '@/utils/intervals';
+import { joinIntervals, overlaps, type Interval } from '@/utils/intervals';
 import { memo } from '@/utils/memo';
 import { clockIn } from '@/utils/time-zones';
-
 import type { ClassTime } from './classes';
+import { minutesNeeded, mostMinutesNeeded, type Stop } from './journeys';
 import type { Schedule } from './schedule';
 
 /** A class gets the first of these that applies. */
@@ -15,34 +15,39 @@ export type Verdict = Obstacle | 'free';
 /** Where a class is taught, and for whom. */
 export type Venue = ZonedPoint & { studioId: string };
 
+export const stopAt = (venue: Venue): Stop => ({ studioId: venue.studioId, point: venue });
+
 /** Zones lie up to 26 hours apart, so one zone's date can meet another's from two days away. */
 const NEARBY_DAYS = [-2, -1, 0, 1, 2];
 
+/** All that can touch a class on one local date. */
+export function surroundingsOf(schedule: Schedule, zone: string, date: string) {
+  const day = dayNumber(date);
+  const midnight = clockIn(zone).instant(day, 0);
+  const margin = mostMinutesNeeded(schedule.availability) * MINUTE;
+  const reachable = (span: Interval) => overlaps(span, { start: midnight, end: midnight + 2 * DAY }, margin);
+  const days = NEARBY_DAYS.map((offset) => schedule.dayAt(day + offset));
+  const { off, place } = schedule.dayAt(day);
+
+  return {
+    off,
+    place,
+    busy: [...days.flatMap(({ busy }) => busy), ...schedule.events].filter(reachable),
+    windows: joinIntervals(days.flatMap(({ windows }) => windows).filter(reachable)),
+  };
+}
+
 /** The one judge of fit, for the calendar, the job cards, the planner and the server. */
 export function createFit(schedule: Schedule) {
-  const { radiusKm, gapMinutes, home } = schedule.availability;
-  const gap = gapMinutes * MINUTE;
-
-  // All that can touch a class on one local date, shared by every job in that zone.
-  const surroundingsIn = memo((zone: string) =>
-    memo((date: string) => {
-      const day = dayNumber(date);
-      const midnight = clockIn(zone).instant(day, 0);
-      const reachable = (span: Interval) => overlaps(span, { start: midnight, end: midnight + 2 * DAY }, gap);
-      const days = NEARBY_DAYS.map((offset) => schedule.dayAt(day + offset));
-      const { off, place } = schedule.dayAt(day);
-      return {
-        off,
-        place,
-        busy: days.flatMap(({ busy }) => busy).filter(reachable),
-        windows: joinIntervals(days.flatMap(({ windows }) => windows).filter(reachable)),
-      };
-    }),
-  );
+  const { availability } = schedule;
+  const { radiusKm, home } = availability;
+  const margin = mostMinutesNeeded(availability) * MINUTE;
+  const surroundingsIn = memo((zone: string) => memo((date: string) => surroundingsOf(schedule, zone, date)));
 
   return (venue: Venue) => {
     const surroundingsOn = surroundingsIn(venue.zone);
     const farFromHome = distanceKm(home, venue) > radiusKm;
+    const gapTo = memo((stop: Stop) => minutesNeeded(stopAt(venue), stop, availability) * MINUTE);
 
     /** An obstacle that is `overlooked` no longer hides the ones after it. */
     return (time: ClassTime, overlooked?: readonly Obstacle[]): Verdict => {
@@ -52,9 +57,9 @@ export function createFit(schedule: Schedule) {
       if (far && !overlooked?.includes('far')) return 'far';
       let rushed = false;
       for (const other of busy) {
-        if (!overlaps(time, other, gap)) continue;
-        if (overlaps(time, other) && !overlooked?.includes('clash')) return 'clash';
-        rushed ||= other.studioId !== venue.studioId;
+        if (!overlaps(time, other, margin)) continue;
+        if (!overlaps(time, other)) rushed ||= overlaps(time, other, gapTo(other.stop));
+        else if (!overlooked?.includes('clash')) return 'clash';
       }
       if (rushed && !overlooked?.includes('travel')) return 'travel';
       for (const window of windows) if (window.start <= time.start && time.end <= window.end) return 'free';

@@ -1,7 +1,6 @@
 import { addDays } from '@/utils/dates';
 import { overlaps } from '@/utils/intervals';
 import { memo } from '@/utils/memo';
-
 import { classLookup, subtract } from './class-sets';
 import { changeDatesOf, classesIn, slotKey, type ClassSet, type ClassTime } from './classes';
 import { filterClasses } from './filter-classes';
@@ -102,7 +101,7 @@ export function classesRuledOutBy(
   availability: ScheduleAvailability,
   now: number,
 ) {
-  const nothingElse = { ...availability, overrides: [], timeOff: [], trips: [], commitments: [] };
+  const nothingElse = { ...availability, overrides: [], timeOff: [], trips: [], commitments: [], busy: [] };
   const judged = classesWithVerdict(classes, venue, createSchedule(nothingElse, [other]), now);
   return subtract(classes, judged('free', ['far', 'hours']));
 }

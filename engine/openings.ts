@@ -1,7 +1,6 @@
 import { later, OPEN_END, weeksFrom, type DateRange } from '@/utils/dates';
 import type { ZonedPoint } from '@/utils/geo';
 import { dateIn } from '@/utils/time-zones';
-
 import { normalize, subtract } from './class-sets';
 import {
   classesIn,
@@ -12,10 +11,12 @@ import {
   upcoming,
   type ClassSet,
 } from './classes';
+import type { Rate } from './pay';
 import { classSetOf, type Dated } from './timetable';
 
 /** The part of a job that scheduling needs. */
-export type Opening = Dated & ZonedPoint & { id: string; studioId: string; taken: ClassSet };
+export type Opening = Dated &
+  ZonedPoint & { id: string; studioId: string; taken: ClassSet; rate: Rate | null };
 
 /** Classes that start after now, and that nobody is booked for. */
 export const openClassSet = (job: Omit<Opening, 'id'>, now: number) =>

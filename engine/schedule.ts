@@ -7,12 +7,13 @@ import {
   weekOf,
   type DateRange,
 } from '@/utils/dates';
-import type { ZonedPoint } from '@/utils/geo';
+import type { Point, ZonedPoint } from '@/utils/geo';
+import type { Interval } from '@/utils/intervals';
 import { groupBy, unique } from '@/utils/lists';
 import { memo } from '@/utils/memo';
-import { clockIn } from '@/utils/time-zones';
-
+import { clockIn, dateIn } from '@/utils/time-zones';
 import { changeDatesOf, classOn, runsOn, totalMinutes, type ClassSet, type ClassTime } from './classes';
+import type { Stop, TravelMode } from './journeys';
 import { classSetOf, datesOf, type Dated } from './timetable';
 
 export type TimeWindow = { from: string; to: string };
@@ -22,19 +23,36 @@ export type ScheduleAvailability = {
   home: ZonedPoint;
   radiusKm: number;
   gapMinutes: number;
+  travel: TravelMode;
   weeklyCapMinutes: number | null;
   hours: (TimeWindow & { day: number })[];
   overrides: { date: string; windows: TimeWindow[] }[];
   timeOff: DateRange[];
   trips: (DateRange & { place: ZonedPoint })[];
-  commitments: (Dated & { label: string })[];
+  commitments: (Dated & { label: string; place?: ZonedPoint | null })[];
+  /** Other engagements, as instants. They never pause, and do not count towards her cap. */
+  busy?: Interval[];
 };
 
 /** Classes that she owes a studio: a booking or, for the planner, a standing offer. */
-export type BookingTimes = { studioId: string; zone: string; classes: ClassSet };
+export type BookingTimes = Partial<Point> & {
+  studioId: string;
+  zone: string;
+  classes: ClassSet;
+  studioName?: string;
+  siteName?: string;
+};
 
-/** A class that she teaches. Outside the app, it has a label and no studio. */
-type BusyTime = ClassTime & { zone: string; studioId: string | null; label: string };
+/** The booking that she would have if she were hired for these classes of a job. */
+export const bookingAt = (
+  { studioId, lat, lng, zone }: ZonedPoint & { studioId: string },
+  classes: ClassSet,
+): BookingTimes => ({ studioId, lat, lng, zone, classes });
+
+/** A class that she teaches. Outside the app, its stop has no studio. */
+type BusyTime = ClassTime & { zone: string; stop: Stop; label: string };
+
+const NOWHERE: Stop = { studioId: null, point: null };
 
 export const hasHours = ({ hours, overrides }: ScheduleAvailability) =>
   hours.length > 0 || overrides.some(({ windows }) => windows.length > 0);
@@ -63,22 +81,21 @@ function seriesElsewhere(
   const holdsIt = (range: DateRange) => inRange(from, range) && inRange(to, range);
   const trip = trips.find(holdsIt);
   const pauses = !trip && !timeOff.some(holdsIt);
-  const { zone } = trip?.place ?? home;
-  return classSetOf(commitment).map((series) => ({
-    series,
-    zone,
-    studioId: null,
-    label: commitment.label,
-    pauses,
-  }));
+  const { label, place = null } = commitment;
+  const { zone } = place ?? trip?.place ?? home;
+  const stop: Stop = { studioId: null, point: place };
+  return classSetOf(commitment).map((series) => ({ series, zone, stop, label, pauses }));
+}
+
+function seriesBooked({ classes, zone, studioId, lat, lng, siteName, studioName }: BookingTimes) {
+  const stop: Stop = { studioId, point: lat === undefined || lng === undefined ? null : { lat, lng } };
+  const label = siteName || studioName || '';
+  return classes.map((series) => ({ series, zone, stop, label, pauses: false }));
 }
 
 function busySeriesOf(availability: ScheduleAvailability, bookings: BookingTimes[]) {
   const outside = availability.commitments.flatMap((commitment) => seriesElsewhere(commitment, availability));
-  const booked = bookings.flatMap(({ classes, zone, studioId }) =>
-    classes.map((series) => ({ series, zone, studioId, label: '', pauses: false })),
-  );
-  return [...outside, ...booked];
+  return [...outside, ...bookings.flatMap(seriesBooked)];
 }
 
 /** Reads her availability and bookings date by date. Each date is worked out once, when first asked for. */
@@ -86,6 +103,12 @@ export function createSchedule(availability: ScheduleAvailability, bookings: Boo
   const { home, hours, timeOff, trips } = availability;
   const overrides = new Map(availability.overrides.map(({ date, windows }) => [date, windows]));
   const busySeries = busySeriesOf(availability, bookings);
+  const events = (availability.busy ?? []).map(({ start, end }) => ({
+    start,
+    end,
+    stop: NOWHERE,
+    label: '',
+  }));
   const busyByWeekday = groupBy(busySeries, ({ series }) => series.day);
 
   const dayAt = memo((day: number) => {
@@ -102,10 +125,10 @@ export function createSchedule(availability: ScheduleAvailability, bookings: Boo
     }));
 
     const busy: BusyTime[] = [];
-    for (const { series, zone, studioId, label, pauses } of busyByWeekday.get(weekday) ?? []) {
+    for (const { series, zone, stop, label, pauses } of busyByWeekday.get(weekday) ?? []) {
       const paused = pauses && (off || away);
       if (!paused && runsOn(series, date))
-        busy.push(Object.assign(classOn(day, series, zone), { zone, studioId, label }));
+        busy.push(Object.assign(classOn(day, series, zone), { zone, stop, label }));
     }
     return { off, place, windows, busy };
   });
@@ -113,6 +136,7 @@ export function createSchedule(availability: ScheduleAvailability, bookings: Boo
   return {
     availability,
     bookings,
+    events,
     dayAt,
     on: (date: string) => dayAt(dayNumber(date)),
     hasHours: hasHours(availability),
@@ -120,9 +144,10 @@ export function createSchedule(availability: ScheduleAvailability, bookings: Boo
     changeDates: unique([
       ...[...timeOff, ...trips].flatMap(({ from, to }) => [from, to]),
       ...overrides.keys(),
+      ...events.flatMap(({ start, end }) => [dateIn(home.zone, start), dateIn(home.zone, end)]),
       ...changeDatesOf(busySeries.map(({ series }) => series)),
     ]),
-    zones: unique([home, ...trips.map(({ place }) => place), ...bookings].map(({ zone }) => zone)),
+    zones: unique([home, ...trips.map(({ place }) => place), ...busySeries].map(({ zone }) => zone)),
     /** What counts against her cap in a date's Monday-to-Sunday week. */
     minutesInWeekOf(date: string) {
       const monday = dayNumber(weekOf(date).from);

@@ -4,7 +4,18 @@ import { failures } from './en/failures';
 import { applications, bookings, hiring, stages } from './en/hiring';
 import { jobs, purchases, timetable } from './en/jobs';
 import { messages, notices } from './en/messages';
-import { apparatus, classTypes, filters, jobTypes, places, resumes, studios } from './en/profiles';
+import { pay, statement } from './en/pay';
+import {
+  apparatus,
+  classTypes,
+  filters,
+  jobTypes,
+  papers,
+  places,
+  resumes,
+  sites,
+  studios,
+} from './en/profiles';
 import { availability, calendar, fit, plan, schedule } from './en/schedule';
 import { standing } from './en/standing';
 
@@ -26,6 +37,8 @@ export const text = {
   jobTypes,
   messages,
   notices,
+  papers,
+  pay,
   places,
   plan,
   profile,
@@ -33,8 +46,10 @@ export const text = {
   resumes,
   safety,
   schedule,
+  sites,
   stages,
   standing,
+  statement,
   studios,
   tabs,
   timetable,

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-
 import { AccountContext, useAccount, type Account } from '@/features/account/use-account';
 import { useAvailabilitySync } from '@/features/availability/use-availability';
 import { useMessageSync } from '@/features/messaging/use-message-sync';
@@ -17,6 +16,7 @@ import { ClassScreen } from '@/screens/shared/ClassScreen';
 import { JobDetailScreen } from '@/screens/shared/JobDetailScreen';
 import { NoticesScreen } from '@/screens/shared/NoticesScreen';
 import { ResumeViewScreen } from '@/screens/shared/ResumeViewScreen';
+import { StatementScreen } from '@/screens/shared/StatementScreen';
 import { StudioDetailScreen } from '@/screens/shared/StudioDetailScreen';
 import { ThreadScreen } from '@/screens/shared/ThreadScreen';
 import { ApplicantScreen } from '@/screens/studio/ApplicantScreen';
@@ -26,7 +26,6 @@ import { JobEditorScreen } from '@/screens/studio/JobEditorScreen';
 import { PurchasesScreen } from '@/screens/studio/PurchasesScreen';
 import { StudioEditorScreen } from '@/screens/studio/StudioEditorScreen';
 import { WhoIsFreeScreen } from '@/screens/studio/WhoIsFreeScreen';
-
 import { HomeTabs } from './HomeTabs';
 import { GuardedStack, RouteStack } from './stack';
 
@@ -94,6 +93,7 @@ export function SignedIn({ userId, role, purchaseToken }: Account) {
         <RouteStack.Screen name="ResumeView" component={ResumeViewScreen} />
         <RouteStack.Screen name="Thread" component={ThreadScreen} getId={({ params }) => params.otherId} />
         <RouteStack.Screen name="Notices" component={NoticesScreen} />
+        <RouteStack.Screen name="Statement" component={StatementScreen} />
         <RouteStack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
       </GuardedStack>
     </AccountContext>

@@ -1,6 +1,5 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
-
 import type { DatedClass } from '@/engine/classes';
 import type { Role } from '@/features/account/account.logic';
 import type { Job } from '@/features/jobs/job.collection';
@@ -36,6 +35,7 @@ export type Routes = {
   /** `name` is shown while the thread cannot be loaded. */
   Thread: { otherId: string; name?: string };
   Notices: undefined;
+  Statement: undefined;
   BlockedUsers: undefined;
 };
 

@@ -1,11 +1,10 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
-  type AsyncStorage,
-  type PersistedClient,
   persistQueryClientRestore,
   persistQueryClientSubscribe,
+  type AsyncStorage,
+  type PersistedClient,
 } from '@tanstack/react-query-persist-client';
-
 import { reportProblem } from './crash-reports';
 import { queryClient } from './query-cache';
 
@@ -13,7 +12,7 @@ import { queryClient } from './query-cache';
 const MAX_BYTES = 1_800_000;
 
 /** Raise this when a cached shape changes. The cache holds nothing that the server lacks. */
-const CACHE_FORMAT = '2';
+const CACHE_FORMAT = '3';
 export const CACHE_KEY = 'cache';
 
 const sizes = new WeakMap<object, number>();

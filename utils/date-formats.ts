@@ -1,8 +1,7 @@
 import moment from 'moment';
-
 import { text } from '@/localization';
-
-import { type DateRange, MINUTE, minuteOfDay } from './dates';
+import { moneyFormat } from './currencies';
+import { MINUTE, minuteOfDay, type DateRange } from './dates';
 import { memo } from './memo';
 import { clockIn, dateIn, guessZone, isKnownZone } from './time-zones';
 
@@ -15,7 +14,7 @@ function putsMonthFirst(locale: string) {
 
 const datePattern = (pattern: string) => memo((date: string) => moment.utc(date).format(pattern));
 
-/** English names, with the device's date order, clock and week start. A day has its year unless it is this one. */
+/** English names, with the device's date order, clock, week start and money. A day has its year unless it is this one. */
 export function createFormats(
   { locale, firstWeekday, uses24Hours, zone: named }: DeviceCalendar,
   createdAt = Date.now(),
@@ -47,6 +46,7 @@ export function createFormats(
 
   return {
     zone: deviceZone,
+    money: moneyFormat(locale),
     firstWeekday,
     weekdays: [0, 1, 2, 3, 4, 5, 6].map((offset) => ((firstWeekday - 1 + offset) % 7) + 1),
     date,

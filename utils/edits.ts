@@ -56,6 +56,18 @@ export function mergeList<Entry>(stored: Entry[], base: Entry[], edited: Entry[]
   return merged;
 }
 
+/** For entries that have an id: two phones' edits of one entry merge field by field, and an edit outlives a removal. */
+export function mergeById<Entry extends { id: string }>(stored: Entry[], base: Entry[], edited: Entry[]) {
+  const find = (entries: Entry[], { id }: Entry) => entries.find((entry) => entry.id === id);
+  const kept = stored.flatMap((entry) => {
+    const [before, after] = [find(base, entry), find(edited, entry)];
+    if (!after) return before ? [] : [entry];
+    return [applyEdit(entry, editBetween(before ?? entry, after))];
+  });
+  const added = edited.filter((entry) => !find(stored, entry) && !sameValue(entry, find(base, entry)));
+  return [...kept, ...added];
+}
+
 function mergeField<Value>(stored: Value, base: Value, edited: Value) {
   const areLists = Array.isArray(stored) && Array.isArray(base) && Array.isArray(edited);
   return areLists ? (mergeList(stored, base, edited) as Value) : edited;

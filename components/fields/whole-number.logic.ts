@@ -1,8 +1,6 @@
-/** Reads full-width, Arabic and Persian digits too, which is what those keypads type. */
+import { withPlainDigits } from '@/utils/digits';
+
 export function parseWholeNumber(typed: string) {
-  const digits = typed
-    .normalize('NFKC')
-    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .trim();
+  const digits = withPlainDigits(typed);
   return /^\d+$/.test(digits) ? Number(digits) : NaN;
 }

@@ -1,10 +1,8 @@
-import { type ReactNode, useState } from 'react';
-
+import { useState, type ReactNode } from 'react';
 import { useAction } from '@/hooks/use-action';
 import type { FieldProps } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 import { ask } from '@/services/overlay-store';
-
 import { FieldFrame } from '../fields/FieldFrame';
 import { removedAt, replacedAt } from '../fields/list-edits.logic';
 import { Button } from '../primitives/Button';
@@ -25,6 +23,7 @@ type Props<Entry> = Omit<FieldProps<Entry[]>, 'onChange'> & {
   /** Entries that fail this are kept, but not listed. */
   shows?(entry: Entry): boolean;
   addLabel: string;
+  max?: number;
   describe(entry: Entry): { title: string; detail?: string | null };
   Editor(props: EntryEditorProps<Entry>): ReactNode;
 };
@@ -36,6 +35,7 @@ export function EntryList<Entry>({
   shows = () => true,
   error,
   addLabel,
+  max = Infinity,
   describe,
   Editor,
 }: Props<Entry>) {
@@ -70,7 +70,9 @@ export function EntryList<Entry>({
             </Inline>
           ),
       )}
-      <Button look="tinted" icon="add" label={addLabel} onPress={() => setEditing(value.length)} />
+      {value.length < max && (
+        <Button look="tinted" icon="add" label={addLabel} onPress={() => setEditing(value.length)} />
+      )}
       {editing !== null && (
         <Editor
           entry={value[editing]}

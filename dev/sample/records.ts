@@ -1,4 +1,5 @@
 import { JOB_TYPES } from '@/constants/teaching';
+import type { Rate } from '@/engine/pay';
 import { classSetOf, type Dated } from '@/engine/timetable';
 import type { Availability } from '@/features/availability/availability.collection';
 import { blankAvailability, storedAvailability } from '@/features/availability/availability.logic';
@@ -10,22 +11,28 @@ import type { JobForm } from '@/features/jobs/job.collection';
 import { storedJobFields, UNTOUCHED_BY_SERVER } from '@/features/jobs/job.logic';
 import { slotsOfGroups } from '@/features/jobs/slot-groups.logic';
 import { DEFAULT_CLASS_MINUTES } from '@/features/jobs/timetable.logic';
+import { atCentreOf, type Place } from '@/features/places/place.logic';
 import type { Resume } from '@/features/profiles/resume.collection';
 import { BLANK_RESUME, storedResumeFields } from '@/features/profiles/resume.logic';
+import { firstSiteAt } from '@/features/profiles/site.logic';
+import type { StudioForm } from '@/features/profiles/studio.collection';
 import { storedStudio } from '@/features/profiles/studio.logic';
 import { OPEN_START, WEEKDAYS } from '@/utils/dates';
-
 import { CITIES } from './people';
 
 // Documents as the app stores them, for the sample data, the tests and the benchmark.
-export const studioRecord = (id: string, form: Partial<Parameters<typeof storedStudio>[1]> = {}) =>
+/** With just a `place`, it has one site there. */
+export const studioRecord = (
+  id: string,
+  { place = CITIES.london, ...form }: Partial<StudioForm> & { place?: Place } = {},
+) =>
   storedStudio(id, {
     name: 'Northlight Pilates',
     logoUrl: null,
     about: '',
     apparatus: ['mat', 'reformer'],
     website: '',
-    place: CITIES.london,
+    sites: [firstSiteAt(atCentreOf(place))],
     ...form,
   });
 
@@ -84,7 +91,7 @@ export function jobRecord(
 }
 
 export const applicationRecord = (
-  job: Dated & { id: string; studioId: string },
+  job: Dated & { id: string; studioId: string; rate: Rate | null },
   instructorId: string,
   offer = classSetOf(job),
   note = '',

@@ -1,29 +1,34 @@
 import { addDays, weekOf } from '@/utils/dates';
 import { groupBy } from '@/utils/lists';
-
 import { normalize, slotsOf, union } from '../class-sets';
-import { ofSlot, setOfClass, startingOn, totalMinutes, type ClassSet } from '../classes';
+import { classesIn, ofSlot, setOfClass, startingOn, totalMinutes, type ClassSet } from '../classes';
 import { filterClasses } from '../filter-classes';
 import { createFit } from '../fit';
 import { openClassSet, type Opening } from '../openings';
-import { withBookings, type Schedule } from '../schedule';
+import { bookingAt, withBookings, type BookingTimes } from '../schedule';
+import { classLimitOf } from './goals';
 import { planInSteps } from './plan';
 import { roomUnderCap, type PlanSetting, type Run } from './runs';
 
 /** `planned` is what the plan shows. `later` carries those weekly classes on past its range. */
 export type PlannedOffer<Job> = { job: Job; planned: ClassSet; later: ClassSet };
 
-const bookingOf = ({ studioId, zone }: Opening, classes: ClassSet) => ({ studioId, zone, classes });
-
-/** Those of one slot's classes that are free and keep her under her cap. */
-function classesWithRoom(classes: ClassSet, job: Opening, schedule: Schedule, now: number) {
+/** Those of one slot's classes that are free, and keep her under her cap and the number that she asked for. */
+function classesWithRoom(classes: ClassSet, job: Opening, promised: BookingTimes[], setting: PlanSetting) {
+  const schedule = withBookings(setting.schedule, promised);
   const judge = createFit(schedule)(job);
   const roomOn = roomUnderCap(schedule);
-  return filterClasses(classes, job.zone, now, {
+  const classLimit = classLimitOf(setting.wish);
+  const isUnderClassLimit = (date: string) =>
+    classLimit === Infinity ||
+    promised.flatMap((one) => classesIn(one.classes, one.zone, weekOf(date))).length < classLimit;
+
+  return filterClasses(classes, job.zone, setting.now, {
     // Through the cap, a change reaches its whole week.
     changeDates: schedule.changeDates.map((date) => weekOf(date)).flatMap(({ from, to }) => [from, to]),
     zones: schedule.zones,
-    passes: (time) => judge(time) === 'free' && time.minutes <= roomOn(time.date),
+    passes: (time) =>
+      judge(time) === 'free' && time.minutes <= roomOn(time.date) && isUnderClassLimit(time.date),
   });
 }
 
@@ -33,15 +38,16 @@ function classesWithRoom(classes: ClassSet, job: Opening, schedule: Schedule, no
  */
 function* offersFromPlan<Job extends Opening>(
   runs: Run<Job>[],
-  { schedule, range, now }: PlanSetting,
+  setting: PlanSetting,
 ): Generator<void, PlannedOffer<Job>[]> {
+  const { range, now } = setting;
   const offers = [...groupBy(runs, (run) => run.job)]
     .sort(([, a], [, b]) => totalMinutes(b) - totalMinutes(a))
     .map(([job, ofJob]): PlannedOffer<Job> => {
       const planned = normalize(ofJob.flatMap((run) => run.classes).flatMap(setOfClass));
       return { job, planned, later: [] };
     });
-  const promised = offers.map(({ job, planned }) => bookingOf(job, planned));
+  const promised = offers.map(({ job, planned }) => bookingAt(job, planned));
   const afterPlan = addDays(range.to, 1);
 
   for (const { job, planned, later } of offers) {
@@ -50,11 +56,11 @@ function* offersFromPlan<Job extends Opening>(
       const candidates = ofSlot(open, slot);
       if (candidates.length === 0) continue;
       yield;
-      const possible = classesWithRoom(candidates, job, withBookings(schedule, promised), now);
+      const possible = classesWithRoom(candidates, job, promised, setting);
       const unbroken = union(ofSlot(planned, slot), possible).filter((series) => series.from <= range.to);
       const carried = startingOn(unbroken, afterPlan);
       later.push(...carried);
-      promised.push(bookingOf(job, carried));
+      promised.push(bookingAt(job, carried));
     }
   }
   return offers;

@@ -1,14 +1,16 @@
-import { type DateRange, dayNumber, MINUTE, weekOf } from '@/utils/dates';
+import { dayNumber, weekOf, type DateRange } from '@/utils/dates';
 import { distanceKm } from '@/utils/geo';
-import { byStart, overlaps } from '@/utils/intervals';
+import { byStart } from '@/utils/intervals';
+import { groupBy } from '@/utils/lists';
 import { memo } from '@/utils/memo';
-
-import { type ClassTime, totalMinutes } from '../classes';
+import { totalMinutes, type ClassTime } from '../classes';
 import type { Fit } from '../fit';
 import { openClasses, type Opening } from '../openings';
+import { isUnderpaid, type Rate } from '../pay';
 import type { Schedule } from '../schedule';
+import { classLimitOf, type PlanWish } from './goals';
 
-/** One job's free classes on one weekday: what a plan takes or leaves as a whole. */
+/** One job's free classes on one weekday, less the underpaid: what a plan takes or leaves as a whole. */
 export type Run<Job extends Opening = Opening> = {
   id: string;
   job: Job;
@@ -18,7 +20,14 @@ export type Run<Job extends Opening = Opening> = {
   distanceKm: number;
 };
 
-export type PlanSetting = { schedule: Schedule; fit: Fit; range: DateRange; now: number };
+export type PlanSetting = {
+  schedule: Schedule;
+  fit: Fit;
+  range: DateRange;
+  now: number;
+  minimumPay: Rate | null;
+  wish: PlanWish;
+};
 
 /** Monday-to-Sunday weeks, counted from 1970, which began on a Thursday. */
 export const weekNumber = (date: string) => Math.floor((dayNumber(date) + 3) / 7);
@@ -41,30 +50,21 @@ export function roomUnderCap(schedule: Schedule) {
   return memo((date: string) => roomFrom(weekOf(date).from));
 }
 
-/** Whether she could not teach both: they overlap, or leave too little time between two studios. */
-export const collide = (a: ClassTime, b: ClassTime, sameStudio: boolean, schedule: Schedule) =>
-  overlaps(a, b, sameStudio ? 0 : schedule.availability.gapMinutes * MINUTE);
-
 export function runsOf<Job extends Opening>(
   job: Job,
-  { schedule, fit, range, now }: PlanSetting,
+  { schedule, fit, range, now, minimumPay, wish }: PlanSetting,
   roomOn: (date: string) => number,
 ) {
   const judge = fit(job);
   const free = openClasses(job, now, range)
-    .filter((time) => judge(time) === 'free')
+    .filter((time) => !isUnderpaid(job.rate, time.minutes, minimumPay) && judge(time) === 'free')
     .sort(byStart);
-  const minutesOn = new Map<string, number>();
-  for (const { date, minutes } of free) minutesOn.set(date, (minutesOn.get(date) ?? 0) + minutes);
-
-  const byWeekday = new Map<number, ClassTime[]>();
-  for (const time of free) {
-    if ((minutesOn.get(time.date) ?? 0) > roomOn(time.date)) continue;
-    if (!byWeekday.get(time.day)?.push(time)) byWeekday.set(time.day, [time]);
-  }
+  const possible = [...groupBy(free, ({ date }) => date)].flatMap(([date, classes]) =>
+    totalMinutes(classes) <= roomOn(date) && classes.length <= classLimitOf(wish) ? classes : [],
+  );
 
   const runs: Run<Job>[] = [];
-  for (const [weekday, classes] of byWeekday) {
+  for (const [weekday, classes] of groupBy(possible, ({ day }) => day)) {
     // A clock change can push one of a job's classes onto the next.
     if (!classes[0] || classes.some((time, index) => time.end > (classes[index + 1]?.start ?? Infinity)))
       continue;

@@ -1,16 +1,17 @@
 import { pickerFrom, seededRandom } from '@/utils/seeded-random';
 
-export type WeekBudget = { room: number };
+export type Budget = { room: number };
 
 /** A run as the search sees it: what it earns, what it uses of each week, and what it excludes. */
 export type Choice = {
-  minutes: number;
+  value: number;
+  tieBreak: number;
   studioId: string;
   distanceKm: number;
-  uses: { week: WeekBudget; minutes: number }[];
+  uses: { budget: Budget; amount: number }[];
   rivals: Choice[];
   chosen: boolean;
-  chosenRivals: number;
+  blockers: number;
 };
 
 const ROUNDS_PER_CHOICE = 100;
@@ -25,18 +26,18 @@ function setChosen(choice: Choice, chosen: boolean) {
   const step = chosen ? 1 : -1;
   const { uses, rivals } = choice;
   choice.chosen = chosen;
-  for (let index = 0, use; (use = uses[index]); index++) use.week.room -= step * use.minutes;
-  for (let index = 0, rival; (rival = rivals[index]); index++) rival.chosenRivals += step;
+  for (let index = 0, use; (use = uses[index]); index++) use.budget.room -= step * use.amount;
+  for (let index = 0, rival; (rival = rivals[index]); index++) rival.blockers += step;
 }
 
 function fullWeek({ uses }: Choice) {
-  for (let index = 0, use; (use = uses[index]); index++) if (use.minutes > use.week.room) return use.week;
+  for (let index = 0, use; (use = uses[index]); index++) if (use.amount > use.budget.room) return use.budget;
   return null;
 }
 
 function refill(plan: Choice[], order: Choice[]) {
   for (let index = 0, choice; (choice = order[index]); index++) {
-    if (choice.chosenRivals > 0 || choice.chosen || fullWeek(choice)) continue;
+    if (choice.blockers > 0 || choice.chosen || fullWeek(choice)) continue;
     setChosen(choice, true);
     plan.push(choice);
   }
@@ -49,7 +50,7 @@ function forceIn(plan: Choice[], newcomer: Choice, pick: <Item>(items: Item[]) =
   for (let week; (week = fullWeek(newcomer));) {
     const full = week;
     const dropped = pick(
-      plan.filter((choice) => choice.chosen && choice.uses.some((use) => use.week === full)),
+      plan.filter((choice) => choice.chosen && choice.uses.some((use) => use.budget === full)),
     );
     if (!dropped) throw new Error('A run must fit the cap alone');
     setChosen(dropped, false);
@@ -64,7 +65,7 @@ function goBack(from: Choice[], to: Choice[]) {
   for (const choice of to) if (!choice.chosen) setChosen(choice, true);
 }
 
-const minutesOf = (plan: Choice[]) => plan.reduce((sum, choice) => sum + choice.minutes, 0);
+const minutesOf = (plan: Choice[]) => plan.reduce((sum, choice) => sum + choice.value, 0);
 const studiosOf = (plan: Choice[]) => new Set(plan.map((choice) => choice.studioId)).size;
 const distanceOf = (plan: Choice[]) => plan.reduce((sum, choice) => sum + choice.distanceKm, 0);
 const isSimpler = (a: Choice[], b: Choice[]) =>
@@ -76,7 +77,7 @@ export function* searchPlan(choices: Choice[]): Generator<void, Choice[]> {
   const pick = pickerFrom(random);
   const roughlyLargestFirst = (noise: number) =>
     choices
-      .map((choice) => ({ choice, weight: choice.minutes * (1 - noise * random()) }))
+      .map((choice) => ({ choice, weight: choice.value * (1 - noise * random()) }))
       .sort((a, b) => b.weight - a.weight)
       .map(({ choice }) => choice);
 

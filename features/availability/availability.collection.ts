@@ -1,7 +1,14 @@
 import { z } from 'zod';
-
+import { DEFAULT_TRAVEL, TRAVEL_MODES } from '@/engine/journeys';
 import { checkTimetable, datedSchema, storedDatedSchema } from '@/features/jobs/timetable.logic';
-import { chosenPlaceSchema, placeSchema, storedPlaceSchema } from '@/features/places/place.logic';
+import { rateSchema, storedRateSchema } from '@/features/pay/rate.logic';
+import {
+  chosenPlaceSchema,
+  pinnedPlaceSchema,
+  placeSchema,
+  storedPlaceSchema,
+  storedPositionSourceSchema,
+} from '@/features/places/place.logic';
 import { defineCollection } from '@/services/collection.logic';
 import {
   dateSchema,
@@ -36,7 +43,9 @@ export const windowsSchema = listSchema(z.object(windowFields).refine(...timeOrd
 
 export const timeOffSchema = z.object(rangeFields).refine(...dateOrder);
 
-export const commitmentSchema = datedSchema.extend({ label: textSchema(0, 60) }).superRefine(checkTimetable);
+export const commitmentSchema = datedSchema
+  .extend({ label: textSchema(0, 60), place: pinnedPlaceSchema.nullish() })
+  .superRefine(checkTimetable);
 
 export const tripFormSchema = (otherTrips: DateRange[]) =>
   z
@@ -51,9 +60,12 @@ const areApart = (ranges: DateRange[]) =>
   ranges.every((range, index) => !ranges.slice(0, index).some((other) => rangesOverlap(range, other)));
 
 export const availabilitySchema = z.object({
-  home: placeSchema,
+  /** Her résumé's city, at the position that she chose. Only she and the server read it. */
+  home: pinnedPlaceSchema,
   radiusKm: wholeNumberSchema(1, 100),
   gapMinutes: wholeNumberSchema(0, 240),
+  travel: z.enum(TRAVEL_MODES),
+  minimumPay: rateSchema.nullable(),
   weeklyCapMinutes: wholeNumberSchema(60, 6000).nullable(),
   /** Whether studios may find her through Who is free. */
   discoverable: z.boolean(),
@@ -76,11 +88,18 @@ export type Trip = Availability['trips'][number];
 
 export type Commitment = z.infer<typeof commitmentSchema>;
 
+const storedPinSchema = storedPlaceSchema.extend({
+  zone: zoneSchema,
+  positionFrom: storedPositionSourceSchema,
+});
+
 // No entry is left out, since a week with a part missing would look freer than it is.
 const storedAvailabilitySchema = z.object({
-  home: storedPlaceSchema.extend({ zone: zoneSchema }),
+  home: storedPinSchema,
   radiusKm: z.number().positive(),
   gapMinutes: z.number().nonnegative(),
+  travel: z.enum(TRAVEL_MODES).default(DEFAULT_TRAVEL).catch(DEFAULT_TRAVEL),
+  minimumPay: storedRateSchema,
   weeklyCapMinutes: z.number().nullable(),
   discoverable: z.boolean(),
   hours: z.array(z.object({ day: weekdaySchema, ...windowFields })),
@@ -93,7 +112,7 @@ const storedAvailabilitySchema = z.object({
       place: storedPlaceSchema.extend({ zone: zoneSchema }),
     }),
   ),
-  commitments: z.array(storedDatedSchema.extend({ label: z.string() })),
+  commitments: z.array(storedDatedSchema.extend({ label: z.string(), place: storedPinSchema.nullish() })),
 });
 
 export const availabilityCollection = defineCollection({

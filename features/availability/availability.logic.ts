@@ -1,12 +1,13 @@
 import { z } from 'zod';
-
+import { DEFAULT_TRAVEL } from '@/engine/journeys';
 import { circlesOfReach } from '@/engine/schedule';
 import { cellsCovering } from '@/features/places/cells.logic';
-import { placeSchema, type Place } from '@/features/places/place.logic';
+import { isPinned, placeSchema, sameCity, type Place } from '@/features/places/place.logic';
 import { defineCall } from '@/services/call.logic';
+import { currencyOf } from '@/utils/currencies';
+import { samePoint } from '@/utils/geo';
 import { editSchema } from '@/utils/schemas';
 import { isKnownZone } from '@/utils/time-zones';
-
 import { availabilitySchema, type Availability } from './availability.collection';
 
 export const DEFAULT_RADIUS_KM = 25;
@@ -16,6 +17,8 @@ export const blankAvailability = (home: Place): Availability => ({
   home,
   radiusKm: DEFAULT_RADIUS_KM,
   gapMinutes: DEFAULT_GAP_MINUTES,
+  travel: DEFAULT_TRAVEL,
+  minimumPay: null,
   weeklyCapMinutes: null,
   discoverable: true,
   hours: [],
@@ -24,6 +27,14 @@ export const blankAvailability = (home: Place): Availability => ({
   trips: [],
   commitments: [],
 });
+
+/** The currency in which a plan counts her pay. */
+export const ownCurrency = ({ minimumPay, home }: Availability) =>
+  minimumPay?.currency ?? currencyOf(home.country);
+
+/** A position of her own holds until her résumé names another city. */
+export const isHomeIn = (city: Place, { home }: Availability) =>
+  isPinned(home) ? sameCity(home, city) : samePoint(home, city);
 
 /** `reach` holds the cells within her radius, at home and on trips, so that a job finds her in one query. */
 export function storedAvailability(availability: Availability, today: string) {

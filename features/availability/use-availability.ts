@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useMemo } from 'react';
-
 import { useAccount } from '@/features/account/use-account';
 import { useMyResume, useResume } from '@/features/profiles/use-resumes';
 import { allLoaded, mapLoaded, type Loadable } from '@/hooks/loadable.logic';
@@ -8,13 +7,11 @@ import { useLiveDocument } from '@/hooks/use-live';
 import { failureReason, failureText, Refusal } from '@/services/failure.logic';
 import { showToast } from '@/services/overlay-store';
 import { editBetween } from '@/utils/edits';
-import { samePoint } from '@/utils/geo';
-
 import { fitWithinLimits } from './availability-limits.logic';
 import { sendAvailability } from './availability-source';
 import { useUnsentAvailability } from './availability-store';
 import { availabilityCollection, availabilitySchema, type Availability } from './availability.collection';
-import { defaultAvailability } from './availability.logic';
+import { defaultAvailability, isHomeIn } from './availability.logic';
 
 /** What she has stored, with unsent edits on top. Null until she has a home city, here or in her résumé. */
 export function useAvailability(): Loadable<Availability | null> {
@@ -58,8 +55,7 @@ export function useAvailabilitySync() {
 
   // Her home is her résumé's city, once it has one.
   const followHome = useEffectEvent(() => {
-    if (availability && home && !samePoint(availability.home, home))
-      changeAvailability(availability, { home });
+    if (availability && home && !isHomeIn(home, availability)) changeAvailability(availability, { home });
   });
   const loaded = Boolean(availability);
   useEffect(() => followHome(), [loaded, home?.lat, home?.lng]);

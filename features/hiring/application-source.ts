@@ -1,5 +1,4 @@
 import { serverTimestamp, type Transaction } from 'firebase/firestore';
-
 import { intersect, isSubset, sameClasses, union } from '@/engine/class-sets';
 import type { ClassSet } from '@/engine/classes';
 import type { AcceptedConflicts } from '@/engine/offers';
@@ -11,7 +10,6 @@ import type { FailureReason } from '@/localization/en/failures';
 import { documentRef } from '@/services/documents';
 import { Refusal } from '@/services/failure.logic';
 import { readInTransaction, writeOnce } from '@/services/writes';
-
 import {
   acceptedConflictsCollection,
   applicationsCollection,
@@ -78,7 +76,12 @@ export function amendOffer(job: Job, application: Application, { offer, accepted
     await requireJobAsSeen(transaction, job, union(offer, application.offer), (latest, now) =>
       refusalToAmend(stored ?? application, latest, now),
     );
-    transaction.update(documentRef(document), { offer, offerLapsed: false, offeredAt: serverTimestamp() });
+    transaction.update(documentRef(document), {
+      offer,
+      rate: job.rate,
+      offerLapsed: false,
+      offeredAt: serverTimestamp(),
+    });
     transaction.set(documentRef(acceptedConflictsCollection.doc(application)), acceptedConflicts, {
       merge: true,
     });

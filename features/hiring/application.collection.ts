@@ -1,7 +1,7 @@
 import { z } from 'zod';
-
 import type { ClassSet } from '@/engine/classes';
 import { classSetSchema, readableClassesSchema } from '@/features/jobs/class-set.logic';
+import { storedRateSchema } from '@/features/pay/rate.logic';
 import { defineCollection } from '@/services/collection.logic';
 import { idSchema } from '@/utils/ids';
 import { knownChoice, textSchema } from '@/utils/schemas';
@@ -37,6 +37,8 @@ export const applicationSchema = invitationSchema.extend({
   note: z.string(),
   stage: stageSchema,
   offer: readableClassesSchema,
+  /** The job's rate when she last sent her offer. She is never booked for less. */
+  rate: storedRateSchema,
   /** Only her own writes move this. */
   offeredAt: z.number(),
   /** Set by Declined. If the studio thinks again, she clears it by confirming her offer. */

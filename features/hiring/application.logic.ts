@@ -1,6 +1,6 @@
+import type { Rate } from '@/engine/pay';
 import type { Job } from '@/features/jobs/job.collection';
 import { whereEqual } from '@/services/query.logic';
-
 import { applicationsCollection, type Application, type Stage } from './application.collection';
 
 const MAX_ON_OPEN_JOBS = 1000;
@@ -9,7 +9,7 @@ const MAX_ON_OPEN_JOBS = 1000;
 export const predatesMove = (application: Application, job: Job) => application.offeredAt < job.movedAt;
 
 export const newApplication = (
-  job: { id: string; studioId: string },
+  job: { id: string; studioId: string; rate: Rate | null },
   instructorId: string,
   proposal: Pick<Application, 'note' | 'offer'>,
 ) => ({
@@ -17,6 +17,7 @@ export const newApplication = (
   studioId: job.studioId,
   instructorId,
   ...proposal,
+  rate: job.rate,
   stage: 'new',
   offerLapsed: false,
   jobOpen: true,

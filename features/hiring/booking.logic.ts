@@ -1,13 +1,12 @@
 import { z } from 'zod';
-
+import { upcoming } from '@/engine/classes';
 import type { Role } from '@/features/account/account.logic';
 import { classSetSchema } from '@/features/jobs/class-set.logic';
 import { text } from '@/localization';
 import { defineCall } from '@/services/call.logic';
 import type { Filter } from '@/services/query.logic';
-import { addDays } from '@/utils/dates';
+import { addDays, MINUTE } from '@/utils/dates';
 import { idSchema } from '@/utils/ids';
-
 import { bookingsCollection, type Booking } from './booking.collection';
 
 export const MAX_CURRENT_BOOKINGS = 2000;
@@ -30,6 +29,12 @@ export const releaseCall = defineCall(
   'releaseClasses',
   z.object({ jobId: idSchema, instructorId: idSchema, classes: classSetSchema }),
 )<void>();
+
+export const arrivalNotesCall = defineCall('arrivalNotes', z.object({ jobId: idSchema }))<string>();
+
+/** Whether it has a class that has not ended. */
+export const isCurrent = ({ classes, zone }: Booking, now: number) =>
+  classes.some((series) => upcoming([series], zone, now - series.minutes * MINUTE).length > 0);
 
 export function otherSideOf(booking: Booking, role: Role) {
   const other = role === 'studio' ? 'instructor' : 'studio';

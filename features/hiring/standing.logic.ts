@@ -1,13 +1,15 @@
 import { intersect, subtract } from '@/engine/class-sets';
 import { upcoming, type ClassSet } from '@/engine/classes';
 import { openClassSet } from '@/engine/openings';
+import { keepsRate, type Rate } from '@/engine/pay';
 import type { BookingTimes } from '@/engine/schedule';
 import { jobStateOf, type JobState } from '@/features/jobs/job-state.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { isOpen } from '@/features/jobs/job.logic';
-
+import { splitByPay, type AgreedPay } from './agreed-pay.logic';
 import type { Application } from './application.collection';
 import { predatesMove } from './application.logic';
+import type { Booking } from './booking.collection';
 
 const isOver = ({ stage }: Application) => stage === 'withdrawn' || stage === 'declined';
 
@@ -25,15 +27,24 @@ export function refusalToAmend({ stage }: Application, job: Job, now: number) {
   return isOpen(job, now) ? null : 'jobClosed';
 }
 
-/** Her offer's classes to come, whoever has them. Empty unless the offer still binds her. */
-function bindingOffer(application: Application, job: Job, now: number) {
-  const binds =
+/** Her offer's classes to come, whoever has them. Empty once the offer is over. */
+function liveOffer(application: Application, job: Job, now: number) {
+  const isLive =
     isOpen(job, now) &&
     isInvolved(application) &&
     !application.offerLapsed &&
     !predatesMove(application, job);
-  return binds ? upcoming(application.offer, job.zone, now) : [];
+  return isLive ? upcoming(application.offer, job.zone, now) : [];
 }
+
+/** Whether her offer waits for her to agree to the job's rate, which may pay less than the one that she applied at. */
+export const awaitsRateAgreement = (application: Application, job: Job, now: number) =>
+  intersect(liveOffer(application, job, now), openClassSet(job, now)).some(
+    ({ minutes }) => !keepsRate(job.rate, minutes, application.rate),
+  );
+
+const bindingOffer = (application: Application, job: Job, now: number) =>
+  awaitsRateAgreement(application, job, now) ? [] : liveOffer(application, job, now);
 
 /** What she has offered that is open. The server books nothing else. */
 export const standingOffer = (application: Application, job: Job, now: number) =>
@@ -53,6 +64,7 @@ type Situation =
   | 'filled'
   | 'untimed'
   | 'lapsed'
+  | 'rateCut'
   | 'nothingOffered'
   | 'unchecked'
   | 'nothingBookable'
@@ -68,19 +80,26 @@ export type Standing = {
   unavailable: ClassSet;
   /** Offered, but booked for someone else. A release would put them back in her offer. */
   takenByOthers: ClassSet;
+  /** What her booked classes pay. */
+  agreedPay: AgreedPay[];
+  /** Set while her offer waits for her to agree to the job's new rate. */
+  rateCut: { appliedAt: Rate; now: Rate | null } | null;
 
-  next: { instructor: 'confirmOffer' | 'changeOffer' | null; studio: 'hire' | 'bookMore' | null };
+  next: {
+    instructor: 'confirmOffer' | 'reviewRate' | 'changeOffer' | null;
+    studio: 'hire' | 'bookMore' | null;
+  };
 };
 
 type Facts = {
   application: Application;
   job: Job;
-  booking: { classes: ClassSet } | null | undefined;
+  booking: Pick<Booking, 'classes' | 'pay'> | null | undefined;
   /** `bookableClasses` of her standing offer: her phone works it out, and a studio asks the server. */
   bookable: ClassSet | undefined;
 };
 
-type Classes = Pick<Standing, 'booked' | 'offered' | 'bookable' | 'unavailable' | 'takenByOthers'>;
+type Classes = Omit<Standing, 'situation' | 'next'>;
 
 function classesOf({ application, job, booking, bookable }: Facts, now: number): Classes {
   const booked = upcoming(booking?.classes ?? [], job.zone, now);
@@ -91,6 +110,11 @@ function classesOf({ application, job, booking, bookable }: Facts, now: number):
     bookable: offered.length === 0 ? [] : bookable && intersect(offered, bookable),
     unavailable: bookable ? subtract(offered, bookable) : [],
     takenByOthers: intersect(bindingOffer(application, job, now), subtract(job.taken, booked)),
+    agreedPay: booking ? splitByPay(booking, booked) : [],
+    rateCut:
+      application.rate && awaitsRateAgreement(application, job, now)
+        ? { appliedAt: application.rate, now: job.rate }
+        : null,
   };
 }
 
@@ -102,14 +126,20 @@ function situationOf({ application, job }: Facts, jobState: JobState, classes: C
   if (jobState !== 'open') return jobState === 'draft' ? 'closed' : jobState;
   if (!job.timetable) return 'untimed';
   if (offerLapsed) return 'lapsed';
+  if (classes.rateCut) return 'rateCut';
   if (classes.offered.length === 0) return 'nothingOffered';
   if (!classes.bookable) return 'unchecked';
   return classes.bookable.length > 0 ? 'bookable' : 'nothingBookable';
 }
 
-function instructorAction({ application, job }: Facts, jobState: JobState, { takenByOthers }: Classes) {
+function instructorAction(
+  { application, job }: Facts,
+  jobState: JobState,
+  { takenByOthers, rateCut }: Classes,
+) {
   const hasChoice = (jobState === 'open' && job.timetable !== null) || takenByOthers.length > 0;
   if (isOver(application) || !hasChoice) return null;
+  if (rateCut) return 'reviewRate';
   return application.offerLapsed ? 'confirmOffer' : 'changeOffer';
 }
 

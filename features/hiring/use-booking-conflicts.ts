@@ -1,35 +1,35 @@
 import { useMemo } from 'react';
-
-import { bookingConflicts, classesInConflict, withoutAccepted } from '@/engine/booking-conflicts';
-import { NO_CONFLICTS, type AcceptedConflicts } from '@/engine/offers';
+import { bookingConflictsIn, classesInConflict, unsettledConflicts } from '@/engine/booking-conflicts';
+import { NO_CONFLICTS } from '@/engine/offers';
+import { createSchedule } from '@/engine/schedule';
 import { useAvailability } from '@/features/availability/use-availability';
 import { useNow } from '@/hooks/use-clock';
-
 import type { Booking } from './booking.collection';
 import { useAcceptedConflicts } from './use-applications';
 import { useBookings } from './use-bookings';
 
-export type BookingConflict = { booking: Booking; conflicts: AcceptedConflicts };
-
-const hasClasses = ({ conflicts }: BookingConflict) => classesInConflict(conflicts).length > 0;
+export type BookingConflict = ReturnType<typeof unsettledConflicts<Booking>>[number];
 
 /** Worked out from what is stored, so that it outlasts a restart, a lost connection and a change made elsewhere. */
 export function useBookingConflicts(): BookingConflict[] {
   const now = useNow();
   const availability = useAvailability().data;
   const bookings = useBookings().data;
-  const all = useMemo(() => {
-    if (!availability || !bookings) return [];
-    return bookings
-      .map((booking) => ({ booking, conflicts: bookingConflicts(booking, availability, now) }))
-      .filter(hasClasses);
-  }, [availability, bookings, now]);
-  const stored = useAcceptedConflicts(all.map(({ booking }) => booking));
 
-  return all
-    .flatMap(({ booking, conflicts }, index) => {
-      if (stored[index]?.status === 'loading') return [];
-      return [{ booking, conflicts: withoutAccepted(conflicts, stored[index]?.data ?? NO_CONFLICTS) }];
-    })
-    .filter(hasClasses);
+  // What she has accepted is read only for the bookings that have a conflict.
+  const troubled = useMemo(() => {
+    if (!availability || !bookings) return [];
+    const conflictsOf = bookingConflictsIn(createSchedule(availability, bookings), now);
+    return bookings.filter((booking) => classesInConflict(conflictsOf(booking)).length > 0);
+  }, [availability, bookings, now]);
+  const stored = useAcceptedConflicts(troubled);
+
+  return useMemo(() => {
+    if (!availability || stored.some(({ status }) => status === 'loading')) return [];
+    const withAccepted = troubled.map((booking, index) => ({
+      booking,
+      accepted: stored[index]?.data ?? NO_CONFLICTS,
+    }));
+    return unsettledConflicts(withAccepted, availability, now);
+  }, [availability, troubled, stored, now]);
 }

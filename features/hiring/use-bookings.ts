@@ -1,10 +1,13 @@
+import { useQuery } from '@tanstack/react-query';
 import { useAccount } from '@/features/account/use-account';
 import { mapLoaded } from '@/hooks/loadable.logic';
+import { loadableOf } from '@/hooks/query-result';
 import { useToday } from '@/hooks/use-clock';
 import { useLiveItems, useLiveQueries } from '@/hooks/use-live';
+import { askServer } from '@/services/server-calls';
 import { addDays, earlier, monthOf, OPEN_END } from '@/utils/dates';
-
-import { bookingsQuery } from './booking.logic';
+import type { Booking } from './booking.collection';
+import { arrivalNotesCall, bookingsQuery } from './booking.logic';
 
 /** From this month's grid on, unless an earlier date is asked for, so that most screens share one listener. */
 function useBookingsQuery(from: string) {
@@ -25,3 +28,12 @@ export const useBooking = ({ jobId, instructorId }: { jobId: string; instructorI
     useBookings(),
     (bookings) => bookings.find((one) => one.jobId === jobId && one.instructorId === instructorId) ?? null,
   );
+
+/** Asked for afresh on each visit. The last answer stays for a doorway with no signal. */
+export function useArrivalNotes({ jobId, siteId }: Booking) {
+  const result = useQuery({
+    queryKey: ['arrivalNotes', jobId, siteId],
+    queryFn: () => askServer(arrivalNotesCall, { jobId }),
+  });
+  return loadableOf(result);
+}

@@ -1,12 +1,10 @@
 import { useMemo } from 'react';
-
 import type { ClassSet } from '@/engine/classes';
 import { bookableClasses } from '@/engine/offers';
-import type { Schedule } from '@/engine/schedule';
+import { bookingAt, type Schedule } from '@/engine/schedule';
 import type { Job } from '@/features/jobs/job.collection';
 import { useJobsById } from '@/features/jobs/use-jobs';
 import { useNow } from '@/hooks/use-clock';
-
 import type { Application } from './application.collection';
 import { isInvolved, standingOf, standingOffer, type Offer } from './standing.logic';
 import { useAcceptedConflicts, useApplicationsToOpenJobs } from './use-applications';
@@ -57,7 +55,7 @@ export function useOffers(
         const accepted = conflicts[index]?.data;
         const classes =
           schedule && accepted ? bookableClasses(offered, job, schedule, accepted, now) : offered;
-        return { job, studioId: job.studioId, zone: job.zone, classes };
+        return { job, ...bookingAt(job, classes) };
       }),
     [standing, conflicts, schedule, now],
   );

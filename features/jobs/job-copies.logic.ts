@@ -1,21 +1,20 @@
 import { intersect, normalize, slotsOf, subtract } from '@/engine/class-sets';
 import { classesIn, countedSpan, spanOf, upcoming, type ClassSet } from '@/engine/classes';
 import { classSetOf } from '@/engine/timetable';
-import { placeOf, type Place } from '@/features/places/place.logic';
+import { sameSite, sitePlaceOf } from '@/features/profiles/site.logic';
 import { addDays, datesIn, OPEN_END, weekdayOf } from '@/utils/dates';
-import { samePoint, type Point } from '@/utils/geo';
 import { dateIn } from '@/utils/time-zones';
-
 import type { Job, JobForm } from './job.collection';
 import { isOpen, jobFormOf } from './job.logic';
 
-export const blankJob = (studio: Place): JobForm => ({
+export const blankJob = (place: JobForm['place']): JobForm => ({
   title: '',
   type: 'permanent',
   description: '',
   payText: '',
+  rate: null,
   apparatus: [],
-  place: placeOf(studio),
+  place: sitePlaceOf(place),
   startDate: null,
   endDate: null,
   timetable: null,
@@ -26,8 +25,8 @@ export const heldClasses = (job: Job, now: number) =>
   upcoming(isOpen(job, now) ? classSetOf(job) : job.taken, job.zone, now);
 
 /** A class at another place is another class. */
-export const classesHeldAt = (place: Point, postings: Job[], now: number) =>
-  normalize(postings.filter((job) => samePoint(job, place)).flatMap((job) => heldClasses(job, now)));
+export const classesHeldAt = (place: JobForm['place'], postings: Job[], now: number) =>
+  normalize(postings.filter((job) => sameSite(job, place)).flatMap((job) => heldClasses(job, now)));
 
 function withoutPastDates(job: Job, today: string): JobForm {
   const ahead = (date: string | null) => (date && date >= today ? date : null);

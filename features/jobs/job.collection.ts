@@ -1,12 +1,12 @@
 import { z } from 'zod';
-
 import { APPARATUS, JOB_TYPES } from '@/constants/teaching';
+import { rateSchema, storedRateSchema } from '@/features/pay/rate.logic';
 import { placeSchema, storedPlaceSchema } from '@/features/places/place.logic';
+import { siteCopySchema } from '@/features/profiles/site.logic';
 import { defineCollection } from '@/services/collection.logic';
 import { zoneSchema } from '@/utils/date-schemas';
 import { idSchema } from '@/utils/ids';
 import { choicesSchema, knownChoice, knownEntries, reason, textSchema } from '@/utils/schemas';
-
 import { readableClassesSchema, storedClassSetSchema } from './class-set.logic';
 import { datedSchema, storedDatedSchema } from './timetable.logic';
 
@@ -19,13 +19,20 @@ export const jobDraftSchema = datedSchema.extend({
   type: jobTypeSchema.refine((type): boolean => type !== 'other', reason('chooseOne')),
   description: textSchema(0, JOB_LIMITS.description),
   payText: textSchema(0, JOB_LIMITS.payText),
+  rate: rateSchema.nullable(),
   apparatus: choicesSchema(APPARATUS),
-  place: placeSchema,
+  /** The server takes all of this from the site, if it is at one. */
+  place: placeSchema.extend({
+    siteId: idSchema.nullish(),
+    siteName: z.string().optional(),
+    address: z.string().optional(),
+  }),
 });
 export type JobForm = z.infer<typeof jobDraftSchema>;
 
 export const jobSchema = storedDatedSchema.extend({
   ...storedPlaceSchema.shape,
+  ...siteCopySchema.shape,
   zone: zoneSchema,
   id: idSchema,
   studioId: idSchema,
@@ -35,6 +42,7 @@ export const jobSchema = storedDatedSchema.extend({
   type: jobTypeSchema,
   description: z.string(),
   payText: z.string(),
+  rate: storedRateSchema,
   apparatus: knownEntries(z.enum(APPARATUS)),
   status: z.enum(['draft', 'open', 'closed']).catch('closed'),
   /** Whether it takes applications, which is what instructors' lists ask for. */

@@ -1,16 +1,14 @@
 import { z } from 'zod';
-
 import { upcoming } from '@/engine/classes';
 import { classSetOf, datesOf } from '@/engine/timetable';
 import { listingCells } from '@/features/places/cells.logic';
-import { placeOf } from '@/features/places/place.logic';
+import { sitePlaceOf } from '@/features/profiles/site.logic';
 import { defineCall } from '@/services/call.logic';
 import { dayNumber } from '@/utils/dates';
 import { mergeList, sameValue, type Mergers } from '@/utils/edits';
 import { idSchema } from '@/utils/ids';
 import { editSchema, refuseField, textSchema } from '@/utils/schemas';
 import { clockIn } from '@/utils/time-zones';
-
 import { classSetSchema } from './class-set.logic';
 import { JOB_LIMITS, jobDraftSchema, type Job, type JobForm } from './job.collection';
 import { checkTimetable } from './timetable.logic';
@@ -53,8 +51,19 @@ export const UNTOUCHED_BY_SERVER = {
 };
 
 export function jobFormOf(job: Job): JobForm {
-  const { title, type, description, payText, apparatus, startDate, endDate, timetable } = job;
-  return { title, type, description, payText, apparatus, startDate, endDate, timetable, place: placeOf(job) };
+  const { title, type, description, payText, rate, apparatus, startDate, endDate, timetable } = job;
+  return {
+    title,
+    type,
+    description,
+    payText,
+    rate,
+    apparatus,
+    startDate,
+    endDate,
+    timetable,
+    place: sitePlaceOf(job),
+  };
 }
 
 /** The weekly classes change as a whole, since two phones' new times for one class must not both stay. */
@@ -68,7 +77,13 @@ export const JOB_MERGERS: Mergers<JobForm> = {
 
 export function storedJobFields({ place, ...terms }: JobForm) {
   const { from, to } = datesOf(terms);
-  return { ...terms, ...place, firstDate: from, lastDate: to, cells: listingCells(place, terms.apparatus) };
+  return {
+    ...terms,
+    ...sitePlaceOf(place),
+    firstDate: from,
+    lastDate: to,
+    cells: listingCells(place, terms.apparatus),
+  };
 }
 
 /** 00:00 on the day after its end, in the job's zone. */

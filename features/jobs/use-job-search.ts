@@ -1,5 +1,6 @@
 import type { Fit } from '@/engine/fit';
 import { openClasses } from '@/engine/openings';
+import type { Rate } from '@/engine/pay';
 import {
   circlesOfReach,
   type BookingTimes,
@@ -13,24 +14,25 @@ import { mapList, type Loadable } from '@/hooks/loadable.logic';
 import { useNow, useToday } from '@/hooks/use-clock';
 import { useSearch } from '@/hooks/use-search';
 import type { Search } from '@/services/search.logic';
-
+import { underpaidPart } from './job-pay.logic';
 import { inListOrder, jobListQuery, jobSearch } from './job-queries.logic';
 import { takesApplications } from './job-state.logic';
 import type { Job } from './job.collection';
 
 type InstructorWeek = {
-  availability: ScheduleAvailability;
+  availability: ScheduleAvailability & { minimumPay: Rate | null };
   bookings: BookingTimes[];
   schedule: Schedule;
   fit: Fit;
 };
 
-/** The Jobs list: the filters, the order, and "Fits my schedule". */
+/** The Jobs list: the filters, the order, "Fits my schedule" and her minimum. */
 export function useJobSearch(origin: Origin, week: Loadable<InstructorWeek | null>) {
-  const { radiusKm, type, country, apparatus, fitsOnly } = useFilters();
+  const { radiusKm, type, country, apparatus, fitsOnly, hideUnderpaid } = useFilters();
   const now = useNow();
   const today = useToday();
   const judged = fitsOnly && week.data?.schedule.hasHours ? week.data : null;
+  const minimum = (hideUnderpaid && week.data?.availability.minimumPay) || null;
   const filters = { type, country, apparatus };
 
   function fits(job: Job) {
@@ -40,14 +42,20 @@ export function useJobSearch(origin: Origin, week: Loadable<InstructorWeek | nul
 
   function search(): Search<Job> {
     const chosen = jobSearch({ ...filters, circle: origin.circle(radiusKm) });
-    const keep = (job: Job) => chosen.keep(job) && fits(job);
+    const keep = (job: Job) => chosen.keep(job) && underpaidPart(job, minimum, now) !== 'all' && fits(job);
     if (!judged || origin.circle(radiusKm)) return { ...chosen, keep };
     // Nothing beyond her reach can fit, so a worldwide search need not read it.
     return { ...chosen, keep, query: jobListQuery(filters, circlesOfReach(judged.availability, today)) };
   }
 
-  const ready = origin.settled && !(fitsOnly && week.status === 'loading');
-  const key = ['jobs', origin.key(radiusKm), filters, judged && [judged.availability, judged.bookings]];
+  const ready = origin.settled && !((fitsOnly || hideUnderpaid) && week.status === 'loading');
+  const key = [
+    'jobs',
+    origin.key(radiusKm),
+    filters,
+    minimum,
+    judged && [judged.availability, judged.bookings],
+  ];
   const list = useWithoutHidden(useSearch(key, search, ready), (job) => job.studioId);
   return mapList(list, (jobs) =>
     inListOrder(

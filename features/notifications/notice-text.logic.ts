@@ -3,9 +3,9 @@ import { firstClassOf } from '@/engine/classes';
 import type { Role } from '@/features/account/account.logic';
 import { describeAmount, describeClasses } from '@/features/jobs/class-labels.logic';
 import { describeChanges } from '@/features/jobs/job-changes.logic';
+import { describeRate } from '@/features/pay/rate.logic';
 import { text } from '@/localization';
 import type { Formats } from '@/utils/date-formats';
-
 import type { Notice } from './notice.collection';
 
 /** What a lock screen has room for. */
@@ -41,7 +41,13 @@ function sentencesOf(notice: Notice, role: Role, when: string | null, formats: F
       return [words.released[role](who, when)];
     case 'jobChanged':
     case 'timetable':
-      return [words.jobChanged(who), ...describeChanges(changes, formats), when && words.dropped(when)];
+      return [
+        words.jobChanged(who),
+        ...describeChanges(changes, formats),
+        when && words.dropped(when),
+        changes.rate && notice.stage === 'hired' && words.bookedKeepRate,
+        notice.offerLapsed && words.agreeToRate,
+      ];
     default:
       return [words[kind](who, when)];
   }
@@ -50,5 +56,6 @@ function sentencesOf(notice: Notice, role: Role, when: string | null, formats: F
 /** Who did what to which classes, for a reader of this role. It goes under the job's title. */
 export function noticeText(notice: Notice, role: Role, formats: Formats, limits = IN_A_SENTENCE) {
   const when = describeWhen(notice, formats, limits);
-  return sentencesOf(notice, role, when, formats).filter(Boolean).join(' ');
+  const rate = notice.rate && words.rate(describeRate(notice.rate, formats));
+  return [...sentencesOf(notice, role, when, formats), rate].filter(Boolean).join(' ');
 }

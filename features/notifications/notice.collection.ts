@@ -1,8 +1,8 @@
 import { z } from 'zod';
-
 import { stageSchema } from '@/features/hiring/application.collection';
 import { storedClassSetSchema } from '@/features/jobs/class-set.logic';
 import { jobChangesSchema } from '@/features/jobs/job-changes.logic';
+import { storedRateSchema } from '@/features/pay/rate.logic';
 import { defineCollection } from '@/services/collection.logic';
 import { zoneSchema } from '@/utils/date-schemas';
 import { idSchema } from '@/utils/ids';
@@ -39,7 +39,9 @@ const noticeSchema = z.object({
   /** The classes that were offered, opened, booked, freed or dropped. */
   classes: storedClassSetSchema.optional(),
   changes: jobChangesSchema.optional(),
-  /** With a new stage: that she must confirm her offer before she can be booked. */
+  /** What those classes pay. */
+  rate: storedRateSchema.optional(),
+  /** With a new stage or rate: that she must confirm her offer before she can be booked. */
   offerLapsed: z.boolean().optional(),
   createdAt: z.number(),
 });

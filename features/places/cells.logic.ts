@@ -1,5 +1,5 @@
-import { type Apparatus, APPARATUS } from '@/constants/teaching';
-import { type Circle, distanceKm, EARTH_RADIUS_KM, type Point, RADIANS } from '@/utils/geo';
+import { APPARATUS, type Apparatus } from '@/constants/teaching';
+import { distanceKm, EARTH_RADIUS_KM, RADIANS, type Circle, type Point } from '@/utils/geo';
 
 /** Cells per degree. firestore.rules builds the same tokens, to check them against the position. */
 const LEVELS = [1, 2, 4, 8, 16];
@@ -23,12 +23,18 @@ export function cellsAt({ lat, lng }: Point) {
   return [WORLD, ...LEVELS.map(cellAt).map(tokenOf)];
 }
 
+const withEachApparatus = (cells: string[], apparatus: Apparatus[]) => [
+  ...cells,
+  ...APPARATUS.filter((piece) => apparatus.includes(piece)).flatMap((piece) => withApparatus(cells, piece)),
+];
+
 /** What a job, résumé or studio stores in `cells`. */
-export function listingCells(point: Point, apparatus: Apparatus[]) {
-  const cells = cellsAt(point);
-  const pieces = APPARATUS.filter((piece) => apparatus.includes(piece));
-  return [...cells, ...pieces.flatMap((piece) => withApparatus(cells, piece))];
-}
+export const listingCells = (point: Point, apparatus: Apparatus[]) =>
+  withEachApparatus(cellsAt(point), apparatus);
+
+/** A studio stores these too, since its sites can be in several countries. */
+export const countryCells = (country: string, apparatus: Apparatus[]) =>
+  withEachApparatus([country], apparatus);
 
 function distanceToCell(point: Point, { level, row, column }: Cell) {
   const south = row / level - 90;
@@ -87,8 +93,12 @@ export function cellsCovering(circles: Circle[]) {
   }
 }
 
-/** The tokens that a search asks for. No circle means worldwide. */
-export function searchCells(area: Circle | Circle[] | null, apparatus: Apparatus | null = null) {
-  const cells = area ? cellsCovering([area].flat()) : [WORLD];
+/** The tokens that a search asks for. No circle means worldwide, or a studio's country. */
+export function searchCells(
+  area: Circle | Circle[] | null,
+  apparatus: Apparatus | null = null,
+  country: string | null = null,
+) {
+  const cells = area ? cellsCovering([area].flat()) : [country ?? WORLD];
   return apparatus ? withApparatus(cells, apparatus) : cells;
 }

@@ -1,6 +1,6 @@
 import { fold } from '@/utils/fold';
-
-import { COUNTRY_NAMES, countryName, type Place } from './place.logic';
+import { distanceKm } from '@/utils/geo';
+import { COUNTRY_NAMES, countryName, sameCity, type Place } from './place.logic';
 
 /**
  * Rows are `|folded name|other names…|⇥name⇥region⇥lat⇥lng⇥zone`, largest place first, where region and
@@ -60,6 +60,16 @@ export function searchCities(list: CityList, typed: string): City[] {
     if (cities.length > 0) return cities;
   }
   return [];
+}
+
+/** The centre of the city that a place is in. */
+export function centreOf(list: CityList, place: Place) {
+  const namesakes = list.rows
+    .filter((row) => row.includes(`\t${place.city}\t`))
+    .map((row) => parseCityRow(list, row).city);
+  return namesakes
+    .filter((city) => sameCity(city, place))
+    .sort((a, b) => distanceKm(a, place) - distanceKm(b, place))[0];
 }
 
 export function searchCountries(typed: string) {

@@ -1,9 +1,8 @@
 import { z } from 'zod';
-
 import { text } from '@/localization';
 import { zoneSchema } from '@/utils/date-schemas';
+import { distanceKm } from '@/utils/geo';
 import { reason, textSchema } from '@/utils/schemas';
-
 import countries from './data/countries.json';
 
 export const RADII_KM = [10, 25, 50, 100];
@@ -29,6 +28,25 @@ export const chosenPlaceSchema = placeSchema
   .refine((place) => place !== null, reason('chooseCity'));
 
 export type Place = z.infer<typeof placeSchema>;
+
+export const POSITION_SOURCES = ['centre', 'phone', 'pasted'] as const;
+export type PositionSource = (typeof POSITION_SOURCES)[number];
+
+/** A city, with a position in it. One stored before positions had a source has none. */
+export const pinnedPlaceSchema = placeSchema.extend({ positionFrom: z.enum(POSITION_SOURCES).nullish() });
+export type PinnedPlace = z.infer<typeof pinnedPlaceSchema>;
+export const storedPositionSourceSchema = z.enum(POSITION_SOURCES).nullable().catch(null).optional();
+
+/** Further than this from its centre, a position is not in a city. */
+export const CITY_RADIUS_KM = 60;
+
+export const sameCity = (a: Place, b: Place) =>
+  a.city === b.city && a.country === b.country && a.zone === b.zone && distanceKm(a, b) <= 2 * CITY_RADIUS_KM;
+
+export const atCentreOf = (city: Place): PinnedPlace => ({ ...placeOf(city), positionFrom: 'centre' });
+
+export const isPinned = ({ positionFrom }: PinnedPlace) =>
+  positionFrom === 'phone' || positionFrom === 'pasted';
 
 export const placeOf = ({ city, country, lat, lng, zone }: Place): Place => ({
   city,

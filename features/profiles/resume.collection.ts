@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { APPARATUS, CLASS_TYPES, JOB_TYPES } from '@/constants/teaching';
 import { placeSchema, storedPlaceSchema } from '@/features/places/place.logic';
 import { defineCollection } from '@/services/collection.logic';
@@ -13,7 +12,6 @@ import {
   textSchema,
   wholeNumberSchema,
 } from '@/utils/schemas';
-
 import { storedImageSchema, thumbnailSchema } from './photo.collection';
 
 export const RESUME_LIMITS = {
@@ -30,6 +28,7 @@ export const certificationSchema = z.object({
   name: textSchema(1, 100),
   body: textSchema(1, 100),
   year: wholeNumberSchema(1950, new Date().getFullYear() + 1),
+  expires: anyDateSchema.nullish(),
 });
 
 export type Certification = z.infer<typeof certificationSchema>;
@@ -51,6 +50,8 @@ export const resumeDraftSchema = z.object({
   headline: textSchema(0, RESUME_LIMITS.headline),
   bio: textSchema(0, RESUME_LIMITS.bio),
   certifications: listSchema(certificationSchema, RESUME_LIMITS.certifications),
+  insuranceExpires: anyDateSchema.nullable(),
+  firstAidExpires: anyDateSchema.nullable(),
   apparatus: choicesSchema(APPARATUS),
   classTypes: choicesSchema(CLASS_TYPES),
   yearsTeaching: wholeNumberSchema(0, 60),
@@ -73,7 +74,11 @@ const storedResumeSchema = z.object({
   photoUrl: storedImageSchema,
   headline: z.string(),
   bio: z.string(),
-  certifications: knownEntries(z.object({ name: z.string(), body: z.string(), year: z.number() })),
+  certifications: knownEntries(
+    z.object({ name: z.string(), body: z.string(), year: z.number(), expires: anyDateSchema.nullish() }),
+  ),
+  insuranceExpires: anyDateSchema.nullable().default(null),
+  firstAidExpires: anyDateSchema.nullable().default(null),
   apparatus: knownEntries(z.enum(APPARATUS)),
   classTypes: knownEntries(z.enum(CLASS_TYPES)),
   yearsTeaching: z.number(),

@@ -1,11 +1,9 @@
 import { z } from 'zod';
-
 import { APPARATUS, JOB_TYPES } from '@/constants/teaching';
 import { listingCells } from '@/features/places/cells.logic';
 import { chosenPlaceSchema } from '@/features/places/place.logic';
 import { defineCall } from '@/services/call.logic';
 import { choicesSchema, editSchema, reason, textSchema } from '@/utils/schemas';
-
 import { fullPhotoSchema } from './photo.collection';
 import { RESUME_LIMITS, resumeDraftSchema, type Resume, type ResumeForm } from './resume.collection';
 
@@ -23,6 +21,8 @@ export const BLANK_RESUME: ResumeForm = {
   headline: '',
   bio: '',
   certifications: [],
+  insuranceExpires: null,
+  firstAidExpires: null,
   apparatus: [],
   classTypes: [],
   yearsTeaching: 0,

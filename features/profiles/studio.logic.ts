@@ -1,44 +1,59 @@
 import { z } from 'zod';
-
 import type { Apparatus } from '@/constants/teaching';
-import { listingCells, searchCells } from '@/features/places/cells.logic';
+import { countryCells, listingCells, searchCells } from '@/features/places/cells.logic';
 import { placeOf } from '@/features/places/place.logic';
 import { defineCall } from '@/services/call.logic';
-import { filterIf } from '@/services/query.logic';
 import { firstLimit, type Search } from '@/services/search.logic';
+import { mergeById, type Mergers } from '@/utils/edits';
 import { isInside, type Circle } from '@/utils/geo';
+import { unique } from '@/utils/lists';
 import { editSchema } from '@/utils/schemas';
-
 import { fullPhotoSchema } from './photo.collection';
-import { studioFormSchema, studiosCollection, type Studio, type StudioForm } from './studio.collection';
+import {
+  studioFormSchema,
+  studiosCollection,
+  type NotesBySite,
+  type Studio,
+  type StudioForm,
+} from './studio.collection';
 
-export function studioFormOf(studio: Studio | null): StudioForm {
-  if (!studio) return { name: '', logoUrl: null, about: '', apparatus: [], website: '', place: null };
+export function studioFormOf(studio: Studio | null, arrivalNotes: NotesBySite | null): StudioForm {
+  if (!studio) return { name: '', logoUrl: null, about: '', apparatus: [], website: '', sites: [] };
   const { name, logoUrl, about, apparatus, website } = studio;
-  return { name, logoUrl, about, apparatus, website, place: placeOf(studio) };
+  const sites = studio.sites.map((site) => ({ ...site, arrivalNotes: arrivalNotes?.bySite[site.id] ?? '' }));
+  return { name, logoUrl, about, apparatus, website, sites };
 }
 
-export const storedStudio = (userId: string, { place, ...profile }: z.output<typeof studioFormSchema>) => ({
+export const STUDIO_MERGERS: Mergers<StudioForm> = { sites: mergeById };
+
+/** Finds a studio near any of its sites, and in any of their countries. */
+export const studioCells = ({ sites, apparatus }: Pick<Studio, 'sites' | 'apparatus'>) =>
+  unique(
+    sites.flatMap(({ place }) => [
+      ...listingCells(place, apparatus),
+      ...countryCells(place.country, apparatus),
+    ]),
+  );
+
+/** The studio's own city and position are those of its first site. */
+export const storedStudio = (userId: string, { sites, ...profile }: StudioForm) => ({
   ...profile,
-  ...place,
+  ...(sites[0] && placeOf(sites[0].place)),
+  sites: sites.map(({ arrivalNotes, ...site }) => site),
   userId,
-  cells: listingCells(place, profile.apparatus),
+  cells: studioCells({ ...profile, sites }),
 });
 
-export const studioSearch = (filters: {
-  circle: Circle | null;
-  country: string | null;
-  apparatus: Apparatus | null;
-}): Search<Studio> => ({
+type StudioFilters = { circle: Circle | null; country: string | null; apparatus: Apparatus | null };
+
+export const studioSearch = ({ circle, country, apparatus }: StudioFilters): Search<Studio> => ({
   query: studiosCollection.query({
-    where: [
-      ['cells', 'array-contains-any', searchCells(filters.circle, filters.apparatus)],
-      ...filterIf('country', filters.country),
-    ],
+    where: [['cells', 'array-contains-any', searchCells(circle, apparatus, country)]],
     orderBy: [['name', 'asc']],
-    limit: firstLimit(filters.circle !== null),
+    limit: firstLimit(circle !== null),
   }),
-  keep: (studio) => isInside(studio, filters.circle),
+  keep: ({ sites }) =>
+    sites.some(({ place }) => isInside(place, circle) && (!country || place.country === country)),
   readBudget: 300,
 });
 

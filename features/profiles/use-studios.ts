@@ -4,14 +4,15 @@ import { useWithoutHidden } from '@/features/safety/use-blocks';
 import { useFilters } from '@/features/search/filters-store';
 import { useLiveDocument } from '@/hooks/use-live';
 import { useSearch } from '@/hooks/use-search';
-
-import { studiosCollection } from './studio.collection';
+import { arrivalNotesCollection, studiosCollection } from './studio.collection';
 import { studioSearch } from './studio.logic';
 
 export const useStudio = (studioId: string | null) =>
   useLiveDocument(studioId ? studiosCollection.doc({ userId: studioId }) : null);
 
 export const useMyStudio = () => useStudio(useAccount().userId);
+
+export const useMyArrivalNotes = () => useLiveDocument(arrivalNotesCollection.doc(useAccount()));
 
 export function useStudioSearch(origin: Origin) {
   const { radiusKm, country, apparatus } = useFilters();

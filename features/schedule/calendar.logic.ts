@@ -1,7 +1,10 @@
-import { classesIn, type ClassTime } from '@/engine/classes';
+import type { ClassTime } from '@/engine/classes';
 import type { Role } from '@/features/account/account.logic';
+import { paidClassesIn } from '@/features/hiring/agreed-pay.logic';
 import type { Booking } from '@/features/hiring/booking.collection';
 import { otherSideOf } from '@/features/hiring/booking.logic';
+import type { Job } from '@/features/jobs/job.collection';
+import type { Pay } from '@/features/pay/rate.logic';
 import { DAY, dayNumber, MINUTE, minuteOfDay, type DateRange } from '@/utils/dates';
 import { clockIn } from '@/utils/time-zones';
 
@@ -25,6 +28,9 @@ export type Entry = {
   title: string;
   detail: string;
   jobId: string | null;
+  /** For a class of a job: where it is, and what it pays. */
+  terms?: Pay & { siteName: string };
+  isUnderpaid?: boolean;
 };
 
 /** What decides where a tap on an entry leads. */
@@ -103,20 +109,40 @@ export function axisHours(days: CalendarDay[]) {
 export function rowsOfDay({ entries }: CalendarDay) {
   const rows = new Map<string, Entry & { id: string; times: ClassTime[] }>();
   for (const entry of entries) {
-    const id = [entry.kind, entry.jobId, entry.title, entry.detail].join('/');
+    const id = [
+      entry.kind,
+      entry.jobId,
+      entry.title,
+      entry.detail,
+      entry.isUnderpaid,
+      JSON.stringify(entry.terms?.rate),
+      entry.terms?.payText,
+    ].join('/');
     if (!rows.get(id)?.times.push(entry.time)) rows.set(id, { ...entry, id, times: [entry.time] });
   }
   return [...rows.values()].sort((a, b) => Number(a.kind === 'opening') - Number(b.kind === 'opening'));
 }
 
+/** One of a job's classes, as an instructor sees it. */
+export const jobEntry = (kind: EntryKind, job: Job, time: ClassTime): Entry => ({
+  kind,
+  time,
+  zone: job.zone,
+  jobId: job.id,
+  title: job.title,
+  detail: job.studioName,
+  terms: job,
+});
+
 /** Each with the name of the side that is not reading. */
 export const bookedEntries = (bookings: Booking[], range: DateRange, reader: Role) =>
   bookings.flatMap((booking) => {
-    const { classes, zone, jobId, jobTitle: title } = booking;
+    const { zone, jobId, jobTitle: title, siteName } = booking;
     const detail = otherSideOf(booking, reader).name;
-    return classesIn(classes, zone, range).map((time): Entry => ({
+    return paidClassesIn(booking, range).map(({ rate, payText, ...time }): Entry => ({
       kind: 'booked',
       time,
+      terms: { rate, payText, siteName },
       zone,
       jobId,
       title,

@@ -4,7 +4,6 @@ import { uncoveredClasses } from '@/features/jobs/job-state.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { datesIn, type DateRange } from '@/utils/dates';
 import { byStart } from '@/utils/intervals';
-
 import { bookedEntries, entriesByDate, type CalendarDay, type Entry } from './calendar.logic';
 
 /** A studio's classes: who teaches each, and which are still open. */
@@ -19,6 +18,7 @@ export function coverDays(jobs: Job[], bookings: Booking[], range: DateRange, no
         jobId: job.id,
         title: job.title,
         detail: '',
+        terms: job,
       })),
     ),
   ]);

@@ -1,6 +1,7 @@
 import { hasClass, type ClassTime } from '@/engine/classes';
 import type { Fit } from '@/engine/fit';
 import { openClasses } from '@/engine/openings';
+import { isUnderpaid, type Rate } from '@/engine/pay';
 import type { Schedule, ScheduleAvailability } from '@/engine/schedule';
 import { datesOf } from '@/engine/timetable';
 import type { Application, Invitation } from '@/features/hiring/application.collection';
@@ -11,10 +12,10 @@ import type { Job } from '@/features/jobs/job.collection';
 import { text } from '@/localization';
 import { datesIn, inRange, rangesOverlap, sharedRange, type DateRange } from '@/utils/dates';
 import { isInside } from '@/utils/geo';
-
-import { bookedEntries, entriesByDate, type CalendarDay, type Entry } from './calendar.logic';
+import { bookedEntries, entriesByDate, jobEntry, type CalendarDay, type Entry } from './calendar.logic';
 
 type Sources = {
+  availability: { minimumPay: Rate | null };
   schedule: Schedule;
   fit: Fit;
   bookings: Booking[];
@@ -34,7 +35,7 @@ export function openingsQueries({ home, trips, radiusKm }: ScheduleAvailability,
 }
 
 export function scheduleDays(
-  { schedule, fit, bookings, jobs, applications, offers, invitations }: Sources,
+  { availability, schedule, fit, bookings, jobs, applications, offers, invitations }: Sources,
   range: DateRange,
   now: number,
 ): CalendarDay[] {
@@ -54,7 +55,12 @@ export function scheduleDays(
     return openClasses(job, now, range).flatMap((time): Entry[] => {
       const kind = kindOf(time);
       return kind
-        ? [{ kind, time, zone: job.zone, jobId: job.id, title: job.title, detail: job.studioName }]
+        ? [
+            {
+              ...jobEntry(kind, job, time),
+              isUnderpaid: isUnderpaid(job.rate, time.minutes, availability.minimumPay),
+            },
+          ]
         : [];
     });
   }
@@ -64,7 +70,7 @@ export function scheduleDays(
     ...bookedEntries(bookings, range, 'instructor'),
     ...dates
       .flatMap((date) => schedule.on(date).busy)
-      .filter(({ studioId }) => studioId === null)
+      .filter(({ stop }) => stop.studioId === null)
       .map((time): Entry => ({
         kind: 'outside',
         time,

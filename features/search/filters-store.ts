@@ -9,6 +9,7 @@ export type Filters = {
   apparatus: Apparatus | null;
   certification: string;
   fitsOnly: boolean;
+  hideUnderpaid: boolean;
 };
 
 const NO_FILTERS: Filters = {
@@ -18,6 +19,7 @@ const NO_FILTERS: Filters = {
   apparatus: null,
   certification: '',
   fitsOnly: false,
+  hideUnderpaid: false,
 };
 
 export const useFilters = createAccountStore('filters', NO_FILTERS);

@@ -1,8 +1,8 @@
 import { onCall } from 'firebase-functions/https';
-
 import { chooseRole } from './account/choose-role';
 import { saveAvailability } from './availability/save-availability';
 import { routeTo } from './calls';
+import { readArrivalNotes } from './hiring/arrival-notes';
 import { reviewOffers } from './hiring/bookable';
 import { hire } from './hiring/hire';
 import { invite } from './hiring/invite';
@@ -38,6 +38,7 @@ export const createApi = (storeNamed: Stores) =>
       hire,
       reviewOffers,
       releaseClasses,
+      readArrivalNotes,
       invite,
       whoIsFree,
       registerDevice,

@@ -1,7 +1,6 @@
 import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { runWith } from 'firebase-functions/v1';
-
 import { applicationsCollection } from '@/features/hiring/application.collection';
 import { bookingsCollection } from '@/features/hiring/booking.collection';
 import { jobsCollection } from '@/features/jobs/job.collection';
@@ -10,7 +9,6 @@ import { noticesCollection } from '@/features/notifications/notice.collection';
 import { resumesCollection } from '@/features/profiles/resume.collection';
 import { studiosCollection } from '@/features/profiles/studio.collection';
 import { blocksCollection } from '@/features/safety/safety.collection';
-
 import { eraseAccount } from './account/erase';
 import { refreshNameCopies } from './account/name-copies';
 import { createApi } from './api';
@@ -18,6 +16,7 @@ import { alertFreed } from './hiring/alerts';
 import { followApplication } from './hiring/application-changed';
 import { sweepJobs } from './jobs/closing';
 import { followJob } from './jobs/follow-job';
+import { followSites } from './jobs/job-site';
 import { announceMessage } from './messaging/message-sent';
 import { recountUnread } from './messaging/unread';
 import { pushNotice } from './notifications/push';
@@ -48,6 +47,10 @@ export const studioWritten = onDocumentWritten(
   everyDocumentOf(studiosCollection),
   async ({ data, params }) => {
     if (changed(data, 'name', 'logoUrl')) await refreshNameCopies(params.id);
+    await followSites(
+      parseSnapshot(studiosCollection, data?.before),
+      parseSnapshot(studiosCollection, data?.after),
+    );
   },
 );
 

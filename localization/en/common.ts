@@ -17,6 +17,7 @@ export const common = {
   change: 'Change',
   choose: 'Choose',
   close: 'Close',
+  copied: 'Copied, ready to paste',
   date: 'Date',
   dismiss: 'Dismiss',
   done: 'Done',

@@ -17,7 +17,14 @@ export const failures = {
   roleFixed: 'This account already has a role. Support can change it.',
   locationDenied: 'Location is turned off for this app. You can allow it in your phone’s settings.',
   noPosition: 'Your phone could not tell where it is.',
-  notInCity: 'You are not in that city right now, so its centre is used.',
+  notInCity: 'You are not in that city right now, so the position was not changed.',
+  pastedElsewhere:
+    'That position is over 60 km from the city. Check the city, and that latitude comes first.',
+  badCoordinates: 'These are not coordinates. They look like 51.5072, -0.1276.',
+  noCentre: 'That city’s centre could not be found. Choose the city again.',
+  siteInUse:
+    'A site with open jobs or booked classes cannot be removed or moved to another city. Add a new site, and move or close those jobs first.',
+  siteGone: 'This job’s site has been removed. Choose another.',
   badPhoto: 'That picture could not be read. Choose another.',
   availabilityFull:
     'Your availability can hold 1,000 dated entries, 50 trips, and 1,000 weekly classes elsewhere with 1,000 skipped dates. Remove some first.',

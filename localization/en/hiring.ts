@@ -29,6 +29,7 @@ export const applications = {
   noLongerOpen: 'No longer open',
   acceptChanges: 'Continue with the changed job',
   saveOffer: 'Confirm offer',
+  agreeToRate: 'Agree and confirm offer',
   offerSaved: 'Offer updated',
 
   withdraw: 'Withdraw',

@@ -17,15 +17,21 @@ export const jobs = {
   type: 'Type',
   description: 'Description',
   timetable: 'Classes',
-  location: 'Location',
+
   apparatus: 'Apparatus needed',
-  pay: 'Pay',
-  payHint: 'Optional, such as “€40 per class”.',
+  rate: 'Rate',
+  rateHint: 'Optional. With a rate, instructors can compare your job and add it up.',
+  rateEditHint:
+    'Booked classes keep their rate. If you lower it, applicants must agree before you can book them.',
+  pay: 'Pay in words',
+  payHint: 'Optional, such as “plus €2 a head over six”.',
   editHint:
-    'Classes that you move or remove are dropped from offers. Applicants are told of that, and of new pay, dates or city.',
+    'Classes that you move or remove are dropped from offers. Applicants are told of that, and of new pay, dates or site.',
   leftOut: (amount: string) => `Leaves out ${amount}, booked or still open in another posting of this job.`,
   changes: {
     pay: (before: string, after: string) => `Pay: ${after || 'not stated'} (was ${before || 'not stated'}).`,
+    rate: (before: string, after: string) =>
+      `Rate: ${after || 'not stated'} (was ${before || 'not stated'}).`,
     dates: (dates: string) => `Dates: ${dates}.`,
     city: (city: string) => `New location: ${city}.`,
   },

@@ -62,6 +62,9 @@ export const notices = {
   },
   jobChanged: (who: string) => `${who} changed this job.`,
   dropped: (when: string) => `Your offer no longer has ${when}.`,
+  rate: (rate: string) => `Rate: ${rate}.`,
+  bookedKeepRate: 'Classes that are already booked keep their pay.',
+  agreeToRate: 'You cannot be booked at this rate unless you agree to it.',
   jobFilled: (who: string, when: When) =>
     `${who} filled this job.${when ? ` Someone else teaches ${when}.` : ''}`,
   jobEnded: (who: string) => `This job at ${who} has no open class left.`,

@@ -27,9 +27,20 @@ export const places = {
   anyCountry: 'Any country',
   noCountry: 'No country has that name.',
   fromCity: (city: string) => `Distances from ${city}, your home city`,
+  fromHome: (city: string) => `Distances from your home in ${city}`,
   fromPosition: 'Distances from your location',
   noOrigin: 'To filter by distance, allow location or add a city to your profile.',
   useLocation: 'Use my location',
+  sources: { centre: 'City centre', phone: 'Where I am now', pasted: 'Paste coordinates' },
+  held: {
+    centre: (city: string) => `The centre of ${city}`,
+    phone: (_city: string, position: string) => `From a phone’s location: ${position}`,
+    pasted: (_city: string, position: string) => `Pasted: ${position}`,
+  },
+  coordinates: 'Coordinates',
+  coordinatesHint: 'In a maps app, hold the spot and copy its coordinates, such as 51.5072, -0.1276.',
+  usePosition: 'Use this position',
+  openInMaps: 'Open in maps',
 };
 
 export const filters = {
@@ -43,6 +54,7 @@ export const filters = {
   apparatus: 'Apparatus',
   certification: 'Certification',
   fits: 'Fits my schedule',
+  meetsMinimum: 'Hide underpaid',
 };
 
 export const resumes = {
@@ -105,8 +117,6 @@ export const studios = {
   about: 'About',
   apparatus: 'Apparatus you own',
   website: 'Website',
-  pin: 'I am at the studio: use this spot',
-  pinned: 'Distances will be measured to this spot',
   save: 'Save profile',
   saved: 'Profile saved',
   view: 'View studio',
@@ -118,4 +128,36 @@ export const studios = {
     action: 'Set up studio profile',
   },
   noMatches: { title: 'No studios match these filters', body: 'Try a wider distance or another country.' },
+};
+
+export const sites = {
+  title: 'Sites',
+  site: 'Site',
+  add: 'Add another site',
+  name: 'Site name',
+  nameHint: 'What your teachers call it, such as “Uxbridge”.',
+  address: 'Street address',
+  position: 'Position',
+  positionHint: 'Distances and journeys are measured to here.',
+  atCentre: 'Placed at the city’s centre',
+  incomplete: 'Tap to add its address and arrival notes',
+  arrivalNotes: 'Arrival notes',
+  arrivalNotesHint: 'A door code, or where to park. Only instructors who are booked here see these.',
+  notesFailed: (why: string) => `Any arrival notes could not be loaded. ${why}`,
+  count: (count: number) => counted(count, 'site'),
+};
+
+export const papers = {
+  title: 'Insurance and first aid',
+  hint: 'Studios see these dates as your own statement.',
+  insurance: 'Insurance',
+  firstAid: 'First aid',
+  insuranceExpires: 'Insurance expires',
+  firstAidExpires: 'First aid expires',
+  expires: 'Expires, if it does',
+  validUntil: (paper: string, date: string) => `${paper} until ${date}`,
+  expired: (paper: string, date: string) => `${paper} expired ${date}`,
+  ownWord: 'The instructor’s own statement. Not checked.',
+  endsEarly: (list: string[]) =>
+    `By their own statement, not every paper lasts as long as this work: ${list.join('; ')}.`,
 };

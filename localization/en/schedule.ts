@@ -49,9 +49,22 @@ export const fit = {
     off: 'Time off',
     far: 'Too far',
     clash: 'Already teaching',
-    travel: 'No time to travel',
+
     hours: 'Outside your hours',
   },
+  journey: {
+    from: (needed: number, place: string, available: number) =>
+      `About ${needed} min from ${place}; you have ${available}`,
+    to: (needed: number, place: string, available: number) =>
+      `About ${needed} min on to ${place}; you have ${available}`,
+  },
+  leastGap: {
+    from: (needed: number, place: string, available: number) =>
+      `You allow ${needed} min after ${place}; you have ${available}`,
+    to: (needed: number, place: string, available: number) =>
+      `You allow ${needed} min before ${place}; you have ${available}`,
+  },
+  anotherClass: 'another class',
   slotFits: 'Fits',
   alsoOffered: (studio: string) => `Also offered to ${studio}`,
 };
@@ -79,6 +92,9 @@ export const availability = {
   commitments: 'Classes elsewhere',
   commitmentsHint: 'What you teach outside this app, so that nothing is booked over it.',
   pauseHint: 'Weekly ones pause during time off and trips, unless you date them inside one.',
+  commitmentCity: 'City',
+  commitmentCityHint: 'Optional. With a place, the journey to and from these classes counts.',
+  commitmentPlace: 'place',
   addCommitment: 'Add classes',
   commitmentLabel: 'Studio or client',
   timeOff: 'Time off',
@@ -91,8 +107,20 @@ export const availability = {
   addTrip: 'Add trip',
   limits: 'Limits',
   radius: 'Radius',
-  radiusHint: (city: string) => `From ${city}, or from where a trip takes you.`,
-  gap: 'Travel time between studios',
+  radiusHint: 'From your home, or from where a trip takes you.',
+  journeys: 'Journeys',
+  journeysHint: 'Times are estimates from the distance in a straight line.',
+  travel: 'How you travel',
+  travelModes: { walk: 'Walk', bike: 'Bike', transit: 'Public transport', drive: 'Drive' },
+  gap: 'Least time between studios',
+  gapHint: 'A longer journey gets the time that it needs.',
+  home: 'Your home',
+  homeHint: 'Private. Your résumé shows only your city.',
+  minimum: 'Minimum pay',
+  minimumAmount: 'At least',
+  minimumHint:
+    'Studios never see this. Work that pays less stays out of your plans and alerts, and is marked in lists.',
+  noMinimumHint: 'Leave it empty for no minimum.',
   cap: 'Weekly cap',
   capHours: 'Most hours a week',
   capHint: 'Counts classes elsewhere too. Leave it empty for no cap.',
@@ -102,16 +130,31 @@ export const availability = {
 
 export const plan = {
   title: 'Fill my schedule',
-  gain: (duration: string) => `+${duration}`,
-  makeUp: (classes: number, studios: number, weekly: string) =>
-    `${common.classes(classes)} at ${counted(studios, 'studio')}, about ${weekly} a week`,
-  inPlan: 'In this plan',
+  goals: { hours: 'Most hours', pay: 'Most pay', classes: 'A set number' },
+  moreClasses: (count: number) => `${counted(count, 'more class', 'more classes')} a week`,
+  fewer: 'Fewer classes',
+  more: 'More classes',
+  dates: 'Dates of the plan',
+  from: 'Starting',
+  length: 'For',
+  when: (from: string, weeks: number) => `From ${from}, for ${weeks} weeks`,
+  classesAWeek: (count: number) => `+${common.classes(count)} a week`,
+  classesInAll: (count: number, weeks: number) => `+${common.classes(count)} in ${weeks} weeks`,
+  moneyAWeek: (money: string) => `About ${money} a week`,
+  moneyInAll: (money: string) => `${money} in all`,
+  makeUp: (classes: number, studios: number, duration: string, averagedWeeks: number | null) =>
+    `${averagedWeeks ? `Averaged over ${averagedWeeks} weeks: ` : ''}${common.classes(classes)} and ${duration} in all, at ${counted(studios, 'studio')}.`,
+  unpriced: (count: number) => `Not counted in the money: ${common.classes(count)} with no rate.`,
+  onlyCurrency: (currency: string) => `Only rates in ${currency} count towards the most pay.`,
+  journey: (minutes: number) => `about ${minutes} min away`,
   dropHint: 'Drop any that you do not want, and the plan is made again.',
   drop: (title: string, weekday: string) => `Drop ${title} on ${weekday}s`,
   undoDrops: 'Bring back what I dropped',
   nothingFits: 'Nothing more fits',
   obstacles: {
     cap: 'There are openings in your hours, but each would take you over your weekly cap.',
+    classLimit: 'Each opening has more classes on one day than you asked for in a week. Ask for more.',
+    underpaid: 'The openings that fit your week pay less than your minimum.',
     hours: 'There are openings in reach, but they fall outside your hours.',
     busy: 'The openings in reach fall in your time off, or too close to classes that you teach or have offered.',
     unsuited:
@@ -120,8 +163,7 @@ export const plan = {
     dropped: 'You have dropped everything that fits.',
   },
   applyToAll: 'Apply to all',
-  thenCarriesOn: (amount: string, lastDate: string | null) =>
-    `${amount} in the plan, then ${lastDate ? `on until ${lastDate}` : 'on with no end'}`,
+  thenCarriesOn: (lastDate: string | null) => `Then on ${lastDate ? `until ${lastDate}` : 'with no end'}`,
   carryOn: (lastDate: string) => `Carry on after ${lastDate}`,
   backToPlan: 'Back to the plan',
   send: (count: number) => `Send ${counted(count, 'application')}`,

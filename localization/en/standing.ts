@@ -6,6 +6,8 @@ export const standing = {
     unavailable: (amount: string) => `Not free for ${amount} that you offered`,
     takenByOthers: (amount: string) =>
       `You also offered ${amount} that someone else has, and can be booked if they drop out`,
+    rateCut: (appliedAt: string, now: string | null) =>
+      `You applied at ${appliedAt}, and this job now ${now ? `pays ${now}` : 'states no rate'}. The studio cannot book your offer unless you agree.`,
     outlooks: {
       withdrawn: 'You withdrew, and cannot apply to this job again.',
       declined: 'The studio declined your application, and cannot book you for this job.',
@@ -16,18 +18,25 @@ export const standing = {
       filled: 'Every class of this job has an instructor.',
       untimed: 'You will be told when the studio answers.',
       lapsed: 'The studio is considering you again. Confirm your offer, so that it can book you.',
+      rateCut: null,
       nothingOffered: 'You offer no open class. The studio can book only what you offer.',
       unchecked: 'Not yet checked against your schedule.',
       nothingBookable: 'The studio cannot book you until you change your offer.',
       bookable: 'The studio can book what you offer at any time, and you will be told.',
     },
-    actions: { confirmOffer: 'Confirm my offer', changeOffer: 'Change my offer' },
+    actions: {
+      confirmOffer: 'Confirm my offer',
+      reviewRate: 'Review the new rate',
+      changeOffer: 'Change my offer',
+    },
   },
   studio: {
     booked: (amount: string) => `Booked for ${amount}`,
     offered: (amount: string) => `Offers ${amount}`,
     unavailable: (amount: string) => `Not free for ${amount}`,
     takenByOthers: (amount: string) => `Also offered ${amount} that someone else teaches`,
+    rateCut: (appliedAt: string, now: string | null) =>
+      `Applied at ${appliedAt}. Cannot be booked ${now ? `at ${now}` : 'without a rate'} unless they agree, or you put the rate back.`,
     outlooks: {
       withdrawn: 'Withdrew, and cannot be hired for this job.',
       declined: 'Cannot be booked. If you think again, they are asked to confirm their offer.',
@@ -38,6 +47,7 @@ export const standing = {
       filled: 'Every class of this job has an instructor.',
       untimed: null,
       lapsed: 'Cannot be booked until they confirm their offer again.',
+      rateCut: null,
       nothingOffered: 'Offers no open class, so none can be booked.',
       unchecked: 'Not yet checked against their schedule.',
       nothingBookable: 'Cannot be booked until they change their offer.',

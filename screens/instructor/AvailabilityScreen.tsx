@@ -4,6 +4,7 @@ import { Screen } from '@/components/patterns/Screen';
 import { Tag } from '@/components/primitives/Tag';
 import { useUnsentAvailability } from '@/features/availability/availability-store';
 import { DatedEntries } from '@/features/availability/components/DatedEntries';
+import { Journeys } from '@/features/availability/components/Journeys';
 import { Limits } from '@/features/availability/components/Limits';
 import { QuickStart } from '@/features/availability/components/QuickStart';
 import { WeeklyHours } from '@/features/availability/components/WeeklyHours';
@@ -28,6 +29,7 @@ export function AvailabilityScreen() {
               <>
                 <WeeklyHours availability={availability} />
                 <DatedEntries availability={availability} />
+                <Journeys availability={availability} />
                 <Limits availability={availability} />
               </>
             )}

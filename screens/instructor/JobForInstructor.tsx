@@ -1,5 +1,4 @@
 import { useState } from 'react';
-
 import { ActionBar } from '@/components/patterns/ActionBar';
 import { Fact } from '@/components/patterns/Fact';
 import { Section } from '@/components/patterns/Section';
@@ -7,6 +6,7 @@ import { Button } from '@/components/primitives/Button';
 import { NO_CONFLICTS } from '@/engine/offers';
 import { useAccount } from '@/features/account/use-account';
 import { ApplicationStatus } from '@/features/hiring/components/ApplicationStatus';
+import { ArrivalNotes } from '@/features/hiring/components/ArrivalNotes';
 import { InvitationStatus } from '@/features/hiring/components/InvitationStatus';
 import { OfferSheet } from '@/features/hiring/components/OfferSheet';
 import { isPending, standingOf } from '@/features/hiring/standing.logic';
@@ -22,7 +22,6 @@ import { allLoaded } from '@/hooks/loadable.logic';
 import { useNow } from '@/hooks/use-clock';
 import { useOnline } from '@/hooks/use-online';
 import { text } from '@/localization';
-
 import { useRoutes } from '../routes';
 import { JobDescription } from '../shared/JobDescription';
 
@@ -74,6 +73,7 @@ export function JobForInstructor({ job }: { job: Job }) {
           <Section title={isPending(application) ? text.failures.alreadyApplied : words.yours}>
             <ApplicationStatus application={application} job={job} schedule={week.data?.schedule}>
               <Fact icon="document-text-outline">{application.note && words.yourNote(application.note)}</Fact>
+              {booking && <ArrivalNotes booking={booking} />}
             </ApplicationStatus>
           </Section>
         ) : (

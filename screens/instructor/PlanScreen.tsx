@@ -1,28 +1,28 @@
-import { useState } from 'react';
-
+import { useMemo, useState } from 'react';
 import { Loaded } from '@/components/patterns/Loaded';
 import { Screen } from '@/components/patterns/Screen';
-import { Segments } from '@/components/patterns/Segments';
-import { COUNTED_WEEKS } from '@/engine/classes';
+import { ownCurrency } from '@/features/availability/availability.logic';
 import { askForPush } from '@/features/notifications/use-push';
 import { useMyResume } from '@/features/profiles/use-resumes';
 import { PlanProposal } from '@/features/schedule/components/PlanProposal';
+import { PlanQuestion, usualQuestion } from '@/features/schedule/components/PlanQuestion';
 import { useOpenings } from '@/features/schedule/use-openings';
 import { useWeek } from '@/features/schedule/use-week';
 import { allLoaded } from '@/hooks/loadable.logic';
 import { useToday } from '@/hooks/use-clock';
 import { text } from '@/localization';
 import { weeksFrom } from '@/utils/dates';
-
 import { ifStillHere, openClass, type ScreenProps } from '../routes';
 
-const LENGTHS = [4, COUNTED_WEEKS, 12];
-
 export function PlanScreen({ navigation }: ScreenProps<'Plan'>) {
-  const [weeks, setWeeks] = useState(COUNTED_WEEKS);
-  const range = weeksFrom(useToday(), weeks);
+  const [question, setQuestion] = useState(usualQuestion(useToday()));
   const week = useWeek();
-  const sources = allLoaded(week, useOpenings(week.data?.availability, range), useMyResume());
+  const currency = week.data ? ownCurrency(week.data.availability) : null;
+  const request = useMemo(() => {
+    const { from, weeks, ...wish } = question;
+    return { range: weeksFrom(from, weeks), wish: { ...wish, currency } };
+  }, [question, currency]);
+  const sources = allLoaded(week, useOpenings(week.data?.availability, request.range), useMyResume());
 
   const sent = ifStillHere(navigation, () => {
     navigation.popTo('Home', { screen: 'Applications' });
@@ -30,10 +30,7 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>) {
   });
 
   return (
-    <Screen
-      title={text.plan.title}
-      toolbar={<Segments options={LENGTHS} value={weeks} onChange={setWeeks} labelOf={text.common.weeks} />}
-    >
+    <Screen title={text.plan.title} toolbar={<PlanQuestion value={question} onChange={setQuestion} />}>
       <Loaded from={sources}>
         {([own, openings, resume]) =>
           own && (
@@ -41,7 +38,7 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>) {
               week={own}
               openings={openings}
               resume={resume}
-              range={range}
+              request={request}
               onOpenJob={(jobId) => navigation.navigate('JobDetail', { jobId })}
               onOpenClass={(jobId, time) => openClass(navigation, jobId, time)}
               onEditAvailability={() => navigation.navigate('Availability')}

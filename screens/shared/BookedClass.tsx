@@ -8,16 +8,20 @@ import { Tag } from '@/components/primitives/Tag';
 import { SPACE } from '@/constants/tokens';
 import { within } from '@/engine/classes';
 import { useAccount } from '@/features/account/use-account';
+import { splitByPay } from '@/features/hiring/agreed-pay.logic';
 import type { Booking } from '@/features/hiring/booking.collection';
 import { otherSideOf } from '@/features/hiring/booking.logic';
+import { AgreedPayLines } from '@/features/hiring/components/AgreedPayLines';
+import { ArrivalNotes } from '@/features/hiring/components/ArrivalNotes';
 import { ReleaseButton } from '@/features/hiring/components/ReleaseButton';
 import type { Job } from '@/features/jobs/job.collection';
+import { AddressLink } from '@/features/places/components/AddressLink';
 import { useHiddenUsers } from '@/features/safety/use-blocks';
 import { MARK_LOOKS } from '@/features/schedule/components/Marks';
 import { text } from '@/localization';
-
 import { openProfile, useRoutes } from '../routes';
 import { ClassHeader } from './ClassHeader';
+import { useWorkPlace } from './use-my-origin';
 
 type Props = { booking: Booking; job: Job | null | undefined; date: string };
 
@@ -28,6 +32,7 @@ export function BookedClass({ booking, job, date }: Props) {
   const other = otherSideOf(booking, role);
   const isReachable = !useHiddenUsers().data?.includes(other.id) && !other.deleted;
   const classes = within(booking.classes, { from: date, to: date });
+  const where = useWorkPlace(booking.city ? booking : job);
   const words = text.bookings;
 
   const openBooking = () =>
@@ -38,10 +43,19 @@ export function BookedClass({ booking, job, date }: Props) {
   return (
     <>
       <FormScroll>
-        <ClassHeader date={date} classes={classes} zone={zone} job={job}>
+        <ClassHeader
+          date={date}
+          classes={classes}
+          zone={zone}
+          job={job}
+          where={where}
+          pay={<AgreedPayLines parts={splitByPay(booking, classes)} />}
+        >
           <Tag {...MARK_LOOKS.booked} label={text.calendar.kinds.booked} />
         </ClassHeader>
         <Card style={{ gap: SPACE.sm }}>
+          <AddressLink {...booking} />
+          {isReachable && <ArrivalNotes booking={booking} />}
           <LinkRow
             leading={<Avatar name={other.deleted ? '' : other.name} />}
             title={other.name}

@@ -1,5 +1,4 @@
-import type { PropsWithChildren } from 'react';
-
+import type { PropsWithChildren, ReactNode } from 'react';
 import { Fact } from '@/components/patterns/Fact';
 import { AppText } from '@/components/primitives/AppText';
 import { Inline, Stack } from '@/components/primitives/Layout';
@@ -9,19 +8,18 @@ import type { Job } from '@/features/jobs/job.collection';
 import { apparatusLabel } from '@/features/profiles/apparatus.logic';
 import { useFormats } from '@/hooks/use-clock';
 
-import { useJobPlace } from './use-my-origin';
-
 type Props = PropsWithChildren<{
   date: string;
   classes: ClassSet;
   zone: string;
   job: Job | null | undefined;
+  where: string | undefined;
+  pay: ReactNode;
 }>;
 
 /** When, where and for how much. The children are its tags. */
-export function ClassHeader({ date, classes, zone, job, children }: Props) {
+export function ClassHeader({ date, classes, zone, job, where, pay, children }: Props) {
   const formats = useFormats();
-  const where = useJobPlace(job);
   const times = classesOnDate(classes, zone, date).map(({ at, minutes }) => formats.span(at, minutes));
 
   return (
@@ -33,7 +31,7 @@ export function ClassHeader({ date, classes, zone, job, children }: Props) {
       <Inline wrap>{children}</Inline>
       <Fact icon="globe-outline">{zoneNoteFor(classes, zone, formats)}</Fact>
       <Fact icon="location-outline">{where}</Fact>
-      <Fact icon="cash-outline">{job?.payText}</Fact>
+      {pay}
       <Fact icon="barbell-outline">{job && apparatusLabel(job.apparatus)}</Fact>
     </Stack>
   );

@@ -1,5 +1,4 @@
 import type { PropsWithChildren } from 'react';
-
 import { FormScroll } from '@/components/fields/FormScroll';
 import { Fact } from '@/components/patterns/Fact';
 import { LinkRow } from '@/components/patterns/LinkRow';
@@ -13,20 +12,20 @@ import { ClassSummary } from '@/features/jobs/components/ClassSummary';
 import { JobFacts } from '@/features/jobs/components/JobFacts';
 import { JobTags } from '@/features/jobs/components/JobTags';
 import type { Job } from '@/features/jobs/job.collection';
+import { AddressLink } from '@/features/places/components/AddressLink';
 import { apparatusLabel } from '@/features/profiles/apparatus.logic';
 import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
 import { inRange } from '@/utils/dates';
-
 import { useRoutes } from '../routes';
-import { useJobPlace } from './use-my-origin';
+import { useWorkPlace } from './use-my-origin';
 
 const LONG_TITLE = 40;
 
 export function JobDescription({ job, children }: PropsWithChildren<{ job: Job }>) {
   const navigation = useRoutes();
   const formats = useFormats();
-  const where = useJobPlace(job);
+  const where = useWorkPlace(job);
   const skipped = job.timetable?.skip.filter((date) => inRange(date, datesOf(job))) ?? [];
   return (
     <FormScroll>
@@ -51,7 +50,8 @@ export function JobDescription({ job, children }: PropsWithChildren<{ job: Job }
         {job.leftOut.length > 0 && (
           <ClassSummary title={text.jobs.notIncluded} classes={job.leftOut} zone={job.zone} />
         )}
-      </Card>{' '}
+        <AddressLink {...job} />
+      </Card>
       {job.description ? (
         <Section title={text.jobs.description}>
           <AppText selectable>{job.description}</AppText>

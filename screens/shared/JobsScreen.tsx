@@ -1,5 +1,4 @@
 import { useState } from 'react';
-
 import { Callout } from '@/components/patterns/Callout';
 import { ItemList } from '@/components/patterns/ItemList';
 import { Segments } from '@/components/patterns/Segments';
@@ -11,14 +10,15 @@ import type { Job } from '@/features/jobs/job.collection';
 import { useJobSearch } from '@/features/jobs/use-job-search';
 import type { Origin } from '@/features/places/use-origin';
 import { StudioCard } from '@/features/profiles/components/StudioCard';
+import { nearestSite, placeAtSite } from '@/features/profiles/site.logic';
 import { useStudioSearch } from '@/features/profiles/use-studios';
 import { OpeningCard } from '@/features/schedule/components/OpeningCard';
 import { useWeek } from '@/features/schedule/use-week';
 import { FilterBar } from '@/features/search/components/FilterBar';
+import type { OptionalFilter } from '@/features/search/components/FilterSheet';
 import { NoMatches } from '@/features/search/components/NoMatches';
 import { useFilters } from '@/features/search/filters-store';
 import { text } from '@/localization';
-
 import { useRoutes } from '../routes';
 import { TabScreen } from './TabScreen';
 import { useMyOrigin } from './use-my-origin';
@@ -30,9 +30,13 @@ function JobResults({ origin }: { origin: Origin }) {
   const jobs = useJobSearch(origin, week);
   const needsHours = useFilters().fitsOnly && week.status === 'ready' && !week.data?.schedule.hasHours;
 
+  const offered: OptionalFilter[] = ['type', 'country'];
+  if (teaches) offered.push('fitsOnly');
+  if (week.data?.availability.minimumPay) offered.push('hideUnderpaid');
+
   const header = (
     <Stack>
-      <FilterBar origin={origin} offered={teaches ? ['type', 'country', 'fitsOnly'] : ['type', 'country']} />
+      <FilterBar origin={origin} offered={offered} />
       {teaches && needsHours && (
         <Callout message={text.fit.needsHours}>
           <Button
@@ -69,7 +73,7 @@ function StudioResults({ origin }: { origin: Origin }) {
       renderItem={(studio) => (
         <StudioCard
           studio={studio}
-          where={origin.describe(studio)}
+          where={origin.describe(placeAtSite(nearestSite(studio.sites, origin.point)))}
           onPress={() => navigation.navigate('StudioDetail', { studioId: studio.id })}
         />
       )}

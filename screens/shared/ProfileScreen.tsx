@@ -16,7 +16,6 @@ import { ResumeStatus } from '@/features/profiles/components/ResumeStatus';
 import { useMyResume } from '@/features/profiles/use-resumes';
 import { useMyStudio } from '@/features/profiles/use-studios';
 import { text } from '@/localization';
-
 import { useRoutes } from '../routes';
 import { TabScreen } from './TabScreen';
 import { useSignOut } from './use-sign-out';
@@ -99,6 +98,12 @@ export function ProfileScreen() {
       <FormScroll>
         <Card style={{ gap: SPACE.sm }}>
           {role === 'instructor' ? <InstructorLinks /> : <StudioLinks />}
+          <LinkRow
+            icon="receipt-outline"
+            title={text.statement.title}
+            detail={text.statement.link}
+            onPress={() => navigation.navigate('Statement')}
+          />
           <LinkRow
             icon="ban-outline"
             title={text.safety.blockedUsers}

@@ -1,11 +1,11 @@
 import { Linking } from 'react-native';
-
 import { ActionBar } from '@/components/patterns/ActionBar';
 import { Fact } from '@/components/patterns/Fact';
 import { ItemList } from '@/components/patterns/ItemList';
 import { LinkRow } from '@/components/patterns/LinkRow';
 import { Loaded } from '@/components/patterns/Loaded';
 import { Screen } from '@/components/patterns/Screen';
+import { Section } from '@/components/patterns/Section';
 import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
@@ -15,8 +15,10 @@ import { JobCard } from '@/features/jobs/components/JobCard';
 import type { Job } from '@/features/jobs/job.collection';
 import { isOpen } from '@/features/jobs/job.logic';
 import { useStudioJobs } from '@/features/jobs/use-jobs';
+import { AddressLink } from '@/features/places/components/AddressLink';
 import { apparatusLabel } from '@/features/profiles/apparatus.logic';
 import { ProfileHeader } from '@/features/profiles/components/ProfileHeader';
+import { nearestSite, placeAtSite } from '@/features/profiles/site.logic';
 import type { Studio } from '@/features/profiles/studio.collection';
 import { useStudio } from '@/features/profiles/use-studios';
 import { websiteUrl } from '@/features/profiles/website.logic';
@@ -28,11 +30,12 @@ import { mapList } from '@/hooks/loadable.logic';
 import { useAction } from '@/hooks/use-action';
 import { useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
-
 import { ifStillHere, type ScreenProps } from '../routes';
 import { useMyOrigin } from './use-my-origin';
 
 function About({ studio }: { studio: Studio }) {
+  const origin = useMyOrigin();
+  const listsSites = studio.sites.length > 1 || studio.sites.some(({ address }) => address);
   const url = websiteUrl(studio.website);
   const visit = useAction((address: string) => Linking.openURL(address));
   return (
@@ -41,7 +44,7 @@ function About({ studio }: { studio: Studio }) {
         userId={studio.id}
         name={studio.name}
         thumbnail={studio.logoUrl}
-        tagline={useMyOrigin().describe(studio)}
+        tagline={origin.describe(placeAtSite(nearestSite(studio.sites, origin.point)))}
       />
       {(studio.about || url || studio.apparatus.length > 0) && (
         <Card>
@@ -51,6 +54,16 @@ function About({ studio }: { studio: Studio }) {
             <LinkRow icon="globe-outline" title={studio.website} onPress={() => visit.run(url)} />
           )}
         </Card>
+      )}
+      {listsSites && (
+        <Section title={studio.sites.length > 1 ? text.sites.title : text.sites.address}>
+          {studio.sites.map(placeAtSite).map((place) => (
+            <Stack key={place.siteId} gap={null}>
+              <AppText color="quiet">{origin.describe(place)}</AppText>
+              <AddressLink {...place} />
+            </Stack>
+          ))}
+        </Section>
       )}
       <AppText kind="heading" role="heading">
         {text.studios.openJobs}

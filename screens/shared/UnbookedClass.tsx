@@ -1,5 +1,6 @@
 import { FormScroll } from '@/components/fields/FormScroll';
 import { ActionBar } from '@/components/patterns/ActionBar';
+import { Fact } from '@/components/patterns/Fact';
 import { LinkRow } from '@/components/patterns/LinkRow';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
@@ -10,17 +11,20 @@ import { describeJob } from '@/features/jobs/components/JobCaption';
 import { ReleasedClasses } from '@/features/jobs/components/ReleasedClasses';
 import { takesApplications, uncoveredClasses } from '@/features/jobs/job-state.logic';
 import type { Job } from '@/features/jobs/job.collection';
+import { describePay } from '@/features/pay/rate.logic';
 import { MARK_LOOKS } from '@/features/schedule/components/Marks';
-import { useNow } from '@/hooks/use-clock';
+import { useFormats, useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
-
 import { useRoutes } from '../routes';
 import { ClassHeader } from './ClassHeader';
+import { useWorkPlace } from './use-my-origin';
 
 /** A class that has no instructor or, for an instructor, one that is no longer hers. */
 export function UnbookedClass({ job, time }: { job: Job; time: DatedClass }) {
   const navigation = useRoutes();
   const { role } = useAccount();
+  const formats = useFormats();
+  const where = useWorkPlace(job);
   const now = useNow();
   const { date } = time;
   const jobId = job.id;
@@ -35,6 +39,8 @@ export function UnbookedClass({ job, time }: { job: Job; time: DatedClass }) {
           classes={needsCover ? uncovered : setOfClass(time)}
           zone={job.zone}
           job={job}
+          where={where}
+          pay={<Fact icon="cash-outline">{describePay(job, formats)}</Fact>}
         >
           {needsCover ? (
             <Tag {...MARK_LOOKS.uncovered} label={text.calendar.kinds.uncovered} />
@@ -51,7 +57,7 @@ export function UnbookedClass({ job, time }: { job: Job; time: DatedClass }) {
         <Card>
           <LinkRow
             title={job.title}
-            detail={role === 'studio' ? text.hiring.allApplicants : describeJob(job)}
+            detail={role === 'studio' ? text.hiring.allApplicants : describeJob(job, formats)}
             onPress={() => navigation.navigate(role === 'studio' ? 'Applicants' : 'JobDetail', { jobId })}
           />
         </Card>

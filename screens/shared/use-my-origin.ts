@@ -1,8 +1,9 @@
 import { useAccount } from '@/features/account/use-account';
 import { useAvailability } from '@/features/availability/use-availability';
+import type { Booking } from '@/features/hiring/booking.collection';
 import type { Job } from '@/features/jobs/job.collection';
-import { placeLabel } from '@/features/places/place.logic';
 import { useOrigin } from '@/features/places/use-origin';
+import { sitePlaceLabel } from '@/features/profiles/site.logic';
 import { useResume } from '@/features/profiles/use-resumes';
 import { useStudio } from '@/features/profiles/use-studios';
 import { allLoaded, mapLoaded } from '@/hooks/loadable.logic';
@@ -15,15 +16,15 @@ export function useMyOrigin() {
   return useOrigin(
     mapLoaded(
       allLoaded(studio, resume, useAvailability()),
-      ([own, written, availability]) => own ?? written?.place ?? availability?.home ?? null,
+      ([own, written, availability]) => own ?? availability?.home ?? written?.place ?? null,
     ),
   );
 }
 
-/** A job's place and distance. A deleted studio's position is erased, so its distance cannot be told. */
-export function useJobPlace(job: Job | null | undefined) {
+/** The place of a job or booking, and its distance. A deleted studio's position is erased, so that cannot be told. */
+export function useWorkPlace(work: Job | Booking | null | undefined) {
   const { userId } = useAccount();
   const origin = useMyOrigin();
-  if (!job) return undefined;
-  return job.studioName && job.studioId !== userId ? origin.describe(job) : placeLabel(job);
+  if (!work?.city) return undefined;
+  return work.studioName && work.studioId !== userId ? origin.describe(work) : sitePlaceLabel(work);
 }

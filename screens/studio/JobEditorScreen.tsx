@@ -11,12 +11,12 @@ import { jobFormOf } from '@/features/jobs/job.logic';
 import type { JobStart } from '@/features/jobs/use-job-editor';
 import { useJob, usePostings } from '@/features/jobs/use-jobs';
 import { askForPush } from '@/features/notifications/use-push';
+import { placeAtSite } from '@/features/profiles/site.logic';
 import type { Studio } from '@/features/profiles/studio.collection';
 import { useMyStudio } from '@/features/profiles/use-studios';
 import { allLoaded } from '@/hooks/loadable.logic';
 import { useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
-
 import type { Routes, ScreenProps } from '../routes';
 
 function startOf(
@@ -26,7 +26,12 @@ function startOf(
   studio: Studio,
   now: number,
 ): JobStart {
-  if (!job) return { draftKey: params?.draftKey ?? 'job/new', values: blankJob(studio), job: null };
+  if (!job)
+    return {
+      draftKey: params?.draftKey ?? 'job/new',
+      values: blankJob(studio.sites.map(placeAtSite)[0] ?? studio),
+      job: null,
+    };
   if (!params?.copy) return { draftKey: draftKeyOf(job.id), values: jobFormOf(job), job };
   const copy = { job: null, copyOf: job.id };
   return params.copy === 'released'
@@ -51,7 +56,11 @@ export function JobEditorScreen({ route: { params }, navigation }: ScreenProps<'
       <Loaded from={sources}>
         {([job, studio]) =>
           studio ? (
-            <JobEditor start={startOf(params, job, postings, studio, now)} onDone={done} />
+            <JobEditor
+              start={startOf(params, job, postings, studio, now)}
+              sites={studio.sites}
+              onDone={done}
+            />
           ) : (
             <EmptyState icon="business-outline" {...text.studios.profileFirst}>
               <Button

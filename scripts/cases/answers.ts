@@ -1,9 +1,11 @@
 import { z } from 'zod';
-
 import { union } from '@/engine/class-sets';
 import { classesIn, classesOnDate, setOfClass } from '@/engine/classes';
 import { createFit } from '@/engine/fit';
+import { DEFAULT_TRAVEL, TRAVEL_MODES } from '@/engine/journeys';
 import { openClasses, type Opening } from '@/engine/openings';
+import { PAY_UNITS } from '@/engine/pay';
+import { GOALS } from '@/engine/planner/goals';
 import { planInSteps } from '@/engine/planner/plan';
 import { planWithOffers } from '@/engine/planner/plan-offers';
 import { createSchedule } from '@/engine/schedule';
@@ -22,11 +24,13 @@ const date = z.iso.date();
 const instant = z.string().transform(Date.parse).pipe(z.number());
 const minutes = z.number().positive();
 const place = z.object({ lat: z.number(), lng: z.number(), zone: zoneSchema });
+const orNull = <Value extends z.ZodType>(value: Value) => value.nullable().default(null);
+const rate = z.object({ amount: z.int().nonnegative(), currency: z.string(), per: z.enum(PAY_UNITS) });
 const range = z.object({ from: date, to: date });
 const window = z.object({ from: timeSchema, to: endTimeSchema });
 const pattern = z.object({
-  startDate: date.nullable().default(null),
-  endDate: date.nullable().default(null),
+  startDate: orNull(date),
+  endDate: orNull(date),
   weekly: list(z.object({ day: weekdaySchema, at: timeSchema, minutes })),
   skip: list(date),
 });
@@ -38,15 +42,28 @@ export const caseSchema = z.object({
     home: place,
     radiusKm: z.number(),
     gapMinutes: z.number(),
-    weeklyCapMinutes: z.number().nullable().default(null),
+    travel: z
+      .enum(TRAVEL_MODES)
+      .nullish()
+      .transform((mode) => mode ?? DEFAULT_TRAVEL),
+    weeklyCapMinutes: orNull(z.number()),
+    minimumPay: orNull(rate),
+    goal: orNull(z.enum(GOALS)),
+    currency: orNull(z.string()),
+    classesAWeek: orNull(z.int().positive()),
     hours: list(window.extend({ day: weekdaySchema })),
     overrides: list(z.object({ date, windows: list(window) })),
     timeOff: list(range),
     trips: list(range.extend({ place })),
-    commitments: list(pattern),
-    bookings: list(z.object({ date, at: timeSchema, minutes, zone: zoneSchema, studio: z.string() })),
+    commitments: list(pattern.extend({ place: orNull(place) })),
+    busy: list(z.object({ start: instant, end: instant })),
+    bookings: list(
+      z.object({ date, at: timeSchema, minutes, zone: zoneSchema, studio: z.string(), place: orNull(place) }),
+    ),
   }),
-  jobs: list(pattern.extend({ id: z.string(), studio: z.string(), place, taken: list(instant) })),
+  jobs: list(
+    pattern.extend({ id: z.string(), studio: z.string(), place, pay: orNull(rate), taken: list(instant) }),
+  ),
 });
 
 export type ScheduleCase = z.infer<typeof caseSchema>;
@@ -61,15 +78,26 @@ export function settingOf({ now, range, instructor }: ScheduleCase) {
   const schedule = createSchedule(
     {
       ...instructor,
-      commitments: instructor.commitments.map((commitment) => ({ ...datedOf(commitment), label: '' })),
+      commitments: instructor.commitments.map((commitment) => ({
+        ...datedOf(commitment),
+        label: '',
+        place: commitment.place,
+      })),
     },
-    instructor.bookings.map(({ date, at, minutes, zone, studio }) => ({
+    instructor.bookings.map(({ date, at, minutes, zone, studio, place }) => ({
+      ...place,
       studioId: studio,
       zone,
       classes: [{ day: weekdayOf(date), at, minutes, from: date, to: date, except: [] }],
     })),
   );
-  return { schedule, fit: createFit(schedule), range, now };
+  const { minimumPay, goal, currency, classesAWeek } = instructor;
+  const wish = {
+    goal: goal ?? 'hours',
+    currency: currency ?? minimumPay?.currency ?? null,
+    classesAWeek: classesAWeek ?? Infinity,
+  };
+  return { schedule, fit: createFit(schedule), range, now, minimumPay, wish };
 }
 
 export const openingsOf = ({ jobs }: ScheduleCase) =>
@@ -80,7 +108,7 @@ export const openingsOf = ({ jobs }: ScheduleCase) =>
         .filter((time) => time.start === start)
         .flatMap(setOfClass),
     );
-    return { id: job.id, studioId: job.studio, ...job.place, ...datedOf(job), taken };
+    return { id: job.id, studioId: job.studio, ...job.place, ...datedOf(job), taken, rate: job.pay };
   });
 
 const utc = (start: number) => `${new Date(start).toISOString().slice(0, 16)}Z`;

@@ -1,10 +1,7 @@
 import { execFileSync } from 'node:child_process';
-
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-
 import { union } from '@/engine/class-sets';
-import { totalMinutes } from '@/engine/classes';
 import { planWithOffers } from '@/engine/planner/plan-offers';
 import { HOUR_PRESETS, withWindows } from '@/features/availability/hours.logic';
 import {
@@ -18,7 +15,6 @@ import {
 import { only } from '@/tests/support/dates';
 import { WEEKDAYS, weeksFrom } from '@/utils/dates';
 import { runAtOnce } from '@/utils/generators';
-
 import cases from '../cases/plan.json';
 import { anyCase } from './schedule-arbitraries';
 import { refereeFor } from './schedule-referee';
@@ -89,7 +85,7 @@ describe('what a plan offers', () => {
 
         expect(offered).toHaveLength(Object.values(offers).flat().length);
         expect(threeYears.couldTeach(offered)).toBe(true);
-        expect(totalMinutes(inPlan.lessonsAt(offers))).toBe(inPlan.score(answerPlan(input)));
+        expect(inPlan.valueOf(inPlan.lessonsAt(offers))).toBe(inPlan.score(answerPlan(input)));
         if (offered.length > 100) carriedOn++;
       }),
     );

@@ -1,5 +1,4 @@
 import moment from 'moment-timezone';
-
 import type { ScheduleCase } from '@/scripts/cases/answers';
 import type { DateRange } from '@/utils/dates';
 import { distanceKm, type Point } from '@/utils/geo';
@@ -27,14 +26,14 @@ function lesson(
   date: string,
   { at, minutes }: { at: string; minutes: number },
   zone: string,
-  studio: string | null,
+  { studio = null, place, pay },
 ) {
   const start = instant(date, at, zone);
-  return { date, minutes, studio, start, end: start + minutes * 60_000 };
+  return { date, minutes, studio, place, pay, start, end: start + minutes * 60_000 };
 }
 type Lesson = ReturnType<typeof lesson>;
 
-const lessonsOf = (pattern: Pattern, dates: string[], zone: string, studio: string | null) =>
+const lessonsOf = (pattern: Pattern, dates: string[], zone: string) =>
   dates
     .filter(
       (date) =>
@@ -44,10 +43,15 @@ const lessonsOf = (pattern: Pattern, dates: string[], zone: string, studio: stri
     .flatMap((date) =>
       pattern.weekly
         .filter(({ day }) => day === weekday(date))
-        .map((slot) => lesson(date, slot, zone, studio)),
+        .map((slot) => lesson(date, slot, zone, pattern)),
     );
 
 const minutesApart = (a: Lesson, b: Lesson) => Math.max(a.start - b.end, b.start - a.end) / 60_000;
+
+const PACES = { walk: [15, 15], bike: [5, 5], transit: [4, 1.5], drive: [3, 1] };
+
+const priceOf = (rate, minutes: number) =>
+  rate.per === 'class' ? rate.amount : Math.floor((rate.amount * minutes + 30) / 60);
 
 export function refereeFor({ now, range, instructor: her, jobs }: ScheduleCase) {
   const isOff = (date: string) => her.timeOff.some(covers(date));
@@ -60,12 +64,12 @@ export function refereeFor({ now, range, instructor: her, jobs }: ScheduleCase) 
       [pattern.startDate ?? '0', pattern.endDate ?? '9'].every((date) => covers(date)(span));
     const trip = her.trips.find(holdsIt);
     const dates = trip || her.timeOff.some(holdsIt) ? datesAround(range, 8) : homeDates;
-    return lessonsOf(pattern, dates, (trip?.place ?? her.home).zone, null);
+    return lessonsOf(pattern, dates, (pattern.place ?? trip?.place ?? her.home).zone);
   }
 
   const busy = [
     ...her.commitments.flatMap(lessonsElsewhere),
-    ...her.bookings.map((booking) => lesson(booking.date, booking, booking.zone, booking.studio)),
+    ...her.bookings.map((booking) => lesson(booking.date, booking, booking.zone, booking)),
   ];
   const windows = workDates.flatMap((date) =>
     (
@@ -81,35 +85,67 @@ export function refereeFor({ now, range, instructor: her, jobs }: ScheduleCase) 
     const window = windows.find((one) => one.start <= start && start < one.end);
     return window !== undefined && (end <= window.end || isInHours(window.end, end));
   }
-  const rushes = (a: Lesson, b: Lesson) => minutesApart(a, b) < (a.studio === b.studio ? 0 : her.gapMinutes);
+  function rushes(a: Lesson, b: Lesson) {
+    if (minutesApart(a, b) >= 240) return false;
+    const km = a.place && b.place ? distanceKm(a.place, b.place) : 0;
+    if (a.studio === b.studio && km <= 0.2) return minutesApart(a, b) < 0;
+    const [first, further] = PACES[her.travel];
+    return (
+      minutesApart(a, b) < Math.max(her.gapMinutes, km <= 10 ? km * first : 10 * first + (km - 10) * further)
+    );
+  }
 
   function verdictOf(one: Lesson, place: Point) {
     if (isOff(one.date)) return 'off';
     if (distanceKm(placeOn(one.date), place) > her.radiusKm) return 'far';
-    if (busy.some((other) => minutesApart(one, other) < 0)) return 'clash';
-    if (busy.some((other) => rushes(one, other))) return 'travel';
+    if ([...busy, ...her.busy].some((other) => minutesApart(one, other) < 0)) return 'clash';
+    if ([...busy, ...her.busy].some((other) => rushes(one, other))) return 'travel';
     return isInHours(one.start, one.end) ? 'free' : 'hours';
   }
 
   const judged = jobs.map((job) => ({
     id: job.id,
-    open: lessonsOf(job, datesAround(range, 0), job.place.zone, job.studio)
+    open: lessonsOf(job, datesAround(range, 0), job.place.zone)
       .filter(({ start }) => start > now && !job.taken.includes(start))
       .map((one) => ({ ...one, verdict: verdictOf(one, job.place) })),
   }));
 
-  const isUnderCap = (added: Lesson[]) =>
-    [...new Set(added.map(({ date }) => monday(date)))].every((from) => {
-      const week = { from, to: shift(from, 6) };
-      return (
-        sum([...busy, ...added].filter(({ date }) => covers(date)(week))) <=
-        (her.weeklyCapMinutes ?? Infinity)
-      );
+  /** For each week that these touch, the room under each limit and how much of it some classes use. */
+  const weekLimits = (added: Lesson[]) =>
+    [...new Set(added.map(({ date }) => monday(date)))].flatMap((from) => {
+      const inWeek = (lessons: Lesson[]) =>
+        lessons.filter(({ date }) => covers(date)({ from, to: shift(from, 6) }));
+      return [
+        {
+          room: (her.weeklyCapMinutes ?? Infinity) - sum(inWeek(busy)),
+          used: (lessons) => sum(inWeek(lessons)),
+        },
+        {
+          room: (her.goal === 'classes' && her.classesAWeek) || Infinity,
+          used: (lessons) => inWeek(lessons).length,
+        },
+      ].filter(({ room }) => room < Infinity);
     });
+  const isUnderCap = (added: Lesson[]) => weekLimits(added).every(({ room, used }) => used(added) <= room);
+
+  const isUnderpaid = ({ pay, minutes }: Lesson) =>
+    pay &&
+    pay.currency === her.minimumPay?.currency &&
+    priceOf(pay, minutes) < priceOf(her.minimumPay, minutes);
+  const payOf = (lessons: Lesson[]) =>
+    lessons.reduce(
+      (total, { pay, minutes }) => total + (pay && pay.currency === her.currency ? priceOf(pay, minutes) : 0),
+      0,
+    );
+  const [valueOf, tieBreakOf] = {
+    hours: [sum, payOf],
+    pay: [payOf, sum],
+    classes: [(lessons) => lessons.length, payOf],
+  }[her.goal ?? 'hours'];
 
   const runs = new Map<string, Lesson[]>();
   for (const { id, open } of judged) {
-    const free = open.filter(({ verdict }) => verdict === 'free');
+    const free = open.filter((one) => one.verdict === 'free' && !isUnderpaid(one));
     for (const one of free) {
       const key = `${id}/${weekday(one.date)}`;
       if (isUnderCap(free.filter(({ date }) => date === one.date)))
@@ -119,19 +155,24 @@ export function refereeFor({ now, range, instructor: her, jobs }: ScheduleCase) 
 
   const couldTeach = (lessons) =>
     lessons.every(
-      (one, index) => one.verdict === 'free' && !lessons.slice(0, index).some((other) => rushes(one, other)),
+      (one, index) =>
+        one.verdict === 'free' &&
+        !isUnderpaid(one) &&
+        !lessons.slice(0, index).some((other) => rushes(one, other)),
     ) && isUnderCap(lessons);
 
-  /** A plan's minutes, or null if it breaks a rule. */
-  function score(runIds: string[]) {
+  /** A plan's merits, the weightiest first, or null if it breaks a rule. */
+  function merits(runIds: string[]) {
     const all = runIds.flatMap((id) => runs.get(id) ?? []);
-    return runIds.every((id) => runs.has(id)) && couldTeach(all) ? sum(all) : null;
+    if (!runIds.every((id) => runs.has(id)) || !couldTeach(all)) return null;
+    return [valueOf(all), tieBreakOf(all), -new Set(all.map(({ studio }) => studio)).size];
   }
 
-  function bestFrom(chosen: string[], [next, ...rest]: string[]): number {
-    if (!next) return score(chosen) ?? 0;
+  function bestFrom(chosen: string[], [next, ...rest]: string[]): number[] {
+    if (!next) return merits(chosen)!;
     const withNext = [...chosen, next];
-    return Math.max(bestFrom(chosen, rest), score(withNext) === null ? 0 : bestFrom(withNext, rest));
+    const options = [bestFrom(chosen, rest), ...(merits(withNext) ? [bestFrom(withNext, rest)] : [])];
+    return options.sort((a, b) => b[0] - a[0] || b[1] - a[1] || b[2] - a[2])[0];
   }
 
   const utc = (start: number) => moment.utc(start).format('YYYY-MM-DDTHH:mm[Z]');
@@ -141,7 +182,12 @@ export function refereeFor({ now, range, instructor: her, jobs }: ScheduleCase) 
   ]);
   return {
     verdicts: Object.fromEntries(verdicts),
-    score,
+    runs,
+    rushes,
+    weekLimits,
+    valueOf,
+    merits,
+    score: (runIds: string[]) => merits(runIds)?.[0] ?? null,
     couldTeach,
     /** The open classes that start at these instants, given by job. */
     lessonsAt: (starts: Record<string, string[]>) =>

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-
 import { EntryList } from '@/components/patterns/EntryList';
 import { LinkRow } from '@/components/patterns/LinkRow';
 import { Section } from '@/components/patterns/Section';
@@ -8,7 +7,6 @@ import { describeDates, describeSlots } from '@/features/jobs/class-labels.logic
 import { placeLabel } from '@/features/places/place.logic';
 import { useFormats, useToday } from '@/hooks/use-clock';
 import { text } from '@/localization';
-
 import type { Availability, Commitment } from '../availability.collection';
 import { describeWindows } from '../hours.logic';
 import { changeAvailability } from '../use-availability';
@@ -27,7 +25,13 @@ export function DatedEntries({ availability }: { availability: Availability }) {
 
   const describeCommitment = (commitment: Commitment) => ({
     title: commitment.label || text.calendar.kinds.outside,
-    detail: `${describeSlots(commitment.timetable?.weekly ?? [], formats)}\n${describeDates(commitment, formats)}`,
+    detail: [
+      describeSlots(commitment.timetable?.weekly ?? [], formats),
+      describeDates(commitment, formats),
+      commitment.place && placeLabel(commitment.place),
+    ]
+      .filter(Boolean)
+      .join('\n'),
   });
 
   return (

@@ -1,17 +1,18 @@
 import { DateTimeField } from '@/components/fields/DateTimeField';
 import { FieldPair } from '@/components/fields/FieldPair';
+import { RemovableRow } from '@/components/fields/RemovableRow';
 import { TextField } from '@/components/fields/TextField';
 import type { EntryEditorProps } from '@/components/patterns/EntryList';
 import { FormSheet } from '@/components/patterns/FormSheet';
 import { AppText } from '@/components/primitives/AppText';
 import { TimetableFields } from '@/features/jobs/components/TimetableFields';
 import { CityField } from '@/features/places/components/CityField';
-import type { Place } from '@/features/places/place.logic';
+import { PositionField } from '@/features/places/components/PositionField';
+import { atCentreOf, type Place } from '@/features/places/place.logic';
 import { useToday } from '@/hooks/use-clock';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 import { later, type DateRange } from '@/utils/dates';
-
 import {
   commitmentSchema,
   timeOffSchema,
@@ -89,6 +90,7 @@ export function CommitmentSheet({ entry, onSave, onClose }: EntryEditorProps<Com
   const form = useSchemaForm<Commitment>(
     entry ?? { label: '', startDate: null, endDate: null, timetable: { weekly: [], skip: [] } },
   );
+  const { place = null } = form.values;
   return (
     <FormSheet
       title={text.availability.commitments}
@@ -100,6 +102,24 @@ export function CommitmentSheet({ entry, onSave, onClose }: EntryEditorProps<Com
       <TextField label={text.availability.commitmentLabel} {...form.field('label')} />
       <TimetableFields form={form} rhythms={['weekly', 'once']} mayBeOpen />
       <AppText color="quiet">{text.availability.pauseHint}</AppText>
+      <RemovableRow
+        name={text.availability.commitmentPlace}
+        onRemove={place ? () => form.set({ place: null }) : undefined}
+      >
+        <CityField
+          label={text.availability.commitmentCity}
+          hint={text.availability.commitmentCityHint}
+          value={place}
+          onChange={(city) => form.set({ place: atCentreOf(city) })}
+        />
+      </RemovableRow>
+      {place && (
+        <PositionField
+          label={text.sites.position}
+          value={place}
+          onChange={(pinned) => form.set({ place: pinned })}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -8,11 +8,11 @@ import { Tappable } from '@/components/primitives/Tappable';
 import type { Tone } from '@/constants/tokens';
 import type { Job } from '@/features/jobs/job.collection';
 import { InstructorSummary } from '@/features/profiles/components/InstructorSummary';
+import { Papers } from '@/features/profiles/components/Papers';
 import { useApplicantResume } from '@/features/profiles/use-resumes';
 import { useAction } from '@/hooks/use-action';
 import { text } from '@/localization';
 import { ask, showToast } from '@/services/overlay-store';
-
 import type { Application, Stage, StudioStage } from '../application.collection';
 import { moveStage } from '../hiring-source';
 import { useBookableClasses } from '../use-hiring';
@@ -74,6 +74,7 @@ export function ApplicantCard({ job, application, onHire, ...links }: Props) {
             <Caption title={name} detail={resume === null ? words.noResume : text.common.loading} />
           </Inline>
         )}
+        {resume && <Papers resume={resume} />}
         {application.note ? <AppText>{application.note}</AppText> : null}
         {standing && <StandingDetails standing={standing} zone={job.zone} />}
         {standing && !withdrawn && (

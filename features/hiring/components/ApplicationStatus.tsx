@@ -1,15 +1,15 @@
-import type { PropsWithChildren } from 'react';
-
+import { useMemo, type PropsWithChildren } from 'react';
 import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
 import { Inline } from '@/components/primitives/Layout';
 import type { Schedule } from '@/engine/schedule';
+import { tightJourneysIn } from '@/engine/tight-journeys';
+import { describeJourney } from '@/features/availability/journey-labels.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { useAction } from '@/hooks/use-action';
 import { useFormats, useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 import { ask } from '@/services/overlay-store';
-
 import { withdraw } from '../application-source';
 import type { Application } from '../application.collection';
 import { canWithdraw } from '../standing.logic';
@@ -39,6 +39,10 @@ export function ApplicationStatus({ application, job, schedule, children }: Prop
   const now = useNow();
   const standing = useMyStanding(application, job, schedule);
   const booking = useBooking(application).data;
+  const journeys = useMemo(
+    () => (standing && schedule ? tightJourneysIn(standing.unavailable, job, schedule, now) : []),
+    [standing, job, schedule, now],
+  );
 
   return (
     <>
@@ -48,7 +52,13 @@ export function ApplicationStatus({ application, job, schedule, children }: Prop
           {text.applications.appliedOn(formats.instant(application.createdAt, now))}
         </AppText>
       </Inline>
-      {standing && <StandingDetails standing={standing} zone={job.zone} />}
+      {standing && (
+        <StandingDetails
+          standing={standing}
+          zone={job.zone}
+          whyNotFree={journeys.map(({ journey }) => describeJourney(journey))}
+        />
+      )}
       {children}
       {booking && <ReleaseButton booking={booking} />}
       <WithdrawButton application={application} />

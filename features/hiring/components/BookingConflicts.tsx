@@ -1,5 +1,4 @@
 import { useState } from 'react';
-
 import { Banner } from '@/components/patterns/Banner';
 import { OfflineNote } from '@/components/patterns/OfflineNote';
 import { Sheet } from '@/components/patterns/Sheet';
@@ -9,19 +8,19 @@ import { Caption } from '@/components/primitives/Caption';
 import { Card } from '@/components/primitives/Card';
 import { Inline } from '@/components/primitives/Layout';
 import { classesInConflict } from '@/engine/booking-conflicts';
+import { describeJourney } from '@/features/availability/journey-labels.logic';
 import { describeAmount } from '@/features/jobs/class-labels.logic';
 import { ClassSummary } from '@/features/jobs/components/ClassSummary';
 import { useAction } from '@/hooks/use-action';
 import { useOnline } from '@/hooks/use-online';
 import { text } from '@/localization';
 import { showToast } from '@/services/overlay-store';
-
 import { acceptConflicts, releaseClasses } from '../booking-source';
 import { useBookingConflicts, type BookingConflict } from '../use-booking-conflicts';
 
 const words = text.bookings;
 
-function ConflictCard({ booking, conflicts }: BookingConflict) {
+function ConflictCard({ booking, conflicts, journeys }: BookingConflict) {
   const online = useOnline();
   const classes = classesInConflict(conflicts);
   const stay = useAction(() => acceptConflicts(booking, conflicts));
@@ -34,7 +33,10 @@ function ConflictCard({ booking, conflicts }: BookingConflict) {
   return (
     <Card testID="booking-conflict">
       <Inline>
-        <Caption title={booking.studioName} detail={booking.jobTitle} />
+        <Caption
+          title={booking.studioName}
+          detail={[booking.jobTitle, booking.siteName].filter(Boolean).join(' · ')}
+        />
       </Inline>
       {(['off', 'far', 'clash'] as const).map(
         (obstacle) =>
@@ -48,6 +50,15 @@ function ConflictCard({ booking, conflicts }: BookingConflict) {
             />
           ),
       )}
+      {journeys.map(({ journey, classes: spoiled }, index) => (
+        <ClassSummary
+          key={index}
+          title={describeJourney(journey)}
+          classes={spoiled}
+          zone={booking.zone}
+          color="warning"
+        />
+      ))}
       <Inline wrap>
         <Button
           look="tinted"

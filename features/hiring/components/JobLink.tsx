@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-
 import { LinkRow } from '@/components/patterns/LinkRow';
 import { AppText } from '@/components/primitives/AppText';
 import { Card } from '@/components/primitives/Card';
@@ -8,15 +7,16 @@ import type { Job } from '@/features/jobs/job.collection';
 import { useJob } from '@/features/jobs/use-jobs';
 import { ReportButton } from '@/features/safety/components/ReportButton';
 import { useHiddenUsers } from '@/features/safety/use-blocks';
+import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
 import { failureText } from '@/services/failure.logic';
-
 import type { Invitation } from '../application.collection';
 
 type Props = { about: Invitation; onOpen(): void; children(job: Job | null): ReactNode };
 
 /** A card that names the job of an application or invitation, and leads to it. */
 export function JobLink({ about: { jobId, studioId }, onOpen, children }: Props) {
+  const formats = useFormats();
   const hidden = useHiddenUsers().data?.includes(studioId);
   const loaded = useJob(hidden ? null : jobId);
   const job = loaded.data;
@@ -24,7 +24,7 @@ export function JobLink({ about: { jobId, studioId }, onOpen, children }: Props)
   return (
     <Card testID="application-card">
       {job ? (
-        <LinkRow title={job.title} detail={describeJob(job)} onPress={onOpen} />
+        <LinkRow title={job.title} detail={describeJob(job, formats)} onPress={onOpen} />
       ) : (
         <AppText kind="strong" color="quiet">
           {job === null ? text.applications.jobGone : whileAbsent}

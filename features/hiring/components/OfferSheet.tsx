@@ -1,5 +1,4 @@
 import { useState } from 'react';
-
 import { TextField } from '@/components/fields/TextField';
 import { Callout } from '@/components/patterns/Callout';
 import { Sheet } from '@/components/patterns/Sheet';
@@ -21,13 +20,13 @@ import { useOnline } from '@/hooks/use-online';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 import { showToast } from '@/services/overlay-store';
-
 import { amendOffer, applyTo } from '../application-source';
 import { MAX_NOTE_LENGTH, noteFormSchema, type Application } from '../application.collection';
-import { refusalToAmend } from '../standing.logic';
+import { awaitsRateAgreement, refusalToAmend } from '../standing.logic';
 import { useBooking } from '../use-bookings';
 import { useClassNotes } from '../use-class-notes';
 import { useOfferSelection } from '../use-offer-selection';
+import { RateCut } from './RateCut';
 
 type Props = {
   job: Job;
@@ -86,11 +85,13 @@ export function OfferSheet({
 
   const refusal = application ? refusalToAmend(application, job, now) : refusalToApply(job, now);
   const mustReview = !refusal && (hasChanges(changes) || lost.length > 0);
+  const appliedAt = application && awaitsRateAgreement(application, job, now) ? application.rate : null;
+  const confirmLabel = appliedAt ? words.agreeToRate : words.saveOffer;
   const action = mustReview ? (
     <Button key="review" look="tinted" label={words.acceptChanges} onPress={acceptChanges} grow />
   ) : (
     <Button
-      label={application ? words.saveOffer : words.send}
+      label={application ? confirmLabel : words.send}
       onPress={send.run}
       busy={send.busy}
       disabled={!online || refusal !== null}
@@ -117,6 +118,7 @@ export function OfferSheet({
       actions={action}
     >
       <JobCaption job={job} />
+      {appliedAt && <RateCut appliedAt={appliedAt} now={job.rate} />}
       {open.length > 0 && (
         <ClassPicker
           available={open}

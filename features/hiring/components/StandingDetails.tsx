@@ -1,11 +1,16 @@
+import { Fact } from '@/components/patterns/Fact';
 import { AppText } from '@/components/primitives/AppText';
 import { Icon } from '@/components/primitives/Icon';
 import { Inline, Stack } from '@/components/primitives/Layout';
 import { useAccount } from '@/features/account/use-account';
 import { ClassSummary } from '@/features/jobs/components/ClassSummary';
-
 import { describeStanding } from '../standing-labels.logic';
 import type { Standing } from '../standing.logic';
+import { AgreedPayLines } from './AgreedPayLines';
+import { RateCut } from './RateCut';
+
+/** Only her own phone knows `whyNotFree`. */
+type Props = { standing: Standing; zone: string; whyNotFree?: string[] };
 
 const PART_LOOKS = {
   booked: { name: 'checkmark-circle', color: 'accent' },
@@ -15,7 +20,7 @@ const PART_LOOKS = {
 } as const;
 
 /** An application's classes and what happens next, in the words of whichever side is reading. */
-export function StandingDetails({ standing, zone }: { standing: Standing; zone: string }) {
+export function StandingDetails({ standing, zone, whyNotFree = [] }: Props) {
   const { parts, outlook } = describeStanding(standing, useAccount().role);
   return (
     <>
@@ -24,9 +29,17 @@ export function StandingDetails({ standing, zone }: { standing: Standing; zone: 
           <Icon {...PART_LOOKS[name]} size={18} />
           <Stack grow>
             <ClassSummary title={title} classes={classes} zone={zone} color={PART_LOOKS[name].color} />
+            {name === 'booked' && <AgreedPayLines parts={standing.agreedPay} />}
+            {name === 'unavailable' &&
+              whyNotFree.map((why) => (
+                <Fact key={why} icon="walk-outline">
+                  {why}
+                </Fact>
+              ))}
           </Stack>
         </Inline>
       ))}
+      {standing.rateCut && <RateCut {...standing.rateCut} />}
       {outlook ? <AppText color="quiet">{outlook}</AppText> : null}
     </>
   );

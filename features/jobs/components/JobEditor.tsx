@@ -1,30 +1,33 @@
 import { useState } from 'react';
-
 import { ApparatusField } from '@/components/fields/ApparatusField';
 import { OneOfField } from '@/components/fields/ChoiceFields';
 import { FormScroll } from '@/components/fields/FormScroll';
 import { TextField } from '@/components/fields/TextField';
 import { ActionBar } from '@/components/patterns/ActionBar';
+import { Callout } from '@/components/patterns/Callout';
 import { DraftNotice } from '@/components/patterns/DraftNotice';
 import { Section } from '@/components/patterns/Section';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
 import { JOB_TYPES } from '@/constants/teaching';
-import { CityField } from '@/features/places/components/CityField';
+import { RateField } from '@/features/pay/components/RateField';
+import type { Site } from '@/features/profiles/site.logic';
 import { useNow } from '@/hooks/use-clock';
 import { useOnline } from '@/hooks/use-online';
 import { text } from '@/localization';
-
+import { currencyOf } from '@/utils/currencies';
+import { sameValue } from '@/utils/edits';
 import { classesHeldAt } from '../job-copies.logic';
 import { isLocalDraft } from '../job-drafts-store';
 import { JOB_LIMITS, type Job } from '../job.collection';
 import { useJobEditor, type JobStart } from '../use-job-editor';
 import { useJob, usePostings } from '../use-jobs';
+import { SiteChoice } from './SiteChoice';
 import { TimetableFields } from './TimetableFields';
 
-type Props = { start: JobStart; onDone(status: Job['status']): void };
+type Props = { start: JobStart; sites: Site[]; onDone(status: Job['status']): void };
 
-export function JobEditor({ start, onDone }: Props) {
+export function JobEditor({ start, sites, onDone }: Props) {
   const online = useOnline();
   const now = useNow();
   const { form, saveDraft, publish, retire, deleteLocalDraft } = useJobEditor(start, onDone);
@@ -76,7 +79,16 @@ export function JobEditor({ start, onDone }: Props) {
           />
         </Section>
         <Card>
-          <CityField label={words.location} {...form.field('place')} />
+          <SiteChoice sites={sites} saved={start.values.place} {...form.field('place')} />
+          <RateField
+            label={words.rate}
+            hint={words.rateHint}
+            defaultCurrency={currencyOf(form.values.place.country)}
+            {...form.field('rate')}
+          />
+          {published && job.rate && !sameValue(job.rate, form.values.rate) && (
+            <Callout message={words.rateEditHint} />
+          )}
           <TextField
             label={words.pay}
             hint={words.payHint}

@@ -1,13 +1,13 @@
 import { Fact } from '@/components/patterns/Fact';
 import { Stack } from '@/components/primitives/Layout';
-import { placeLabel } from '@/features/places/place.logic';
+import { describePay } from '@/features/pay/rate.logic';
+import { sitePlaceLabel } from '@/features/profiles/site.logic';
 import { useFormats, useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
-
 import { describeDates, describeSlots } from '../class-labels.logic';
 import type { Job } from '../job.collection';
 
-export function JobFacts({ job, where = placeLabel(job) }: { job: Job; where?: string }) {
+export function JobFacts({ job, where = sitePlaceLabel(job) }: { job: Job; where?: string }) {
   const formats = useFormats();
   const zoneNote = formats.zoneNote(job.zone, useNow());
   const times =
@@ -17,7 +17,7 @@ export function JobFacts({ job, where = placeLabel(job) }: { job: Job; where?: s
       <Fact icon="location-outline">{where}</Fact>
       <Fact icon="calendar-outline">{describeDates(job, formats)}</Fact>
       <Fact icon="time-outline">{times ?? text.timetable.toBeAgreed}</Fact>
-      <Fact icon="cash-outline">{job.payText}</Fact>
+      <Fact icon="cash-outline">{describePay(job, formats)}</Fact>
     </Stack>
   );
 }

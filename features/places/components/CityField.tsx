@@ -1,5 +1,4 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-
 import { PickerField } from '@/components/fields/PickerField';
 import { TextField } from '@/components/fields/TextField';
 import { LinkRow } from '@/components/patterns/LinkRow';
@@ -7,12 +6,9 @@ import { Sheet } from '@/components/patterns/Sheet';
 import { Stack } from '@/components/primitives/Layout';
 import { AppText } from '@/components/primitives/AppText';
 import { text } from '@/localization';
-
-import { type CityList, searchCities } from '../city-search.logic';
-import { countryName, type Place, placeLabel, placeOf } from '../place.logic';
-
-// Required when first needed, since it is large. A dynamic import would need a connection on the web.
-const cityList = (): CityList => require('../data/cities.json');
+import { cityList } from '../city-list';
+import { searchCities } from '../city-search.logic';
+import { countryName, placeLabel, placeOf, type Place } from '../place.logic';
 
 function CitySheet({
   title,

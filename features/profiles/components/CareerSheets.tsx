@@ -1,4 +1,5 @@
 import { DateTimeField } from '@/components/fields/DateTimeField';
+import { OptionalDateField } from '@/components/fields/OptionalDateField';
 import { NumberField } from '@/components/fields/ParsedField';
 import { SwitchField } from '@/components/fields/SwitchField';
 import { TextField } from '@/components/fields/TextField';
@@ -8,7 +9,6 @@ import { useToday } from '@/hooks/use-clock';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 import type { Formats } from '@/utils/date-formats';
-
 import { certificationSchema, positionSchema, type Certification, type Position } from '../resume.collection';
 
 export const describeCertification = ({ name, body, year }: Certification) => ({
@@ -22,7 +22,7 @@ export const describePosition = ({ role, studio, from, to }: Position, formats: 
 });
 
 export function CertificationSheet({ entry, onSave, onClose }: EntryEditorProps<Certification>) {
-  const form = useSchemaForm(entry ?? { name: '', body: '', year: NaN });
+  const form = useSchemaForm<Certification>(entry ?? { name: '', body: '', year: NaN });
   return (
     <FormSheet
       title={text.resumes.certification}
@@ -34,6 +34,7 @@ export function CertificationSheet({ entry, onSave, onClose }: EntryEditorProps<
       <TextField label={text.resumes.certificationName} {...form.field('name')} />
       <TextField label={text.resumes.certificationBody} {...form.field('body')} />
       <NumberField label={text.resumes.year} {...form.field('year')} />
+      <OptionalDateField label={text.papers.expires} {...form.field('expires')} />
     </FormSheet>
   );
 }

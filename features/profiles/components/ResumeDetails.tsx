@@ -7,10 +7,10 @@ import { Inline } from '@/components/primitives/Layout';
 import { placeLabel } from '@/features/places/place.logic';
 import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
-
 import { apparatusLabel } from '../apparatus.logic';
 import type { Resume } from '../resume.collection';
 import { describeCertification, describePosition } from './CareerSheets';
+import { Papers } from './Papers';
 import { ProfileHeader } from './ProfileHeader';
 
 function Entries({ title, entries }: { title: string; entries: { title: string; detail: string }[] }) {
@@ -48,6 +48,7 @@ export function ResumeDetails({ resume }: { resume: Resume }) {
           {words.wants(resume.jobTypesWanted.map((type) => text.jobTypes[type]).join(', '))}
         </Fact>
         <Fact icon="time-outline">{resume.availability}</Fact>
+        <Papers resume={resume} />
       </Card>
       {resume.bio ? (
         <Section title={words.bio}>

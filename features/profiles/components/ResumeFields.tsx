@@ -1,5 +1,6 @@
 import { ApparatusField } from '@/components/fields/ApparatusField';
 import { AnyOfField } from '@/components/fields/ChoiceFields';
+import { OptionalDateField } from '@/components/fields/OptionalDateField';
 import { NumberField, ParsedField } from '@/components/fields/ParsedField';
 import { SwitchField } from '@/components/fields/SwitchField';
 import { TextField } from '@/components/fields/TextField';
@@ -11,7 +12,6 @@ import { CityField } from '@/features/places/components/CityField';
 import { useFormats } from '@/hooks/use-clock';
 import type { SchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
-
 import { RESUME_LIMITS, type ResumeForm } from '../resume.collection';
 import { splitLanguages } from '../resume.logic';
 import { CertificationSheet, describeCertification, describePosition, PositionSheet } from './CareerSheets';
@@ -70,6 +70,10 @@ export function ResumeFields({ form }: { form: SchemaForm<ResumeForm> }) {
           Editor={CertificationSheet}
           {...form.field('certifications')}
         />
+      </Section>
+      <Section title={text.papers.title} hint={text.papers.hint}>
+        <OptionalDateField label={text.papers.insuranceExpires} {...form.field('insuranceExpires')} />
+        <OptionalDateField label={text.papers.firstAidExpires} {...form.field('firstAidExpires')} />
       </Section>
       <Section title={words.history}>
         <EntryList

@@ -3,7 +3,7 @@ import { Avatar } from '@/components/primitives/Avatar';
 import { Caption } from '@/components/primitives/Caption';
 import { Card } from '@/components/primitives/Card';
 import { Inline } from '@/components/primitives/Layout';
-
+import { text } from '@/localization';
 import { apparatusLabel } from '../apparatus.logic';
 import type { Studio } from '../studio.collection';
 
@@ -14,6 +14,7 @@ export function StudioCard({ studio, where, onPress }: { studio: Studio; where: 
         <Avatar name={studio.name} image={studio.logoUrl} />
         <Caption title={studio.name} detail={where} />
       </Inline>
+      <Fact icon="business-outline">{studio.sites.length > 1 && text.sites.count(studio.sites.length)}</Fact>
       <Fact icon="barbell-outline">{apparatusLabel(studio.apparatus)}</Fact>
     </Card>
   );

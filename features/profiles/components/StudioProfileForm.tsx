@@ -3,33 +3,27 @@ import { FormScroll } from '@/components/fields/FormScroll';
 import { TextField } from '@/components/fields/TextField';
 import { ActionBar } from '@/components/patterns/ActionBar';
 import { DraftNotice } from '@/components/patterns/DraftNotice';
+import { Section } from '@/components/patterns/Section';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
-import { CityField } from '@/features/places/components/CityField';
-import type { Place } from '@/features/places/place.logic';
-import { requirePosition } from '@/features/places/position-source';
 import { useAction } from '@/hooks/use-action';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useOnline } from '@/hooks/use-online';
 import { text } from '@/localization';
-import { Refusal } from '@/services/failure.logic';
 import { showToast } from '@/services/overlay-store';
 import { editBetween } from '@/utils/edits';
-import { distanceKm } from '@/utils/geo';
-
 import { saveStudio } from '../studio-source';
-import { STUDIO_LIMITS, studioFormSchema, type Studio } from '../studio.collection';
-import { studioFormOf } from '../studio.logic';
+import { STUDIO_LIMITS, studioFormSchema, type NotesBySite, type Studio } from '../studio.collection';
+import { STUDIO_MERGERS, studioFormOf } from '../studio.logic';
 import { PhotoField } from './PhotoField';
+import { SitesField } from './SitesField';
 
-/** Further than this from the chosen city, the phone is not at the studio. */
-const MAX_KM_FROM_CITY = 60;
+type Props = { studio: Studio | null; arrivalNotes: NotesBySite | null; onSaved(): void };
 
-export function StudioProfileForm({ studio, onSaved }: { studio: Studio | null; onSaved(): void }) {
+export function StudioProfileForm({ studio, arrivalNotes, onSaved }: Props) {
   const online = useOnline();
-  const saved = studioFormOf(studio);
-  const form = useDraftForm('studio', saved);
-  const { place, name } = form.values;
+  const saved = studioFormOf(studio, arrivalNotes);
+  const form = useDraftForm('studio', saved, STUDIO_MERGERS);
 
   const save = useAction(async () => {
     const profile = await form.validate(studioFormSchema);
@@ -41,36 +35,22 @@ export function StudioProfileForm({ studio, onSaved }: { studio: Studio | null; 
     showToast({ message: text.studios.saved });
   });
 
-  const pin = useAction(async (city: Place) => {
-    const position = await requirePosition();
-    if (distanceKm(position, city) > MAX_KM_FROM_CITY) throw new Refusal('notInCity');
-    form.set({ place: { ...city, ...position } });
-    showToast({ message: text.studios.pinned });
-  });
-
   return (
     <>
       <FormScroll>
         <DraftNotice form={form} />
         <Card>
-          <PhotoField name={name} addLabel={text.studios.addLogo} {...form.field('logoUrl')} />
+          <PhotoField name={form.values.name} addLabel={text.studios.addLogo} {...form.field('logoUrl')} />
           <TextField
             label={text.studios.name}
             limit={STUDIO_LIMITS.name}
             autoCapitalize="words"
             {...form.field('name')}
           />
-          <CityField label={text.places.city} {...form.field('place')} />
-          {place && (
-            <Button
-              look="bare"
-              icon="navigate-outline"
-              label={text.studios.pin}
-              onPress={() => pin.run(place)}
-              busy={pin.busy}
-            />
-          )}
         </Card>
+        <Section title={text.sites.title}>
+          <SitesField {...form.field('sites')} />
+        </Section>
         <Card>
           <TextField
             label={text.studios.about}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-
 import { Loaded } from '@/components/patterns/Loaded';
 import { Segments } from '@/components/patterns/Segments';
+import { Stepper } from '@/components/patterns/Stepper';
 import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
 import { Stack } from '@/components/primitives/Layout';
@@ -9,12 +9,10 @@ import type { Loadable } from '@/hooks/loadable.logic';
 import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
 import { inRange } from '@/utils/dates';
-
 import type { CalendarDay, EntryLink } from '../calendar.logic';
 import { CALENDAR_VIEWS, type CalendarPosition } from '../use-calendar-position';
 import { DayList } from './DayList';
 import { MonthGrid } from './MonthGrid';
-import { Stepper } from './Stepper';
 import { WeekGrid } from './WeekGrid';
 
 type Props = {

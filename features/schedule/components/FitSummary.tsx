@@ -1,12 +1,14 @@
 import type { ComponentProps } from 'react';
-
 import { AppText } from '@/components/primitives/AppText';
 import { Inline, Stack } from '@/components/primitives/Layout';
 import { Tag } from '@/components/primitives/Tag';
-import { COUNTED_WEEKS } from '@/engine/classes';
+import { COUNTED_WEEKS, type ClassTime } from '@/engine/classes';
 import { OBSTACLES, tallyFit, type FitTally } from '@/engine/fit';
 import { openClasses } from '@/engine/openings';
 import { missingApparatus } from '@/engine/skills';
+import { tightJourneyOf } from '@/engine/tight-journeys';
+import { describeJourney } from '@/features/availability/journey-labels.logic';
+import { underpaidPart } from '@/features/jobs/job-pay.logic';
 import { takesApplications } from '@/features/jobs/job-state.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { apparatusLabel } from '@/features/profiles/apparatus.logic';
@@ -14,10 +16,15 @@ import { useMyResume } from '@/features/profiles/use-resumes';
 import { useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 import { distanceKm } from '@/utils/geo';
-
 import type { Week } from '../use-week';
 
 type Props = { job: Job; week: Week | null | undefined };
+
+function firstTightJourney(classes: ClassTime[], job: Job, { fit, schedule }: Week) {
+  const judge = fit(job);
+  const rushed = classes.find((time) => judge(time) === 'travel');
+  return rushed && tightJourneyOf(rushed, job, schedule);
+}
 
 function headlineOf(
   tally: FitTally | null,
@@ -38,8 +45,11 @@ export function FitSummary({ job, week }: Props) {
   if (!takesApplications(job, now) || week === undefined) return null;
 
   const missing = resume?.apparatus.length ? missingApparatus(job, resume) : [];
-  if (!job.timetable && missing.length === 0) return null;
-  const tally = week && tallyFit(openClasses(job, now), week.fit(job));
+  const underpaid = underpaidPart(job, week?.availability.minimumPay ?? null, now);
+  if (!job.timetable && missing.length === 0 && !underpaid) return null;
+  const classes = openClasses(job, now);
+  const tally = week && tallyFit(classes, week.fit(job));
+  const journey = week && tally?.travel ? firstTightJourney(classes, job, week) : null;
   const hasHours = week?.schedule.hasHours ?? false;
   const nearHome = week && distanceKm(week.availability.home, job) <= week.availability.radiusKm;
   const wording = { ...text.fit.reasons, far: text.fit.reasons[nearHome ? 'away' : 'far'] };
@@ -52,10 +62,16 @@ export function FitSummary({ job, week }: Props) {
       <Inline wrap>
         {job.timetable && <Tag {...headlineOf(tally, hasHours, job.endDate ? null : COUNTED_WEEKS)} />}
         {missing.length > 0 && <Tag tone="warning" label={text.fit.needs(apparatusLabel(missing))} />}
+        {underpaid && <Tag tone="warning" icon="cash-outline" label={text.pay.underpaid[underpaid]} />}
       </Inline>
       {reasons.length > 0 && (
         <AppText kind="caption" color="quiet">
           {reasons.join(' · ')}
+        </AppText>
+      )}
+      {hasHours && journey && (
+        <AppText kind="caption" color="warning">
+          {describeJourney(journey)}
         </AppText>
       )}
     </Stack>

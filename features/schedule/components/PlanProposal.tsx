@@ -1,28 +1,25 @@
 import { useState } from 'react';
-
 import { FormScroll } from '@/components/fields/FormScroll';
 import { ActionBar } from '@/components/patterns/ActionBar';
+import { Callout } from '@/components/patterns/Callout';
 import { EmptyState } from '@/components/patterns/EmptyState';
-import { Section } from '@/components/patterns/Section';
 import { Skeleton } from '@/components/patterns/Skeleton';
 import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
-import { Stack } from '@/components/primitives/Layout';
-import { totalMinutes, type DatedClass } from '@/engine/classes';
-import type { Run } from '@/engine/planner/runs';
+import type { DatedClass } from '@/engine/classes';
+import { MinimumPay } from '@/features/availability/components/MinimumPay';
 import { WeeklyCap } from '@/features/availability/components/WeeklyCap';
 import { useOffers } from '@/features/hiring/use-standing';
-import type { Job } from '@/features/jobs/job.collection';
 import type { Resume } from '@/features/profiles/resume.collection';
 import { text } from '@/localization';
-import { datesIn, type DateRange } from '@/utils/dates';
-
+import { runsByStudio } from '../plan-summary.logic';
 import type { Openings } from '../use-openings';
-import { useProposal } from '../use-plan';
+import { useProposal, type PlanRequest } from '../use-plan';
 import type { Week } from '../use-week';
 import { ApplyToAllSheet } from './ApplyToAllSheet';
-import { PlanRun } from './PlanRun';
+import { PlanHeadline } from './PlanHeadline';
+import { PlanStudio } from './PlanStudio';
 import { PlanWeek } from './PlanWeek';
 
 type PlanLinks = {
@@ -32,34 +29,23 @@ type PlanLinks = {
   onEditResume(): void;
   onSent(): void;
 };
-type Props = PlanLinks & { week: Week; openings: Openings; resume: Resume | null; range: DateRange };
+type Props = PlanLinks & { week: Week; openings: Openings; resume: Resume | null; request: PlanRequest };
 
-export function PlanProposal({ week, openings, resume, range, ...links }: Props) {
+export function PlanProposal({ week, openings, resume, request, ...links }: Props) {
   const [dropped, setDropped] = useState<string[]>([]);
   const offers = useOffers(week.schedule, openings.applications, openings.jobs);
-  const proposal = useProposal(week, openings, offers, resume, range, dropped);
+  const proposal = useProposal(week, openings, offers, resume, request, dropped);
   // Held still while she applies, since each application changes the plan.
   const [applying, setApplying] = useState<typeof proposal>(null);
   if (!proposal) return <Skeleton inset />;
 
   const { runs, plannedOffers, obstacle } = proposal;
+  const { range, wish } = proposal.request;
+  const hasOtherCurrency = openings.jobs.some(({ rate }) => rate && rate.currency !== wish.currency);
   const words = text.plan;
   const undo = dropped.length > 0 && (
     <Button look="bare" label={words.undoDrops} onPress={() => setDropped([])} />
   );
-
-  function runRow(run: Run<Job>) {
-    const later = plannedOffers.find(({ job }) => job === run.job)?.later ?? [];
-    return (
-      <PlanRun
-        key={run.id}
-        run={run}
-        later={later.filter(({ day }) => day === run.weekday)}
-        onOpen={() => links.onOpenJob(run.job.id)}
-        onDrop={() => setDropped([...dropped, run.id])}
-      />
-    );
-  }
 
   return (
     <>
@@ -75,19 +61,24 @@ export function PlanProposal({ week, openings, resume, range, ...links }: Props)
           </EmptyState>
         ) : (
           <>
-            <Stack gap={null}>
-              <AppText kind="display" color="accent" accessibilityLiveRegion="polite">
-                {words.gain(text.common.duration(totalMinutes(runs)))}
-              </AppText>
-              <AppText color="quiet">
-                {words.makeUp(
-                  runs.flatMap((run) => run.classes).length,
-                  new Set(runs.map(({ job }) => job.studioId)).size,
-                  text.common.duration(Math.round((7 * totalMinutes(runs)) / datesIn(range).length)),
-                )}
-              </AppText>
-            </Stack>
+            <PlanHeadline runs={runs} range={range} />
+            {wish.goal === 'pay' && wish.currency && hasOtherCurrency && (
+              <Callout message={words.onlyCurrency(wish.currency)} />
+            )}
+            {runsByStudio(runs).map((jobs) => (
+              <PlanStudio
+                key={jobs[0]?.[0].studioId}
+                jobs={jobs}
+                plannedOffers={plannedOffers}
+                travel={week.availability.travel}
+                onOpenJob={links.onOpenJob}
+                onDrop={(runId) => setDropped([...dropped, runId])}
+              />
+            ))}
+            <AppText color="quiet">{words.dropHint}</AppText>
+            {undo}
             <PlanWeek
+              key={range.from}
               week={week}
               openings={openings}
               offers={offers}
@@ -97,13 +88,10 @@ export function PlanProposal({ week, openings, resume, range, ...links }: Props)
                 kind === 'booked' ? links.onOpenClass(jobId, time) : links.onOpenJob(jobId)
               }
             />
-            <Section title={words.inPlan} hint={words.dropHint}>
-              {[...runs].sort((a, b) => a.weekday - b.weekday).map(runRow)}
-              {undo}
-            </Section>
           </>
         )}
         <Card>
+          <MinimumPay availability={week.availability} />
           <WeeklyCap availability={week.availability} />
         </Card>
       </FormScroll>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-
 import { Sheet } from '@/components/patterns/Sheet';
+import { Stepper } from '@/components/patterns/Stepper';
 import { Stack } from '@/components/primitives/Layout';
 import { fullestWeek, type Run } from '@/engine/planner/runs';
 import type { Offer } from '@/features/hiring/standing.logic';
@@ -8,13 +8,11 @@ import type { Job } from '@/features/jobs/job.collection';
 import { useFormats, useNow } from '@/hooks/use-clock';
 import { addDays, earlier, weekOf, type DateRange } from '@/utils/dates';
 import { byStart } from '@/utils/intervals';
-
-import { entriesByDate, type Entry, type EntryLink } from '../calendar.logic';
+import { entriesByDate, jobEntry, type EntryLink } from '../calendar.logic';
 import { scheduleDays } from '../schedule-days.logic';
 import type { Openings } from '../use-openings';
 import type { Week } from '../use-week';
 import { DayList } from './DayList';
-import { Stepper } from './Stepper';
 import { WeekGrid } from './WeekGrid';
 import { WeekLoad } from './WeekLoad';
 
@@ -32,16 +30,7 @@ export function PlanWeek({ week, openings, offers, runs, range, onOpenEntry }: P
   const formats = useFormats();
   const now = useNow();
   const planned = entriesByDate(
-    runs.flatMap(({ job, classes }) =>
-      classes.map((time): Entry => ({
-        kind: 'planned',
-        time,
-        zone: job.zone,
-        jobId: job.id,
-        title: job.title,
-        detail: job.studioName,
-      })),
-    ),
+    runs.flatMap(({ job, classes }) => classes.map((time) => jobEntry('planned', job, time))),
   );
   const [date, setDate] = useState(() => fullestWeek(runs) ?? range.from);
   const [openedDate, setOpenedDate] = useState<string | null>(null);

@@ -1,17 +1,15 @@
 import { useState } from 'react';
-
 import { Chip } from '@/components/primitives/Chip';
 import { Inline, Stack } from '@/components/primitives/Layout';
 import { AppText } from '@/components/primitives/AppText';
 import { countryName } from '@/features/places/place.logic';
 import type { Origin } from '@/features/places/use-origin';
 import { text } from '@/localization';
-
 import { setFilters, useFilters } from '../filters-store';
-import { FilterSheet, type OptionalFilter, radiusLabel } from './FilterSheet';
+import { FilterSheet, radiusLabel, type OptionalFilter } from './FilterSheet';
 
 export function FilterBar({ origin, offered }: { origin: Origin; offered: OptionalFilter[] }) {
-  const { radiusKm, type, country, apparatus, certification, fitsOnly } = useFilters();
+  const { radiusKm, type, country, apparatus, certification, fitsOnly, hideUnderpaid } = useFilters();
   const [open, setOpen] = useState(false);
   const active = [
     origin.circle(radiusKm) && radiusLabel(radiusKm),
@@ -39,6 +37,15 @@ export function FilterBar({ origin, offered }: { origin: Origin; offered: Option
             label={text.filters.fits}
             selected={fitsOnly}
             onPress={() => setFilters({ fitsOnly: !fitsOnly })}
+          />
+        )}
+        {offered.includes('hideUnderpaid') && (
+          <Chip
+            role="checkbox"
+            icon="cash-outline"
+            label={text.filters.meetsMinimum}
+            selected={hideUnderpaid}
+            onPress={() => setFilters({ hideUnderpaid: !hideUnderpaid })}
           />
         )}
       </Inline>

@@ -1,5 +1,4 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
-
 import { usersCollection } from '@/features/account/user.collection';
 import { availabilityCollection } from '@/features/availability/availability.collection';
 import { applicationsCollection, invitationsCollection } from '@/features/hiring/application.collection';
@@ -12,7 +11,6 @@ import { photosCollection } from '@/features/profiles/photo.collection';
 import { resumesCollection } from '@/features/profiles/resume.collection';
 import { studiosCollection } from '@/features/profiles/studio.collection';
 import { blocksCollection, hiddenUsersCollection } from '@/features/safety/safety.collection';
-
 import {
   db,
   deleteAll,
@@ -33,10 +31,12 @@ import { applyBlock } from '../safety/apply-block';
 import { syncStudioAccess } from '../safety/studio-access';
 import { refreshNameCopies } from './name-copies';
 
-/** Whole degrees, which tell less than the city's name does. */
+/** No address, and whole degrees, which tell less than the city's name does. */
 const roughPosition = (snapshot: DocumentSnapshot) => ({
   lat: Math.round(snapshot.get('lat')),
   lng: Math.round(snapshot.get('lng')),
+  siteName: '',
+  address: '',
 });
 
 async function eraseJobs(studioId: string) {

@@ -1,6 +1,7 @@
 import { intersect, subtract } from '@/engine/class-sets';
 import { classesIn, countedSpan, type ClassSet } from '@/engine/classes';
 import { openClassSet } from '@/engine/openings';
+import { isUnderpaid } from '@/engine/pay';
 import type { Booking } from '@/features/hiring/booking.collection';
 import { jobsCollection, type Job } from '@/features/jobs/job.collection';
 import { isOpen } from '@/features/jobs/job.logic';
@@ -8,7 +9,6 @@ import { DAILY_ALERT_LIMIT } from '@/features/notifications/push.logic';
 import { DEFAULT_PREFERENCES, settingsCollection } from '@/features/notifications/settings.collection';
 import { DAY } from '@/utils/dates';
 import { chunksOf } from '@/utils/lists';
-
 import { inTransaction } from '../database';
 import { consumeRateLimit } from '../rate-limits';
 import { readerOf, readMany } from '../reading';
@@ -27,7 +27,7 @@ const alertOne = (userId: string, job: Job, id: string, classes: ClassSet) =>
     ]);
     if (!contact.isOpen || !preferences.jobAlerts || (await contact.hasNotified(id))) return;
     if (await consumeRateLimit(transaction, userId, RATE_LIMIT))
-      contact.notify({ ...aboutJob(job), id, kind: 'opening', classes });
+      contact.notify({ ...aboutJob(job), id, kind: 'opening', rate: job.rate, classes });
   });
 
 async function alertFitting(
@@ -44,9 +44,17 @@ async function alertFitting(
 
   const classes = classesIn(open, job.zone, countedSpan(open));
   const matches = await findFree(reader, await findCandidates(reader, job, classes), job, classes);
-  const fitting = matches.filter(({ resume, free }) => free?.length && resume.id !== freed?.instructorId);
+  const fitting = matches
+    .map(({ resume, availability, free }) => ({
+      userId: resume.id,
+      worthwhile: (free ?? []).filter(
+        ({ minutes }) => !isUnderpaid(job.rate, minutes, availability?.minimumPay ?? null),
+      ),
+    }))
+    .filter(({ userId, worthwhile }) => worthwhile.length > 0 && userId !== freed?.instructorId);
+
   for (const group of chunksOf(fitting, ALERTS_AT_ONCE)) {
-    await Promise.all(group.map(({ resume, free }) => alertOne(resume.id, job, noticeId, free ?? [])));
+    await Promise.all(group.map(({ userId, worthwhile }) => alertOne(userId, job, noticeId, worthwhile)));
   }
 }
 

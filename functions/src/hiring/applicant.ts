@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
-
 import type { Role } from '@/features/account/account.logic';
+import { agreedPaySchema } from '@/features/hiring/agreed-pay.logic';
 import { applicationsCollection, type StudioStage } from '@/features/hiring/application.collection';
 import { bookingsCollection } from '@/features/hiring/booking.collection';
 import { standingOf } from '@/features/hiring/standing.logic';
@@ -9,7 +9,6 @@ import { readableClassesSchema } from '@/features/jobs/class-set.logic';
 import { jobsCollection } from '@/features/jobs/job.collection';
 import { Refusal } from '@/services/failure.logic';
 import { zoneSchema } from '@/utils/date-schemas';
-
 import { parseOrSkip, readerOf } from '../reading';
 import { openContact } from '../safety/contact';
 
@@ -24,7 +23,11 @@ const jobEssentials = z.object({
   released: readableClassesSchema,
   studioName: z.string().catch(''),
 });
-const bookingEssentials = z.object({ classes: readableClassesSchema, instructorName: z.string().catch('') });
+const bookingEssentials = z.object({
+  classes: readableClassesSchema,
+  pay: agreedPaySchema,
+  instructorName: z.string().catch(''),
+});
 
 /** One instructor and one job. `job` and `application` are null when missing or unreadable. */
 export async function readApplicant(transaction: Transaction, { jobId, instructorId }: ApplicantIds) {
@@ -38,7 +41,7 @@ export async function readApplicant(transaction: Transaction, { jobId, instructo
   if (!link) return null;
 
   const { title, zone, taken, released, studioName } = jobEssentials.parse(jobRow ?? link);
-  const { classes: booked, instructorName } = bookingEssentials.parse(bookingRow ?? {});
+  const { classes: booked, pay, instructorName } = bookingEssentials.parse(bookingRow ?? {});
   return {
     ...ids,
     studioId: String(link.studioId),
@@ -47,6 +50,7 @@ export async function readApplicant(transaction: Transaction, { jobId, instructo
     taken: jobRow ? taken : null,
     released,
     booked,
+    pay,
     names: { studio: studioName, instructor: instructorName },
     job: parseOrSkip(jobsCollection.reader, jobRow),
     application: parseOrSkip(applicationsCollection.reader, applicationRow),

@@ -1,5 +1,4 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
-
 import { intersect, sameClasses } from '@/engine/class-sets';
 import { openClassSet } from '@/engine/openings';
 import { applicationsCollection, STAGES, type Application } from '@/features/hiring/application.collection';
@@ -8,7 +7,7 @@ import { jobsCollection } from '@/features/jobs/job.collection';
 import type { Notice } from '@/features/notifications/notice.collection';
 import { resumesCollection } from '@/features/profiles/resume.collection';
 import { MINUTE } from '@/utils/dates';
-
+import { sameValue } from '@/utils/edits';
 import { inTransaction, matching, refOf } from '../database';
 import { parseSnapshot, readerOf, readMany } from '../reading';
 import { aboutJob, openContact } from '../safety/contact';
@@ -29,7 +28,8 @@ function noticeOfChange(before: Application | null, after: Application) {
   if (after.stage === 'withdrawn' && before.stage !== 'withdrawn') return named('withdrawn', after.createdAt);
 
   const offersAnew =
-    after.offeredAt !== before.offeredAt && (before.offerLapsed || !sameClasses(before.offer, after.offer));
+    after.offeredAt !== before.offeredAt &&
+    (before.offerLapsed || !sameValue(before.rate, after.rate) || !sameClasses(before.offer, after.offer));
   return offersAnew ? named('offerChanged', after.offeredAt / OFFER_NOTICE_PERIOD) : null;
 }
 
@@ -46,7 +46,13 @@ async function tellStudio(before: Application | null, after: Application) {
     ]);
     if (!job || !latest || (notice.kind !== 'offerChanged' && (await contact.hasNotified(notice.id)))) return;
     const classes = intersect(latest.offer, openClassSet(job, Date.now()));
-    contact.notify({ ...aboutJob(job), ...notice, senderName: resume?.displayName ?? '', classes });
+    contact.notify({
+      ...aboutJob(job),
+      ...notice,
+      senderName: resume?.displayName ?? '',
+      classes,
+      rate: notice.kind === 'withdrawn' ? null : latest.rate,
+    });
   });
 }
 

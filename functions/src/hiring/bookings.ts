@@ -1,19 +1,19 @@
 import type { Transaction } from 'firebase-admin/firestore';
-
 import { intersect, normalize, subtract, union } from '@/engine/class-sets';
 import { spanOf, upcoming, type ClassSet } from '@/engine/classes';
+import { withClasses, withoutClasses, type AgreedPay } from '@/features/hiring/agreed-pay.logic';
 import { bookingsCollection } from '@/features/hiring/booking.collection';
 import { listingFields, releasedFields } from '@/features/jobs/job-state.logic';
 import { jobsCollection, type Job } from '@/features/jobs/job.collection';
+import { sitePlaceOf } from '@/features/profiles/site.logic';
 import { Refusal } from '@/services/failure.logic';
-
 import { refOf } from '../database';
 import type { Applicant } from './applicant';
 
 // The only writer of bookings and of a job's taken classes, which therefore always agree.
 
 /** Half of a document, which leaves room for every later release to cut the sets further. */
-const MAX_TAKEN_BYTES = 500_000;
+const MAX_CLASS_BYTES = 500_000;
 
 function setTaken(
   transaction: Transaction,
@@ -29,7 +29,7 @@ function setTaken(
   });
 }
 
-const classFields = (classes: ClassSet) => ({ classes, lastDate: spanOf(classes).to });
+const classFields = (classes: ClassSet, pay: AgreedPay[]) => ({ classes, pay, lastDate: spanOf(classes).to });
 
 export function addToBooking(
   transaction: Transaction,
@@ -39,14 +39,15 @@ export function addToBooking(
 ) {
   const { jobId, jobTitle, studioId, instructorId, job } = applicant;
   const taken = union(job.taken, classes);
-  if (JSON.stringify(taken).length > MAX_TAKEN_BYTES) throw new Refusal('tooIntricate');
+  const booked = classFields(union(applicant.booked, classes), withClasses(applicant.pay, job, classes));
+  if ([taken, booked].some((stored) => JSON.stringify(stored).length > MAX_CLASS_BYTES))
+    throw new Refusal('tooIntricate');
   setTaken(transaction, applicant, taken, subtract(job.released, classes));
 
-  const { studioName, lat, lng, zone } = job;
-  const about = { jobId, jobTitle, studioId, studioName, instructorId, instructorName, lat, lng, zone };
+  const about = { jobId, jobTitle, studioId, studioName: job.studioName, instructorId, instructorName };
   transaction.set(
     refOf(bookingsCollection.doc(applicant)),
-    { ...about, ...classFields(union(applicant.booked, classes)) },
+    { ...about, ...sitePlaceOf(job), ...booked },
     { merge: true },
   );
 }
@@ -60,7 +61,8 @@ export function removeFromBooking(transaction: Transaction, applicant: Applicant
 
   const booking = refOf(bookingsCollection.doc(applicant));
   const remaining = subtract(applicant.booked, freed);
-  if (remaining.length > 0) transaction.update(booking, classFields(remaining));
+  if (remaining.length > 0)
+    transaction.update(booking, classFields(remaining, withoutClasses(applicant.pay, freed)));
   else transaction.delete(booking);
   return freed;
 }

@@ -5,7 +5,6 @@ import { createSchedule, hasHours } from '@/engine/schedule';
 import { bookingsOfManyQuery } from '@/features/hiring/booking.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { chunksOf, groupBy } from '@/utils/lists';
-
 import { readList, type Reader } from '../reading';
 import type { Candidate } from './candidates';
 
@@ -20,7 +19,7 @@ async function readBookingsByInstructor(reader: Reader, instructorIds: string[],
 
 /** Which of the classes each is free for. Null when she has set no hours, or there is no class to count. */
 export async function findFree(reader: Reader, candidates: Candidate[], job: Job, classes: ClassTime[]) {
-  if (classes.length === 0) return candidates.map(({ resume }) => ({ resume, free: null }));
+  if (classes.length === 0) return candidates.map((candidate) => ({ ...candidate, free: null }));
 
   const wanted = normalize(classes.flatMap(setOfClass));
   const withHours = candidates.filter(({ availability }) => availability && hasHours(availability));
@@ -31,8 +30,8 @@ export async function findFree(reader: Reader, candidates: Candidate[], job: Job
   );
 
   return candidates.map(({ resume, availability }) => {
-    if (!availability || !hasHours(availability)) return { resume, free: null };
+    if (!availability || !hasHours(availability)) return { resume, availability, free: null };
     const schedule = createSchedule(availability, bookings.get(resume.id) ?? []);
-    return { resume, free: freeClasses(wanted, job, schedule, Date.now()) };
+    return { resume, availability, free: freeClasses(wanted, job, schedule, Date.now()) };
   });
 }

@@ -2,7 +2,6 @@ import { isSubset, normalize } from '@/engine/class-sets';
 import { hireCall } from '@/features/hiring/hiring.logic';
 import { resumesCollection } from '@/features/profiles/resume.collection';
 import { Refusal } from '@/services/failure.logic';
-
 import { transactionHandler } from '../calls';
 import { readerOf, readMany } from '../reading';
 import { aboutJob } from '../safety/contact';
@@ -36,6 +35,7 @@ export const hire = transactionHandler(hireCall, ['studio'], async (input, calle
     kind: alreadyHired ? 'booked' : 'stage',
     stage: 'hired',
     classes,
+    rate: job.rate,
     offerLapsed: mustConfirmOffer(applicant, 'hired'),
   });
   return { outcome: 'hired' as const };

@@ -5,7 +5,6 @@ import { refusalToApply } from '@/features/jobs/job-state.logic';
 import { resumesCollection, viewersCollection } from '@/features/profiles/resume.collection';
 import { Refusal } from '@/services/failure.logic';
 import { DAY } from '@/utils/dates';
-
 import { transactionHandler } from '../calls';
 import { refOf, serverTime } from '../database';
 import { ownJob } from '../jobs/own-job';
@@ -45,6 +44,11 @@ export const invite = transactionHandler(
       jobOpen: true,
       createdAt: serverTime,
     });
-    contact.notify({ ...aboutJob(job), kind: 'invited', classes: openClassSet(job, Date.now()) });
+    contact.notify({
+      ...aboutJob(job),
+      kind: 'invited',
+      rate: job.rate,
+      classes: openClassSet(job, Date.now()),
+    });
   },
 );

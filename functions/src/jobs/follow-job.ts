@@ -1,17 +1,17 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
-
 import { changesBetween } from '@/features/jobs/job-changes.logic';
 import { jobsCollection } from '@/features/jobs/job.collection';
-
 import { alertPublished } from '../hiring/alerts';
 import { parseSnapshot } from '../reading';
 import { changed } from '../triggers';
 import { announceEdit, copyTitleToBookings } from './job-edited';
+import { copySiteToBookings } from './job-site';
 import { announceUnlisted, retireJob } from './job-unlisted';
 
 type Change = { before?: DocumentSnapshot; after?: DocumentSnapshot };
 
-const TERMS = ['timetable', 'leftOut', 'startDate', 'endDate', 'movedAt', 'city', 'payText'];
+const SITE = ['siteId', 'siteName', 'address', 'city', 'lat', 'lng'];
+const TERMS = ['timetable', 'leftOut', 'startDate', 'endDate', 'movedAt', 'payText', 'rate', ...SITE];
 
 async function followEdit(jobId: string, change: Change, eventId: string) {
   if (changed(change, 'title')) await copyTitleToBookings(jobId);
@@ -23,8 +23,10 @@ async function followEdit(jobId: string, change: Change, eventId: string) {
 
 export async function followJob(jobId: string, change: Change, eventId: string) {
   const { before, after } = change;
+  if (before?.exists && changed(change, ...SITE)) await copySiteToBookings(jobId, eventId);
   if (before?.get('status') === 'open') await followEdit(jobId, change, eventId);
   if (before?.get('listed') && after?.get('listed') === false) await announceUnlisted(jobId);
+
   if (!changed(change, 'status')) return;
   if (after?.get('status') === 'open') await alertPublished(jobId);
   if (after?.get('status') === 'closed') await retireJob(jobId);

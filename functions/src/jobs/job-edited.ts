@@ -4,10 +4,9 @@ import { classSetOf } from '@/engine/timetable';
 import { applicationsCollection } from '@/features/hiring/application.collection';
 import { predatesMove } from '@/features/hiring/application.logic';
 import { bookingsCollection } from '@/features/hiring/booking.collection';
-import { isInvolved } from '@/features/hiring/standing.logic';
+import { awaitsRateAgreement, isInvolved } from '@/features/hiring/standing.logic';
 import { hasChanges, type JobChanges } from '@/features/jobs/job-changes.logic';
 import { jobsCollection } from '@/features/jobs/job.collection';
-
 import { forEachInTransaction, matching } from '../database';
 import { parseSnapshot, readerOf, readMany } from '../reading';
 import { aboutJob, openContact } from '../safety/contact';
@@ -24,10 +23,19 @@ export const announceEdit = (jobId: string, changes: JobChanges, eventId: string
       const dropped = subtract(upcoming(application.offer, job.zone, Date.now()), kept);
       if (dropped.length === 0 && !hasChanges(changes)) return;
 
+      const offerLapsed = Boolean(changes.rate) && awaitsRateAgreement(application, job, Date.now());
       const id = `changed_${eventId}`;
       const contact = await openContact(transaction, job.studioId, application.instructorId);
       if (job.status === 'open' && isInvolved(application) && !(await contact.hasNotified(id)))
-        contact.notify({ ...aboutJob(job), id, kind: 'jobChanged', classes: dropped, changes });
+        contact.notify({
+          ...aboutJob(job),
+          id,
+          kind: 'jobChanged',
+          classes: dropped,
+          changes,
+          offerLapsed,
+          stage: application.stage,
+        });
       if (dropped.length > 0)
         transaction.update(snapshot.ref, { offer: subtract(application.offer, dropped) });
     },

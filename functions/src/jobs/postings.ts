@@ -1,5 +1,4 @@
 import type { Transaction } from 'firebase-admin/firestore';
-
 import { intersect, subtract } from '@/engine/class-sets';
 import { classSetOf } from '@/engine/timetable';
 import { classesHeldAt } from '@/features/jobs/job-copies.logic';
@@ -7,9 +6,8 @@ import { postingsQuery } from '@/features/jobs/job-queries.logic';
 import { listingFields, releasedFields } from '@/features/jobs/job-state.logic';
 import { jobsCollection, type Job } from '@/features/jobs/job.collection';
 import { jobFormOf } from '@/features/jobs/job.logic';
-import { samePoint } from '@/utils/geo';
+import { sameSite } from '@/features/profiles/site.logic';
 import { uniqueById } from '@/utils/lists';
-
 import { refOf } from '../database';
 import { readerOf, readList } from '../reading';
 
@@ -33,7 +31,7 @@ export async function shareClasses(transaction: Transaction, job: Job, source: J
     for (const other of others) {
       const ref = refOf(jobsCollection.doc({ jobId: other.id }));
       const takenOver =
-        job.status === 'open' && samePoint(job, other)
+        job.status === 'open' && sameSite(job, other)
           ? intersect(other.released, subtract(timetabled, leftOut))
           : [];
       if (other.originId === null) transaction.update(ref, { originId });

@@ -1,5 +1,5 @@
 import { FieldValue } from 'firebase-admin/firestore';
-
+import { agreedPaySchema } from '@/features/hiring/agreed-pay.logic';
 import { applicationsCollection } from '@/features/hiring/application.collection';
 import { bookingsCollection } from '@/features/hiring/booking.collection';
 import { releasedFields } from '@/features/jobs/job-state.logic';
@@ -7,8 +7,7 @@ import { jobsCollection } from '@/features/jobs/job.collection';
 import { CLOSED } from '@/features/jobs/job.logic';
 import { noticesCollection } from '@/features/notifications/notice.collection';
 import { text } from '@/localization';
-
-import { everywhere, matching, refOf, updateAll } from '../database';
+import { everywhere, forEachInTransaction, matching, refOf, updateAll } from '../database';
 import { releaseEverything } from '../hiring/release';
 
 /** Closes a job for good, frees its classes, and erases its text wherever that was copied. Safe to repeat. */
@@ -20,8 +19,12 @@ export async function removeJob(jobId: string) {
   await releaseEverything({ jobId }, 'studio');
 
   const title = text.jobs.removed;
-  await job.update({ title, description: '', payText: '', ...releasedFields([]) });
-  await updateAll(matching(bookingsCollection, { jobId }), { jobTitle: title });
+  await job.update({ title, description: '', payText: '', rate: null, ...releasedFields([]) });
+  // Past classes keep their rate, which statements need.
+  await forEachInTransaction(matching(bookingsCollection, { jobId }), (transaction, booking) => {
+    const pay = agreedPaySchema.parse(booking.get('pay')).map((part) => ({ ...part, payText: '' }));
+    transaction.update(booking.ref, { jobTitle: title, pay });
+  });
   await updateAll(everywhere(noticesCollection).where('jobId', '==', jobId), {
     jobTitle: title,
     changes: FieldValue.delete(),

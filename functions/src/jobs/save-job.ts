@@ -1,5 +1,4 @@
 import type { Transaction } from 'firebase-admin/firestore';
-
 import { blankJob } from '@/features/jobs/job-copies.logic';
 import { jobDraftSchema, jobsCollection } from '@/features/jobs/job.collection';
 import {
@@ -15,12 +14,12 @@ import { studiosCollection } from '@/features/profiles/studio.collection';
 import { Refusal } from '@/services/failure.logic';
 import { DAY } from '@/utils/dates';
 import { applyEdit, sameValue } from '@/utils/edits';
-
 import { transactionHandler } from '../calls';
 import { matching, refOf, serverTime } from '../database';
 import { readForEdit, requireValid } from '../editing';
 import { consumeRateLimit } from '../rate-limits';
 import { readerOf, readOne } from '../reading';
+import { atStoredSite } from './job-site';
 import { ownJob } from './own-job';
 import { shareClasses } from './postings';
 
@@ -51,7 +50,7 @@ export const saveJob = transactionHandler(
     if (!studio) throw new Refusal('studioProfileFirst');
 
     const before = { ...blankJob(stored ?? studio), ...raw };
-    const after = applyEdit(before, edit, JOB_MERGERS);
+    const after = atStoredSite(applyEdit(before, edit, JOB_MERGERS), studio);
     const status = publish ? 'open' : 'draft';
     if (stored && stored.status !== 'draft') {
       const isRepeat = stored.status === status && sameValue(before, after);

@@ -1,5 +1,4 @@
 import type { DocumentSnapshot, QueryDocumentSnapshot } from 'firebase-admin/firestore';
-
 import { intersect } from '@/engine/class-sets';
 import { openClassSet } from '@/engine/openings';
 import { usersCollection } from '@/features/account/user.collection';
@@ -19,11 +18,11 @@ import {
 } from '@/features/messaging/message.collection';
 import { noticesCollection } from '@/features/notifications/notice.collection';
 import { resumeDraftSchema, resumesCollection } from '@/features/profiles/resume.collection';
+import { BLANK_RESUME } from '@/features/profiles/resume.logic';
 import type { DocumentSpec } from '@/services/collection.logic';
 import { whereEqual } from '@/services/query.logic';
 import { DAY } from '@/utils/dates';
 import { dateIn } from '@/utils/time-zones';
-
 import { eraseAccount } from '../account/erase';
 import { db, forEachInTransaction, forEachMatch, matching, refOf } from '../database';
 import { recountStages } from '../hiring/application-changed';
@@ -70,12 +69,12 @@ const countSentMessages = () =>
 /** Format 1's rules let other programs store what the app never would. It leaves the searches, and is otherwise kept. */
 async function unlistInvalidDocuments() {
   await forEachInTransaction(matching(jobsCollection, { status: 'open' }), (transaction, job) => {
-    if (!jobDraftSchema.safeParse({ ...job.data(), place: job.data() }).success)
+    if (!jobDraftSchema.safeParse({ rate: null, ...job.data(), place: job.data() }).success)
       transaction.update(job.ref, CLOSED);
   });
 
   await forEachInTransaction(matching(resumesCollection, { status: 'published' }), (transaction, resume) => {
-    if (!resumeDraftSchema.safeParse({ ...resume.data(), place: resume.data() }).success)
+    if (!resumeDraftSchema.safeParse({ ...BLANK_RESUME, ...resume.data(), place: resume.data() }).success)
       transaction.update(resume.ref, { status: 'draft' });
   });
 

@@ -1,0 +1,59 @@
+import { totalMinutes } from '@/engine/classes';
+import { totalPay } from '@/engine/pay';
+import type { Run } from '@/engine/planner/runs';
+import type { Job } from '@/features/jobs/job.collection';
+import { describeTotals } from '@/features/pay/rate.logic';
+import { text } from '@/localization';
+import { decimalsOf } from '@/utils/currencies';
+import type { Formats } from '@/utils/date-formats';
+import { groupBy, unique } from '@/utils/lists';
+
+const words = text.plan;
+
+const paidClassesOf = (runs: Run<Job>[]) =>
+  runs.flatMap(({ job, classes }) => classes.map(({ minutes }) => ({ minutes, rate: job.rate })));
+
+/** What runs give: on average a week or, for less than a class a week, in all. Money is rounded to whole units. */
+export function summaryOfPlan(runs: Run<Job>[], weeks: number, formats: Formats) {
+  const classes = paidClassesOf(runs);
+  const isWeekly = classes.length >= weeks;
+  const totals = totalPay(classes);
+  const weekly = totals.map(({ amount, currency }) => {
+    const unit = 10 ** decimalsOf(currency);
+    return { currency, amount: unit * Math.round(amount / weeks / unit) };
+  });
+  const unpriced = classes.filter(({ rate }) => !rate).length;
+  const studios = unique(runs.map(({ job }) => job.studioId)).length;
+  const money = describeTotals(isWeekly ? weekly : totals, formats);
+
+  return {
+    classes: isWeekly
+      ? words.classesAWeek(Number((classes.length / weeks).toFixed(1)))
+      : words.classesInAll(classes.length, weeks),
+    money: money && (isWeekly ? words.moneyAWeek(money) : words.moneyInAll(money)),
+    detail: [
+      words.makeUp(
+        classes.length,
+        studios,
+        text.common.duration(totalMinutes(classes)),
+        isWeekly ? weeks : null,
+      ),
+      unpriced > 0 && words.unpriced(unpriced),
+    ]
+      .filter(Boolean)
+      .join(' '),
+  };
+}
+
+/** One studio's jobs come together, and the studio with the most classes first. */
+export const runsByStudio = (runs: Run<Job>[]) =>
+  [...groupBy(runs, ({ job }) => job.studioId).values()]
+    .sort((a, b) => paidClassesOf(b).length - paidClassesOf(a).length)
+    .map((ofStudio) => [...groupBy(ofStudio, ({ job }) => job)]);
+
+export const describeEarnings = (runs: Run<Job>[], formats: Formats) => {
+  const classes = paidClassesOf(runs);
+  return [text.common.classes(classes.length), describeTotals(totalPay(classes), formats)]
+    .filter(Boolean)
+    .join(' · ');
+};
