@@ -1,4 +1,5 @@
-const ES_MODULES = 'firebase|@firebase|is-network-error|p-limit|p-retry|p-timeout|yocto-queue';
+const ES_MODULES =
+  'country-to-currency|firebase|@firebase|is-network-error|p-limit|p-retry|p-timeout|yocto-queue';
 
 function project(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);

@@ -1,5 +1,4 @@
 import { expect } from '@playwright/test';
-
 import { withoutTriggers } from '@/dev/local/emulator-data';
 import { readJob } from '@/dev/sample/documents';
 import { CLOSED } from '@/features/jobs/job.logic';
@@ -15,7 +14,6 @@ import {
   noticesOf,
   storedIn,
 } from '@/tests/support/world';
-
 import { test } from './support/fixtures';
 import { pickCalendarDate, publishJob, sendApplication, startJob, swipeRight } from './support/steps';
 
@@ -149,7 +147,7 @@ test('a job goes from draft to published, edited, closed and posted again', asyn
   await sendApplication(phone);
   await studio.cards('job-card', '1 new').click();
   await studio.tap('Edit job');
-  await studio.fill({ Pay: '£45 per class' });
+  await studio.fill({ 'Pay in words': '£45 per class' });
   await studio.tap('Save changes');
   await phone.sees('£45 per class');
   await phone.tap('Withdraw', 'Withdraw');

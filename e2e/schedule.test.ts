@@ -1,12 +1,10 @@
 import { expect } from '@playwright/test';
-
 import { CITIES } from '@/dev/sample/people';
 import { weeklyAt } from '@/dev/sample/records';
 import { block, classLabel, dayOfWeek, only } from '@/tests/support/dates';
 import { addInstructor, addJob, addStudio, stored, storedIn } from '@/tests/support/world';
 import { addDays, WEEKDAYS } from '@/utils/dates';
 import { dateIn } from '@/utils/time-zones';
-
 import { test } from './support/fixtures';
 import { pickCalendarDate, sendApplication } from './support/steps';
 
@@ -89,13 +87,13 @@ test('Fill my schedule plans, replans, and applies to all, with a retry that dup
   const phone = await openPhone(await addInstructor());
   await phone.tab('Schedule');
   await phone.tap('Fill my schedule');
-  await phone.sees('+7 h 30 min');
+  await phone.sees('9 classes and 7 h 30 min');
   await phone.tap(/^Weekly cap/);
   await phone.fill({ 'Most hours a week': '2' });
   await phone.tap('Save');
-  await phone.sees('+5 h');
+  await phone.sees('6 classes and 5 h');
   await phone.tap('Drop Long Mondays on Mondays');
-  await expect(phone.cards('plan-run')).toHaveText([/Short Mondays/, /Fridays/]);
+  await expect(phone.cards('plan-job')).toHaveText([/Short Mondays/, /Fridays/]);
 
   await phone.page.route('**/documents:commit*', (route) =>
     route.request().postData()?.includes(flaky.id) ? route.abort() : route.continue(),

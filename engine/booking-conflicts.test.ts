@@ -3,8 +3,9 @@ import { CITIES } from '@/dev/sample/people';
 import { availabilityRecord } from '@/dev/sample/records';
 import { block, dayOfWeek, MONDAY, only } from '@/tests/support/dates';
 import { weeksFrom } from '@/utils/dates';
-import { classesInConflict, withoutAccepted } from './booking-conflicts';
+import { bookingConflictsIn, classesInConflict, withoutAccepted } from './booking-conflicts';
 import { countClasses } from './class-sets';
+import { createSchedule } from './schedule';
 import { classSetOf } from './timetable';
 
 const { london, lisbon } = CITIES;
@@ -13,11 +14,10 @@ const inLisbon = (weeks: number) => ({ trips: [{ ...weeksFrom(MONDAY, weeks), pl
 const elsewhere = (weeks: number) => ({ commitments: [{ ...block([2], ['18:30'], weeks), label: '' }] });
 
 const conflictsAt = (place, changes) =>
-  bookingConflicts(
-    { ...place, studioId: 'studio', classes: classSetOf(block([2], ['18:00'], 4)) },
-    availabilityRecord(changes),
+  bookingConflictsIn(
+    createSchedule(availabilityRecord(changes), []),
     Date.now(),
-  );
+  )({ ...place, studioId: 'studio', classes: classSetOf(block([2], ['18:00'], 4)) });
 
 it.each([
   ['nothing', london, {}, [0, 0, 0]],

@@ -9,6 +9,9 @@ export const uniqueById = <Item extends { id: string }>(items: Item[]) => [
 
 export const unique = <Item>(items: Item[]) => [...new Set(items)];
 
+export const sumOf = <Item>(items: Item[], amountOf: (item: Item) => number) =>
+  items.reduce((sum, item) => sum + amountOf(item), 0);
+
 export function groupBy<Item, Key>(items: Item[], keyOf: (item: Item) => Key) {
   const groups = new Map<Key, Item[]>();
   for (const item of items) {

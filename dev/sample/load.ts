@@ -1,17 +1,15 @@
 import { readFileSync } from 'node:fs';
-
 import { getAuth } from 'firebase-admin/auth';
-
 import { availabilityCollection } from '@/features/availability/availability.collection';
 import { jobsCollection } from '@/features/jobs/job.collection';
 import { JPEG_PREFIX, photosCollection } from '@/features/profiles/photo.collection';
 import { resumesCollection } from '@/features/profiles/resume.collection';
-import { studiosCollection } from '@/features/profiles/studio.collection';
+import { arrivalNotesCollection, studiosCollection } from '@/features/profiles/studio.collection';
+import { notesOfSites } from '@/features/profiles/studio.logic';
 import { db, refOf, serverTime } from '@/functions/src/database';
 import { formatCollection } from '@/functions/src/migrations/format.collection';
 import { CURRENT_FORMAT, migrate } from '@/functions/src/migrations/migrate';
 import { dateIn } from '@/utils/time-zones';
-
 import { withoutTriggers } from '../local/emulator-data';
 import { runScript } from '../local/processes';
 import { addAccount } from './accounts';
@@ -32,6 +30,7 @@ async function loadMarket() {
   for (const { id, ...studio } of sampleStudios) {
     await addAccount(id, 'studio', emailOf(id));
     batch.set(refOf(studiosCollection.doc({ userId: id })), studioRecord(id, studio));
+    batch.set(refOf(arrivalNotesCollection.doc({ userId: id })), notesOfSites(studio.sites));
   }
   for (const { id, resume, availability } of sampleInstructors(today)) {
     await addAccount(id, 'instructor', emailOf(id));

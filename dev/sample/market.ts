@@ -1,11 +1,15 @@
 import { APPARATUS } from '@/constants/teaching';
+import type { Rate } from '@/engine/pay';
 import type { Dated } from '@/engine/timetable';
 import { HOUR_PRESETS, PRESET_NAMES, withWindows } from '@/features/availability/hours.logic';
 import type { JobForm } from '@/features/jobs/job.collection';
+import type { Pay } from '@/features/pay/rate.logic';
+import type { Place } from '@/features/places/place.logic';
+import { firstSiteAt, placeAtSite, type Site, type SiteForm } from '@/features/profiles/site.logic';
+import { currencyOf } from '@/utils/currencies';
 import { addDays, DAY, weekdayOf, WEEKDAYS, weeksFrom } from '@/utils/dates';
 import { pickerFrom, seededRandom } from '@/utils/seeded-random';
-
-import { SAMPLE_INSTRUCTORS, SAMPLE_STUDIOS } from './people';
+import { CITIES, SAMPLE_INSTRUCTORS, SAMPLE_SIGN_INS, SAMPLE_STUDIOS } from './people';
 import { availabilityRecord, jobRecord, resumeRecord, weeklyAt } from './records';
 
 const random = seededRandom(7);
@@ -26,13 +30,30 @@ const SCHOOLS = [
   'Body Control Pilates',
   'Balanced Body',
 ];
-const PAY_BY_COUNTRY: Record<string, string[]> = {
-  GB: ['£38', '£42', '£45', '£50'],
-  PT: ['€28', '€32'],
-  US: ['$60', '$75'],
-  AU: ['A$70'],
-  CH: ['CHF 80'],
+const RATES_BY_COUNTRY: Record<string, number[]> = {
+  GB: [3800, 4200, 4550, 5000],
+  PT: [2800, 3200],
+  US: [6000, 7500],
+  AU: [7000],
+  CH: [8000],
 };
+const STREETS = ['Canal Street', 'Market Row', 'Chapel Lane', 'Garden Walk'];
+
+const UXBRIDGE: SiteForm = {
+  id: 'uxbridge',
+  name: 'Uxbridge',
+  address: '4 Windsor Street',
+  place: { ...CITIES.london, lat: 51.5459, lng: -0.4795, positionFrom: 'pasted' },
+  arrivalNotes: 'Park behind the library. The key safe is by the side door, code 2580.',
+};
+
+/** Most jobs have a rate. The others give their pay in words. */
+function samplePay(country: string, index: number): Pay {
+  const amount = pick(RATES_BY_COUNTRY[country] ?? []);
+  if (index === 4) return { rate: null, payText: 'Half of each session’s fee' };
+  const rate: Rate = { amount, currency: currencyOf(country), per: index === 3 ? 'hour' : 'class' };
+  return { rate, payText: index === 1 ? 'plus a bonus for full classes' : '' };
+}
 
 type JobKind = Pick<JobForm, 'title' | 'type' | 'apparatus'> & {
   days: number[];
@@ -145,10 +166,20 @@ function datesOfKind({ days, times, weeks }: JobKind, startDate: string): Dated 
 
 const nudged = (degrees: number) => Number((degrees + (random() - 0.5) / 8).toFixed(3));
 
-export const sampleStudios = SAMPLE_STUDIOS.map(({ id, name, place }) => ({
+function sitesOf(studioId: string, city: Place, index: number): SiteForm[] {
+  const first = {
+    ...firstSiteAt({ ...city, lat: nudged(city.lat), lng: nudged(city.lng), positionFrom: 'phone' }),
+    address: `${12 + 7 * index} ${STREETS[index % STREETS.length]}`,
+    arrivalNotes: `Door code ${1937 + 211 * index}. The studio is on the first floor.`,
+  };
+  return studioId === SAMPLE_SIGN_INS.studio.id ? [{ ...first, name: 'Riverside' }, UXBRIDGE] : [first];
+}
+
+export const sampleStudios = SAMPLE_STUDIOS.map(({ id, name, place }, index) => ({
   id,
   name,
-  place: { ...place, lat: nudged(place.lat), lng: nudged(place.lng) },
+  place,
+  sites: sitesOf(id, place, index),
   about: `A neighbourhood studio in ${place.city} with ${pick([6, 8, 10])} reformers, a room for privates and a loyal morning crowd.`,
   apparatus: [...APPARATUS],
   website: `${id}.example.com`,
@@ -163,8 +194,8 @@ export const sampleJobs = (today: string) =>
         type: kind.type,
         apparatus: kind.apparatus,
         ...datesOfKind(kind, addDays(today, studioIndex === 0 ? 1 : 1 + Math.floor(random() ** 2 * 35))),
-        place: studio.place,
-        payText: `${pick(PAY_BY_COUNTRY[studio.place.country] ?? [])} per class`,
+        place: placeAtSite(studio.sites.at(index === 6 ? -1 : 0) as Site),
+        ...samplePay(studio.place.country, index),
         description: `${studio.name} is looking for a warm, well-prepared teacher for mixed-level clients. We handle bookings and set-up. You bring your own insurance and a recognised certification.`,
       };
       return {
@@ -192,6 +223,8 @@ export const sampleInstructors = (today: string) =>
       languages: ['English', pick(['French', 'Spanish', 'Portuguese', 'German'])],
       history: [{ studio: pick(SAMPLE_STUDIOS).name, role: 'Teacher', from: `${year}-09-01`, to: null }],
       relocate: index % 4 === 1,
+      insuranceExpires: index % 4 === 2 ? null : addDays(today, index % 3 === 0 ? 30 : 200 + index),
+      firstAidExpires: index % 2 === 1 ? addDays(today, 400 + index) : null,
     });
     const hours = withWindows(
       [],

@@ -26,7 +26,6 @@ import { purchaseVerifier } from '@/functions/src/purchases/verify-purchase';
 import { readerOf } from '@/functions/src/reading';
 import { applyBlock } from '@/functions/src/safety/apply-block';
 import { addDays, WEEKDAYS, weekOf, weeksFrom } from '@/utils/dates';
-
 import { storeNamed } from '../stand-ins/stores';
 import { readJob, storeMessage } from './documents';
 import { CITIES, SAMPLE_SIGN_INS } from './people';
@@ -65,9 +64,18 @@ async function say(senderId: string, recipientId: string, words: string) {
 const mayasWeek = (today: string) =>
   availabilityRecord({
     weeklyCapMinutes: 18 * 60,
+    travel: 'transit',
+    minimumPay: { amount: 4000, currency: 'GBP', per: 'class' },
+    home: { ...CITIES.london, lat: 51.52, lng: -0.17, positionFrom: 'phone' },
     hours: withWindows(withWindows([], [1, 2, 3, 4, 5], HOUR_PRESETS.split), [6], HOUR_PRESETS.mornings),
     commitments: [
-      { label: 'City gym', startDate: null, endDate: null, timetable: weeklyAt([1, 3], ['07:00', '08:00']) },
+      {
+        label: 'City gym',
+        startDate: null,
+        endDate: null,
+        timetable: weeklyAt([1, 3], ['07:00', '08:00']),
+        place: { ...CITIES.london, lat: 51.515, lng: -0.09, positionFrom: 'pasted' },
+      },
       { label: 'Private client', startDate: null, endDate: null, timetable: weeklyAt([5], ['17:00']) },
     ],
     timeOff: [{ from: addDays(weekOf(today).to, 18), to: addDays(weekOf(today).to, 21) }],

@@ -1,3 +1,4 @@
+import { sumOf } from '@/utils/lists';
 import { totalMinutes, type ClassTime } from '../classes';
 import { payFor, type Rate } from '../pay';
 
@@ -12,8 +13,7 @@ export const classLimitOf = ({ goal, classesAWeek }: PlanWish) =>
 /** What some classes give towards her goal, and what breaks a tie. */
 export function worthOf(classes: ClassTime[], rate: Rate | null, { goal, currency }: PlanWish) {
   const minutes = totalMinutes(classes);
-  const pay =
-    rate?.currency === currency ? classes.reduce((sum, time) => sum + payFor(rate, time.minutes), 0) : 0;
+  const pay = rate?.currency === currency ? sumOf(classes, (time) => payFor(rate, time.minutes)) : 0;
 
   if (goal === 'hours') return { value: minutes, tieBreak: pay };
   if (goal === 'pay') return { value: pay, tieBreak: minutes };

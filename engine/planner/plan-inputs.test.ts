@@ -1,5 +1,4 @@
 import { describe, expect, it } from 'vitest';
-
 import { CITIES } from '@/dev/sample/people';
 import { applicationRecord, availabilityRecord, resumeRecord } from '@/dev/sample/records';
 import type { Availability } from '@/features/availability/availability.collection';
@@ -9,24 +8,39 @@ import { standingOffer } from '@/features/hiring/standing.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { resumeSchema } from '@/features/profiles/resume.collection';
 import { block, MONDAY } from '@/tests/support/dates';
-import { parsedJob } from '@/tests/support/jobs';
+import { parsedJob, pounds } from '@/tests/support/jobs';
 import { weeksFrom } from '@/utils/dates';
 import { runAtOnce } from '@/utils/generators';
-
 import { createSchedule } from '../schedule';
 import { planInSteps } from './plan';
 import { planInputs, planObstacle } from './plan-inputs';
 
 const resume = resumeSchema.parse({ ...resumeRecord('maya'), id: 'maya' });
-const noon = parsedJob('noon', block([2], ['12:00'], 4));
+const noon = parsedJob('noon', { ...block([2], ['12:00'], 4), rate: pounds(38) });
 
-function planFor(jobs: Job[], changes: Partial<Availability> = {}, applications: Application[] = []) {
+function planFor(
+  jobs: Job[],
+  changes: Partial<Availability> = {},
+  applications: Application[] = [],
+  wish = { goal: 'hours', currency: 'GBP', classesAWeek: 1 },
+) {
   const offers = applications.map((application) => ({
     ...noon,
     classes: standingOffer(application, noon, Date.now()),
   }));
-  const sources = { schedule: createSchedule(availabilityRecord(changes), []), offers, jobs, applications };
-  const { candidates, setting } = planInputs(sources, resume, weeksFrom(MONDAY, 8), Date.now());
+  const sources = {
+    schedule: createSchedule(availabilityRecord(changes), []),
+    offers,
+    jobs,
+    applications,
+    minimumPay: changes.minimumPay ?? null,
+  };
+  const { candidates, setting } = planInputs(
+    sources,
+    resume,
+    { range: weeksFrom(MONDAY, 8), wish },
+    Date.now(),
+  );
   const runs = runAtOnce(planInSteps(candidates, setting));
   return runs.length > 0 ? runs.map(({ id }) => id) : planObstacle(candidates, jobs, setting);
 }
@@ -34,12 +48,20 @@ function planFor(jobs: Job[], changes: Partial<Availability> = {}, applications:
 describe('Fill my schedule', () => {
   it.each<[string, Partial<Availability>]>([
     ['hours', { hours: withWindows([], [2], HOUR_PRESETS.evenings) }],
+    ['underpaid', { minimumPay: pounds(40) }],
     ['radius', { home: CITIES.basel }],
     ['busy', { timeOff: [weeksFrom(MONDAY, 8)] }],
     ['cap', { weeklyCapMinutes: 60, commitments: [{ label: '', ...block([1], ['07:00']) }] }],
   ])('says when %s stands in the way', (obstacle, changes) =>
     expect(planFor([noon], changes)).toBe(obstacle),
   );
+
+  it('says when she asked for fewer classes than any opening has in a day', () => {
+    const double = parsedJob('double', block([2], ['12:00', '13:00']));
+    expect(planFor([double], {}, [], { goal: 'classes', currency: 'GBP', classesAWeek: 1 })).toBe(
+      'classLimit',
+    );
+  });
 
   it('leaves out a job whose apparatus she does not teach', () => {
     expect(planFor([{ ...noon, apparatus: ['cadillac'] }])).toBe('unsuited');

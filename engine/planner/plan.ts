@@ -5,9 +5,10 @@ import { stopAt } from '../fit';
 import { minutesNeeded, mostMinutesNeeded } from '../journeys';
 import type { Opening } from '../openings';
 import type { Schedule } from '../schedule';
+import type { Budget, Choice } from './choices';
 import { classLimitOf, worthOf } from './goals';
 import { roomUnderCap, runsOf, weekNumber, type PlanSetting, type Run } from './runs';
-import { searchPlan, type Budget, type Choice } from './search';
+import { searchPlan } from './search';
 
 const JOBS_PER_PAUSE = 25;
 const COMPARISONS_PER_PAUSE = 5000;
@@ -15,16 +16,16 @@ const COMPARISONS_PER_PAUSE = 5000;
 type Candidate<Job extends Opening> = { run: Run<Job>; choice: Choice };
 
 /** One limit on each Monday-to-Sunday week. Makes a function that gives what some classes use of it. */
-function weeklyLimit(roomOn: (date: string) => number, costOf: (time: ClassTime) => number) {
+function weeklyLimit(roomOn: (date: string) => number, amountOf: (time: ClassTime) => number) {
   const budgets: Record<number, Budget> = {};
 
   return (classes: ClassTime[]) => {
     const uses: Choice['uses'] = [];
     for (const time of classes) {
-      const budget = (budgets[weekNumber(time.date)] ??= { room: roomOn(time.date) });
+      const budget = (budgets[weekNumber(time.date)] ??= { room: roomOn(time.date), price: 0 });
       const last = uses.at(-1);
-      if (last?.budget === budget) last.amount += costOf(time);
-      else if (budget.room < Infinity) uses.push({ budget, amount: costOf(time) });
+      if (last?.budget === budget) last.amount += amountOf(time);
+      else if (budget.room < Infinity) uses.push({ budget, amount: amountOf(time) });
     }
     return uses;
   };

@@ -9,6 +9,7 @@ import { isInside, type Circle } from '@/utils/geo';
 import { unique } from '@/utils/lists';
 import { editSchema } from '@/utils/schemas';
 import { fullPhotoSchema } from './photo.collection';
+import type { SiteForm } from './site.logic';
 import {
   studioFormSchema,
   studiosCollection,
@@ -42,6 +43,10 @@ export const storedStudio = (userId: string, { sites, ...profile }: StudioForm) 
   sites: sites.map(({ arrivalNotes, ...site }) => site),
   userId,
   cells: studioCells({ ...profile, sites }),
+});
+
+export const notesOfSites = (sites: SiteForm[]): NotesBySite => ({
+  bySite: Object.fromEntries(sites.map(({ id, arrivalNotes }) => [id, arrivalNotes])),
 });
 
 type StudioFilters = { circle: Circle | null; country: string | null; apparatus: Apparatus | null };

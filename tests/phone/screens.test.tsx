@@ -1,9 +1,8 @@
+import * as Notifications from 'expo-notifications';
 import { beforeAll, expect, it, jest } from '@jest/globals';
 import { captureException, init } from '@sentry/react-native';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import * as Notifications from 'expo-notifications';
-import { Modal } from 'react-native';
-
+import { Linking, Modal, Platform, Share } from 'react-native';
 import { CrashGuard } from '@/components/patterns/CrashGuard';
 import { AppText } from '@/components/primitives/AppText';
 import { instructorTour, signedOutTour, studioTour } from '@/e2e/support/tour';
@@ -12,7 +11,6 @@ import { text } from '@/localization';
 import { clearDatabase, loadSampleData } from '@/dev/local/emulator-data';
 import { SAMPLE_SIGN_INS } from '@/dev/sample/people';
 import { startCrashReports } from '@/services/crash-reports';
-
 import { phone } from './driver';
 
 const { instructor: maya, studio: northlight } = SAMPLE_SIGN_INS;
@@ -74,6 +72,23 @@ it('asks before the back button closes a sheet with typed text', async () => {
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
   await phone.tap('Keep editing');
   expect(screen.getByDisplayValue('A long note')).toBeTruthy();
+});
+
+it('hands a statement to the share sheet, and an address to the maps app', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  phone.start();
+  await phone.tap(/Featured/, /Open in maps/);
+  expect(openURL).toHaveBeenCalledWith(
+    expect.stringMatching(
+      Platform.OS === 'ios' ? /^https:\/\/maps.apple.com\/\?q=\d+%20/ : /^geo:0,0\?q=\d+%20/,
+    ),
+  );
+
+  await phone.tap('Back');
+  await phone.tab('Profile');
+  await phone.tap(/^Monthly statement/, 'Next month', 'Share the whole month');
+  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining('Northlight Pilates') });
 });
 
 it('reports a screen that crashes, and lets the user carry on', () => {

@@ -1,13 +1,10 @@
 import { dirname } from 'node:path/posix';
-
 import { beforeAll, describe, expect, it } from 'vitest';
-
 import { applicantsQuery } from '@/features/hiring/application.logic';
 import { studioJobsQuery } from '@/features/jobs/job-queries.logic';
 import { threadsQuery } from '@/features/messaging/message.logic';
 import { talentQuery } from '@/features/profiles/talent-search.logic';
 import type { Filter } from '@/services/query.logic';
-
 import { may, NOW, startOver, store, VISITORS, WRITTEN } from './setting';
 
 const OPERATIONS = ['get', 'list', 'create', 'update', 'delete'] as const;
@@ -39,6 +36,7 @@ const ACCESS: Record<string, Access> = {
   },
   'resumes/maya/viewers/north': {},
   'studios/north': { get: EVERYONE, list: EVERYONE },
+  'studios/north/private/arrivalNotes': { get: 'north' },
   'photos/maya': { get: 'maya north rival' },
   'photos/north': { get: EVERYONE },
   'jobs/open': { get: EVERYONE, list: EVERYONE, filters: [['listed', '==', true]] },

@@ -1,5 +1,4 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-
 import { clearDatabase } from '@/dev/local/emulator-data';
 import { readJob } from '@/dev/sample/documents';
 import { CITIES } from '@/dev/sample/people';
@@ -7,10 +6,13 @@ import { availabilityRecord, sampleJobForm, studioRecord, weeklyAt } from '@/dev
 import { countClasses } from '@/engine/class-sets';
 import { classSetOf } from '@/engine/timetable';
 import { blankAvailability } from '@/features/availability/availability.logic';
+import { changeAvailability } from '@/features/availability/use-availability';
 import { CLOSED, UNTOUCHED_BY_SERVER } from '@/features/jobs/job.logic';
+import { atCentreOf } from '@/features/places/place.logic';
 import { JPEG_PREFIX } from '@/features/profiles/photo.collection';
 import { resumesCollection, type ResumeForm } from '@/features/profiles/resume.collection';
 import { BLANK_RESUME, resumeFormOf } from '@/features/profiles/resume.logic';
+import { firstSiteAt } from '@/features/profiles/site.logic';
 import { saveAvailability } from '@/functions/src/availability/save-availability';
 import { db } from '@/functions/src/database';
 import { closeJob } from '@/functions/src/jobs/closing';
@@ -33,7 +35,6 @@ import {
   type Person,
 } from '@/tests/support/world';
 import { editBetween } from '@/utils/edits';
-
 import { changeAndFollowJob, editAndFollow } from './triggers';
 
 let maya: Person, studio: Person;
@@ -115,7 +116,7 @@ describe('a résumé', () => {
 it('merges a studio’s edits, and lists it only where it is', async () => {
   for (const edited of [
     { about: 'By the canal' },
-    { place: CITIES.lisbon, cells: ['world'], userId: 'rival' },
+    { sites: [firstSiteAt(atCentreOf(CITIES.lisbon))], cells: ['world'], userId: 'rival' },
   ])
     await saveStudio.run({ edit: { base: {}, edited }, photo: null }, studio);
   expect(await storedIn('studios')).toEqual([

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
-
 import { jobRecord } from '@/dev/sample/records';
+import type { Rate } from '@/engine/pay';
 import { jobSchema, type JobForm } from '@/features/jobs/job.collection';
 import { describeReason } from '@/localization/en/validation';
 
@@ -14,6 +14,8 @@ export const jobRow = (id: string, form: Partial<JobForm> = {}, stored: object =
 });
 
 export const parsedJob = (...args: Parameters<typeof jobRow>) => jobSchema.parse(jobRow(...args));
+
+export const pounds = (amount: number): Rate => ({ amount: 100 * amount, currency: 'GBP', per: 'class' });
 
 /** What a form would show, by field. */
 export const problemsWith = (schema: z.ZodType, values: unknown) =>

@@ -1,7 +1,5 @@
 import { randomBytes } from 'node:crypto';
-
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
-
 import { addAccount } from '@/dev/sample/accounts';
 import { readJob, storeMessage } from '@/dev/sample/documents';
 import { CITIES } from '@/dev/sample/people';
@@ -27,7 +25,8 @@ import { noticeText } from '@/features/notifications/notice-text.logic';
 import { noticesCollection } from '@/features/notifications/notice.collection';
 import { noticesQuery } from '@/features/notifications/notice.logic';
 import { resumesCollection, type Resume } from '@/features/profiles/resume.collection';
-import { studiosCollection } from '@/features/profiles/studio.collection';
+import { arrivalNotesCollection, studiosCollection } from '@/features/profiles/studio.collection';
+import { notesOfSites } from '@/features/profiles/studio.logic';
 import { blocksCollection } from '@/features/safety/safety.collection';
 import { db, refOf, serverTime } from '@/functions/src/database';
 import { hire } from '@/functions/src/hiring/hire';
@@ -38,7 +37,6 @@ import { readerOf, readList, readOne } from '@/functions/src/reading';
 import { applyBlock } from '@/functions/src/safety/apply-block';
 import { editBetween } from '@/utils/edits';
 import { fold } from '@/utils/fold';
-
 import { british } from './dates';
 
 // Puts people and jobs straight into the emulator, for the server, phone, browser and stress tests.
@@ -66,6 +64,8 @@ export async function addStudio(
   await refOf(studiosCollection.doc({ userId: studio.id })).set(
     studioRecord(studio.id, { name, ...profile }),
   );
+  if (profile.sites)
+    await refOf(arrivalNotesCollection.doc({ userId: studio.id })).set(notesOfSites(profile.sites));
   return studio;
 }
 

@@ -7,6 +7,10 @@ import { addDays, timeOfMinute, weekdayOf, WEEKDAYS, weeksFrom } from '@/utils/d
 import { unique } from '@/utils/lists';
 import { pickerFrom, seededRandom } from '@/utils/seeded-random';
 
+/** The search was tuned on seeds up to 400, and is tested on these. */
+export const FIRST_SEED = 1001;
+export const MARKET_COUNT = 60;
+
 const CLASS_LENGTHS = [45, 50, 55, 60];
 
 /** A seeded city of up to 120 jobs, as an instructor would meet it: one-offs, blocks and endless classes. */

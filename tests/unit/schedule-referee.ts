@@ -10,17 +10,21 @@ type Pattern = ScheduleCase['instructor']['commitments'][number];
 
 const shift = (date: string, days: number) => moment.utc(date).add(days, 'days').format('YYYY-MM-DD');
 const weekday = memo((date: string) => moment.utc(date).isoWeekday());
-const monday = (date: string) => shift(date, 1 - weekday(date));
+const monday = memo((date: string) => shift(date, 1 - weekday(date)));
 const covers = (date: string) => (range: DateRange) => range.from <= date && date <= range.to;
 const sum = (classes: { minutes: number }[]) => classes.reduce((total, one) => total + one.minutes, 0);
 
 const instantsIn = memo((zone: string) => memo((wallTime: string) => +moment.tz(wallTime, zone)));
 const instant = (date: string, time: string, zone: string) => instantsIn(zone)(`${date}T${time}`);
 
-const datesAround = ({ from, to }: DateRange, margin: number) =>
-  Array.from({ length: moment.utc(to).diff(moment.utc(from), 'days') + 1 + 2 * margin }, (_, index) =>
-    shift(from, index - margin),
+const datesBetween = memo((ends: string) => {
+  const [from, to] = ends.split(' ');
+  return Array.from({ length: moment.utc(to).diff(moment.utc(from), 'days') + 1 }, (_, index) =>
+    shift(from, index),
   );
+});
+const datesAround = ({ from, to }: DateRange, margin: number) =>
+  datesBetween(`${shift(from, -margin)} ${shift(to, margin)}`);
 
 function lesson(
   date: string,
@@ -71,6 +75,7 @@ export function refereeFor({ now, range, instructor: her, jobs }: ScheduleCase) 
     ...her.commitments.flatMap(lessonsElsewhere),
     ...her.bookings.map((booking) => lesson(booking.date, booking, booking.zone, booking)),
   ];
+  const engaged = [...busy, ...her.busy];
   const windows = workDates.flatMap((date) =>
     (
       her.overrides.find((one) => one.date === date)?.windows ??
@@ -98,8 +103,8 @@ export function refereeFor({ now, range, instructor: her, jobs }: ScheduleCase) 
   function verdictOf(one: Lesson, place: Point) {
     if (isOff(one.date)) return 'off';
     if (distanceKm(placeOn(one.date), place) > her.radiusKm) return 'far';
-    if ([...busy, ...her.busy].some((other) => minutesApart(one, other) < 0)) return 'clash';
-    if ([...busy, ...her.busy].some((other) => rushes(one, other))) return 'travel';
+    if (engaged.some((other) => minutesApart(one, other) < 0)) return 'clash';
+    if (engaged.some((other) => rushes(one, other))) return 'travel';
     return isInHours(one.start, one.end) ? 'free' : 'hours';
   }
 
@@ -113,8 +118,7 @@ export function refereeFor({ now, range, instructor: her, jobs }: ScheduleCase) 
   /** For each week that these touch, the room under each limit and how much of it some classes use. */
   const weekLimits = (added: Lesson[]) =>
     [...new Set(added.map(({ date }) => monday(date)))].flatMap((from) => {
-      const inWeek = (lessons: Lesson[]) =>
-        lessons.filter(({ date }) => covers(date)({ from, to: shift(from, 6) }));
+      const inWeek = (lessons: Lesson[]) => lessons.filter(({ date }) => monday(date) === from);
       return [
         {
           room: (her.weeklyCapMinutes ?? Infinity) - sum(inWeek(busy)),
@@ -175,7 +179,7 @@ export function refereeFor({ now, range, instructor: her, jobs }: ScheduleCase) 
     return options.sort((a, b) => b[0] - a[0] || b[1] - a[1] || b[2] - a[2])[0];
   }
 
-  const utc = (start: number) => moment.utc(start).format('YYYY-MM-DDTHH:mm[Z]');
+  const utc = (start: number) => `${new Date(start).toISOString().slice(0, 16)}Z`;
   const verdicts = judged.map(({ id, open }) => [
     id,
     Object.fromEntries(open.map((one) => [utc(one.start), one.verdict])),

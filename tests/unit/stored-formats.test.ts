@@ -1,9 +1,8 @@
 import { expect, it } from 'vitest';
-
 import { collectionAt } from '@/tests/support/collections';
-
 import format1 from '../cases/format-1.json';
 import format2 from '../cases/format-2.json';
+import format3 from '../cases/format-3.json';
 
 // Each file is what a release stored. It is never edited: a later format gets a file of its own.
 
@@ -11,7 +10,7 @@ import format2 from '../cases/format-2.json';
 const BOOKKEEPING =
   /At$|^(id|authId|email|userId|clientId|memberIds|productId|status|cells|reach|firstDate|lastDate|listedUntil|releasedUntil|jobOpen|blocked|lastClientId|ticketId|deviceId)$/;
 
-it.each([format1, format2].flatMap(({ firestore }) => Object.entries(firestore)))(
+it.each([format1, format2, format3].flatMap(({ firestore }) => Object.entries(firestore)))(
   'opens %s with its values unchanged',
   (path, row) => {
     const { reader } = collectionAt(path.replace('waivers', 'acceptedConflicts'));

@@ -10,7 +10,13 @@ import {
   studiosCollection,
   type StudioForm,
 } from '@/features/profiles/studio.collection';
-import { saveStudioCall, storedStudio, STUDIO_MERGERS, studioFormOf } from '@/features/profiles/studio.logic';
+import {
+  notesOfSites,
+  saveStudioCall,
+  storedStudio,
+  STUDIO_MERGERS,
+  studioFormOf,
+} from '@/features/profiles/studio.logic';
 import { Refusal } from '@/services/failure.logic';
 import { applyEdit } from '@/utils/edits';
 import { dateIn } from '@/utils/time-zones';
@@ -53,8 +59,8 @@ export const saveStudio = transactionHandler(
     const before = { ...known, ...raw, sites };
     const after = applyEdit<StudioForm>(before, edit, STUDIO_MERGERS);
     const fields = storedStudio(userId, after);
-    const bySite = Object.fromEntries(after.sites.map(({ id, arrivalNotes }) => [id, arrivalNotes]));
-    requireValid(studioFormSchema, studioFormOf(preview(fields), { bySite }));
+
+    requireValid(studioFormSchema, studioFormOf(preview(fields), notesOfSites(after.sites)));
 
     const stays = (site: Site) =>
       after.sites.some(({ id, place }) => id === site.id && sameCity(place, site.place));
@@ -65,7 +71,7 @@ export const saveStudio = transactionHandler(
     );
 
     save(fields);
-    notes.save({ bySite });
+    notes.save(notesOfSites(after.sites));
     savePhoto(transaction, userId, { before: before.logoUrl, after: after.logoUrl }, photo);
   },
 );

@@ -1,11 +1,14 @@
 import loadHighs from 'highs';
 import type { ScheduleCase } from '@/scripts/cases/answers';
+import { FIRST_SEED, MARKET_COUNT, marketCase } from './plan-markets';
 import { refereeFor } from './schedule-referee';
+
+// Prints tests/cases/market-optima.json. It takes minutes, so the tests read its answers.
 
 const highs = await loadHighs();
 
 /** The most that any plan gives towards her goal, from the referee's rules and an integer-programming solver. */
-export function provenOptimum(input: ScheduleCase): number {
+function provenOptimum(input: ScheduleCase): number {
   const { runs, valueOf, rushes, weekLimits } = refereeFor(input);
   const all = [...runs.values()];
   if (all.length === 0) return 0;
@@ -26,3 +29,8 @@ export function provenOptimum(input: ScheduleCase): number {
   if (Status !== 'Optimal') throw new Error(`The solver answered ${Status}.`);
   return Math.round(ObjectiveValue);
 }
+
+const optima = Array.from({ length: MARKET_COUNT }, (_, index) =>
+  provenOptimum(marketCase(FIRST_SEED + index)),
+);
+console.log(JSON.stringify(optima));
