@@ -11,9 +11,9 @@ export const payFor = ({ amount, per }: Rate, minutes: number) =>
 export const isUnderpaid = (rate: Rate | null, minutes: number, minimum: Rate | null) =>
   rate !== null && rate.currency === minimum?.currency && payFor(rate, minutes) < payFor(minimum, minutes);
 
-/** Whether a class is sure to pay at least what it did at an earlier rate. */
+/** Whether a class is sure to pay at least what it did. A rate cannot be compared with pay that was only in words. */
 export const keepsRate = (rate: Rate | null, minutes: number, earlier: Rate | null) =>
-  earlier === null || (rate?.currency === earlier.currency && !isUnderpaid(rate, minutes, earlier));
+  rate?.currency === earlier?.currency && !isUnderpaid(rate, minutes, earlier);
 
 /** One total for each currency, in the order of their codes. Classes with no rate are left out. */
 export function totalPay(classes: { rate: Rate | null; minutes: number }[]): Money[] {

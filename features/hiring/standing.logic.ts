@@ -83,7 +83,7 @@ export type Standing = {
   /** What her booked classes pay. */
   agreedPay: AgreedPay[];
   /** Set while her offer waits for her to agree to the job's new rate. */
-  rateCut: { appliedAt: Rate; now: Rate | null } | null;
+  rateCut: { appliedAt: Rate | null; now: Rate | null } | null;
 
   next: {
     instructor: 'confirmOffer' | 'reviewRate' | 'changeOffer' | null;
@@ -111,10 +111,9 @@ function classesOf({ application, job, booking, bookable }: Facts, now: number):
     unavailable: bookable ? subtract(offered, bookable) : [],
     takenByOthers: intersect(bindingOffer(application, job, now), subtract(job.taken, booked)),
     agreedPay: booking ? splitByPay(booking, booked) : [],
-    rateCut:
-      application.rate && awaitsRateAgreement(application, job, now)
-        ? { appliedAt: application.rate, now: job.rate }
-        : null,
+    rateCut: awaitsRateAgreement(application, job, now)
+      ? { appliedAt: application.rate, now: job.rate }
+      : null,
   };
 }
 

@@ -22,7 +22,7 @@ export const jobs = {
   rate: 'Rate',
   rateHint: 'Optional. With a rate, instructors can compare your job and add it up.',
   rateEditHint:
-    'Booked classes keep their rate. If you lower it, applicants must agree before you can book them.',
+    'Booked classes keep their pay. Unless this is a rise, applicants must agree to it before you can book them.',
   pay: 'Pay in words',
   payHint: 'Optional, such as “plus €2 a head over six”.',
   editHint:

@@ -6,8 +6,8 @@ export const standing = {
     unavailable: (amount: string) => `Not free for ${amount} that you offered`,
     takenByOthers: (amount: string) =>
       `You also offered ${amount} that someone else has, and can be booked if they drop out`,
-    rateCut: (appliedAt: string, now: string | null) =>
-      `You applied at ${appliedAt}, and this job now ${now ? `pays ${now}` : 'states no rate'}. The studio cannot book your offer unless you agree.`,
+    rateCut: (appliedAt: string | null, now: string | null) =>
+      `You applied ${appliedAt ? `at ${appliedAt}` : 'before there was a rate'}, and this job now ${now ? `pays ${now}` : 'states no rate'}. The studio cannot book your offer unless you agree.`,
     outlooks: {
       withdrawn: 'You withdrew, and cannot apply to this job again.',
       declined: 'The studio declined your application, and cannot book you for this job.',
@@ -35,8 +35,8 @@ export const standing = {
     offered: (amount: string) => `Offers ${amount}`,
     unavailable: (amount: string) => `Not free for ${amount}`,
     takenByOthers: (amount: string) => `Also offered ${amount} that someone else teaches`,
-    rateCut: (appliedAt: string, now: string | null) =>
-      `Applied at ${appliedAt}. Cannot be booked ${now ? `at ${now}` : 'without a rate'} unless they agree, or you put the rate back.`,
+    rateCut: (appliedAt: string | null, now: string | null) =>
+      `Applied ${appliedAt ? `at ${appliedAt}` : 'before there was a rate'}. Cannot be booked ${now ? `at ${now}` : 'without a rate'} unless they agree, or you undo the change.`,
     outlooks: {
       withdrawn: 'Withdrew, and cannot be hired for this job.',
       declined: 'Cannot be booked. If you think again, they are asked to confirm their offer.',

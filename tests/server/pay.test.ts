@@ -86,6 +86,13 @@ describe('a booking', () => {
     expect(await hireInto(job, maya)).toMatchObject({ outcome });
   });
 
+  it('is not made at a first rate, which may be less than the words that she applied at', async () => {
+    const inWords = await addJob(studio, { ...block([4], ['18:00']), payText: '£60' });
+    await addApplication(inWords, maya);
+    await changeJob(inWords, { payText: '', rate: pounds(35) });
+    expect(await hireInto(inWords, maya)).toMatchObject({ outcome: 'impossible' });
+  });
+
   it('can be made once a cut is taken back', async () => {
     await addApplication(job, maya);
     await editAndFollow(job, { rate: pounds(35) });

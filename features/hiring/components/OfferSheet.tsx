@@ -85,8 +85,8 @@ export function OfferSheet({
 
   const refusal = application ? refusalToAmend(application, job, now) : refusalToApply(job, now);
   const mustReview = !refusal && (hasChanges(changes) || lost.length > 0);
-  const appliedAt = application && awaitsRateAgreement(application, job, now) ? application.rate : null;
-  const confirmLabel = appliedAt ? words.agreeToRate : words.saveOffer;
+  const isRateNew = application !== null && awaitsRateAgreement(application, job, now);
+  const confirmLabel = isRateNew ? words.agreeToRate : words.saveOffer;
   const action = mustReview ? (
     <Button key="review" look="tinted" label={words.acceptChanges} onPress={acceptChanges} grow />
   ) : (
@@ -118,7 +118,7 @@ export function OfferSheet({
       actions={action}
     >
       <JobCaption job={job} />
-      {appliedAt && <RateCut appliedAt={appliedAt} now={job.rate} />}
+      {isRateNew && <RateCut appliedAt={application.rate} now={job.rate} />}
       {open.length > 0 && (
         <ClassPicker
           available={open}

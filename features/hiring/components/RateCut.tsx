@@ -8,7 +8,7 @@ import type { Standing } from '../standing.logic';
 export function RateCut({ appliedAt, now }: NonNullable<Standing['rateCut']>) {
   const formats = useFormats();
   const message = text.standing[useAccount().role].rateCut(
-    describeRate(appliedAt, formats),
+    appliedAt && describeRate(appliedAt, formats),
     now && describeRate(now, formats),
   );
   return <Callout tone="warning" icon="cash-outline" message={message} />;

@@ -86,9 +86,7 @@ export function JobEditor({ start, sites, onDone }: Props) {
             defaultCurrency={currencyOf(form.values.place.country)}
             {...form.field('rate')}
           />
-          {published && job.rate && !sameValue(job.rate, form.values.rate) && (
-            <Callout message={words.rateEditHint} />
-          )}
+          {published && !sameValue(job.rate, form.values.rate) && <Callout message={words.rateEditHint} />}
           <TextField
             label={words.pay}
             hint={words.payHint}
