@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+
 import { withoutTriggers } from '@/dev/local/emulator-data';
 import { readJob } from '@/dev/sample/documents';
 import { CLOSED } from '@/features/jobs/job.logic';
@@ -14,6 +15,7 @@ import {
   noticesOf,
   storedIn,
 } from '@/tests/support/world';
+
 import { test } from './support/fixtures';
 import { pickCalendarDate, publishJob, sendApplication, startJob, swipeRight } from './support/steps';
 

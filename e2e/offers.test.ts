@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+
 import { CITIES } from '@/dev/sample/people';
 import { weeklyAt } from '@/dev/sample/records';
 import { countClasses, normalize } from '@/engine/class-sets';
@@ -20,6 +21,7 @@ import {
   storedIn,
 } from '@/tests/support/world';
 import { weeksFrom } from '@/utils/dates';
+
 import { test } from './support/fixtures';
 import { sendApplication } from './support/steps';
 

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+
 import { within } from '@/engine/classes';
 import { classSetOf } from '@/engine/timetable';
 import { block, british, classLabel, MONDAY } from '@/tests/support/dates';
@@ -6,6 +7,7 @@ import { pounds } from '@/tests/support/jobs';
 import { addApplication, addInstructor, addJob, addStudio, hireInto, storedIn } from '@/tests/support/world';
 import { addMonths, dateOfDay, firstDayOn, monthOf } from '@/utils/dates';
 import { dateIn } from '@/utils/time-zones';
+
 import { test } from './support/fixtures';
 
 test('a plan by pay takes the better rate, leaves out what is under her minimum, and starts when she says', async ({

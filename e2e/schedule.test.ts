@@ -1,10 +1,12 @@
 import { expect } from '@playwright/test';
+
 import { CITIES } from '@/dev/sample/people';
 import { weeklyAt } from '@/dev/sample/records';
 import { block, classLabel, dayOfWeek, only } from '@/tests/support/dates';
 import { addInstructor, addJob, addStudio, stored, storedIn } from '@/tests/support/world';
 import { addDays, WEEKDAYS } from '@/utils/dates';
 import { dateIn } from '@/utils/time-zones';
+
 import { test } from './support/fixtures';
 import { pickCalendarDate, sendApplication } from './support/steps';
 

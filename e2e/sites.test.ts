@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+
 import { CITIES } from '@/dev/sample/people';
 import { placeAtSite } from '@/features/profiles/site.logic';
 import { block, british, classLabel, dayOfWeek } from '@/tests/support/dates';
@@ -12,6 +13,7 @@ import {
   stored,
   storedIn,
 } from '@/tests/support/world';
+
 import { test } from './support/fixtures';
 import { publishJob, sendApplication, startJob } from './support/steps';
 

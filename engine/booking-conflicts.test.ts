@@ -1,8 +1,10 @@
 import { expect, it } from 'vitest';
+
 import { CITIES } from '@/dev/sample/people';
 import { availabilityRecord } from '@/dev/sample/records';
 import { block, dayOfWeek, MONDAY, only } from '@/tests/support/dates';
 import { weeksFrom } from '@/utils/dates';
+
 import { bookingConflictsIn, classesInConflict, withoutAccepted } from './booking-conflicts';
 import { countClasses } from './class-sets';
 import { createSchedule } from './schedule';

@@ -3,6 +3,7 @@ import { distanceKm, type ZonedPoint } from '@/utils/geo';
 import { joinIntervals, overlaps, type Interval } from '@/utils/intervals';
 import { memo } from '@/utils/memo';
 import { clockIn } from '@/utils/time-zones';
+
 import type { ClassTime } from './classes';
 import { minutesNeeded, mostMinutesNeeded, type Stop } from './journeys';
 import type { Schedule } from './schedule';

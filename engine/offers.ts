@@ -1,6 +1,7 @@
 import { addDays } from '@/utils/dates';
 import { overlaps } from '@/utils/intervals';
 import { memo } from '@/utils/memo';
+
 import { classLookup, subtract } from './class-sets';
 import { changeDatesOf, classesIn, slotKey, type ClassSet, type ClassTime } from './classes';
 import { filterClasses } from './filter-classes';

@@ -1,6 +1,7 @@
 import { later, OPEN_END, weeksFrom, type DateRange } from '@/utils/dates';
 import type { ZonedPoint } from '@/utils/geo';
 import { dateIn } from '@/utils/time-zones';
+
 import { normalize, subtract } from './class-sets';
 import {
   classesIn,

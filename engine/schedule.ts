@@ -12,6 +12,7 @@ import type { Interval } from '@/utils/intervals';
 import { groupBy, unique } from '@/utils/lists';
 import { memo } from '@/utils/memo';
 import { clockIn, dateIn } from '@/utils/time-zones';
+
 import { changeDatesOf, classOn, runsOn, totalMinutes, type ClassSet, type ClassTime } from './classes';
 import type { Stop, TravelMode } from './journeys';
 import { classSetOf, datesOf, type Dated } from './timetable';

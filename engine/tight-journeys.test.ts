@@ -1,10 +1,12 @@
 import { expect, it } from 'vitest';
+
 import { CITIES } from '@/dev/sample/people';
 import { availabilityRecord } from '@/dev/sample/records';
 import { describeJourney } from '@/features/availability/journey-labels.logic';
 import { block, MONDAY } from '@/tests/support/dates';
 import { weeksFrom } from '@/utils/dates';
 import { EARTH_RADIUS_KM, RADIANS } from '@/utils/geo';
+
 import { unsettledConflicts } from './booking-conflicts';
 import { countClasses } from './class-sets';
 import { within, type ClassSet } from './classes';

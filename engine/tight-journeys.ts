@@ -1,4 +1,5 @@
 import { MINUTE } from '@/utils/dates';
+
 import type { ClassSet, ClassTime } from './classes';
 import { filterClasses } from './filter-classes';
 import { stopAt, surroundingsOf, type Venue } from './fit';

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+
 import { AccountContext, useAccount, type Account } from '@/features/account/use-account';
 import { useAvailabilitySync } from '@/features/availability/use-availability';
 import { useMessageSync } from '@/features/messaging/use-message-sync';
@@ -26,6 +27,7 @@ import { JobEditorScreen } from '@/screens/studio/JobEditorScreen';
 import { PurchasesScreen } from '@/screens/studio/PurchasesScreen';
 import { StudioEditorScreen } from '@/screens/studio/StudioEditorScreen';
 import { WhoIsFreeScreen } from '@/screens/studio/WhoIsFreeScreen';
+
 import { HomeTabs } from './HomeTabs';
 import { GuardedStack, RouteStack } from './stack';
 

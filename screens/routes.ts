@@ -1,5 +1,6 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
 import type { DatedClass } from '@/engine/classes';
 import type { Role } from '@/features/account/account.logic';
 import type { Job } from '@/features/jobs/job.collection';

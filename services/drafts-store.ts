@@ -1,4 +1,5 @@
 import type { Edit } from '@/utils/edits';
+
 import { createAccountStore } from './account-storage';
 
 type Values = Record<string, unknown>;

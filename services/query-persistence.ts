@@ -5,6 +5,7 @@ import {
   type AsyncStorage,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
+
 import { reportProblem } from './crash-reports';
 import { queryClient } from './query-cache';
 

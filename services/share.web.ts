@@ -1,4 +1,5 @@
 import { text } from '@/localization';
+
 import { showToast } from './overlay-store';
 
 /** Desktop browsers have no share sheet, so the web build copies. */

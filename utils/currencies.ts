@@ -1,4 +1,5 @@
 import countryToCurrency from 'country-to-currency';
+
 import { unique } from './lists';
 import { memo } from './memo';
 

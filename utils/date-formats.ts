@@ -1,5 +1,7 @@
 import moment from 'moment';
+
 import { text } from '@/localization';
+
 import { moneyFormat } from './currencies';
 import { MINUTE, minuteOfDay, type DateRange } from './dates';
 import { memo } from './memo';

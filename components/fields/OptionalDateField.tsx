@@ -1,4 +1,5 @@
 import type { FieldProps } from '@/hooks/use-schema-form';
+
 import { DateTimeField } from './DateTimeField';
 import { RemovableRow } from './RemovableRow';
 

@@ -1,8 +1,10 @@
 import { useState, type ReactNode } from 'react';
+
 import { useAction } from '@/hooks/use-action';
 import type { FieldProps } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 import { ask } from '@/services/overlay-store';
+
 import { FieldFrame } from '../fields/FieldFrame';
 import { removedAt, replacedAt } from '../fields/list-edits.logic';
 import { Button } from '../primitives/Button';

@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from 'react';
+
 import { IconButton } from '@/components/primitives/IconButton';
 import { Inline } from '@/components/primitives/Layout';
 import { AppText } from '@/components/primitives/AppText';

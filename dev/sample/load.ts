@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { getAuth } from 'firebase-admin/auth';
+
 import { availabilityCollection } from '@/features/availability/availability.collection';
 import { jobsCollection } from '@/features/jobs/job.collection';
 import { JPEG_PREFIX, photosCollection } from '@/features/profiles/photo.collection';
@@ -10,6 +11,7 @@ import { db, refOf, serverTime } from '@/functions/src/database';
 import { formatCollection } from '@/functions/src/migrations/format.collection';
 import { CURRENT_FORMAT, migrate } from '@/functions/src/migrations/migrate';
 import { dateIn } from '@/utils/time-zones';
+
 import { withoutTriggers } from '../local/emulator-data';
 import { runScript } from '../local/processes';
 import { addAccount } from './accounts';

@@ -9,6 +9,7 @@ import { firstSiteAt, placeAtSite, type Site, type SiteForm } from '@/features/p
 import { currencyOf } from '@/utils/currencies';
 import { addDays, DAY, weekdayOf, WEEKDAYS, weeksFrom } from '@/utils/dates';
 import { pickerFrom, seededRandom } from '@/utils/seeded-random';
+
 import { CITIES, SAMPLE_INSTRUCTORS, SAMPLE_SIGN_INS, SAMPLE_STUDIOS } from './people';
 import { availabilityRecord, jobRecord, resumeRecord, weeklyAt } from './records';
 

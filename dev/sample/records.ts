@@ -18,6 +18,7 @@ import { firstSiteAt } from '@/features/profiles/site.logic';
 import type { StudioForm } from '@/features/profiles/studio.collection';
 import { storedStudio } from '@/features/profiles/studio.logic';
 import { OPEN_START, WEEKDAYS } from '@/utils/dates';
+
 import { CITIES } from './people';
 
 // Documents as the app stores them, for the sample data, the tests and the benchmark.

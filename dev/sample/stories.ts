@@ -26,6 +26,7 @@ import { purchaseVerifier } from '@/functions/src/purchases/verify-purchase';
 import { readerOf } from '@/functions/src/reading';
 import { applyBlock } from '@/functions/src/safety/apply-block';
 import { addDays, WEEKDAYS, weekOf, weeksFrom } from '@/utils/dates';
+
 import { storeNamed } from '../stand-ins/stores';
 import { readJob, storeMessage } from './documents';
 import { CITIES, SAMPLE_SIGN_INS } from './people';

@@ -62,7 +62,8 @@ export const comparePlans = (a: Choice[], b: Choice[]) =>
   valueOf(a) - valueOf(b) ||
   tieBreakOf(a) - tieBreakOf(b) ||
   studiosOf(b) - studiosOf(a) ||
-  distanceOf(b) - distanceOf(a);
+  distanceOf(b) - distanceOf(a) ||
+  b.length - a.length;
 
 /** Those of the highest weight first. */
 export const heaviestFirst = (choices: Choice[], weigh: (choice: Choice, index: number) => number) =>

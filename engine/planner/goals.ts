@@ -1,4 +1,5 @@
 import { sumOf } from '@/utils/lists';
+
 import { totalMinutes, type ClassTime } from '../classes';
 import { payFor, type Rate } from '../pay';
 

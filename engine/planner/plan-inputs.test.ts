@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+
 import { CITIES } from '@/dev/sample/people';
 import { applicationRecord, availabilityRecord, resumeRecord } from '@/dev/sample/records';
 import type { Availability } from '@/features/availability/availability.collection';
@@ -11,6 +12,7 @@ import { block, MONDAY } from '@/tests/support/dates';
 import { parsedJob, pounds } from '@/tests/support/jobs';
 import { weeksFrom } from '@/utils/dates';
 import { runAtOnce } from '@/utils/generators';
+
 import { createSchedule } from '../schedule';
 import { planInSteps } from './plan';
 import { planInputs, planObstacle } from './plan-inputs';

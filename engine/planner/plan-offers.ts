@@ -1,5 +1,6 @@
 import { addDays, weekOf } from '@/utils/dates';
 import { groupBy } from '@/utils/lists';
+
 import { normalize, slotsOf, union } from '../class-sets';
 import { classesIn, ofSlot, setOfClass, startingOn, totalMinutes, type ClassSet } from '../classes';
 import { filterClasses } from '../filter-classes';

@@ -1,5 +1,6 @@
 import { MINUTE } from '@/utils/dates';
 import { byStart } from '@/utils/intervals';
+
 import type { ClassTime } from '../classes';
 import { stopAt } from '../fit';
 import { minutesNeeded, mostMinutesNeeded } from '../journeys';

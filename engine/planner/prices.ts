@@ -1,4 +1,5 @@
 import { sumOf, unique } from '@/utils/lists';
+
 import { costOf, heaviestFirst, setChosen, valueOf, type Choice } from './choices';
 
 const ROUNDS = 16;

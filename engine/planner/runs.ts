@@ -3,6 +3,7 @@ import { distanceKm } from '@/utils/geo';
 import { byStart } from '@/utils/intervals';
 import { groupBy } from '@/utils/lists';
 import { memo } from '@/utils/memo';
+
 import { totalMinutes, type ClassTime } from '../classes';
 import type { Fit } from '../fit';
 import { openClasses, type Opening } from '../openings';

@@ -1,4 +1,5 @@
 import { pickerFrom, seededRandom } from '@/utils/seeded-random';
+
 import {
   comparePlans,
   costOf,

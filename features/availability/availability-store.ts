@@ -1,5 +1,6 @@
 import { DEFAULT_TRAVEL } from '@/engine/journeys';
 import { createAccountStore } from '@/services/account-storage';
+
 import type { Availability } from './availability.collection';
 
 type Unsent = { base: Availability; edited: Availability } | null;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { DEFAULT_TRAVEL, TRAVEL_MODES } from '@/engine/journeys';
 import { checkTimetable, datedSchema, storedDatedSchema } from '@/features/jobs/timetable.logic';
 import { rateSchema, storedRateSchema } from '@/features/pay/rate.logic';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { DEFAULT_TRAVEL } from '@/engine/journeys';
 import { circlesOfReach } from '@/engine/schedule';
 import { cellsCovering } from '@/features/places/cells.logic';
@@ -8,6 +9,7 @@ import { currencyOf } from '@/utils/currencies';
 import { samePoint } from '@/utils/geo';
 import { editSchema } from '@/utils/schemas';
 import { isKnownZone } from '@/utils/time-zones';
+
 import { availabilitySchema, type Availability } from './availability.collection';
 
 export const DEFAULT_RADIUS_KM = 25;

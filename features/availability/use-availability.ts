@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useMemo } from 'react';
+
 import { useAccount } from '@/features/account/use-account';
 import { useMyResume, useResume } from '@/features/profiles/use-resumes';
 import { allLoaded, mapLoaded, type Loadable } from '@/hooks/loadable.logic';
@@ -7,6 +8,7 @@ import { useLiveDocument } from '@/hooks/use-live';
 import { failureReason, failureText, Refusal } from '@/services/failure.logic';
 import { showToast } from '@/services/overlay-store';
 import { editBetween } from '@/utils/edits';
+
 import { fitWithinLimits } from './availability-limits.logic';
 import { sendAvailability } from './availability-source';
 import { useUnsentAvailability } from './availability-store';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { intersect, subtract, union } from '@/engine/class-sets';
 import { classesIn, within, type ClassSet } from '@/engine/classes';
 import { storedClassSetSchema } from '@/features/jobs/class-set.logic';

@@ -1,4 +1,5 @@
 import { serverTimestamp, type Transaction } from 'firebase/firestore';
+
 import { intersect, isSubset, sameClasses, union } from '@/engine/class-sets';
 import type { ClassSet } from '@/engine/classes';
 import type { AcceptedConflicts } from '@/engine/offers';
@@ -10,6 +11,7 @@ import type { FailureReason } from '@/localization/en/failures';
 import { documentRef } from '@/services/documents';
 import { Refusal } from '@/services/failure.logic';
 import { readInTransaction, writeOnce } from '@/services/writes';
+
 import {
   acceptedConflictsCollection,
   applicationsCollection,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import type { ClassSet } from '@/engine/classes';
 import { classSetSchema, readableClassesSchema } from '@/features/jobs/class-set.logic';
 import { storedRateSchema } from '@/features/pay/rate.logic';

@@ -1,6 +1,7 @@
 import type { Rate } from '@/engine/pay';
 import type { Job } from '@/features/jobs/job.collection';
 import { whereEqual } from '@/services/query.logic';
+
 import { applicationsCollection, type Application, type Stage } from './application.collection';
 
 const MAX_ON_OPEN_JOBS = 1000;

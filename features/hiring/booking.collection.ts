@@ -1,9 +1,11 @@
 import { z } from 'zod';
+
 import { storedClassSetSchema } from '@/features/jobs/class-set.logic';
 import { placeSchema } from '@/features/places/place.logic';
 import { siteCopySchema } from '@/features/profiles/site.logic';
 import { defineCollection } from '@/services/collection.logic';
 import { idSchema } from '@/utils/ids';
+
 import { agreedPaySchema } from './agreed-pay.logic';
 
 export const bookingSchema = z.object({

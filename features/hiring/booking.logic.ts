@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { upcoming } from '@/engine/classes';
 import type { Role } from '@/features/account/account.logic';
 import { classSetSchema } from '@/features/jobs/class-set.logic';
@@ -7,6 +8,7 @@ import { defineCall } from '@/services/call.logic';
 import type { Filter } from '@/services/query.logic';
 import { addDays, MINUTE } from '@/utils/dates';
 import { idSchema } from '@/utils/ids';
+
 import { bookingsCollection, type Booking } from './booking.collection';
 
 export const MAX_CURRENT_BOOKINGS = 2000;

@@ -6,6 +6,7 @@ import type { BookingTimes } from '@/engine/schedule';
 import { jobStateOf, type JobState } from '@/features/jobs/job-state.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { isOpen } from '@/features/jobs/job.logic';
+
 import { splitByPay, type AgreedPay } from './agreed-pay.logic';
 import type { Application } from './application.collection';
 import { predatesMove } from './application.logic';

@@ -1,8 +1,10 @@
 import { expect, it } from 'vitest';
+
 import { normalize } from '@/engine/class-sets';
 import { pounds } from '@/tests/support/jobs';
 import { createFormats } from '@/utils/date-formats';
 import { monthOf } from '@/utils/dates';
+
 import type { AgreedPay } from './agreed-pay.logic';
 import { statementOf, statementText } from './statement.logic';
 

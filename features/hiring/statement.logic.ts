@@ -8,6 +8,7 @@ import type { DateRange } from '@/utils/dates';
 import { fold } from '@/utils/fold';
 import { byStart } from '@/utils/intervals';
 import { groupBy } from '@/utils/lists';
+
 import { paidClassesIn } from './agreed-pay.logic';
 import type { Booking } from './booking.collection';
 import { otherSideOf } from './booking.logic';

@@ -1,9 +1,11 @@
 import { useMemo } from 'react';
+
 import { bookingConflictsIn, classesInConflict, unsettledConflicts } from '@/engine/booking-conflicts';
 import { NO_CONFLICTS } from '@/engine/offers';
 import { createSchedule } from '@/engine/schedule';
 import { useAvailability } from '@/features/availability/use-availability';
 import { useNow } from '@/hooks/use-clock';
+
 import type { Booking } from './booking.collection';
 import { useAcceptedConflicts } from './use-applications';
 import { useBookings } from './use-bookings';

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+
 import { useAccount } from '@/features/account/use-account';
 import { mapLoaded } from '@/hooks/loadable.logic';
 import { loadableOf } from '@/hooks/query-result';
@@ -6,6 +7,7 @@ import { useToday } from '@/hooks/use-clock';
 import { useLiveItems, useLiveQueries } from '@/hooks/use-live';
 import { askServer } from '@/services/server-calls';
 import { addDays, earlier, monthOf, OPEN_END } from '@/utils/dates';
+
 import type { Booking } from './booking.collection';
 import { arrivalNotesCall, bookingsQuery } from './booking.logic';
 

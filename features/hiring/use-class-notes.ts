@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+
 import type { ClassSet } from '@/engine/classes';
 import { OBSTACLES } from '@/engine/fit';
 import { classesRuledOutBy, classesWithVerdict } from '@/engine/offers';
@@ -10,6 +11,7 @@ import { useAvailability } from '@/features/availability/use-availability';
 import type { Job } from '@/features/jobs/job.collection';
 import { useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
+
 import { useAllMyOffers } from './use-standing';
 
 /** What speaks against each of a job's open classes: her week, her offers to other jobs, and her minimum. */

@@ -1,10 +1,12 @@
 import { useMemo } from 'react';
+
 import type { ClassSet } from '@/engine/classes';
 import { bookableClasses } from '@/engine/offers';
 import { bookingAt, type Schedule } from '@/engine/schedule';
 import type { Job } from '@/features/jobs/job.collection';
 import { useJobsById } from '@/features/jobs/use-jobs';
 import { useNow } from '@/hooks/use-clock';
+
 import type { Application } from './application.collection';
 import { isInvolved, standingOf, standingOffer, type Offer } from './standing.logic';
 import { useAcceptedConflicts, useApplicationsToOpenJobs } from './use-applications';

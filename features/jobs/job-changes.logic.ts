@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import type { Rate } from '@/engine/pay';
 import { describeRate, storedRateSchema } from '@/features/pay/rate.logic';
 import { sameSite, type SitePlace } from '@/features/profiles/site.logic';
@@ -7,6 +8,7 @@ import type { Formats } from '@/utils/date-formats';
 import { sameValue } from '@/utils/edits';
 import { samePoint } from '@/utils/geo';
 import { unique } from '@/utils/lists';
+
 import { describeDates } from './class-labels.logic';
 import type { Job } from './job.collection';
 import { storedDatedSchema } from './timetable.logic';

@@ -4,6 +4,7 @@ import { classSetOf } from '@/engine/timetable';
 import { sameSite, sitePlaceOf } from '@/features/profiles/site.logic';
 import { addDays, datesIn, OPEN_END, weekdayOf } from '@/utils/dates';
 import { dateIn } from '@/utils/time-zones';
+
 import type { Job, JobForm } from './job.collection';
 import { isOpen, jobFormOf } from './job.logic';
 

@@ -1,5 +1,6 @@
 import { openClassSet } from '@/engine/openings';
 import { isUnderpaid, type Rate } from '@/engine/pay';
+
 import type { Job } from './job.collection';
 import { DEFAULT_CLASS_MINUTES } from './timetable.logic';
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { APPARATUS, JOB_TYPES } from '@/constants/teaching';
 import { rateSchema, storedRateSchema } from '@/features/pay/rate.logic';
 import { placeSchema, storedPlaceSchema } from '@/features/places/place.logic';
@@ -7,6 +8,7 @@ import { defineCollection } from '@/services/collection.logic';
 import { zoneSchema } from '@/utils/date-schemas';
 import { idSchema } from '@/utils/ids';
 import { choicesSchema, knownChoice, knownEntries, reason, textSchema } from '@/utils/schemas';
+
 import { readableClassesSchema, storedClassSetSchema } from './class-set.logic';
 import { datedSchema, storedDatedSchema } from './timetable.logic';
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { upcoming } from '@/engine/classes';
 import { classSetOf, datesOf } from '@/engine/timetable';
 import { listingCells } from '@/features/places/cells.logic';
@@ -9,6 +10,7 @@ import { mergeList, sameValue, type Mergers } from '@/utils/edits';
 import { idSchema } from '@/utils/ids';
 import { editSchema, refuseField, textSchema } from '@/utils/schemas';
 import { clockIn } from '@/utils/time-zones';
+
 import { classSetSchema } from './class-set.logic';
 import { JOB_LIMITS, jobDraftSchema, type Job, type JobForm } from './job.collection';
 import { checkTimetable } from './timetable.logic';

@@ -14,6 +14,7 @@ import { mapList, type Loadable } from '@/hooks/loadable.logic';
 import { useNow, useToday } from '@/hooks/use-clock';
 import { useSearch } from '@/hooks/use-search';
 import type { Search } from '@/services/search.logic';
+
 import { underpaidPart } from './job-pay.logic';
 import { inListOrder, jobListQuery, jobSearch } from './job-queries.logic';
 import { takesApplications } from './job-state.logic';

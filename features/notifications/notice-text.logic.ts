@@ -6,6 +6,7 @@ import { describeChanges } from '@/features/jobs/job-changes.logic';
 import { describeRate } from '@/features/pay/rate.logic';
 import { text } from '@/localization';
 import type { Formats } from '@/utils/date-formats';
+
 import type { Notice } from './notice.collection';
 
 /** What a lock screen has room for. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { stageSchema } from '@/features/hiring/application.collection';
 import { storedClassSetSchema } from '@/features/jobs/class-set.logic';
 import { jobChangesSchema } from '@/features/jobs/job-changes.logic';

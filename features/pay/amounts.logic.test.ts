@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+
 import { CURRENCIES, moneyFormat } from '@/utils/currencies';
+
 import { printAmount, readAmount } from './amounts.logic';
 
 describe('a typed amount', () => {

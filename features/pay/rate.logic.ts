@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { PAY_UNITS, type Money, type Rate } from '@/engine/pay';
 import { text } from '@/localization';
 import type { Formats } from '@/utils/date-formats';

@@ -1,5 +1,6 @@
 import { fold } from '@/utils/fold';
 import { distanceKm } from '@/utils/geo';
+
 import { COUNTRY_NAMES, countryName, sameCity, type Place } from './place.logic';
 
 /**

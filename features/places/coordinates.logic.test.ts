@@ -1,5 +1,7 @@
 import { expect, it } from 'vitest';
+
 import { distanceKm } from '@/utils/geo';
+
 import { parseCoordinates } from './coordinates.logic';
 
 it.each([

@@ -1,8 +1,10 @@
 import { z } from 'zod';
+
 import { text } from '@/localization';
 import { zoneSchema } from '@/utils/date-schemas';
 import { distanceKm } from '@/utils/geo';
 import { reason, textSchema } from '@/utils/schemas';
+
 import countries from './data/countries.json';
 
 export const RADII_KM = [10, 25, 50, 100];

@@ -1,9 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
+
 import type { Loadable } from '@/hooks/loadable.logic';
 import { text } from '@/localization';
 import { queryClient } from '@/services/query-cache';
 import { MINUTE } from '@/utils/dates';
 import { distanceKm, type Circle } from '@/utils/geo';
+
 import { distanceLabel, isPinned, placeLabel, type PinnedPlace, type Place } from './place.logic';
 import { readPosition, requirePosition } from './position-source';
 

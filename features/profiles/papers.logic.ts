@@ -1,5 +1,6 @@
 import { text } from '@/localization';
 import type { Formats } from '@/utils/date-formats';
+
 import type { Resume } from './resume.collection';
 
 export type Paper = { name: string; expires: string };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { APPARATUS, CLASS_TYPES, JOB_TYPES } from '@/constants/teaching';
 import { placeSchema, storedPlaceSchema } from '@/features/places/place.logic';
 import { defineCollection } from '@/services/collection.logic';
@@ -12,6 +13,7 @@ import {
   textSchema,
   wholeNumberSchema,
 } from '@/utils/schemas';
+
 import { storedImageSchema, thumbnailSchema } from './photo.collection';
 
 export const RESUME_LIMITS = {

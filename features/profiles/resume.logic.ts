@@ -1,9 +1,11 @@
 import { z } from 'zod';
+
 import { APPARATUS, JOB_TYPES } from '@/constants/teaching';
 import { listingCells } from '@/features/places/cells.logic';
 import { chosenPlaceSchema } from '@/features/places/place.logic';
 import { defineCall } from '@/services/call.logic';
 import { choicesSchema, editSchema, reason, textSchema } from '@/utils/schemas';
+
 import { fullPhotoSchema } from './photo.collection';
 import { RESUME_LIMITS, resumeDraftSchema, type Resume, type ResumeForm } from './resume.collection';
 

@@ -1,6 +1,7 @@
 import { newDocumentId } from '@/services/documents';
 import { callServer } from '@/services/server-calls';
 import type { Edit } from '@/utils/edits';
+
 import { fullPhotoFor } from './photo-source';
 import type { StudioForm } from './studio.collection';
 import { saveStudioCall } from './studio.logic';

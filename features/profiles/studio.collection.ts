@@ -1,9 +1,11 @@
 import { z } from 'zod';
+
 import { APPARATUS } from '@/constants/teaching';
 import { placeOf, storedPlaceSchema } from '@/features/places/place.logic';
 import { defineCollection } from '@/services/collection.logic';
 import { idSchema } from '@/utils/ids';
 import { choicesSchema, knownEntries, reason, textSchema } from '@/utils/schemas';
+
 import { storedImageSchema, thumbnailSchema } from './photo.collection';
 import { FIRST_SITE_ID, sitesSchema, storedSiteSchema, type Site } from './site.logic';
 import { websiteUrl } from './website.logic';

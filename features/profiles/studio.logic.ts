@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import type { Apparatus } from '@/constants/teaching';
 import { countryCells, listingCells, searchCells } from '@/features/places/cells.logic';
 import { placeOf } from '@/features/places/place.logic';
@@ -8,6 +9,7 @@ import { mergeById, type Mergers } from '@/utils/edits';
 import { isInside, type Circle } from '@/utils/geo';
 import { unique } from '@/utils/lists';
 import { editSchema } from '@/utils/schemas';
+
 import { fullPhotoSchema } from './photo.collection';
 import type { SiteForm } from './site.logic';
 import {

@@ -4,6 +4,7 @@ import { useWithoutHidden } from '@/features/safety/use-blocks';
 import { useFilters } from '@/features/search/filters-store';
 import { useLiveDocument } from '@/hooks/use-live';
 import { useSearch } from '@/hooks/use-search';
+
 import { arrivalNotesCollection, studiosCollection } from './studio.collection';
 import { studioSearch } from './studio.logic';
 

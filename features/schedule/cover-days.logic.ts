@@ -4,6 +4,7 @@ import { uncoveredClasses } from '@/features/jobs/job-state.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { datesIn, type DateRange } from '@/utils/dates';
 import { byStart } from '@/utils/intervals';
+
 import { bookedEntries, entriesByDate, type CalendarDay, type Entry } from './calendar.logic';
 
 /** A studio's classes: who teaches each, and which are still open. */

@@ -12,6 +12,7 @@ import type { Job } from '@/features/jobs/job.collection';
 import { text } from '@/localization';
 import { datesIn, inRange, rangesOverlap, sharedRange, type DateRange } from '@/utils/dates';
 import { isInside } from '@/utils/geo';
+
 import { bookedEntries, entriesByDate, jobEntry, type CalendarDay, type Entry } from './calendar.logic';
 
 type Sources = {

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+
 import { planInputs, planObstacle } from '@/engine/planner/plan-inputs';
 import { planWithOffers, type PlannedOffer } from '@/engine/planner/plan-offers';
 import type { PlanSetting, Run } from '@/engine/planner/runs';
@@ -7,6 +8,7 @@ import type { Job } from '@/features/jobs/job.collection';
 import type { Resume } from '@/features/profiles/resume.collection';
 import { text } from '@/localization';
 import { runInSlices } from '@/utils/generators';
+
 import type { Openings } from './use-openings';
 import type { Week } from './use-week';
 

@@ -1,4 +1,5 @@
 import { onCall } from 'firebase-functions/https';
+
 import { chooseRole } from './account/choose-role';
 import { saveAvailability } from './availability/save-availability';
 import { routeTo } from './calls';

@@ -1,6 +1,7 @@
 import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { runWith } from 'firebase-functions/v1';
+
 import { applicationsCollection } from '@/features/hiring/application.collection';
 import { bookingsCollection } from '@/features/hiring/booking.collection';
 import { jobsCollection } from '@/features/jobs/job.collection';
@@ -9,6 +10,7 @@ import { noticesCollection } from '@/features/notifications/notice.collection';
 import { resumesCollection } from '@/features/profiles/resume.collection';
 import { studiosCollection } from '@/features/profiles/studio.collection';
 import { blocksCollection } from '@/features/safety/safety.collection';
+
 import { eraseAccount } from './account/erase';
 import { refreshNameCopies } from './account/name-copies';
 import { createApi } from './api';

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { ActionBar } from '@/components/patterns/ActionBar';
 import { Fact } from '@/components/patterns/Fact';
 import { Section } from '@/components/patterns/Section';
@@ -22,6 +23,7 @@ import { allLoaded } from '@/hooks/loadable.logic';
 import { useNow } from '@/hooks/use-clock';
 import { useOnline } from '@/hooks/use-online';
 import { text } from '@/localization';
+
 import { useRoutes } from '../routes';
 import { JobDescription } from '../shared/JobDescription';
 

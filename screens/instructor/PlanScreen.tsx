@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+
 import { Loaded } from '@/components/patterns/Loaded';
 import { Screen } from '@/components/patterns/Screen';
 import { ownCurrency } from '@/features/availability/availability.logic';
@@ -12,6 +13,7 @@ import { allLoaded } from '@/hooks/loadable.logic';
 import { useToday } from '@/hooks/use-clock';
 import { text } from '@/localization';
 import { weeksFrom } from '@/utils/dates';
+
 import { ifStillHere, openClass, type ScreenProps } from '../routes';
 
 export function PlanScreen({ navigation }: ScreenProps<'Plan'>) {

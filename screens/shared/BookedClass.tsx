@@ -19,6 +19,7 @@ import { AddressLink } from '@/features/places/components/AddressLink';
 import { useHiddenUsers } from '@/features/safety/use-blocks';
 import { MARK_LOOKS } from '@/features/schedule/components/Marks';
 import { text } from '@/localization';
+
 import { openProfile, useRoutes } from '../routes';
 import { ClassHeader } from './ClassHeader';
 import { useWorkPlace } from './use-my-origin';

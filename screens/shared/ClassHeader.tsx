@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+
 import { Fact } from '@/components/patterns/Fact';
 import { AppText } from '@/components/primitives/AppText';
 import { Inline, Stack } from '@/components/primitives/Layout';

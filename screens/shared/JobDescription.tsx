@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from 'react';
+
 import { FormScroll } from '@/components/fields/FormScroll';
 import { Fact } from '@/components/patterns/Fact';
 import { LinkRow } from '@/components/patterns/LinkRow';
@@ -17,6 +18,7 @@ import { apparatusLabel } from '@/features/profiles/apparatus.logic';
 import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
 import { inRange } from '@/utils/dates';
+
 import { useRoutes } from '../routes';
 import { useWorkPlace } from './use-my-origin';
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { Callout } from '@/components/patterns/Callout';
 import { ItemList } from '@/components/patterns/ItemList';
 import { Segments } from '@/components/patterns/Segments';
@@ -19,6 +20,7 @@ import type { OptionalFilter } from '@/features/search/components/FilterSheet';
 import { NoMatches } from '@/features/search/components/NoMatches';
 import { useFilters } from '@/features/search/filters-store';
 import { text } from '@/localization';
+
 import { useRoutes } from '../routes';
 import { TabScreen } from './TabScreen';
 import { useMyOrigin } from './use-my-origin';

@@ -16,6 +16,7 @@ import { ResumeStatus } from '@/features/profiles/components/ResumeStatus';
 import { useMyResume } from '@/features/profiles/use-resumes';
 import { useMyStudio } from '@/features/profiles/use-studios';
 import { text } from '@/localization';
+
 import { useRoutes } from '../routes';
 import { TabScreen } from './TabScreen';
 import { useSignOut } from './use-sign-out';

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { Screen } from '@/components/patterns/Screen';
 import { Stepper } from '@/components/patterns/Stepper';
 import { useAccount } from '@/features/account/use-account';

@@ -1,4 +1,5 @@
 import { Linking } from 'react-native';
+
 import { ActionBar } from '@/components/patterns/ActionBar';
 import { Fact } from '@/components/patterns/Fact';
 import { ItemList } from '@/components/patterns/ItemList';
@@ -30,6 +31,7 @@ import { mapList } from '@/hooks/loadable.logic';
 import { useAction } from '@/hooks/use-action';
 import { useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
+
 import { ifStillHere, type ScreenProps } from '../routes';
 import { useMyOrigin } from './use-my-origin';
 

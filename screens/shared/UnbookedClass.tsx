@@ -15,6 +15,7 @@ import { describePay } from '@/features/pay/rate.logic';
 import { MARK_LOOKS } from '@/features/schedule/components/Marks';
 import { useFormats, useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
+
 import { useRoutes } from '../routes';
 import { ClassHeader } from './ClassHeader';
 import { useWorkPlace } from './use-my-origin';

@@ -17,6 +17,7 @@ import { useMyStudio } from '@/features/profiles/use-studios';
 import { allLoaded } from '@/hooks/loadable.logic';
 import { useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
+
 import type { Routes, ScreenProps } from '../routes';
 
 function startOf(

@@ -4,6 +4,7 @@ import { StudioProfileForm } from '@/features/profiles/components/StudioProfileF
 import { useMyArrivalNotes, useMyStudio } from '@/features/profiles/use-studios';
 import { allLoaded } from '@/hooks/loadable.logic';
 import { text } from '@/localization';
+
 import { ifStillHere, type ScreenProps } from '../routes';
 
 export function StudioEditorScreen({ navigation }: ScreenProps<'StudioEditor'>) {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { union } from '@/engine/class-sets';
 import { classesIn, classesOnDate, setOfClass } from '@/engine/classes';
 import { createFit } from '@/engine/fit';

@@ -1,5 +1,6 @@
 import { afterEach, expect, it, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { CITIES } from '@/dev/sample/people';
 import { queueMessage, useOutbox } from '@/features/messaging/messaging-store';
 import { STUDIO_MERGERS } from '@/features/profiles/studio.logic';
@@ -11,6 +12,7 @@ import {
 } from '@/services/account-storage';
 import { useDrafts } from '@/services/drafts-store';
 import { applyEdit } from '@/utils/edits';
+
 import { SOHO, UXBRIDGE } from '../support/sites';
 
 const keyOf = (name: string) => `account/maya/${name}`;

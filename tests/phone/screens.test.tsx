@@ -3,6 +3,7 @@ import { beforeAll, expect, it, jest } from '@jest/globals';
 import { captureException, init } from '@sentry/react-native';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Modal, Platform, Share } from 'react-native';
+
 import { CrashGuard } from '@/components/patterns/CrashGuard';
 import { AppText } from '@/components/primitives/AppText';
 import { instructorTour, signedOutTour, studioTour } from '@/e2e/support/tour';
@@ -11,6 +12,7 @@ import { text } from '@/localization';
 import { clearDatabase, loadSampleData } from '@/dev/local/emulator-data';
 import { SAMPLE_SIGN_INS } from '@/dev/sample/people';
 import { startCrashReports } from '@/services/crash-reports';
+
 import { phone } from './driver';
 
 const { instructor: maya, studio: northlight } = SAMPLE_SIGN_INS;

@@ -1,8 +1,10 @@
 import { expect, it } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+
 import { clearDatabase, loadSampleData } from '@/dev/local/emulator-data';
 import { SAMPLE_SIGN_INS } from '@/dev/sample/people';
+
 import format1 from '../cases/format-1.json';
 import format2 from '../cases/format-2.json';
 import format3 from '../cases/format-3.json';

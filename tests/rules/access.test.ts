@@ -1,10 +1,12 @@
 import { dirname } from 'node:path/posix';
 import { beforeAll, describe, expect, it } from 'vitest';
+
 import { applicantsQuery } from '@/features/hiring/application.logic';
 import { studioJobsQuery } from '@/features/jobs/job-queries.logic';
 import { threadsQuery } from '@/features/messaging/message.logic';
 import { talentQuery } from '@/features/profiles/talent-search.logic';
 import type { Filter } from '@/services/query.logic';
+
 import { may, NOW, startOver, store, VISITORS, WRITTEN } from './setting';
 
 const OPERATIONS = ['get', 'list', 'create', 'update', 'delete'] as const;

@@ -1,4 +1,5 @@
 import { beforeAll, describe, expect, it } from 'vitest';
+
 import { pounds } from '../support/jobs';
 import { may, NOW, startOver, VISITORS, WRITTEN } from './setting';
 

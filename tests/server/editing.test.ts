@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+
 import { clearDatabase } from '@/dev/local/emulator-data';
 import { readJob } from '@/dev/sample/documents';
 import { CITIES } from '@/dev/sample/people';
@@ -6,7 +7,6 @@ import { availabilityRecord, sampleJobForm, studioRecord, weeklyAt } from '@/dev
 import { countClasses } from '@/engine/class-sets';
 import { classSetOf } from '@/engine/timetable';
 import { blankAvailability } from '@/features/availability/availability.logic';
-import { changeAvailability } from '@/features/availability/use-availability';
 import { CLOSED, UNTOUCHED_BY_SERVER } from '@/features/jobs/job.logic';
 import { atCentreOf } from '@/features/places/place.logic';
 import { JPEG_PREFIX } from '@/features/profiles/photo.collection';
@@ -35,6 +35,7 @@ import {
   type Person,
 } from '@/tests/support/world';
 import { editBetween } from '@/utils/edits';
+
 import { changeAndFollowJob, editAndFollow } from './triggers';
 
 let maya: Person, studio: Person;

@@ -1,4 +1,5 @@
 import { beforeEach, expect, it } from 'vitest';
+
 import { clearDatabase } from '@/dev/local/emulator-data';
 import { readJob } from '@/dev/sample/documents';
 import { CITIES } from '@/dev/sample/people';
@@ -20,6 +21,7 @@ import { readerOf, readList, rowOfSnapshot } from '@/functions/src/reading';
 import { block, MONDAY } from '@/tests/support/dates';
 import { everythingStored, stored, storedIn } from '@/tests/support/world';
 import { weeksFrom } from '@/utils/dates';
+
 import format1 from '../cases/format-1.json';
 import format2 from '../cases/format-2.json';
 

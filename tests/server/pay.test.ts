@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+
 import { clearDatabase } from '@/dev/local/emulator-data';
 import { readJob } from '@/dev/sample/documents';
 import { within } from '@/engine/classes';
@@ -11,6 +12,7 @@ import { alertPublished } from '@/functions/src/hiring/alerts';
 import { whoIsFree } from '@/functions/src/hiring/who-is-free';
 import { weeksFrom } from '@/utils/dates';
 import { byStart } from '@/utils/intervals';
+
 import { block, dayOfWeek, MONDAY } from '../support/dates';
 import { pounds } from '../support/jobs';
 import {

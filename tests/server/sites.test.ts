@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+
 import { clearDatabase } from '@/dev/local/emulator-data';
 import { readJob } from '@/dev/sample/documents';
 import { CITIES } from '@/dev/sample/people';
@@ -19,6 +20,7 @@ import { saveStudio } from '@/functions/src/profiles/save-studio';
 import { readerOf, readList, readOne } from '@/functions/src/reading';
 import { MINUTE, weekdayOf } from '@/utils/dates';
 import type { Point } from '@/utils/geo';
+
 import { block } from '../support/dates';
 import { SOHO, UXBRIDGE } from '../support/sites';
 import {

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+
 import { jobRecord } from '@/dev/sample/records';
 import type { Rate } from '@/engine/pay';
 import { jobSchema, type JobForm } from '@/features/jobs/job.collection';

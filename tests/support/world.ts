@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+
 import { addAccount } from '@/dev/sample/accounts';
 import { readJob, storeMessage } from '@/dev/sample/documents';
 import { CITIES } from '@/dev/sample/people';
@@ -37,6 +38,7 @@ import { readerOf, readList, readOne } from '@/functions/src/reading';
 import { applyBlock } from '@/functions/src/safety/apply-block';
 import { editBetween } from '@/utils/edits';
 import { fold } from '@/utils/fold';
+
 import { british } from './dates';
 
 // Puts people and jobs straight into the emulator, for the server, phone, browser and stress tests.

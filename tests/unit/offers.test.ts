@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+
 import { union } from '@/engine/class-sets';
 import { planWithOffers } from '@/engine/planner/plan-offers';
 import { HOUR_PRESETS, withWindows } from '@/features/availability/hours.logic';
@@ -15,6 +16,7 @@ import {
 import { only } from '@/tests/support/dates';
 import { WEEKDAYS, weeksFrom } from '@/utils/dates';
 import { runAtOnce } from '@/utils/generators';
+
 import cases from '../cases/plan.json';
 import { anyCase } from './schedule-arbitraries';
 import { refereeFor } from './schedule-referee';

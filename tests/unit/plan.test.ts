@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+
 import { planInSteps } from '@/engine/planner/plan';
 import { answerPlan, caseSchema, openingsOf, settingOf, type ScheduleCase } from '@/scripts/cases/answers';
 import { runInSlices } from '@/utils/generators';
 import { sumOf } from '@/utils/lists';
+
 import marketOptima from '../cases/market-optima.json';
 import cases from '../cases/plan.json';
 import { FIRST_SEED, marketCase } from './plan-markets';

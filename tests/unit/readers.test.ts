@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
+
 import { sampleJobForm } from '@/dev/sample/records';
 import { createFit, tallyFit } from '@/engine/fit';
 import { NO_CONFLICTS } from '@/engine/offers';
@@ -16,6 +17,7 @@ import { createRowParsers } from '@/services/row.logic';
 import { COLLECTIONS, holds } from '@/tests/support/collections';
 import { block } from '@/tests/support/dates';
 import { jobRow } from '@/tests/support/jobs';
+
 import released from '../cases/format-3.json';
 
 const SAMPLES = {

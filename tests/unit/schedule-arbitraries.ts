@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+
 import { TRAVEL_MODES } from '@/engine/journeys';
 import { PAY_UNITS } from '@/engine/pay';
 import { GOALS } from '@/engine/planner/goals';

@@ -1,4 +1,5 @@
 import moment from 'moment-timezone';
+
 import type { ScheduleCase } from '@/scripts/cases/answers';
 import type { DateRange } from '@/utils/dates';
 import { distanceKm, type Point } from '@/utils/geo';

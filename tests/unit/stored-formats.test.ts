@@ -1,5 +1,7 @@
 import { expect, it } from 'vitest';
+
 import { collectionAt } from '@/tests/support/collections';
+
 import format1 from '../cases/format-1.json';
 import format2 from '../cases/format-2.json';
 import format3 from '../cases/format-3.json';

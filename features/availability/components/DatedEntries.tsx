@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { EntryList } from '@/components/patterns/EntryList';
 import { LinkRow } from '@/components/patterns/LinkRow';
 import { Section } from '@/components/patterns/Section';
@@ -7,6 +8,7 @@ import { describeDates, describeSlots } from '@/features/jobs/class-labels.logic
 import { placeLabel } from '@/features/places/place.logic';
 import { useFormats, useToday } from '@/hooks/use-clock';
 import { text } from '@/localization';
+
 import type { Availability, Commitment } from '../availability.collection';
 import { describeWindows } from '../hours.logic';
 import { changeAvailability } from '../use-availability';

@@ -13,6 +13,7 @@ import { useToday } from '@/hooks/use-clock';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 import { later, type DateRange } from '@/utils/dates';
+
 import {
   commitmentSchema,
   timeOffSchema,

@@ -4,6 +4,7 @@ import { TRAVEL_MODES } from '@/engine/journeys';
 import { PositionField } from '@/features/places/components/PositionField';
 import { RADII_KM } from '@/features/places/place.logic';
 import { text } from '@/localization';
+
 import type { Availability } from '../availability.collection';
 import { changeAvailability } from '../use-availability';
 

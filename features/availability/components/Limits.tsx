@@ -1,6 +1,7 @@
 import { SwitchField } from '@/components/fields/SwitchField';
 import { Section } from '@/components/patterns/Section';
 import { text } from '@/localization';
+
 import type { Availability } from '../availability.collection';
 import { changeAvailability } from '../use-availability';
 import { MinimumPay } from './MinimumPay';

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { z } from 'zod';
+
 import { FormSheet } from '@/components/patterns/FormSheet';
 import { LinkRow } from '@/components/patterns/LinkRow';
 import { AppText } from '@/components/primitives/AppText';
@@ -8,6 +9,7 @@ import { describeRate, rateSchema } from '@/features/pay/rate.logic';
 import { useFormats } from '@/hooks/use-clock';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
+
 import type { Availability } from '../availability.collection';
 import { ownCurrency } from '../availability.logic';
 import { changeAvailability } from '../use-availability';

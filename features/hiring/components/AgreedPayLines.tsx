@@ -3,6 +3,7 @@ import { describeAmount } from '@/features/jobs/class-labels.logic';
 import { describePay } from '@/features/pay/rate.logic';
 import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
+
 import type { AgreedPay } from '../agreed-pay.logic';
 
 /** What booked classes pay. Where rates differ, each says for how many. */

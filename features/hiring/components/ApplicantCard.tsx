@@ -13,6 +13,7 @@ import { useApplicantResume } from '@/features/profiles/use-resumes';
 import { useAction } from '@/hooks/use-action';
 import { text } from '@/localization';
 import { ask, showToast } from '@/services/overlay-store';
+
 import type { Application, Stage, StudioStage } from '../application.collection';
 import { moveStage } from '../hiring-source';
 import { useBookableClasses } from '../use-hiring';

@@ -1,4 +1,5 @@
 import { useMemo, type PropsWithChildren } from 'react';
+
 import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
 import { Inline } from '@/components/primitives/Layout';
@@ -10,6 +11,7 @@ import { useAction } from '@/hooks/use-action';
 import { useFormats, useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 import { ask } from '@/services/overlay-store';
+
 import { withdraw } from '../application-source';
 import type { Application } from '../application.collection';
 import { canWithdraw } from '../standing.logic';

@@ -7,6 +7,7 @@ import { useAccount } from '@/features/account/use-account';
 import { useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 import { failureText } from '@/services/failure.logic';
+
 import type { Booking } from '../booking.collection';
 import { isCurrent } from '../booking.logic';
 import { useArrivalNotes } from '../use-bookings';

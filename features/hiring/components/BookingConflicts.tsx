@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { Banner } from '@/components/patterns/Banner';
 import { OfflineNote } from '@/components/patterns/OfflineNote';
 import { Sheet } from '@/components/patterns/Sheet';
@@ -15,6 +16,7 @@ import { useAction } from '@/hooks/use-action';
 import { useOnline } from '@/hooks/use-online';
 import { text } from '@/localization';
 import { showToast } from '@/services/overlay-store';
+
 import { acceptConflicts, releaseClasses } from '../booking-source';
 import { useBookingConflicts, type BookingConflict } from '../use-booking-conflicts';
 

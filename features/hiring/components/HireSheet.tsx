@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { Callout } from '@/components/patterns/Callout';
 import { Loaded } from '@/components/patterns/Loaded';
 import { Sheet } from '@/components/patterns/Sheet';
@@ -17,6 +18,7 @@ import { useOnline } from '@/hooks/use-online';
 import { text } from '@/localization';
 import { Refusal } from '@/services/failure.logic';
 import { showToast } from '@/services/overlay-store';
+
 import type { Application } from '../application.collection';
 import { hireFor } from '../hiring-source';
 import { useApplicant, useBookableClasses } from '../use-hiring';

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+
 import { LinkRow } from '@/components/patterns/LinkRow';
 import { AppText } from '@/components/primitives/AppText';
 import { Card } from '@/components/primitives/Card';
@@ -10,6 +11,7 @@ import { useHiddenUsers } from '@/features/safety/use-blocks';
 import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
 import { failureText } from '@/services/failure.logic';
+
 import type { Invitation } from '../application.collection';
 
 type Props = { about: Invitation; onOpen(): void; children(job: Job | null): ReactNode };

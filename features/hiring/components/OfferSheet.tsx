@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { TextField } from '@/components/fields/TextField';
 import { Callout } from '@/components/patterns/Callout';
 import { Sheet } from '@/components/patterns/Sheet';
@@ -20,6 +21,7 @@ import { useOnline } from '@/hooks/use-online';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 import { showToast } from '@/services/overlay-store';
+
 import { amendOffer, applyTo } from '../application-source';
 import { MAX_NOTE_LENGTH, noteFormSchema, type Application } from '../application.collection';
 import { awaitsRateAgreement, refusalToAmend } from '../standing.logic';

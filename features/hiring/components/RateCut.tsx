@@ -3,6 +3,7 @@ import { useAccount } from '@/features/account/use-account';
 import { describeRate } from '@/features/pay/rate.logic';
 import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
+
 import type { Standing } from '../standing.logic';
 
 export function RateCut({ appliedAt, now }: NonNullable<Standing['rateCut']>) {

@@ -4,6 +4,7 @@ import { Icon } from '@/components/primitives/Icon';
 import { Inline, Stack } from '@/components/primitives/Layout';
 import { useAccount } from '@/features/account/use-account';
 import { ClassSummary } from '@/features/jobs/components/ClassSummary';
+
 import { describeStanding } from '../standing-labels.logic';
 import type { Standing } from '../standing.logic';
 import { AgreedPayLines } from './AgreedPayLines';

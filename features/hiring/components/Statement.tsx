@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+
 import { ActionBar } from '@/components/patterns/ActionBar';
 import { Callout } from '@/components/patterns/Callout';
 import { EmptyState } from '@/components/patterns/EmptyState';
@@ -20,6 +21,7 @@ import { useFormats, useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 import { shareText } from '@/services/share';
 import type { DateRange } from '@/utils/dates';
+
 import { MAX_CURRENT_BOOKINGS } from '../booking.logic';
 import { describeTotal, linesOf, statementOf, statementText, type StatementPart } from '../statement.logic';
 import { useBookings, useUnreadableBookings } from '../use-bookings';

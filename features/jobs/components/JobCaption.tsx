@@ -5,6 +5,7 @@ import { siteLabel } from '@/features/profiles/site.logic';
 import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
 import type { Formats } from '@/utils/date-formats';
+
 import type { Job } from '../job.collection';
 
 export const describeJob = (job: Job, formats: Formats) =>

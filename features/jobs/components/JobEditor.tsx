@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { ApparatusField } from '@/components/fields/ApparatusField';
 import { OneOfField } from '@/components/fields/ChoiceFields';
 import { FormScroll } from '@/components/fields/FormScroll';
@@ -17,6 +18,7 @@ import { useOnline } from '@/hooks/use-online';
 import { text } from '@/localization';
 import { currencyOf } from '@/utils/currencies';
 import { sameValue } from '@/utils/edits';
+
 import { classesHeldAt } from '../job-copies.logic';
 import { isLocalDraft } from '../job-drafts-store';
 import { JOB_LIMITS, type Job } from '../job.collection';

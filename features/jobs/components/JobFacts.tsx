@@ -4,6 +4,7 @@ import { describePay } from '@/features/pay/rate.logic';
 import { sitePlaceLabel } from '@/features/profiles/site.logic';
 import { useFormats, useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
+
 import { describeDates, describeSlots } from '../class-labels.logic';
 import type { Job } from '../job.collection';
 

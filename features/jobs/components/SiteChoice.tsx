@@ -4,6 +4,7 @@ import { placeLabel } from '@/features/places/place.logic';
 import { placeAtSite, sameSite, sitePlaceOf, siteTitle, type Site } from '@/features/profiles/site.logic';
 import type { FieldProps } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
+
 import { fullAddress } from '../job-changes.logic';
 import type { JobForm } from '../job.collection';
 

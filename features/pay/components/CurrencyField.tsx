@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { PickerField } from '@/components/fields/PickerField';
 import { TextField } from '@/components/fields/TextField';
 import { LinkRow } from '@/components/patterns/LinkRow';

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { FieldFrame } from '@/components/fields/FieldFrame';
 import { FieldPair } from '@/components/fields/FieldPair';
 import { TextField } from '@/components/fields/TextField';
@@ -9,6 +10,7 @@ import { useFormats } from '@/hooks/use-clock';
 import type { FieldProps } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 import { sameValue } from '@/utils/edits';
+
 import { printAmount, readAmount } from '../amounts.logic';
 import { describeRate } from '../rate.logic';
 import { CurrencyField } from './CurrencyField';

@@ -1,7 +1,9 @@
 import { Linking, Platform } from 'react-native';
+
 import { LinkRow } from '@/components/patterns/LinkRow';
 import { useAction } from '@/hooks/use-action';
 import { text } from '@/localization';
+
 import { placeLabel } from '../place.logic';
 
 /** Android hands `geo:` to whichever maps app she prefers. Apple's link opens Maps, or a page in a browser. */

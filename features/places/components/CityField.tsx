@@ -1,4 +1,5 @@
 import { useDeferredValue, useMemo, useState } from 'react';
+
 import { PickerField } from '@/components/fields/PickerField';
 import { TextField } from '@/components/fields/TextField';
 import { LinkRow } from '@/components/patterns/LinkRow';
@@ -6,6 +7,7 @@ import { Sheet } from '@/components/patterns/Sheet';
 import { Stack } from '@/components/primitives/Layout';
 import { AppText } from '@/components/primitives/AppText';
 import { text } from '@/localization';
+
 import { cityList } from '../city-list';
 import { searchCities } from '../city-search.logic';
 import { countryName, placeLabel, placeOf, type Place } from '../place.logic';

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { z } from 'zod';
+
 import { FieldFrame } from '@/components/fields/FieldFrame';
 import { TextField } from '@/components/fields/TextField';
 import { FormSheet } from '@/components/patterns/FormSheet';
@@ -11,6 +12,7 @@ import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 import { Refusal } from '@/services/failure.logic';
 import { distanceKm, samePoint, type Point } from '@/utils/geo';
+
 import { cityList } from '../city-list';
 import { centreOf } from '../city-search.logic';
 import { parseCoordinates } from '../coordinates.logic';

@@ -9,6 +9,7 @@ import { useToday } from '@/hooks/use-clock';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 import type { Formats } from '@/utils/date-formats';
+
 import { certificationSchema, positionSchema, type Certification, type Position } from '../resume.collection';
 
 export const describeCertification = ({ name, body, year }: Certification) => ({

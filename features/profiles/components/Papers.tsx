@@ -4,6 +4,7 @@ import { Inline, Stack } from '@/components/primitives/Layout';
 import { Tag } from '@/components/primitives/Tag';
 import { useFormats, useToday } from '@/hooks/use-clock';
 import { text } from '@/localization';
+
 import { describePaper, hasExpired, papersOf } from '../papers.logic';
 import type { Resume } from '../resume.collection';
 

@@ -7,6 +7,7 @@ import { Inline } from '@/components/primitives/Layout';
 import { placeLabel } from '@/features/places/place.logic';
 import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
+
 import { apparatusLabel } from '../apparatus.logic';
 import type { Resume } from '../resume.collection';
 import { describeCertification, describePosition } from './CareerSheets';

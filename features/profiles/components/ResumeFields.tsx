@@ -12,6 +12,7 @@ import { CityField } from '@/features/places/components/CityField';
 import { useFormats } from '@/hooks/use-clock';
 import type { SchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
+
 import { RESUME_LIMITS, type ResumeForm } from '../resume.collection';
 import { splitLanguages } from '../resume.logic';
 import { CertificationSheet, describeCertification, describePosition, PositionSheet } from './CareerSheets';

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { z } from 'zod';
+
 import { TextField } from '@/components/fields/TextField';
 import { EntryList, type EntryEditorProps } from '@/components/patterns/EntryList';
 import { FormSheet } from '@/components/patterns/FormSheet';
@@ -10,6 +11,7 @@ import { useSchemaForm, type FieldProps } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 import { fold } from '@/utils/fold';
 import { reason, textSchema } from '@/utils/schemas';
+
 import { firstSiteAt, MAX_SITES, SITE_LIMITS, siteFormSchema, siteTitle, type SiteForm } from '../site.logic';
 import { newSiteId } from '../studio-source';
 

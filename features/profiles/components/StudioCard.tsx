@@ -4,6 +4,7 @@ import { Caption } from '@/components/primitives/Caption';
 import { Card } from '@/components/primitives/Card';
 import { Inline } from '@/components/primitives/Layout';
 import { text } from '@/localization';
+
 import { apparatusLabel } from '../apparatus.logic';
 import type { Studio } from '../studio.collection';
 

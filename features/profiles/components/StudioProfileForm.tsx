@@ -12,6 +12,7 @@ import { useOnline } from '@/hooks/use-online';
 import { text } from '@/localization';
 import { showToast } from '@/services/overlay-store';
 import { editBetween } from '@/utils/edits';
+
 import { saveStudio } from '../studio-source';
 import { STUDIO_LIMITS, studioFormSchema, type NotesBySite, type Studio } from '../studio.collection';
 import { STUDIO_MERGERS, studioFormOf } from '../studio.logic';

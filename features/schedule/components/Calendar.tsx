@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+
 import { Loaded } from '@/components/patterns/Loaded';
 import { Segments } from '@/components/patterns/Segments';
 import { Stepper } from '@/components/patterns/Stepper';
@@ -9,6 +10,7 @@ import type { Loadable } from '@/hooks/loadable.logic';
 import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
 import { inRange } from '@/utils/dates';
+
 import type { CalendarDay, EntryLink } from '../calendar.logic';
 import { CALENDAR_VIEWS, type CalendarPosition } from '../use-calendar-position';
 import { DayList } from './DayList';

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
 import { Caption } from '@/components/primitives/Caption';
@@ -9,6 +10,7 @@ import { SPACE } from '@/constants/tokens';
 import { describePay } from '@/features/pay/rate.logic';
 import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
+
 import { rowsOfDay, type CalendarDay, type EntryLink } from '../calendar.logic';
 import { MARK_LOOKS } from './Marks';
 

@@ -1,4 +1,5 @@
 import type { ComponentProps } from 'react';
+
 import { AppText } from '@/components/primitives/AppText';
 import { Inline, Stack } from '@/components/primitives/Layout';
 import { Tag } from '@/components/primitives/Tag';
@@ -16,6 +17,7 @@ import { useMyResume } from '@/features/profiles/use-resumes';
 import { useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 import { distanceKm } from '@/utils/geo';
+
 import type { Week } from '../use-week';
 
 type Props = { job: Job; week: Week | null | undefined };

@@ -4,6 +4,7 @@ import type { Run } from '@/engine/planner/runs';
 import type { Job } from '@/features/jobs/job.collection';
 import { useFormats } from '@/hooks/use-clock';
 import { datesIn, type DateRange } from '@/utils/dates';
+
 import { summaryOfPlan } from '../plan-summary.logic';
 
 export function PlanHeadline({ runs, range }: { runs: Run<Job>[]; range: DateRange }) {

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { FormScroll } from '@/components/fields/FormScroll';
 import { ActionBar } from '@/components/patterns/ActionBar';
 import { Callout } from '@/components/patterns/Callout';
@@ -13,6 +14,7 @@ import { WeeklyCap } from '@/features/availability/components/WeeklyCap';
 import { useOffers } from '@/features/hiring/use-standing';
 import type { Resume } from '@/features/profiles/resume.collection';
 import { text } from '@/localization';
+
 import { runsByStudio } from '../plan-summary.logic';
 import type { Openings } from '../use-openings';
 import { useProposal, type PlanRequest } from '../use-plan';
@@ -49,7 +51,8 @@ export function PlanProposal({ week, openings, resume, request, ...links }: Prop
 
   return (
     <>
-      <FormScroll>
+      {/* The answer to a new question starts at its top. */}
+      <FormScroll key={JSON.stringify(proposal.request)}>
         {obstacle ? (
           <EmptyState icon="calendar-outline" title={words.nothingFits} body={words.obstacles[obstacle]}>
             {undo ||
@@ -78,7 +81,6 @@ export function PlanProposal({ week, openings, resume, request, ...links }: Prop
             <AppText color="quiet">{words.dropHint}</AppText>
             {undo}
             <PlanWeek
-              key={range.from}
               week={week}
               openings={openings}
               offers={offers}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { z } from 'zod';
+
 import { OneOfField } from '@/components/fields/ChoiceFields';
 import { DateTimeField } from '@/components/fields/DateTimeField';
 import { FormSheet } from '@/components/patterns/FormSheet';

@@ -13,6 +13,7 @@ import { describePay } from '@/features/pay/rate.logic';
 import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
 import { OPEN_END } from '@/utils/dates';
+
 import { describeEarnings } from '../plan-summary.logic';
 
 type Props = {

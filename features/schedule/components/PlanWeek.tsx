@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { Sheet } from '@/components/patterns/Sheet';
 import { Stepper } from '@/components/patterns/Stepper';
 import { Stack } from '@/components/primitives/Layout';
@@ -8,6 +9,7 @@ import type { Job } from '@/features/jobs/job.collection';
 import { useFormats, useNow } from '@/hooks/use-clock';
 import { addDays, earlier, weekOf, type DateRange } from '@/utils/dates';
 import { byStart } from '@/utils/intervals';
+
 import { entriesByDate, jobEntry, type EntryLink } from '../calendar.logic';
 import { scheduleDays } from '../schedule-days.logic';
 import type { Openings } from '../use-openings';

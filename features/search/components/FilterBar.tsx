@@ -1,10 +1,12 @@
 import { useState } from 'react';
+
 import { Chip } from '@/components/primitives/Chip';
 import { Inline, Stack } from '@/components/primitives/Layout';
 import { AppText } from '@/components/primitives/AppText';
 import { countryName } from '@/features/places/place.logic';
 import type { Origin } from '@/features/places/use-origin';
 import { text } from '@/localization';
+
 import { setFilters, useFilters } from '../filters-store';
 import { FilterSheet, radiusLabel, type OptionalFilter } from './FilterSheet';
 

@@ -11,6 +11,7 @@ import type { Origin } from '@/features/places/use-origin';
 import { useAction } from '@/hooks/use-action';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
+
 import { resetFilters, setFilters, useFilters } from '../filters-store';
 
 export type OptionalFilter = 'type' | 'country' | 'certification' | 'fitsOnly' | 'hideUnderpaid';

@@ -1,4 +1,5 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
+
 import { usersCollection } from '@/features/account/user.collection';
 import { availabilityCollection } from '@/features/availability/availability.collection';
 import { applicationsCollection, invitationsCollection } from '@/features/hiring/application.collection';
@@ -11,6 +12,7 @@ import { photosCollection } from '@/features/profiles/photo.collection';
 import { resumesCollection } from '@/features/profiles/resume.collection';
 import { studiosCollection } from '@/features/profiles/studio.collection';
 import { blocksCollection, hiddenUsersCollection } from '@/features/safety/safety.collection';
+
 import {
   db,
   deleteAll,

@@ -9,6 +9,7 @@ import { DAILY_ALERT_LIMIT } from '@/features/notifications/push.logic';
 import { DEFAULT_PREFERENCES, settingsCollection } from '@/features/notifications/settings.collection';
 import { DAY } from '@/utils/dates';
 import { chunksOf } from '@/utils/lists';
+
 import { inTransaction } from '../database';
 import { consumeRateLimit } from '../rate-limits';
 import { readerOf, readMany } from '../reading';

@@ -1,5 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
+
 import type { Role } from '@/features/account/account.logic';
 import { agreedPaySchema } from '@/features/hiring/agreed-pay.logic';
 import { applicationsCollection, type StudioStage } from '@/features/hiring/application.collection';
@@ -9,6 +10,7 @@ import { readableClassesSchema } from '@/features/jobs/class-set.logic';
 import { jobsCollection } from '@/features/jobs/job.collection';
 import { Refusal } from '@/services/failure.logic';
 import { zoneSchema } from '@/utils/date-schemas';
+
 import { parseOrSkip, readerOf } from '../reading';
 import { openContact } from '../safety/contact';
 

@@ -1,4 +1,5 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
+
 import { intersect, sameClasses } from '@/engine/class-sets';
 import { openClassSet } from '@/engine/openings';
 import { applicationsCollection, STAGES, type Application } from '@/features/hiring/application.collection';
@@ -8,6 +9,7 @@ import type { Notice } from '@/features/notifications/notice.collection';
 import { resumesCollection } from '@/features/profiles/resume.collection';
 import { MINUTE } from '@/utils/dates';
 import { sameValue } from '@/utils/edits';
+
 import { inTransaction, matching, refOf } from '../database';
 import { parseSnapshot, readerOf, readMany } from '../reading';
 import { aboutJob, openContact } from '../safety/contact';

@@ -3,6 +3,7 @@ import { arrivalNotesCall, isCurrent } from '@/features/hiring/booking.logic';
 import { arrivalNotesCollection } from '@/features/profiles/studio.collection';
 import { blocksCollection } from '@/features/safety/safety.collection';
 import { Refusal } from '@/services/failure.logic';
+
 import { handler } from '../calls';
 import { readerOf, readOne } from '../reading';
 

@@ -1,4 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
+
 import { intersect, normalize, subtract, union } from '@/engine/class-sets';
 import { spanOf, upcoming, type ClassSet } from '@/engine/classes';
 import { withClasses, withoutClasses, type AgreedPay } from '@/features/hiring/agreed-pay.logic';
@@ -7,6 +8,7 @@ import { listingFields, releasedFields } from '@/features/jobs/job-state.logic';
 import { jobsCollection, type Job } from '@/features/jobs/job.collection';
 import { sitePlaceOf } from '@/features/profiles/site.logic';
 import { Refusal } from '@/services/failure.logic';
+
 import { refOf } from '../database';
 import type { Applicant } from './applicant';
 

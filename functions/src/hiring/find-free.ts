@@ -5,6 +5,7 @@ import { createSchedule, hasHours } from '@/engine/schedule';
 import { bookingsOfManyQuery } from '@/features/hiring/booking.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { chunksOf, groupBy } from '@/utils/lists';
+
 import { readList, type Reader } from '../reading';
 import type { Candidate } from './candidates';
 

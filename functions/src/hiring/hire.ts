@@ -2,6 +2,7 @@ import { isSubset, normalize } from '@/engine/class-sets';
 import { hireCall } from '@/features/hiring/hiring.logic';
 import { resumesCollection } from '@/features/profiles/resume.collection';
 import { Refusal } from '@/services/failure.logic';
+
 import { transactionHandler } from '../calls';
 import { readerOf, readMany } from '../reading';
 import { aboutJob } from '../safety/contact';

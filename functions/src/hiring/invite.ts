@@ -5,6 +5,7 @@ import { refusalToApply } from '@/features/jobs/job-state.logic';
 import { resumesCollection, viewersCollection } from '@/features/profiles/resume.collection';
 import { Refusal } from '@/services/failure.logic';
 import { DAY } from '@/utils/dates';
+
 import { transactionHandler } from '../calls';
 import { refOf, serverTime } from '../database';
 import { ownJob } from '../jobs/own-job';

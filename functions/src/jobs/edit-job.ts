@@ -15,6 +15,7 @@ import { sameSite } from '@/features/profiles/site.logic';
 import { studiosCollection } from '@/features/profiles/studio.collection';
 import { Refusal } from '@/services/failure.logic';
 import { applyEdit } from '@/utils/edits';
+
 import { transactionHandler } from '../calls';
 import { serverTime } from '../database';
 import { readForEdit, requireValid } from '../editing';

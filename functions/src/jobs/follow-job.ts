@@ -1,6 +1,8 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
+
 import { changesBetween } from '@/features/jobs/job-changes.logic';
 import { jobsCollection } from '@/features/jobs/job.collection';
+
 import { alertPublished } from '../hiring/alerts';
 import { parseSnapshot } from '../reading';
 import { changed } from '../triggers';

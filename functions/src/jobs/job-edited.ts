@@ -7,6 +7,7 @@ import { bookingsCollection } from '@/features/hiring/booking.collection';
 import { awaitsRateAgreement, isInvolved } from '@/features/hiring/standing.logic';
 import { hasChanges, type JobChanges } from '@/features/jobs/job-changes.logic';
 import { jobsCollection } from '@/features/jobs/job.collection';
+
 import { forEachInTransaction, matching } from '../database';
 import { parseSnapshot, readerOf, readMany } from '../reading';
 import { aboutJob, openContact } from '../safety/contact';

@@ -8,6 +8,7 @@ import { placeAtSite, sameSite, sitePlaceOf } from '@/features/profiles/site.log
 import { studiosCollection, type Studio } from '@/features/profiles/studio.collection';
 import { Refusal } from '@/services/failure.logic';
 import { sameValue } from '@/utils/edits';
+
 import { forEachInTransaction, matching } from '../database';
 import { parseSnapshot, readerOf, readMany } from '../reading';
 import { aboutJob, openContact } from '../safety/contact';

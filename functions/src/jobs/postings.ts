@@ -1,4 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
+
 import { intersect, subtract } from '@/engine/class-sets';
 import { classSetOf } from '@/engine/timetable';
 import { classesHeldAt } from '@/features/jobs/job-copies.logic';
@@ -8,6 +9,7 @@ import { jobsCollection, type Job } from '@/features/jobs/job.collection';
 import { jobFormOf } from '@/features/jobs/job.logic';
 import { sameSite } from '@/features/profiles/site.logic';
 import { uniqueById } from '@/utils/lists';
+
 import { refOf } from '../database';
 import { readerOf, readList } from '../reading';
 

@@ -1,4 +1,5 @@
 import { FieldValue } from 'firebase-admin/firestore';
+
 import { agreedPaySchema } from '@/features/hiring/agreed-pay.logic';
 import { applicationsCollection } from '@/features/hiring/application.collection';
 import { bookingsCollection } from '@/features/hiring/booking.collection';
@@ -7,6 +8,7 @@ import { jobsCollection } from '@/features/jobs/job.collection';
 import { CLOSED } from '@/features/jobs/job.logic';
 import { noticesCollection } from '@/features/notifications/notice.collection';
 import { text } from '@/localization';
+
 import { everywhere, forEachInTransaction, matching, refOf, updateAll } from '../database';
 import { releaseEverything } from '../hiring/release';
 

@@ -1,4 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
+
 import { blankJob } from '@/features/jobs/job-copies.logic';
 import { jobDraftSchema, jobsCollection } from '@/features/jobs/job.collection';
 import {
@@ -14,6 +15,7 @@ import { studiosCollection } from '@/features/profiles/studio.collection';
 import { Refusal } from '@/services/failure.logic';
 import { DAY } from '@/utils/dates';
 import { applyEdit, sameValue } from '@/utils/edits';
+
 import { transactionHandler } from '../calls';
 import { matching, refOf, serverTime } from '../database';
 import { readForEdit, requireValid } from '../editing';

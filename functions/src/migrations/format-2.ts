@@ -1,4 +1,5 @@
 import type { DocumentSnapshot, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+
 import { intersect } from '@/engine/class-sets';
 import { openClassSet } from '@/engine/openings';
 import { usersCollection } from '@/features/account/user.collection';
@@ -23,6 +24,7 @@ import type { DocumentSpec } from '@/services/collection.logic';
 import { whereEqual } from '@/services/query.logic';
 import { DAY } from '@/utils/dates';
 import { dateIn } from '@/utils/time-zones';
+
 import { eraseAccount } from '../account/erase';
 import { db, forEachInTransaction, forEachMatch, matching, refOf } from '../database';
 import { recountStages } from '../hiring/application-changed';

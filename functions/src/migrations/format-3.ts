@@ -6,6 +6,7 @@ import { sitePlaceOf } from '@/features/profiles/site.logic';
 import { studiosCollection } from '@/features/profiles/studio.collection';
 import { studioCells } from '@/features/profiles/studio.logic';
 import { samePoint } from '@/utils/geo';
+
 import { forEachInTransaction, matching } from '../database';
 import { parseSnapshot, readerOf, readMany } from '../reading';
 

@@ -1,4 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
+
 import { bookingsQuery, isCurrent } from '@/features/hiring/booking.logic';
 import { studioJobsQuery } from '@/features/jobs/job-queries.logic';
 import { isOpen } from '@/features/jobs/job.logic';
@@ -20,6 +21,7 @@ import {
 import { Refusal } from '@/services/failure.logic';
 import { applyEdit } from '@/utils/edits';
 import { dateIn } from '@/utils/time-zones';
+
 import { transactionHandler } from '../calls';
 import { readForEdit, requireValid } from '../editing';
 import { JOB_COUNT_LIMITS } from '../jobs/save-job';
