@@ -85,7 +85,7 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Your location is used to show how far away jobs, studios and instructors are.',
+          'Your location is used to show how far away jobs, studios and instructors are, and to place your home or studio if you ask.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,

@@ -3,7 +3,8 @@ import moment from 'moment-timezone';
 import 'moment-timezone/moment-timezone-utils.js';
 import { writeFileSync } from 'node:fs';
 
-const FIRST_YEAR = 1999;
+// A job may be dated earlier, but no class that old was ever open or booked.
+const FIRST_YEAR = 2024;
 const YEARS_AHEAD = 30;
 
 const everyZone = {

@@ -2,6 +2,7 @@ import moment from 'moment-timezone';
 
 import type { ClassSet } from '@/engine/classes';
 import { classSetOf } from '@/engine/timetable';
+import type { AgreedPay } from '@/features/hiring/agreed-pay.logic';
 import { DATE_FORMAT, MINUTE } from '@/utils/dates';
 
 import type { StoredData } from './stored-data';
@@ -67,5 +68,12 @@ export function auditBookings({ jobs, applications, bookings }: StoredData) {
       );
     return agrees ? [] : `The bookings of ${job.id} disagree with its taken classes, timetable or stages.`;
   });
-  return { doubleBooked, outsideOffer, inconsistent };
+  const wronglyPriced = bookings
+    .filter((booking) => {
+      const priced = (booking.pay as AgreedPay[]).flatMap((part) => spellOut(part.classes));
+      return String(priced.sort()) !== String(spellOut(booking.classes).sort());
+    })
+    .map(({ id }) => `The classes of ${id} do not each have one agreed pay.`);
+
+  return { doubleBooked, outsideOffer, inconsistent: [...inconsistent, ...wronglyPriced] };
 }

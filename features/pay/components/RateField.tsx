@@ -17,7 +17,7 @@ import { CurrencyField } from './CurrencyField';
 
 type Props = FieldProps<Rate | null> & { label: string; hint: string; defaultCurrency: string };
 
-/** What she has entered. `currency` is null until she chooses one, so that it follows the default. */
+/** What she has entered. `currency` follows the default, as null, until she types or chooses. */
 type Entry = { typed: string; currency: string | null; per: Rate['per']; value: Rate | null };
 
 const entryOf = (value: Rate | null): Entry => ({
@@ -44,7 +44,7 @@ export function RateField({ label, hint, defaultCurrency, value, onChange, error
   const words = text.pay;
 
   function change(changes: Partial<Entry>) {
-    const next = { ...entry, ...changes };
+    const next = { ...entry, currency: entry.currency ?? defaultCurrency, ...changes };
     const rate = rateOf(next.typed, next.currency ?? defaultCurrency, next.per);
     setEntry({ ...next, value: rate });
     onChange(rate);

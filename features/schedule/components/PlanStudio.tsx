@@ -72,7 +72,8 @@ export function PlanStudio({ jobs, plannedOffers, travel, onOpenJob, onDrop }: P
           <AppText kind="strong" color={job.rate ? 'accent' : 'ink'}>
             {describePay(job, formats) || text.pay.notStated}
           </AppText>
-          <AppText>{[job.title, job.siteName || job.city, journey].join(' · ')}</AppText>
+          <AppText>{job.title}</AppText>
+          <AppText color="quiet">{`${job.siteName || job.city} · ${journey}`}</AppText>
         </Tappable>
         {[...runs]
           .sort((a, b) => a.weekday - b.weekday)
