@@ -35,17 +35,18 @@ describe('with a booking between them', () => {
 });
 
 describe('an offer holds the job’s rate as it is now', () => {
+  const job = { ...WRITTEN['jobs/open'], rate: pounds(60) };
   const WRONG_RATES = [null, pounds(35), { ...pounds(60), per: 'hour' }];
 
   it('when she applies', async () => {
-    await startOver({ 'jobs/open': { rate: pounds(60) }, [APPLICATION]: null });
+    await startOver({ 'jobs/open': job, [APPLICATION]: null });
     const applyAt = (rate) => may('maya').set(APPLICATION, { ...WRITTEN[APPLICATION], rate });
     for (const rate of WRONG_RATES) expect(await applyAt(rate)).toBe(false);
     expect(await applyAt(pounds(60))).toBe(true);
   });
 
   it('when she confirms it', async () => {
-    await startOver({ 'jobs/open': { rate: pounds(60) } });
+    await startOver({ 'jobs/open': job });
     const confirmAt = (rate) => may('maya').update(APPLICATION, { rate, offeredAt: NOW });
     for (const rate of WRONG_RATES) expect(await confirmAt(rate)).toBe(false);
     expect(await confirmAt(pounds(60))).toBe(true);
