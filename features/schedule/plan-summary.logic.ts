@@ -45,11 +45,13 @@ export function summaryOfPlan(runs: Run<Job>[], weeks: number, formats: Formats)
   };
 }
 
-/** One studio's jobs come together, and the studio with the most classes first. */
-export const runsByStudio = (runs: Run<Job>[]) =>
-  [...groupBy(runs, ({ job }) => job.studioId).values()]
+/** By studio, the one with the most classes first, and then by job in the order of the week. */
+export function runsByStudio(runs: Run<Job>[]) {
+  const inOrder = [...runs].sort((a, b) => a.weekday - b.weekday);
+  return [...groupBy(inOrder, ({ job }) => job.studioId).values()]
     .sort((a, b) => paidClassesOf(b).length - paidClassesOf(a).length)
     .map((ofStudio) => [...groupBy(ofStudio, ({ job }) => job)]);
+}
 
 export const describeEarnings = (runs: Run<Job>[], formats: Formats) => {
   const classes = paidClassesOf(runs);

@@ -75,16 +75,14 @@ export function PlanStudio({ jobs, plannedOffers, travel, onOpenJob, onDrop }: P
           <AppText>{job.title}</AppText>
           <AppText color="quiet">{`${job.siteName || job.city} · ${journey}`}</AppText>
         </Tappable>
-        {[...runs]
-          .sort((a, b) => a.weekday - b.weekday)
-          .map((run) => (
-            <PlanRun
-              key={run.id}
-              run={run}
-              later={later.filter(({ day }) => day === run.weekday)}
-              onDrop={() => onDrop(run.id)}
-            />
-          ))}
+        {runs.map((run) => (
+          <PlanRun
+            key={run.id}
+            run={run}
+            later={later.filter(({ day }) => day === run.weekday)}
+            onDrop={() => onDrop(run.id)}
+          />
+        ))}
       </Stack>
     );
   }
