@@ -14,6 +14,7 @@ const EQUALITY_FIELDS = [
   'instructorId',
   'jobId',
   'jobOpen',
+  'siteId',
   'stage',
   'status',
   'studioId',

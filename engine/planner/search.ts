@@ -13,7 +13,7 @@ import {
 import { priceBudgets } from './prices';
 
 const ROUNDS_PER_CHOICE = 200;
-const MAX_ROUNDS = 4500;
+const MAX_ROUNDS = 3200;
 /** A round's work grows with the number of choices, so this many are gone through between pauses. */
 const CHOICES_PER_PAUSE = 5000;
 const REFILL_ORDERS = 16;
