@@ -55,7 +55,7 @@ function amountsMeantBy(number: string, decimals: number) {
   return [...asWhole, ...minorUnits(wholeDigits(whole), fraction)];
 }
 
-export type AmountReading =
+type AmountReading =
   | { kind: 'clear'; money: Money }
   | { kind: 'ambiguous'; choices: Money[] }
   | { kind: 'otherCurrency'; sign: string }

@@ -3,7 +3,7 @@ import type { Formats } from '@/utils/date-formats';
 
 import type { Resume } from './resume.collection';
 
-export type Paper = { name: string; expires: string };
+type Paper = { name: string; expires: string };
 
 /** Her papers that have an expiry date, the soonest first. The dates are her own word. */
 export function papersOf({ insuranceExpires, firstAidExpires, certifications }: Resume): Paper[] {

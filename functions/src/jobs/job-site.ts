@@ -22,7 +22,7 @@ export function atStoredSite(form: JobForm, studio: Studio | null): JobForm {
 }
 
 /** Carries a site's corrected name, address or position to its jobs. Safe to repeat. */
-export const copySiteToJobs = (studioId: string, siteId: string) =>
+const copySiteToJobs = (studioId: string, siteId: string) =>
   forEachInTransaction(
     matching(jobsCollection, { studioId, siteId }).select(),
     async (transaction, snapshot) => {
