@@ -52,7 +52,7 @@ const settings: AppSettings = {
 const config: ExpoConfig = {
   name: 'Pilates Jobs',
   slug: 'pilates-jobs',
-  version: '3.0.0',
+  version: '4.0.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

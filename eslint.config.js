@@ -22,12 +22,14 @@ const FEATURES = [
   'account',
   'safety',
   'profiles',
+  'regulars',
   'jobs',
   'availability',
   'hiring',
   'schedule',
   'messaging',
   'notifications',
+  'cover',
   'purchases',
 ];
 

@@ -26,6 +26,9 @@ service cloud.firestore {
     function isBlocked(userId) {
       return exists(at('blocks', me() + '_' + userId)) || exists(at('blocks', userId + '_' + me()));
     }
+    function isRegularOf(studioId) {
+      return get(at('regulars', studioId + '_' + me())).data.status == 'regular';
+    }
     function hasPublishedResume() {
       return get(at('resumes', me())).data.status == 'published';
     }
@@ -75,7 +78,10 @@ service cloud.firestore {
 
     match /settings/{userId} {
       function isValid(data) {
-        return data.keys().hasOnly(['pushMessages', 'pushNotices', 'jobAlerts', 'noticesReadAt'])
+        return data.keys().hasOnly(['pushMessages', 'pushNotices', 'jobAlerts', 'noticesReadAt',
+            'coverStartsByItself', 'coverOpensToAll', 'coverNeedsConfirming'])
+          && data.get('coverStartsByItself', true) is bool && data.get('coverOpensToAll', true) is bool
+          && data.get('coverNeedsConfirming', true) is bool
           && data.get('pushMessages', true) is bool && data.get('pushNotices', true) is bool
           && data.get('jobAlerts', true) is bool && data.get('noticesReadAt', request.time) <= request.time;
       }
@@ -106,10 +112,15 @@ service cloud.firestore {
     }
 
     match /jobs/{jobId} {
+      // A regular who has left the list still sees the job that she answered.
+      function isInAudience(job) {
+        return !job.get('regularsOnly', false) || exists(at('applications', jobId + '_' + me()))
+          || isRegularOf(job.studioId);
+      }
+
       allow get: if isActive() && (resource == null || resource.data.studioId == me()
-        || (resource.data.status != 'draft' && !isBlocked(resource.data.studioId)));
-      allow list: if isActive()
-        && (resource.data.listed == true || resource.data.status == 'open' || resource.data.studioId == me());
+        || (resource.data.status != 'draft' && !isBlocked(resource.data.studioId) && isInAudience(resource.data)));
+      allow list: if isActive() && (resource.data.listed == true || resource.data.studioId == me());
     }
 
     function isParty(data) {
@@ -160,6 +171,22 @@ service cloud.firestore {
     }
 
     match /invitations/{id} {
+      allow read: if isParty(resource.data);
+    }
+
+    match /regulars/{id} {
+      // By id too, so that either can learn that she is not one.
+      allow get: if isActive() && me() in id.split('_');
+      allow list: if isParty(resource.data);
+    }
+
+    match /coverRequests/{id} {
+      allow get: if isActive() && (resource.data.studioId == me()
+        || (!isBlocked(resource.data.studioId) && isRegularOf(resource.data.studioId)));
+      allow list: if isMe(resource.data.studioId);
+    }
+
+    match /coverAsks/{id} {
       allow read: if isParty(resource.data);
     }
 

@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 import { localPorts, LOOPBACK, pointAt } from './local/addresses';
 import { loadSampleData } from './local/emulator-data';
 import { startEmulators } from './local/emulators';
-import { runScript } from './local/processes';
+import { runCommand, runScript } from './local/processes';
 import { runExpo, serveOn, serveWebBuild } from './local/servers';
 import { SAMPLE_PASSWORD, SAMPLE_SIGN_INS } from './sample/people';
 import { pushStandIn } from './stand-ins/push-service';
@@ -40,7 +40,9 @@ runScript(async () => {
   for (const [role, { email }] of Object.entries(SAMPLE_SIGN_INS))
     console.log(`  ${role}: ${email}  password: ${SAMPLE_PASSWORD}`);
   console.log('Ctrl-C saves the data and stops everything.');
-  await (lan || watch
-    ? runExpo(['start', lan ? '--lan' : '--localhost', '--port', String(ports.metro)], { quiet: false })
-    : new Promise(() => {}));
+  await Promise.all([
+    runCommand('node', ['--import', 'tsx', 'dev/stand-ins/scheduler.ts']),
+    (lan || watch) &&
+      runExpo(['start', lan ? '--lan' : '--localhost', '--port', String(ports.metro)], { quiet: false }),
+  ]);
 }, 0);

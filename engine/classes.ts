@@ -106,6 +106,9 @@ export const classesOnDate = (set: ClassSet, zone: string, date: string) =>
 export const firstClassOf = (set: ClassSet, zone: string) =>
   classesOnDate(set, zone, spanOf(set.filter(hasAnyClass)).from).at(0);
 
+/** For a normalized set that has an end. */
+export const lastClassOf = (set: ClassSet, zone: string) => classesOnDate(set, zone, spanOf(set).to).at(-1);
+
 /** How far ahead open-ended classes are counted. */
 export const COUNTED_WEEKS = 8;
 

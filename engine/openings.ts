@@ -3,15 +3,7 @@ import type { ZonedPoint } from '@/utils/geo';
 import { dateIn } from '@/utils/time-zones';
 
 import { normalize, subtract } from './class-sets';
-import {
-  classesIn,
-  classesOnDate,
-  COUNTED_WEEKS,
-  hasClass,
-  spanOf,
-  upcoming,
-  type ClassSet,
-} from './classes';
+import { classesIn, COUNTED_WEEKS, hasClass, lastClassOf, spanOf, upcoming, type ClassSet } from './classes';
 import type { Rate } from './pay';
 import { classSetOf, type Dated } from './timetable';
 
@@ -43,7 +35,6 @@ export function coverOf(job: Opening, now: number) {
 /** When the last open class starts. Infinity if there is no last one, and in the past if there is none. */
 export function lastOpenStart(job: Omit<Opening, 'id'>, now: number) {
   const open = normalize(openClassSet(job, now));
-  const lastDate = spanOf(open).to;
-  if (lastDate === OPEN_END) return Infinity;
-  return classesOnDate(open, job.zone, lastDate).at(-1)?.start ?? -Infinity;
+  if (spanOf(open).to === OPEN_END) return Infinity;
+  return lastClassOf(open, job.zone)?.start ?? -Infinity;
 }

@@ -13,6 +13,8 @@ export type Dated = {
   timetable: { weekly: Slot[]; skip: string[] } | null;
   /** Classes of the timetable that belong to another posting of the same job. */
   leftOut?: ClassSet;
+  /** Classes of the timetable that will not take place. */
+  cancelled?: ClassSet;
 };
 
 export const datesOf = ({ startDate, endDate }: Pick<Dated, 'startDate' | 'endDate'>): DateRange => ({
@@ -20,7 +22,7 @@ export const datesOf = ({ startDate, endDate }: Pick<Dated, 'startDate' | 'endDa
   to: endDate ?? OPEN_END,
 });
 
-export function classSetOf({ startDate, endDate, timetable, leftOut = [] }: Dated): ClassSet {
+export function classSetOf({ startDate, endDate, timetable, leftOut = [], cancelled = [] }: Dated): ClassSet {
   if (!timetable) return [];
   const classes = timetable.weekly.map(({ day, at, minutes }) => ({
     day,
@@ -30,7 +32,8 @@ export function classSetOf({ startDate, endDate, timetable, leftOut = [] }: Date
     to: endDate,
     except: timetable.skip.filter((date) => weekdayOf(date) === day),
   }));
-  return leftOut.length > 0 ? subtract(classes, leftOut) : classes;
+  const removed = [...leftOut, ...cancelled];
+  return removed.length > 0 ? subtract(classes, removed) : classes;
 }
 
 export function slotsOverlap(weekly: Slot[]) {

@@ -1,5 +1,6 @@
 import { account, profile, safety } from './en/account';
 import { common, tabs } from './en/common';
+import { cover, regulars } from './en/cover';
 import { failures } from './en/failures';
 import { applications, bookings, hiring, stages } from './en/hiring';
 import { jobs, purchases, timetable } from './en/jobs';
@@ -29,6 +30,7 @@ export const text = {
   calendar,
   classTypes,
   common,
+  cover,
   failures,
   filters,
   fit,
@@ -43,6 +45,7 @@ export const text = {
   plan,
   profile,
   purchases,
+  regulars,
   resumes,
   safety,
   schedule,

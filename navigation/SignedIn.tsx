@@ -14,8 +14,10 @@ import { PlanScreen } from '@/screens/instructor/PlanScreen';
 import { ResumeEditorScreen } from '@/screens/instructor/ResumeEditorScreen';
 import { BlockedUsersScreen } from '@/screens/shared/BlockedUsersScreen';
 import { ClassScreen } from '@/screens/shared/ClassScreen';
+import { CoverRequestScreen } from '@/screens/shared/CoverRequestScreen';
 import { JobDetailScreen } from '@/screens/shared/JobDetailScreen';
 import { NoticesScreen } from '@/screens/shared/NoticesScreen';
+import { RegularsScreen } from '@/screens/shared/RegularsScreen';
 import { ResumeViewScreen } from '@/screens/shared/ResumeViewScreen';
 import { StatementScreen } from '@/screens/shared/StatementScreen';
 import { StudioDetailScreen } from '@/screens/shared/StudioDetailScreen';
@@ -84,13 +86,15 @@ export function SignedIn({ userId, role, purchaseToken }: Account) {
               getId={byParams}
               options={{ fullScreenGestureEnabled: false }}
             />
-            <RouteStack.Screen name="WhoIsFree" component={WhoIsFreeScreen} />
+            <RouteStack.Screen name="WhoIsFree" component={WhoIsFreeScreen} getId={byParams} />
             <RouteStack.Screen name="Cover" component={CoverScreen} />
             <RouteStack.Screen name="Purchases" component={PurchasesScreen} />
           </>
         )}
         <RouteStack.Screen name="JobDetail" component={JobDetailScreen} getId={byParams} />
         <RouteStack.Screen name="Class" component={ClassScreen} getId={byParams} />
+        <RouteStack.Screen name="CoverRequest" component={CoverRequestScreen} getId={byParams} />
+        <RouteStack.Screen name="Regulars" component={RegularsScreen} />
         <RouteStack.Screen name="StudioDetail" component={StudioDetailScreen} />
         <RouteStack.Screen name="ResumeView" component={ResumeViewScreen} />
         <RouteStack.Screen name="Thread" component={ThreadScreen} getId={({ params }) => params.otherId} />

@@ -26,7 +26,7 @@ export type Routes = {
   JobEditor: { draftKey?: string; jobId?: string; copy?: 'all' | 'released' } | undefined;
   Applicants: { jobId: string };
   Applicant: { jobId: string; instructorId: string };
-  WhoIsFree: { jobId: string };
+  WhoIsFree: { jobId: string; date?: string };
   Cover: undefined;
   Purchases: { jobId: string } | undefined;
   JobDetail: { jobId: string };
@@ -35,6 +35,8 @@ export type Routes = {
   ResumeView: { instructorId: string };
   /** `name` is shown while the thread cannot be loaded. */
   Thread: { otherId: string; name?: string };
+  CoverRequest: { requestId: string };
+  Regulars: undefined;
   Notices: undefined;
   Statement: undefined;
   BlockedUsers: undefined;
@@ -55,11 +57,13 @@ export const openProfile = (navigation: Navigation, role: Role, otherId: string)
     ? navigation.navigate('ResumeView', { instructorId: otherId })
     : navigation.navigate('StudioDetail', { studioId: otherId });
 
-/** The class, person or job that a notice or a push is about. */
+/** The class, request, person or job that a notice or a push is about. */
 export function openTarget(navigation: Navigation, target: PushTarget, role: Role) {
   if (target.kind === 'message') return navigation.navigate('Thread', { otherId: target.senderId });
-  const { jobId, senderId, firstClass } = target;
-  if (firstClass) openClass(navigation, jobId, firstClass);
+  const { jobId, requestId, senderId, firstClass } = target;
+  if (requestId) navigation.navigate('CoverRequest', { requestId });
+  else if (!jobId) navigation.navigate('Regulars');
+  else if (firstClass) openClass(navigation, jobId, firstClass);
   else if (role === 'instructor') navigation.navigate('JobDetail', { jobId });
   else if (senderId) navigation.navigate('Applicant', { jobId, instructorId: senderId });
   else navigation.navigate('Applicants', { jobId });

@@ -2,7 +2,7 @@ import type { Person } from '@/tests/support/world';
 
 import type { StoredData } from './stored-data';
 
-export function findAcrossBlock({ blocks, notices, bookings, applications, viewers }: StoredData) {
+export function findAcrossBlock({ blocks, notices, bookings, applications, viewers, regulars }: StoredData) {
   return blocks.flatMap((block) => {
     const joins = (a: unknown, b: unknown) =>
       [a, b].includes(block.blockerId) && [a, b].includes(block.blockedId);
@@ -10,7 +10,7 @@ export function findAcrossBlock({ blocks, notices, bookings, applications, viewe
       ...notices
         .filter((notice) => joins(notice.senderId, notice.parentId) && notice.createdMs > block.createdMs)
         .filter((notice) => notice.kind !== 'released' || notice.senderId !== block.blockerId),
-      ...bookings.filter((booking) => joins(booking.studioId, booking.instructorId)),
+      ...[...bookings, ...regulars].filter((link) => joins(link.studioId, link.instructorId)),
       ...applications
         .filter((application) => joins(application.studioId, application.instructorId))
         .filter(
@@ -33,7 +33,9 @@ export function findLeftAfterDeletion(data: StoredData, deleted: Person[]) {
       ...[...data.profiles, ...data.viewers, ...data.notices].filter((stored) =>
         [stored.id, stored.parentId].includes(id),
       ),
-      ...data.bookings.filter((booking) => [booking.studioId, booking.instructorId].includes(id)),
+      ...[...data.bookings, ...data.regulars, ...data.asks, ...data.requests].filter((link) =>
+        [link.studioId, link.instructorId].includes(id),
+      ),
       ...data.applications.filter((application) => application.instructorId === id),
       ...data.jobs.filter(
         (job) => job.studioId === id && (job.status !== 'closed' || !Number.isInteger(job.lat)),

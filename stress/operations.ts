@@ -21,7 +21,7 @@ export const deletedPeople: Person[] = [];
 const clientOf = memo((userId: string) => connectAs(userId));
 
 /** Only the named refusals are a fair outcome of a race. Any other failure stops the run. */
-async function attempt<Result>(
+export async function attempt<Result>(
   actorId: string,
   work: Promise<Result>,
   fair: FailureReason[],

@@ -1,12 +1,14 @@
 import type { DocumentData, Query } from 'firebase-admin/firestore';
 
 import { availabilityCollection } from '@/features/availability/availability.collection';
+import { coverAsksCollection, coverRequestsCollection } from '@/features/cover/cover.collection';
 import { applicationsCollection } from '@/features/hiring/application.collection';
 import { bookingsCollection } from '@/features/hiring/booking.collection';
 import { jobsCollection } from '@/features/jobs/job.collection';
 import { noticesCollection } from '@/features/notifications/notice.collection';
 import { resumesCollection, viewersCollection } from '@/features/profiles/resume.collection';
 import { studiosCollection } from '@/features/profiles/studio.collection';
+import { regularsCollection } from '@/features/regulars/regular.collection';
 import { blocksCollection } from '@/features/safety/safety.collection';
 import { db, everywhere, matching } from '@/functions/src/database';
 
@@ -29,6 +31,9 @@ export const readStoredData = () =>
         applications: await all(matching(applicationsCollection)),
         bookings: await all(matching(bookingsCollection)),
         blocks: await all(matching(blocksCollection)),
+        regulars: await all(matching(regularsCollection)),
+        asks: await all(matching(coverAsksCollection)),
+        requests: await all(matching(coverRequestsCollection)),
         notices: await all(everywhere(noticesCollection).select('kind', 'senderId', 'jobTitle')),
         viewers: await all(everywhere(viewersCollection)),
         profiles: (

@@ -12,3 +12,5 @@ export async function addAccount(id: string, role: Role, email = `${id}@example.
   await getAuth().createUser({ uid: id, email, password: SAMPLE_PASSWORD });
   return { id, email };
 }
+
+export const signedInAs = (uid: string) => ({ uid, token: {} });

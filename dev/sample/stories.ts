@@ -28,12 +28,12 @@ import { applyBlock } from '@/functions/src/safety/apply-block';
 import { addDays, WEEKDAYS, weekOf, weeksFrom } from '@/utils/dates';
 
 import { storeNamed } from '../stand-ins/stores';
+import { signedInAs } from './accounts';
 import { readJob, storeMessage } from './documents';
 import { CITIES, SAMPLE_SIGN_INS } from './people';
 import { applicationRecord, availabilityRecord, weeklyAt } from './records';
 
 const { instructor: maya, studio: northlight } = SAMPLE_SIGN_INS;
-const signedInAs = (uid: string) => ({ uid, token: {} });
 
 async function apply(instructorId: string, jobId: string, stage: StudioStage, days = WEEKDAYS) {
   const job = await readJob(jobId);

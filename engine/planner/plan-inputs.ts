@@ -2,7 +2,7 @@ import { createFit } from '../fit';
 import { openClasses, type Opening } from '../openings';
 import { isUnderpaid, type Rate } from '../pay';
 import { withBookings, type BookingTimes, type Schedule } from '../schedule';
-import { suits, type Needs, type Skills } from '../skills';
+import { suits, workTypeOf, type Needs, type Skills } from '../skills';
 import { runsOf, type PlanSetting } from './runs';
 
 type Sources<Job> = {
@@ -25,7 +25,10 @@ export function planInputs<Job extends Opening & Needs>(
   const schedule = withBookings(booked, offers);
   // Until she publishes a résumé, she is shown what a plan could hold.
   const candidates = jobs.filter(
-    (job) => !appliedTo.has(job.id) && (resume?.status !== 'published' || suits(job, resume)),
+    (job) =>
+      !appliedTo.has(job.id) &&
+      (resume?.status !== 'published' ||
+        suits({ apparatus: job.apparatus, type: workTypeOf(job, now) }, resume)),
   );
   return { candidates, setting: { schedule, fit: createFit(schedule), range, now, minimumPay, wish } };
 }

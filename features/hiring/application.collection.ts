@@ -46,6 +46,10 @@ export const applicationSchema = invitationSchema.extend({
   offerLapsed: z.boolean(),
   /** Kept once she withdraws, when her résumé may close to the studio. */
   instructorName: z.string().default(''),
+  /** Classes that she was booked for and no longer is. */
+  freed: readableClassesSchema,
+  /** When she last booked herself, as a regular. */
+  tookCoverAt: z.number().default(0),
 });
 export type Application = z.infer<typeof applicationSchema>;
 
@@ -59,10 +63,12 @@ export const applicationsCollection = defineCollection({
 const conflictsSchema = (classes: z.ZodType<ClassSet>) =>
   z.object({ off: classes, far: classes, clash: classes, travel: classes });
 
+export const acceptedConflictsSchema = conflictsSchema(classSetSchema);
+
 /** The classes that she offered, or stayed booked for, in spite of an obstacle. Only she and the server read these. */
 export const acceptedConflictsCollection = defineCollection({
   path: 'availability/{instructorId}/acceptedConflicts',
   id: '{jobId}',
   reader: conflictsSchema(readableClassesSchema),
-  writable: { checkedBy: 'rules', schema: conflictsSchema(classSetSchema) },
+  writable: { checkedBy: 'rules', schema: acceptedConflictsSchema },
 });

@@ -8,10 +8,13 @@ import { writeOnce } from '@/services/writes';
 
 import { acceptedConflictsCollection } from './application.collection';
 import type { Booking } from './booking.collection';
-import { releaseCall } from './booking.logic';
+import { releaseCall, type Afterwards } from './booking.logic';
 
-export const releaseClasses = ({ jobId, instructorId }: Booking, classes: ClassSet) =>
-  callServer(releaseCall, { jobId, instructorId, classes });
+export const releaseClasses = (
+  { jobId, instructorId }: Booking,
+  classes: ClassSet,
+  options: { note?: string; afterwards?: Afterwards } = {},
+) => callServer(releaseCall, { jobId, instructorId, classes, ...options });
 
 /** Records that she stays booked for these classes, so that none of her phones asks again. */
 export function acceptConflicts(booking: Booking, conflicts: AcceptedConflicts) {

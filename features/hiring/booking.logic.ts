@@ -3,15 +3,19 @@ import { z } from 'zod';
 import { upcoming } from '@/engine/classes';
 import type { Role } from '@/features/account/account.logic';
 import { classSetSchema } from '@/features/jobs/class-set.logic';
-import { text } from '@/localization';
 import { defineCall } from '@/services/call.logic';
 import type { Filter } from '@/services/query.logic';
 import { addDays, MINUTE } from '@/utils/dates';
 import { idSchema } from '@/utils/ids';
+import { textSchema } from '@/utils/schemas';
 
 import { bookingsCollection, type Booking } from './booking.collection';
 
 export const MAX_CURRENT_BOOKINGS = 2000;
+export const MAX_COVER_NOTE_LENGTH = 500;
+
+export const coverNoteSchema = textSchema(0, MAX_COVER_NOTE_LENGTH);
+export const coverNoteFormSchema = z.object({ note: coverNoteSchema });
 
 /** Two days' margin takes in classes that another zone dates earlier, or that run past midnight. */
 const bookingsFrom = (from: string, whose: Filter, limit: number) =>
@@ -27,9 +31,19 @@ export const bookingsQuery = (role: Role, userId: string, from: string) =>
 export const bookingsOfManyQuery = (instructorIds: string[], from: string) =>
   bookingsFrom(from, ['instructorId', 'in', instructorIds], MAX_CURRENT_BOOKINGS * instructorIds.length);
 
+/** The studio's choice. After her own release, its settings decide. */
+const afterwardsSchema = z.enum(['findCover', 'cancel']);
+export type Afterwards = z.infer<typeof afterwardsSchema>;
+
 export const releaseCall = defineCall(
   'releaseClasses',
-  z.object({ jobId: idSchema, instructorId: idSchema, classes: classSetSchema }),
+  z.object({
+    jobId: idSchema,
+    instructorId: idSchema,
+    classes: classSetSchema,
+    note: coverNoteSchema.optional(),
+    afterwards: afterwardsSchema.nullish(),
+  }),
 )<void>();
 
 export const arrivalNotesCall = defineCall('arrivalNotes', z.object({ jobId: idSchema }))<string>();
@@ -37,9 +51,3 @@ export const arrivalNotesCall = defineCall('arrivalNotes', z.object({ jobId: idS
 /** Whether it has a class that has not ended. */
 export const isCurrent = ({ classes, zone }: Booking, now: number) =>
   classes.some((series) => upcoming([series], zone, now - series.minutes * MINUTE).length > 0);
-
-export function otherSideOf(booking: Booking, role: Role) {
-  const other = role === 'studio' ? 'instructor' : 'studio';
-  const name = booking[`${other}Name`];
-  return { id: booking[`${other}Id`], name: name || text.common.deletedUser, deleted: name === '' };
-}

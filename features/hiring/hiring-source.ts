@@ -35,8 +35,8 @@ export async function hireFor({ jobId, instructorId }: Application, classes: Cla
   }
 }
 
-export const inviteTo = (jobId: string, instructorId: string) =>
-  callServer(inviteCall, { jobId, instructorId });
+export const inviteTo = (jobId: string, instructorId: string, date: string | null) =>
+  callServer(inviteCall, { jobId, instructorId, date });
 
 const offerReviewsOf = memo(
   (jobId: string) =>

@@ -5,6 +5,7 @@ import { classSetSchema } from '@/features/jobs/class-set.logic';
 import type { ResumeSummary } from '@/features/profiles/resume.logic';
 import { defineCall } from '@/services/call.logic';
 import { PAGE_SIZE } from '@/services/query.logic';
+import { dateSchema } from '@/utils/date-schemas';
 import { idSchema } from '@/utils/ids';
 
 import { STUDIO_STAGES } from './application.collection';
@@ -12,7 +13,7 @@ import { STUDIO_STAGES } from './application.collection';
 export const MAX_FREE_INSTRUCTORS = 100;
 
 /** `free` is null when she has set no hours, or the job has no open class to count. */
-export type FreeInstructor = ResumeSummary & { free: number | null };
+export type FreeInstructor = ResumeSummary & { free: number | null; isRegular: boolean };
 
 const applicant = z.object({ jobId: idSchema, instructorId: idSchema });
 
@@ -30,9 +31,13 @@ export const reviewOffersCall = defineCall(
   z.object({ jobId: idSchema, instructorIds: z.array(idSchema).max(PAGE_SIZE) }),
 )<Record<string, ClassSet>>();
 
-export const inviteCall = defineCall('invite', applicant)<void>();
+/** With a date, these two are about that day's classes alone. */
+export const inviteCall = defineCall('invite', applicant.extend({ date: dateSchema.nullish() }))<void>();
 
-export const whoIsFreeCall = defineCall('whoIsFree', z.object({ jobId: idSchema }))<{
+export const whoIsFreeCall = defineCall(
+  'whoIsFree',
+  z.object({ jobId: idSchema, date: dateSchema.nullish() }),
+)<{
   total: number;
   instructors: FreeInstructor[];
 }>();

@@ -17,6 +17,10 @@ const isOver = ({ stage }: Application) => stage === 'withdrawn' || stage === 'd
 /** Whether the studio still owes her an answer. */
 export const isPending = (application: Application) => !isOver(application) && application.stage !== 'hired';
 
+/** How many of a job's applicants wait for an answer. */
+export const pendingCount = ({ counts }: Job) =>
+  (counts.new ?? 0) + (counts.shortlisted ?? 0) + (counts.interview ?? 0);
+
 /** Whether news of the job concerns her. */
 export const isInvolved = (application: Application) => !isOver(application);
 
@@ -44,7 +48,7 @@ export const awaitsRateAgreement = (application: Application, job: Job, now: num
     ({ minutes }) => !keepsRate(job.rate, minutes, application.rate),
   );
 
-const bindingOffer = (application: Application, job: Job, now: number) =>
+export const bindingOffer = (application: Application, job: Job, now: number) =>
   awaitsRateAgreement(application, job, now) ? [] : liveOffer(application, job, now);
 
 /** What she has offered that is open. The server books nothing else. */

@@ -1,6 +1,7 @@
 import { totalMinutes, type ClassTime } from '@/engine/classes';
 import { totalPay } from '@/engine/pay';
 import type { Role } from '@/features/account/account.logic';
+import { otherSideOf } from '@/features/account/other-side.logic';
 import { describeRate, describeTotals, type Pay } from '@/features/pay/rate.logic';
 import { text } from '@/localization';
 import type { Formats } from '@/utils/date-formats';
@@ -11,7 +12,6 @@ import { groupBy } from '@/utils/lists';
 
 import { paidClassesIn } from './agreed-pay.logic';
 import type { Booking } from './booking.collection';
-import { otherSideOf } from './booking.logic';
 
 type PaidClass = ClassTime & Pay;
 

@@ -34,10 +34,10 @@ export function useBookableClasses(job: Job, application: Application) {
   return loadableOf(result);
 }
 
-export function useWhoIsFree(job: Job) {
+export function useWhoIsFree(job: Job, date: string | null) {
   const result = useQuery({
-    queryKey: ['whoIsFree', job.id, job.taken, classSetOf(job), job.type, job.apparatus, job.city],
-    queryFn: () => askServer(whoIsFreeCall, { jobId: job.id }),
+    queryKey: ['whoIsFree', job.id, date, job.taken, classSetOf(job), job.type, job.apparatus, job.city],
+    queryFn: () => askServer(whoIsFreeCall, { jobId: job.id, date }),
     staleTime: MINUTE,
   });
   // The answer is not live, so each résumé is watched, a page at a time, for being hidden or deleted since.
@@ -47,9 +47,9 @@ export function useWhoIsFree(job: Job) {
   const resumes = useQueries({
     queries: page.map(({ id }) => liveQuery(documentSubscription(resumesCollection.doc({ userId: id })))),
   });
-  const stillVisible = page.filter((_instructor, index) => {
+  const stillVisible = page.filter(({ isRegular }, index) => {
     const resume = resumes[index]?.data;
-    return resume === undefined || resume?.visible;
+    return resume === undefined || (resume !== null && (resume.visible || isRegular));
   });
 
   const list: PagedList<FreeInstructor> = {

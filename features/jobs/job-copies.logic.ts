@@ -21,9 +21,9 @@ export const blankJob = (place: JobForm['place']): JobForm => ({
   timetable: null,
 });
 
-/** What a job keeps from its other postings: every class while it is open, and then the booked ones. */
+/** What a job keeps from its other postings: every class while it is open, then the booked ones, and always the cancelled ones. */
 export const heldClasses = (job: Job, now: number) =>
-  upcoming(isOpen(job, now) ? classSetOf(job) : job.taken, job.zone, now);
+  upcoming([...(isOpen(job, now) ? classSetOf(job) : job.taken), ...job.cancelled], job.zone, now);
 
 /** A class at another place is another class. */
 export const classesHeldAt = (place: JobForm['place'], postings: Job[], now: number) =>
@@ -57,21 +57,20 @@ export function repeatOf(job: Job, postings: Job[], now: number): JobForm {
   return { ...form, startDate: from, endDate: to === OPEN_END ? null : to, timetable };
 }
 
-/** A temporary job for classes released from a closed one. */
-export function coverJobFor(job: Job, released: ClassSet): JobForm {
-  if (released.length === 0) return jobFormOf(job);
-  const range = countedSpan(normalize(released));
-  const classes = classesIn(released, job.zone, range);
+/** The dates and timetable that come nearest to holding just these classes. */
+export function timetableAround(set: ClassSet, zone: string) {
+  const range = countedSpan(normalize(set));
+  const classes = classesIn(set, zone, range);
   const weekly = slotsOf(classes);
   const dates = new Set(classes.map(({ date }) => date));
   const skip = datesIn(range).filter(
     (date) => !dates.has(date) && weekly.some(({ day }) => day === weekdayOf(date)),
   );
-  return {
-    ...jobFormOf(job),
-    type: 'temporary',
-    startDate: range.from,
-    endDate: range.to,
-    timetable: { weekly, skip },
-  };
+  return { startDate: range.from, endDate: range.to, timetable: { weekly, skip } };
 }
+
+/** A temporary job for classes released from a closed one. */
+export const coverJobFor = (job: Job, released: ClassSet): JobForm =>
+  released.length === 0
+    ? jobFormOf(job)
+    : { ...jobFormOf(job), type: 'temporary', ...timetableAround(released, job.zone) };

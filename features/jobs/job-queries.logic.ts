@@ -27,7 +27,7 @@ export const jobListQuery = (
     where: [
       ['listed', '==', true],
       ['cells', 'array-contains-any', searchCells(area, apparatus)],
-      ...filterIf('type', type),
+      ...filterIf('listedAs', type),
       ...filterIf('country', country),
     ],
     orderBy: [
@@ -72,6 +72,13 @@ export const studioJobsQuery = (studioId: string, status: Job['status']) =>
     ],
     orderBy: [['createdAt', 'desc']],
   });
+
+/** What others see on a studio's page. */
+export const listedJobsQuery = (studioId: string) =>
+  jobsCollection.query({ where: whereEqual({ studioId, listed: true }), orderBy: [['createdAt', 'desc']] });
+
+export const latestCoverJobsQuery = (studioId: string) =>
+  jobsCollection.query({ where: whereEqual({ studioId, isCover: true }), orderBy: [['createdAt', 'desc']] });
 
 /** Two days' margin takes in every zone's today. */
 const studioJobsNotOver = (dateField: string, fields: Record<string, string>, now: number) =>

@@ -1,6 +1,7 @@
-import { intersect } from '@/engine/class-sets';
+import { intersect, normalize } from '@/engine/class-sets';
 import { spanOf, upcoming, type ClassSet } from '@/engine/classes';
 import { lastOpenStart, openClassSet, type Opening } from '@/engine/openings';
+import { workTypeOf } from '@/engine/skills';
 import { classSetOf } from '@/engine/timetable';
 
 import type { Job } from './job.collection';
@@ -16,21 +17,30 @@ export function jobStateOf(job: Job, now: number): JobState {
   return upcoming(classSetOf(job), job.zone, now).length > 0 ? 'filled' : 'ended';
 }
 
-export const takesApplications = (job: Job, now: number) => jobStateOf(job, now) === 'open';
+export const takesApplications = (job: Job, now: number) =>
+  !job.regularsOnly && jobStateOf(job, now) === 'open';
 
 const REFUSALS = { draft: 'jobClosed', filled: 'jobFilled', ended: 'jobEnded', closed: 'jobClosed' } as const;
 
 /** Why a job takes no application, or null if it does. */
 export function refusalToApply(job: Job, now: number) {
   const state = jobStateOf(job, now);
-  return state === 'open' ? null : REFUSALS[state];
+  if (state !== 'open') return REFUSALS[state];
+  return job.regularsOnly ? 'regularsOnly' : null;
 }
 
 /** `takesApplications` as stored fields, for queries and the rules. `listedUntil` is null when time does not end it. */
-export function listingFields(job: Omit<Opening, 'id'> & { status: string }, now: number) {
+export function listingFields(
+  job: Omit<Opening, 'id'> & { status: string; type: string; released: ClassSet; regularsOnly?: boolean },
+  now: number,
+) {
   const until = job.timetable ? lastOpenStart(job, now) : closingTime(job);
-  const listed = job.status === 'open' && now < until;
-  return { listed, listedUntil: listed && until < Infinity ? new Date(until) : null };
+  const listed = job.status === 'open' && !job.regularsOnly && now < until;
+  return {
+    listed,
+    listedUntil: listed && until < Infinity ? new Date(until) : null,
+    listedAs: workTypeOf(job, now),
+  };
 }
 
 /** `releasedUntil` lets the cover calendar find closed jobs without reading them all. */
@@ -38,6 +48,22 @@ export const releasedFields = (released: ClassSet) => ({
   released,
   releasedUntil: released.length > 0 ? spanOf(released).to : null,
 });
+
+/** What a job stores of its classes once some are taken, released or cancelled. */
+export function classFieldsOf(
+  job: Job,
+  changes: Partial<Pick<Job, 'taken' | 'released' | 'cancelled'>>,
+  now: number,
+) {
+  const changed = { ...job, ...changes };
+  const toCome = (classes: ClassSet) => normalize(upcoming(classes, job.zone, now));
+  return {
+    taken: changed.taken,
+    cancelled: toCome(changed.cancelled),
+    ...releasedFields(toCome(changed.released)),
+    ...listingFields(changed, now),
+  };
+}
 
 /** What the studio needs an instructor for: every open class, or once it has closed the job, the released ones. */
 export const uncoveredClasses = (job: Job, now: number) =>

@@ -62,6 +62,11 @@ export const jobSchema = storedDatedSchema.extend({
   /** Shared by a job and all that were posted again from it. */
   originId: idSchema.nullable().default(null),
   leftOut: storedClassSetSchema.default([]),
+  cancelled: storedClassSetSchema.default([]),
+  /** Made by the server for a cover request, and never edited. */
+  isCover: z.boolean().default(false),
+  /** Until its request opens to all, only the studio's regulars can see it. */
+  regularsOnly: z.boolean().default(false),
 });
 export type Job = z.infer<typeof jobSchema>;
 

@@ -9,6 +9,7 @@ import { unique, uniqueById } from '@/utils/lists';
 
 import {
   closedWithReleasesQuery,
+  listedJobsQuery,
   MAX_CALENDAR_JOBS,
   postingsQuery,
   studioJobsQuery,
@@ -22,6 +23,8 @@ export const useJobsById = (ids: string[]) =>
 
 export const useStudioJobs = (studioId: string, status: Job['status']) =>
   useLiveList(studioJobsQuery(studioId, status));
+
+export const useListedJobs = (studioId: string) => useLiveList(listedJobsQuery(studioId));
 
 /** The jobs that may have a class without an instructor. */
 export function useJobsToCover() {

@@ -40,6 +40,11 @@ function sentencesOf(notice: Notice, role: Role, when: string | null, formats: F
       return stageSentences(notice, who, when);
     case 'released':
       return [words.released[role](who, when)];
+    case 'coverAsked':
+    case 'coverOpening':
+    case 'coverTaken':
+    case 'coverBooked':
+      return [words[kind](who, when, notice.site)];
     case 'jobChanged':
     case 'timetable':
       return [
@@ -54,9 +59,13 @@ function sentencesOf(notice: Notice, role: Role, when: string | null, formats: F
   }
 }
 
+export const noticeTitle = ({ jobTitle }: Notice) => jobTitle ?? text.regulars.title;
+
 /** Who did what to which classes, for a reader of this role. It goes under the job's title. */
 export function noticeText(notice: Notice, role: Role, formats: Formats, limits = IN_A_SENTENCE) {
   const when = describeWhen(notice, formats, limits);
   const rate = notice.rate && words.rate(describeRate(notice.rate, formats));
-  return [...sentencesOf(notice, role, when, formats), rate].filter(Boolean).join(' ');
+  const pay = notice.payText && words.pay(notice.payText);
+  const note = notice.note && words.note(notice.note);
+  return [...sentencesOf(notice, role, when, formats), rate, pay, note].filter(Boolean).join(' ');
 }

@@ -24,6 +24,17 @@ export const noticeKindSchema = knownChoice([
   'applied',
   'offerChanged',
   'withdrawn',
+  'regularAdded',
+  'regularAsked',
+  'coverAsked',
+  'coverOpening',
+  'coverTaken',
+  'coverBooked',
+  'coverFound',
+  'coverWarning',
+  'coverFilled',
+  'coverCancelled',
+  'coverMissed',
 ]);
 
 const noticeSchema = z.object({
@@ -34,14 +45,21 @@ const noticeSchema = z.object({
   /** Empty once the sender's account is deleted. */
   senderName: z.string().optional(),
   zone: zoneSchema.optional().catch(undefined),
-  jobId: idSchema,
-  jobTitle: z.string(),
+  /** News of regulars is about no job. */
+  jobId: idSchema.optional(),
+  jobTitle: z.string().optional(),
+  requestId: idSchema.optional(),
+  /** Where the classes are. */
+  site: z.string().optional(),
+  /** In the sender's own words. */
+  note: z.string().optional(),
   stage: stageSchema.optional(),
   /** The classes that were offered, opened, booked, freed or dropped. */
   classes: storedClassSetSchema.optional(),
   changes: jobChangesSchema.optional(),
   /** What those classes pay. */
   rate: storedRateSchema.optional(),
+  payText: z.string().optional(),
   /** With a new stage or rate: that she must confirm her offer before she can be booked. */
   offerLapsed: z.boolean().optional(),
   createdAt: z.number(),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { firstClassOf, upcoming } from '@/engine/classes';
+import type { Role } from '@/features/account/account.logic';
 import { storedSlotSchema } from '@/features/jobs/class-set.logic';
 import { storedDateSchema } from '@/utils/date-schemas';
 import { idSchema } from '@/utils/ids';
@@ -12,7 +13,8 @@ export const pushTargetSchema = z.union([
   z.object({ kind: z.literal('message'), senderId: idSchema }),
   z.object({
     kind: noticeKindSchema,
-    jobId: idSchema,
+    jobId: idSchema.optional(),
+    requestId: idSchema.optional(),
     senderId: idSchema.optional(),
     /** For news of a booking. */
     firstClass: storedSlotSchema.extend({ date: storedDateSchema }).optional(),
@@ -21,14 +23,22 @@ export const pushTargetSchema = z.union([
 
 export type PushTarget = z.infer<typeof pushTargetSchema>;
 
-export const changesBookings = ({ kind, classes = [] }: Notice) =>
-  classes.length > 0 && (kind === 'stage' || kind === 'booked' || kind === 'released');
+const changesBookings = ({ kind, classes = [] }: Notice) =>
+  classes.length > 0 && ['stage', 'booked', 'released', 'coverBooked'].includes(kind);
+
+/** News that must not be held back by a limit on pushes, nor replaced by later news. */
+export const isVital = (notice: Notice) =>
+  changesBookings(notice) || ['coverAsked', 'coverTaken', 'coverWarning'].includes(notice.kind);
+
+/** Whether it tells of classes that have no instructor, to the one who must find one. */
+export const needsCover = ({ kind }: Notice, role: Role) =>
+  role === 'studio' && (kind === 'released' || kind === 'coverWarning');
 
 /** The first of its classes that is still to come or, if none is, the first of all. */
 export function targetOfNotice(notice: Notice, now: number): PushTarget {
-  const { kind, jobId, senderId, classes = [], zone = 'UTC' } = notice;
+  const { kind, jobId, requestId, senderId, classes = [], zone = 'UTC' } = notice;
   const first = firstClassOf(upcoming(classes, zone, now), zone) ?? firstClassOf(classes, zone);
-  return { kind, jobId, senderId, firstClass: changesBookings(notice) ? first : undefined };
+  return { kind, jobId, requestId, senderId, firstClass: changesBookings(notice) ? first : undefined };
 }
 
 export const noticesQuery = (userId: string) =>

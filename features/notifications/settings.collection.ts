@@ -7,6 +7,9 @@ const preferencesSchema = z.object({
   pushMessages: z.boolean().default(true),
   pushNotices: z.boolean().default(true),
   jobAlerts: z.boolean().default(true),
+  coverStartsByItself: z.boolean().default(true),
+  coverOpensToAll: z.boolean().default(true),
+  coverNeedsConfirming: z.boolean().default(false),
   noticesReadAt: z.number().default(0),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
@@ -23,6 +26,9 @@ export const settingsCollection = defineCollection({
       pushMessages: z.boolean(),
       pushNotices: z.boolean(),
       jobAlerts: z.boolean(),
+      coverStartsByItself: z.boolean(),
+      coverOpensToAll: z.boolean(),
+      coverNeedsConfirming: z.boolean(),
       noticesReadAt: pastInstantSchema,
     }),
   },

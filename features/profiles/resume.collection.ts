@@ -111,7 +111,7 @@ export const resumesCollection = defineCollection({
   mayBeHidden: true,
 });
 
-/** The studios that may see her résumé even when it is hidden, because she has applied to them. */
+/** The studios that may see her résumé even when it is hidden, because she applied to them or asked to be a regular. */
 export const viewersCollection = defineCollection({
   path: 'resumes/{instructorId}/viewers',
   id: '{studioId}',

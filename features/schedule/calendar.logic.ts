@@ -1,8 +1,8 @@
 import type { ClassTime } from '@/engine/classes';
 import type { Role } from '@/features/account/account.logic';
+import { otherSideOf } from '@/features/account/other-side.logic';
 import { paidClassesIn } from '@/features/hiring/agreed-pay.logic';
 import type { Booking } from '@/features/hiring/booking.collection';
-import { otherSideOf } from '@/features/hiring/booking.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import type { Pay } from '@/features/pay/rate.logic';
 import { DAY, dayNumber, MINUTE, minuteOfDay, type DateRange } from '@/utils/dates';

@@ -42,6 +42,7 @@ export function scheduleDays(
 ): CalendarDay[] {
   const ruledOut = new Set(applications.filter((one) => !isInvolved(one)).map(({ jobId }) => jobId));
   const offerTo = new Map(offers.map(({ job, classes }) => [job.id, classes]));
+  const freedFrom = new Map(applications.map(({ jobId, freed }) => [jobId, freed]));
   const invited = new Set(invitations.map(({ jobId }) => jobId));
 
   function entriesOf(job: Job) {
@@ -50,6 +51,7 @@ export function scheduleDays(
     const judge = fit(job);
     const kindOf = (time: ClassTime) => {
       if (hasClass(offer, time)) return 'offered';
+      if (hasClass(freedFrom.get(job.id) ?? [], time)) return null;
       if (invited.has(job.id)) return 'invited';
       return judge(time) === 'free' ? 'opening' : null;
     };

@@ -3,6 +3,9 @@ import { onCall } from 'firebase-functions/https';
 import { chooseRole } from './account/choose-role';
 import { saveAvailability } from './availability/save-availability';
 import { routeTo } from './calls';
+import { declineCover, takeCover } from './cover/answer';
+import { cancelCover, setCoverAudience } from './cover/manage-request';
+import { countRegulars, requestCover } from './cover/request-cover';
 import { readArrivalNotes } from './hiring/arrival-notes';
 import { reviewOffers } from './hiring/bookable';
 import { hire } from './hiring/hire';
@@ -18,6 +21,7 @@ import { saveResume, setVisibility } from './profiles/save-resume';
 import { saveStudio } from './profiles/save-studio';
 import type { Stores } from './purchases/store';
 import { purchaseVerifier } from './purchases/verify-purchase';
+import { addRegular, askToBeRegular, removeRegular } from './regulars/membership';
 import { secrets } from './settings';
 
 /** One callable serves every call, so that a user waits for one cold start at most. */
@@ -42,6 +46,15 @@ export const createApi = (storeNamed: Stores) =>
       readArrivalNotes,
       invite,
       whoIsFree,
+      addRegular,
+      askToBeRegular,
+      removeRegular,
+      requestCover,
+      countRegulars,
+      takeCover,
+      declineCover,
+      setCoverAudience,
+      cancelCover,
       registerDevice,
       forgetDevice,
       purchaseVerifier(storeNamed),

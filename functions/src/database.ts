@@ -1,5 +1,4 @@
 import { basename } from 'node:path/posix';
-
 import { initializeApp } from 'firebase-admin/app';
 import {
   FieldValue,
@@ -11,6 +10,7 @@ import {
 
 import type { DocumentSpec } from '@/services/collection.logic';
 import { whereEqual } from '@/services/query.logic';
+import { chunksOf } from '@/utils/lists';
 
 export const db = getFirestore(initializeApp());
 export const serverTime = FieldValue.serverTimestamp();
@@ -56,3 +56,8 @@ export const updateAll = (query: Query, fields: Record<string, unknown>) =>
   forEachInTransaction(query, (transaction, { ref }) => transaction.update(ref, fields));
 
 export const deleteAll = (query: Query) => forEachMatch(query, ({ ref }) => ref.delete());
+
+/** Works through many people a few at a time, since each takes a transaction of her own. */
+export async function forEachPerson<Person>(people: Person[], visit: (person: Person) => Promise<unknown>) {
+  for (const group of chunksOf(people, 25)) await Promise.all(group.map(visit));
+}

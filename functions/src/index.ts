@@ -2,6 +2,7 @@ import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firesto
 import { onSchedule } from 'firebase-functions/scheduler';
 import { runWith } from 'firebase-functions/v1';
 
+import { coverRequestsCollection } from '@/features/cover/cover.collection';
 import { applicationsCollection } from '@/features/hiring/application.collection';
 import { bookingsCollection } from '@/features/hiring/booking.collection';
 import { jobsCollection } from '@/features/jobs/job.collection';
@@ -9,11 +10,15 @@ import { messagesCollection, readMarkersCollection } from '@/features/messaging/
 import { noticesCollection } from '@/features/notifications/notice.collection';
 import { resumesCollection } from '@/features/profiles/resume.collection';
 import { studiosCollection } from '@/features/profiles/studio.collection';
+import { regularsCollection } from '@/features/regulars/regular.collection';
 import { blocksCollection } from '@/features/safety/safety.collection';
 
 import { eraseAccount } from './account/erase';
 import { refreshNameCopies } from './account/name-copies';
 import { createApi } from './api';
+import { advanceRequest, sweepRequests } from './cover/advance';
+import { followOffer } from './cover/follow-offer';
+import { isNewlyDue } from './cover/requests';
 import { alertFreed } from './hiring/alerts';
 import { followApplication } from './hiring/application-changed';
 import { sweepJobs } from './jobs/closing';
@@ -25,6 +30,7 @@ import { pushNotice } from './notifications/push';
 import { checkPushReceipts } from './notifications/receipts';
 import { storeNamed } from './purchases/stores';
 import { parseSnapshot } from './reading';
+import { followRegular } from './regulars/follow-regular';
 import { applyBlock } from './safety/apply-block';
 import { secrets } from './settings';
 import { changed, everyDocumentOf } from './triggers';
@@ -42,8 +48,23 @@ export const applicationWritten = onDocumentWritten(everyDocumentOf(applications
 
 export const bookingWritten = onDocumentWritten(everyDocumentOf(bookingsCollection), async ({ data, id }) => {
   const before = parseSnapshot(bookingsCollection, data?.before);
-  if (before) await alertFreed(before, parseSnapshot(bookingsCollection, data?.after), id);
+  const after = parseSnapshot(bookingsCollection, data?.after);
+  if (before) await alertFreed(before, after, id);
+  if (after) await followOffer(after);
 });
+
+export const regularWritten = onDocumentWritten(everyDocumentOf(regularsCollection), async ({ data }) => {
+  const regular =
+    parseSnapshot(regularsCollection, data?.after) ?? parseSnapshot(regularsCollection, data?.before);
+  if (regular && changed(data, 'status')) await followRegular(regular);
+});
+
+export const coverRequestWritten = onDocumentWritten(
+  { ...everyDocumentOf(coverRequestsCollection), memory: '512MiB' },
+  async ({ data, params }) => {
+    if (isNewlyDue(data)) await advanceRequest(params.id);
+  },
+);
 
 export const studioWritten = onDocumentWritten(
   everyDocumentOf(studiosCollection),
@@ -100,6 +121,11 @@ export const accountDeleted = runWith({ failurePolicy: true, timeoutSeconds: 540
 // On the quarter hour, since that is where every zone's midnight falls.
 export const closeEndedJobs = onSchedule({ schedule: '*/15 * * * *', timeoutSeconds: 540 }, () =>
   sweepJobs(Date.now()),
+);
+
+export const advanceDueRequests = onSchedule(
+  { schedule: '* * * * *', timeoutSeconds: 300, memory: '512MiB' },
+  () => sweepRequests(),
 );
 
 export const dropDeadTokens = onSchedule({ schedule: '*/30 * * * *', timeoutSeconds: 540, secrets }, () =>

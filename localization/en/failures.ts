@@ -24,7 +24,7 @@ export const failures = {
   noCentre: 'That city’s centre could not be found. Choose the city again.',
   siteInUse:
     'A site with open jobs or booked classes cannot be removed or moved to another city. Add a new site, and move or close those jobs first.',
-  siteGone: 'This job’s site has been removed. Choose another.',
+  siteGone: 'That site has been removed. Choose another.',
   badPhoto: 'That picture could not be read. Choose another.',
   availabilityFull:
     'Your availability can hold 1,000 dated entries, 50 trips, and 1,000 weekly classes elsewhere with 1,000 skipped dates. Remove some first.',
@@ -52,6 +52,21 @@ export const failures = {
   hireChanged:
     'Some of those classes are no longer possible, so nothing was booked. These are the ones left.',
   tooIntricate: 'This job is split into too many pieces. Post the rest as a new job.',
+  resumeFirst: 'Publish your résumé first, so that the studio can see who is asking.',
+  tooManyRegulars: 'A studio can have 200 regulars. Remove some first.',
+  tooManyRequests: 'A studio can send 50 cover requests a day. Post a job instead, or try tomorrow.',
+  regularsOnly: 'For now, this is open only to the studio’s regulars.',
+  notRegular: 'Only this studio’s regulars can answer this request.',
+  noClassChosen: 'Choose at least one class.',
+  classStarted: 'That class has already started.',
+  classNotOpen: 'One of those classes no longer needs an instructor. Check which are left.',
+  alreadyCovered: 'Already covered',
+  alreadyBooked: 'You are booked for this already. To give it up, open the class.',
+  requestCancelled: 'This request has been cancelled.',
+  coverChanged: 'Some of those classes have just gone, so nothing was booked. Check which are left.',
+  notFree: 'Your schedule has changed, and you are not free for all of these. Nothing was booked.',
+  openedAlready: 'Everyone nearby has been asked already.',
+  coverNotEditable: 'A cover request cannot be edited. Cancel it, and send another.',
   purchasesUnavailable: 'Purchases are unavailable in this version of the app.',
 };
 

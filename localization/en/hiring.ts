@@ -1,3 +1,5 @@
+import { counted } from './common';
+
 export const stages = {
   new: 'New',
   shortlisted: 'Shortlisted',
@@ -54,7 +56,17 @@ export const bookings = {
   giveUp: { instructor: 'I can’t teach this', studio: 'Release' },
   notBooked: { instructor: 'You are not booked for this class', studio: 'Nobody is booked' },
   release: 'Release classes',
-  releaseHint: (name: string) => `The selected classes will have no instructor, and ${name} is told.`,
+  releaseHint: {
+    instructor: (name: string) =>
+      `${name} is told at once, so that it can find cover. You are not offered these classes again.`,
+    studio: (name: string) =>
+      `${name} is told either way. To find someone else, your regulars are asked first. A cancelled class cannot be booked again.`,
+  },
+  releaseNoteHint: (name: string) => `Optional. Only ${name} sees it.`,
+  findSomeoneElse: 'Find someone else',
+  cancelClasses: (isOne: boolean) => (isOne ? 'Cancel the class' : 'Cancel the classes'),
+  cancelled: (amount: string) => `Cancelled ${amount}`,
+  isCancelled: 'Cancelled',
   releaseAmount: (amount: string) => `Release ${amount}`,
   released: (amount: string) => `Released ${amount}`,
   stillBooked: (amount: string) => `You are still booked for ${amount} that you are not free for.`,
@@ -112,17 +124,16 @@ export const hiring = {
   browseTalent: 'Browse talent',
   invite: 'Invite to apply',
   invited: 'Invited',
+  select: 'Select',
+  selectOne: (name: string) => `Select ${name}`,
+  inviteMany: (count: number) => `Invite ${counted(count, 'instructor')}`,
+  invitedMany: (count: number, passedOver: number) =>
+    `${counted(count, 'instructor')} invited${passedOver > 0 ? `. ${passedOver} had applied or are no longer available.` : ''}`,
+  freeWhen: 'Free on',
+  allDates: 'All dates',
   chooseJob: 'Invite to which job?',
   noJobToInviteTo: { title: 'No open jobs', body: 'Post one from My Jobs, then invite instructors to it.' },
   coverCalendar: 'Cover calendar',
   stillOpen: 'Still open, soonest first',
   nothingOpen: 'No class needs an instructor.',
-  releasedWhileClosed: (amount: string) =>
-    `Released and without an instructor: ${amount}. This job is closed, so nobody can apply.`,
-  postCover: 'Post a temporary job',
-  dismissQuestion: {
-    title: 'Stop looking for cover?',
-    body: 'These classes leave your cover calendar.',
-    confirm: 'No cover needed',
-  },
 };

@@ -77,14 +77,33 @@ export const notices = {
   offerChanged: (who: string, when: When) =>
     when ? `${who} now offers ${when}.` : `${who} changed their offer.`,
   withdrawn: (who: string, when: When) => `${who} withdrew${when ? `, and no longer offers ${when}` : ''}.`,
+  regularAdded: (who: string) =>
+    `${who} made you a regular. You hear first when it needs cover, and your yes books you.`,
+  regularAsked: (who: string) => `${who} asks to be one of your regulars.`,
+  coverAsked: (who: string, when: When, site = '') => `${who} needs cover at ${site}. Can you take ${when}?`,
+  coverOpening: (who: string, when: When, site = '') =>
+    `${who} needs temporary cover at ${site}. You are free for ${when}.`,
+  coverTaken: (who: string, when: When, site = '') => `${who} took ${when} at ${site}, and is booked.`,
+  coverBooked: (who: string, when: When, site = '') => `You are booked with ${who} at ${site} for ${when}.`,
+  coverFound: (who: string, when: When) => `${who} has found cover for ${when}.`,
+  coverWarning: (_who: string, when: When) => `Nobody is booked yet for ${when}.`,
+  coverFilled: (who: string, when: When) => `Already covered: ${who} has someone for ${when}.`,
+  coverCancelled: (who: string, when: When) => `${who} cancelled its cover request for ${when}.`,
+  coverMissed: (who: string, when: When) => `The cover request from ${who} for ${when} is over.`,
+  pay: (pay: string) => `Pay: ${pay}.`,
+  note: (note: string) => `“${note}”`,
   other: () => 'There is news of this job. Update the app to read it.',
   channel: 'Messages and updates',
   switches: {
     pushMessages: 'Push for messages',
     pushNotices: 'Push for applications and jobs',
     jobAlerts: 'Alerts for jobs that fit',
+    coverStartsByItself: 'Ask regulars after a sick call',
+    coverOpensToAll: 'Then ask everyone nearby',
+    coverNeedsConfirming: 'Confirm each yes myself',
   },
-  alertsHint: (limit: number) => `At most ${limit} a day.`,
+  alertsHint: (limit: number) =>
+    `At most ${limit} a day for new jobs, and ${limit} from each studio for cover.`,
   pushOff: 'This phone does not show notifications from the app.',
   allowPush: 'Allow notifications',
 };

@@ -26,6 +26,7 @@ import { text } from '@/localization';
 
 import { useRoutes } from '../routes';
 import { JobDescription } from '../shared/JobDescription';
+import { WaitingRequests } from './WaitingRequests';
 
 export function JobForInstructor({ job }: { job: Job }) {
   const navigation = useRoutes();
@@ -70,6 +71,7 @@ export function JobForInstructor({ job }: { job: Job }) {
   return (
     <>
       <JobDescription job={job}>
+        <WaitingRequests jobId={job.id} />
         {invited && <InvitationStatus job={job} />}
         {application ? (
           <Section title={isPending(application) ? text.failures.alreadyApplied : words.yours}>

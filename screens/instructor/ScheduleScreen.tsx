@@ -10,6 +10,7 @@ import { text } from '@/localization';
 
 import { openClass, useRoutes } from '../routes';
 import { TabScreen } from '../shared/TabScreen';
+import { WaitingRequests } from './WaitingRequests';
 
 export function ScheduleScreen() {
   const navigation = useRoutes();
@@ -19,6 +20,7 @@ export function ScheduleScreen() {
       <Loaded from={allLoaded(week)}>
         {([own]) => (
           <FormScroll>
+            <WaitingRequests />
             {!own?.schedule.hasHours && <QuickStart availability={own?.availability ?? null} />}
             {own && (
               <MySchedule

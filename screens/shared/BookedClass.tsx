@@ -7,15 +7,16 @@ import { Card } from '@/components/primitives/Card';
 import { Tag } from '@/components/primitives/Tag';
 import { SPACE } from '@/constants/tokens';
 import { within } from '@/engine/classes';
+import { otherSideOf } from '@/features/account/other-side.logic';
 import { useAccount } from '@/features/account/use-account';
 import { splitByPay } from '@/features/hiring/agreed-pay.logic';
 import type { Booking } from '@/features/hiring/booking.collection';
-import { otherSideOf } from '@/features/hiring/booking.logic';
 import { AgreedPayLines } from '@/features/hiring/components/AgreedPayLines';
 import { ArrivalNotes } from '@/features/hiring/components/ArrivalNotes';
 import { ReleaseButton } from '@/features/hiring/components/ReleaseButton';
 import type { Job } from '@/features/jobs/job.collection';
 import { AddressLink } from '@/features/places/components/AddressLink';
+import { RegularStatus } from '@/features/regulars/components/RegularStatus';
 import { useHiddenUsers } from '@/features/safety/use-blocks';
 import { MARK_LOOKS } from '@/features/schedule/components/Marks';
 import { text } from '@/localization';
@@ -65,6 +66,7 @@ export function BookedClass({ booking, job, date }: Props) {
           />
           <LinkRow title={booking.jobTitle} detail={words.wholeBooking} onPress={openBooking} />
         </Card>
+        {isReachable && role === 'studio' && <RegularStatus otherId={other.id} name={other.name} />}
       </FormScroll>
       {isReachable && (
         <ActionBar>

@@ -52,6 +52,9 @@ export function JobDescription({ job, children }: PropsWithChildren<{ job: Job }
         {job.leftOut.length > 0 && (
           <ClassSummary title={text.jobs.notIncluded} classes={job.leftOut} zone={job.zone} />
         )}
+        {job.cancelled.length > 0 && (
+          <ClassSummary title={text.bookings.isCancelled} classes={job.cancelled} zone={job.zone} />
+        )}
         <AddressLink {...job} />
       </Card>
       {job.description ? (

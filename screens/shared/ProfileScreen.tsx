@@ -100,6 +100,12 @@ export function ProfileScreen() {
         <Card style={{ gap: SPACE.sm }}>
           {role === 'instructor' ? <InstructorLinks /> : <StudioLinks />}
           <LinkRow
+            icon="heart-outline"
+            title={text.regulars.title}
+            detail={text.regulars.link[role]}
+            onPress={() => navigation.navigate('Regulars')}
+          />
+          <LinkRow
             icon="receipt-outline"
             title={text.statement.title}
             detail={text.statement.link}

@@ -10,6 +10,7 @@ import { InviteSheet } from '@/features/hiring/components/InviteSheet';
 import { ResumeDetails } from '@/features/profiles/components/ResumeDetails';
 import { useResume } from '@/features/profiles/use-resumes';
 import { useMyStudio } from '@/features/profiles/use-studios';
+import { RegularStatus } from '@/features/regulars/components/RegularStatus';
 import { SafetyMenu } from '@/features/safety/components/SafetyMenu';
 import { useHiddenUsers } from '@/features/safety/use-blocks';
 import { text } from '@/localization';
@@ -65,7 +66,9 @@ export function ResumeViewScreen({ route, navigation }: ScreenProps<'ResumeView'
         {(found) => (
           <>
             <FormScroll>
-              <ResumeDetails resume={found} />
+              <ResumeDetails resume={found}>
+                {role === 'studio' && <RegularStatus otherId={instructorId} name={found.displayName} />}
+              </ResumeDetails>
             </FormScroll>
             {role === 'studio' && <StudioActions instructorId={instructorId} />}
           </>

@@ -13,9 +13,9 @@ import { Card } from '@/components/primitives/Card';
 import { Stack } from '@/components/primitives/Layout';
 import { useAccount } from '@/features/account/use-account';
 import { JobCard } from '@/features/jobs/components/JobCard';
+import { takesApplications } from '@/features/jobs/job-state.logic';
 import type { Job } from '@/features/jobs/job.collection';
-import { isOpen } from '@/features/jobs/job.logic';
-import { useStudioJobs } from '@/features/jobs/use-jobs';
+import { useListedJobs } from '@/features/jobs/use-jobs';
 import { AddressLink } from '@/features/places/components/AddressLink';
 import { apparatusLabel } from '@/features/profiles/apparatus.logic';
 import { ProfileHeader } from '@/features/profiles/components/ProfileHeader';
@@ -23,6 +23,7 @@ import { nearestSite, placeAtSite } from '@/features/profiles/site.logic';
 import type { Studio } from '@/features/profiles/studio.collection';
 import { useStudio } from '@/features/profiles/use-studios';
 import { websiteUrl } from '@/features/profiles/website.logic';
+import { RegularStatus } from '@/features/regulars/components/RegularStatus';
 import { SafetyMenu } from '@/features/safety/components/SafetyMenu';
 import { useHiddenUsers } from '@/features/safety/use-blocks';
 import { OpeningCard } from '@/features/schedule/components/OpeningCard';
@@ -37,6 +38,7 @@ import { useMyOrigin } from './use-my-origin';
 
 function About({ studio }: { studio: Studio }) {
   const origin = useMyOrigin();
+  const { role } = useAccount();
   const listsSites = studio.sites.length > 1 || studio.sites.some(({ address }) => address);
   const url = websiteUrl(studio.website);
   const visit = useAction((address: string) => Linking.openURL(address));
@@ -48,6 +50,7 @@ function About({ studio }: { studio: Studio }) {
         thumbnail={studio.logoUrl}
         tagline={origin.describe(placeAtSite(nearestSite(studio.sites, origin.point)))}
       />
+      {role === 'instructor' && <RegularStatus otherId={studio.id} name={studio.name} />}
       {(studio.about || url || studio.apparatus.length > 0) && (
         <Card>
           {studio.about ? <AppText selectable>{studio.about}</AppText> : null}
@@ -80,7 +83,7 @@ export function StudioDetailScreen({ route, navigation }: ScreenProps<'StudioDet
   const now = useNow();
   const week = useWeek().data;
   const studio = useStudio(useHiddenUsers().data?.includes(studioId) ? null : studioId);
-  const jobs = mapList(useStudioJobs(studioId, 'open'), (all) => all.filter((job) => isOpen(job, now)));
+  const jobs = mapList(useListedJobs(studioId), (all) => all.filter((job) => takesApplications(job, now)));
 
   function card(job: Job) {
     const onPress = () => navigation.push('JobDetail', { jobId: job.id });

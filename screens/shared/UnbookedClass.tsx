@@ -8,7 +8,6 @@ import { Tag } from '@/components/primitives/Tag';
 import { hasClass, setOfClass, within, type DatedClass } from '@/engine/classes';
 import { useAccount } from '@/features/account/use-account';
 import { describeJob } from '@/features/jobs/components/JobCaption';
-import { ReleasedClasses } from '@/features/jobs/components/ReleasedClasses';
 import { takesApplications, uncoveredClasses } from '@/features/jobs/job-state.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { describePay } from '@/features/pay/rate.logic';
@@ -17,6 +16,7 @@ import { useFormats, useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
 import { useRoutes } from '../routes';
+import { JobCover } from '../studio/JobCover';
 import { ClassHeader } from './ClassHeader';
 import { useWorkPlace } from './use-my-origin';
 
@@ -46,15 +46,14 @@ export function UnbookedClass({ job, time }: { job: Job; time: DatedClass }) {
           {needsCover ? (
             <Tag {...MARK_LOOKS.uncovered} label={text.calendar.kinds.uncovered} />
           ) : (
-            <Tag label={text.bookings.notBooked[role]} />
+            <Tag
+              label={
+                hasClass(job.cancelled, time) ? text.bookings.isCancelled : text.bookings.notBooked[role]
+              }
+            />
           )}
         </ClassHeader>
-        {needsCover && (
-          <ReleasedClasses
-            job={job}
-            onPostCover={() => navigation.navigate('JobEditor', { jobId, copy: 'released' })}
-          />
-        )}
+        {needsCover && <JobCover job={job} date={date} />}
         <Card>
           <LinkRow
             title={job.title}
@@ -66,9 +65,10 @@ export function UnbookedClass({ job, time }: { job: Job; time: DatedClass }) {
       {needsCover && takesApplications(job, now) && (
         <ActionBar>
           <Button
+            look="tinted"
             icon="search"
             label={text.hiring.whoIsFree}
-            onPress={() => navigation.navigate('WhoIsFree', { jobId })}
+            onPress={() => navigation.navigate('WhoIsFree', { jobId, date })}
             grow
           />
         </ActionBar>

@@ -11,6 +11,7 @@ import { useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
 import type { ScreenProps } from '../routes';
+import { JobCover } from './JobCover';
 import { JobMenu } from './JobMenu';
 import { useApplicantLinks } from './use-applicant-links';
 
@@ -22,7 +23,7 @@ export function ApplicantsScreen({ route, navigation }: ScreenProps<'Applicants'
 
   const actions = loaded.data && (
     <>
-      {isOpen(loaded.data, now) && (
+      {isOpen(loaded.data, now) && !loaded.data.isCover && (
         <IconButton
           icon="create-outline"
           label={text.jobs.edit}
@@ -38,11 +39,7 @@ export function ApplicantsScreen({ route, navigation }: ScreenProps<'Applicants'
       <Loaded from={loaded}>
         {(job) => (
           <>
-            <ApplicantList
-              job={job}
-              onPostCover={() => navigation.navigate('JobEditor', { jobId, copy: 'released' })}
-              {...links}
-            />
+            <ApplicantList job={job} aboveStages={<JobCover job={job} />} {...links} />
             {takesApplications(job, now) && (
               <ActionBar>
                 <Button

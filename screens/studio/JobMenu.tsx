@@ -35,6 +35,7 @@ export function JobMenu({ job }: { job: Job }) {
         <Sheet title={job.title} onClose={() => setShown(false)}>
           {link('eye-outline', text.jobs.view, () => navigation.navigate('JobDetail', { jobId }))}
           {open &&
+            !job.regularsOnly &&
             link('star-outline', text.purchases.feature, () => navigation.navigate('Purchases', { jobId }))}
           {link('copy-outline', text.jobs.postAgain, () =>
             navigation.navigate('JobEditor', { jobId, copy: 'all' }),

@@ -7,23 +7,30 @@ import { Segments } from '@/components/patterns/Segments';
 import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
+import { Chip } from '@/components/primitives/Chip';
 import { Inline, Stack } from '@/components/primitives/Layout';
 import { Tag } from '@/components/primitives/Tag';
 import { intersect } from '@/engine/class-sets';
 import { useAccount } from '@/features/account/use-account';
+import { needingAttention, type Uncovered } from '@/features/cover/attention.logic';
+import { NeedsAttention } from '@/features/cover/components/NeedsAttention';
+import { useOpenRequests } from '@/features/cover/use-requests';
 import { STUDIO_STAGES } from '@/features/hiring/application.collection';
 import { CoverMeter } from '@/features/jobs/components/CoverMeter';
 import { JobCard } from '@/features/jobs/components/JobCard';
 import { useHasLocalChanges, useLocalDrafts } from '@/features/jobs/job-drafts-store';
 import { uncoveredClasses } from '@/features/jobs/job-state.logic';
 import type { Job } from '@/features/jobs/job.collection';
-import { useStudioJobs } from '@/features/jobs/use-jobs';
+import { useJobsToCover, useStudioJobs } from '@/features/jobs/use-jobs';
+import { useRegulars } from '@/features/regulars/use-regulars';
 import { MARK_LOOKS } from '@/features/schedule/components/Marks';
+import { allLoaded, mapList, mapLoaded } from '@/hooks/loadable.logic';
 import { useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
-import { useRoutes, type TabRoutes } from '../routes';
+import { openClass, useRoutes, type TabRoutes } from '../routes';
 import { TabScreen } from '../shared/TabScreen';
+import { NeedCoverButton } from './NeedCoverButton';
 
 function StageCounts({ job }: { job: Job }) {
   const counts = STUDIO_STAGES.flatMap((stage) =>
@@ -77,11 +84,58 @@ function LocalDrafts() {
   );
 }
 
+function Shortcuts() {
+  const navigation = useRoutes();
+  const asking = useRegulars('asked').data?.length ?? 0;
+  return (
+    <Inline wrap>
+      <Chip
+        icon="heart-outline"
+        label={text.regulars.withAsking(asking)}
+        selected={asking > 0}
+        onPress={() => navigation.navigate('Regulars')}
+      />
+      <Chip
+        icon="calendar-outline"
+        label={text.hiring.coverCalendar}
+        onPress={() => navigation.navigate('Cover')}
+      />
+    </Inline>
+  );
+}
+
 export function MyJobsScreen({ route, navigation: tabs }: BottomTabScreenProps<TabRoutes, 'MyJobs'>) {
   const navigation = useRoutes();
   const status = route.params?.status ?? 'open';
-  const jobs = useStudioJobs(useAccount().userId, status);
+  const now = useNow();
+  const uncovered = mapLoaded(allLoaded(useJobsToCover(), useOpenRequests()), (loaded) =>
+    needingAttention(...loaded, now),
+  );
+  // A job that was made for a request is the same thing twice while that request heads the list.
+  const headsList = ({ id, isCover }: Job) => isCover && uncovered.data?.some(({ job }) => job.id === id);
+  const jobs = mapList(useStudioJobs(useAccount().userId, status), (all) =>
+    all.filter((job) => !headsList(job)),
+  );
+  const needsAttention = status === 'open' && Boolean(uncovered.data?.length);
   const hasLocalDrafts = useLocalDrafts().length > 0 && status === 'draft';
+
+  function openUncovered({ request, job, first }: Uncovered) {
+    if (request) navigation.navigate('CoverRequest', { requestId: request.id });
+    else openClass(navigation, job.id, first);
+  }
+
+  const header = (
+    <Stack>
+      <Shortcuts />
+      {status === 'open' && <NeedsAttention uncovered={uncovered} onOpen={openUncovered} />}
+      {needsAttention && Boolean(jobs.data?.length) && (
+        <AppText kind="heading" role="heading">
+          {text.studios.openJobs}
+        </AppText>
+      )}
+      {hasLocalDrafts && <LocalDrafts />}
+    </Stack>
+  );
 
   return (
     <TabScreen
@@ -97,19 +151,22 @@ export function MyJobsScreen({ route, navigation: tabs }: BottomTabScreenProps<T
     >
       <ItemList
         list={jobs}
-        header={hasLocalDrafts ? <LocalDrafts /> : null}
-        empty={!hasLocalDrafts && <EmptyState icon="briefcase-outline" {...text.jobs.noneOfStatus[status]} />}
+        header={header}
+        empty={
+          !hasLocalDrafts &&
+          !needsAttention && <EmptyState icon="briefcase-outline" {...text.jobs.noneOfStatus[status]} />
+        }
         renderItem={(job) => <OwnJobCard job={job} />}
       />
       <ActionBar>
         <Button
           look="tinted"
-          icon="calendar-outline"
-          label={text.hiring.coverCalendar}
-          onPress={() => navigation.navigate('Cover')}
+          icon="add"
+          label={text.jobs.post}
+          onPress={() => navigation.navigate('JobEditor')}
           grow
         />
-        <Button icon="add" label={text.jobs.post} onPress={() => navigation.navigate('JobEditor')} grow />
+        <NeedCoverButton />
       </ActionBar>
     </TabScreen>
   );

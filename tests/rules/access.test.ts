@@ -52,6 +52,19 @@ const ACCESS: Record<string, Access> = {
   },
   'bookings/open_maya': { get: 'maya north', list: 'maya', data: PARTIES, filters: HERS },
   'invitations/open_maya': { get: 'maya north', list: 'maya', data: PARTIES, filters: HERS },
+  'regulars/north_maya': {
+    get: 'maya north',
+    list: 'maya',
+    data: { ...PARTIES, status: 'asked' },
+    filters: HERS,
+  },
+  'coverRequests/one': {
+    get: 'north',
+    list: 'north',
+    data: { studioId: 'north' },
+    filters: [['studioId', '==', 'north']],
+  },
+  'coverAsks/one_maya': { get: 'maya north', list: 'maya', data: PARTIES, filters: HERS },
   'availability/maya': { get: 'maya' },
   'availability/maya/acceptedConflicts/open': OWN,
   'threads/maya_north': {

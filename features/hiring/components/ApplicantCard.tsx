@@ -10,6 +10,7 @@ import type { Job } from '@/features/jobs/job.collection';
 import { InstructorSummary } from '@/features/profiles/components/InstructorSummary';
 import { Papers } from '@/features/profiles/components/Papers';
 import { useApplicantResume } from '@/features/profiles/use-resumes';
+import { RegularStatus } from '@/features/regulars/components/RegularStatus';
 import { useAction } from '@/hooks/use-action';
 import { text } from '@/localization';
 import { ask, showToast } from '@/services/overlay-store';
@@ -85,6 +86,9 @@ export function ApplicantCard({ job, application, onHire, ...links }: Props) {
             onMove={move.run}
             busy={move.busy}
           />
+        )}
+        {resume && !withdrawn && current !== 'declined' && (
+          <RegularStatus otherId={instructorId} name={name} />
         )}
       </Card>
     </SwipeRow>

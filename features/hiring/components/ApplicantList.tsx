@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { EmptyState } from '@/components/patterns/EmptyState';
 import { ItemList } from '@/components/patterns/ItemList';
@@ -8,7 +8,6 @@ import { Chip } from '@/components/primitives/Chip';
 import { Inline, Stack } from '@/components/primitives/Layout';
 import { CoverMeter } from '@/features/jobs/components/CoverMeter';
 import { JobStateTag } from '@/features/jobs/components/JobTags';
-import { ReleasedClasses } from '@/features/jobs/components/ReleasedClasses';
 import type { Job } from '@/features/jobs/job.collection';
 import { text } from '@/localization';
 
@@ -17,9 +16,9 @@ import { useApplicants } from '../use-applications';
 import { ApplicantCard, type ApplicantLinks } from './ApplicantCard';
 import { HireSheet, type Candidate } from './HireSheet';
 
-type Props = ApplicantLinks & { job: Job; onPostCover(): void };
+type Props = ApplicantLinks & { job: Job; aboveStages: ReactNode };
 
-export function ApplicantList({ job, onPostCover, ...links }: Props) {
+export function ApplicantList({ job, aboveStages, ...links }: Props) {
   const [stage, setStage] = useState<Stage>(
     () => STUDIO_STAGES.find((option) => job.counts[option]) ?? 'new',
   );
@@ -46,7 +45,7 @@ export function ApplicantList({ job, onPostCover, ...links }: Props) {
         )}
       </Inline>
       <CoverMeter job={job} />
-      <ReleasedClasses job={job} onPostCover={onPostCover} />
+      {aboveStages}
       <Segments<Stage>
         options={STUDIO_STAGES}
         value={stage}

@@ -1,3 +1,5 @@
+import type { PropsWithChildren } from 'react';
+
 import { Button } from '@/components/primitives/Button';
 import { Tag } from '@/components/primitives/Tag';
 import { JobStateTag } from '@/features/jobs/components/JobTags';
@@ -11,15 +13,23 @@ import { inviteTo } from '../hiring-source';
 import { useApplicant, useIsInvited } from '../use-hiring';
 import { StatusTag } from './StatusTag';
 
-export function InviteButton({ job, instructorId }: { job: Job; instructorId: string }) {
+type Props = PropsWithChildren<{ job: Job; instructorId: string; date?: string | null }>;
+
+/** The children show beside the button, for as long as she can be invited. */
+export function InviteButton({ job, instructorId, date = null, children }: Props) {
   const application = useApplicant(job.id, instructorId).data;
   const invited = useIsInvited(job.id, instructorId);
   const now = useNow();
-  const invitation = useAction(() => inviteTo(job.id, instructorId));
+  const invitation = useAction(() => inviteTo(job.id, instructorId, date));
 
   if (application)
     return <StatusTag application={application} job={job} newLabel={text.applications.applied} />;
   if (!takesApplications(job, now)) return <JobStateTag job={job} />;
   if (invited) return <Tag tone="info" icon="mail-outline" label={text.hiring.invited} />;
-  return <Button look="tinted" label={text.hiring.invite} onPress={invitation.run} busy={invitation.busy} />;
+  return (
+    <>
+      {children}
+      <Button look="tinted" label={text.hiring.invite} onPress={invitation.run} busy={invitation.busy} />
+    </>
+  );
 }

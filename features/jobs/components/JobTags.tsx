@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 
 import { Inline } from '@/components/primitives/Layout';
 import { Tag } from '@/components/primitives/Tag';
+import { workTypeOf } from '@/engine/skills';
 import { useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
@@ -18,17 +19,20 @@ const STATE_LOOKS = {
 
 export function JobStateTag({ job }: { job: Job }) {
   const state = jobStateOf(job, useNow());
+  if (state === 'open' && job.regularsOnly)
+    return <Tag tone="info" icon="heart" label={text.cover.regularsOnly} />;
   return state !== 'open' && <Tag {...STATE_LOOKS[state]} label={text.jobs.states[state]} />;
 }
 
 export function JobTags({ job, children }: PropsWithChildren<{ job: Job }>) {
   const now = useNow();
+  const type = text.jobTypes[job.type];
   return (
     <Inline wrap>
       {isOpen(job, now) && isFeatured(job, now) && (
         <Tag tone="warning" icon="star" label={text.jobs.featured} />
       )}
-      <Tag label={text.jobTypes[job.type]} />
+      <Tag label={workTypeOf(job, now) === job.type ? type : text.cover.inJob(type)} />
       <JobStateTag job={job} />
       {children}
     </Inline>

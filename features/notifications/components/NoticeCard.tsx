@@ -19,14 +19,15 @@ import { useFormats, useNow } from '@/hooks/use-clock';
 import { usePalette } from '@/hooks/use-palette';
 import { text } from '@/localization';
 
-import { noticeText } from '../notice-text.logic';
+import { noticeText, noticeTitle } from '../notice-text.logic';
 import type { Notice } from '../notice.collection';
+import { needsCover } from '../notice.logic';
 
 /** Whether a class that a studio was told it had lost is still without an instructor. */
-function useStillUncovered({ kind, jobId, classes = [], zone = 'UTC' }: Notice) {
+function useStillUncovered(notice: Notice) {
+  const { jobId = null, classes = [], zone = 'UTC' } = notice;
   const now = useNow();
-  const mayBe =
-    useAccount().role === 'studio' && kind === 'released' && upcoming(classes, zone, now).length > 0;
+  const mayBe = needsCover(notice, useAccount().role) && upcoming(classes, zone, now).length > 0;
   const job = useJob(mayBe ? jobId : null).data;
   return usePostings(job).some((posting) => intersect(classes, uncoveredClasses(posting, now)).length > 0);
 }
@@ -56,7 +57,7 @@ export function NoticeCard({ notice, isNew, onOpen }: { notice: Notice; isNew: b
             {formats.instant(notice.createdAt, now)}
           </AppText>
         </Inline>
-        <AppText kind="strong">{notice.jobTitle}</AppText>
+        <AppText kind="strong">{noticeTitle(notice)}</AppText>
         <AppText>{showsAll ? whole : brief}</AppText>
       </Tappable>
       {brief !== whole && <AllDatesToggle value={showsAll} onChange={setShowsAll} />}

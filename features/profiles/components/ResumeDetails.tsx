@@ -1,3 +1,5 @@
+import type { PropsWithChildren } from 'react';
+
 import { Fact } from '@/components/patterns/Fact';
 import { Section } from '@/components/patterns/Section';
 import { AppText } from '@/components/primitives/AppText';
@@ -27,7 +29,7 @@ function Entries({ title, entries }: { title: string; entries: { title: string; 
   );
 }
 
-export function ResumeDetails({ resume }: { resume: Resume }) {
+export function ResumeDetails({ resume, children }: PropsWithChildren<{ resume: Resume }>) {
   const formats = useFormats();
   const words = text.resumes;
   return (
@@ -38,6 +40,7 @@ export function ResumeDetails({ resume }: { resume: Resume }) {
         thumbnail={resume.photoUrl}
         tagline={resume.headline}
       />
+      {children}
       <Card>
         <Fact icon="location-outline">{resume.place && placeLabel(resume.place)}</Fact>
         <Fact icon="airplane-outline">{resume.relocate && words.relocate}</Fact>

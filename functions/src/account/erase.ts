@@ -1,7 +1,8 @@
-import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentSnapshot } from 'firebase-admin/firestore';
 
 import { usersCollection } from '@/features/account/user.collection';
 import { availabilityCollection } from '@/features/availability/availability.collection';
+import { coverAsksCollection, coverRequestsCollection } from '@/features/cover/cover.collection';
 import { applicationsCollection, invitationsCollection } from '@/features/hiring/application.collection';
 import { bookingsCollection } from '@/features/hiring/booking.collection';
 import { jobsCollection } from '@/features/jobs/job.collection';
@@ -11,8 +12,10 @@ import { settingsCollection } from '@/features/notifications/settings.collection
 import { photosCollection } from '@/features/profiles/photo.collection';
 import { resumesCollection } from '@/features/profiles/resume.collection';
 import { studiosCollection } from '@/features/profiles/studio.collection';
+import { regularsCollection } from '@/features/regulars/regular.collection';
 import { blocksCollection, hiddenUsersCollection } from '@/features/safety/safety.collection';
 
+import { removeAsk } from '../cover/requests';
 import {
   db,
   deleteAll,
@@ -60,6 +63,12 @@ export async function eraseProfile(userId: string) {
   for (const collection of [resumesCollection, studiosCollection, photosCollection, availabilityCollection]) {
     await db.recursiveDelete(refOf(collection.doc({ userId })));
   }
+  for (const collection of [regularsCollection, coverAsksCollection]) {
+    await deleteAll(matching(collection, { studioId: userId }));
+  }
+  await deleteAll(matching(coverRequestsCollection, { studioId: userId }));
+  await deleteAll(matching(regularsCollection, { instructorId: userId }));
+  await forEachInTransaction(matching(coverAsksCollection, { instructorId: userId }), removeAsk);
   await eraseJobs(userId);
   await releaseEverything({ instructorId: userId }, 'instructor');
   await Promise.all([
@@ -87,7 +96,10 @@ export async function eraseAccount(userId: string) {
   await eraseProfile(userId);
   await Promise.all([
     refreshNameCopies(userId),
-    updateAll(everywhere(noticesCollection).where('senderId', '==', userId), { senderName: '' }),
+    updateAll(everywhere(noticesCollection).where('senderId', '==', userId), {
+      senderName: '',
+      note: FieldValue.delete(),
+    }),
     ...[settingsCollection, hiddenUsersCollection, unreadCollection].map((collection) =>
       refOf(collection.doc({ userId })).delete(),
     ),

@@ -6,6 +6,7 @@ import { threadsCollection } from '@/features/messaging/message.collection';
 import { otherMember } from '@/features/messaging/message.logic';
 import { resumesCollection } from '@/features/profiles/resume.collection';
 import { studiosCollection } from '@/features/profiles/studio.collection';
+import { regularsCollection } from '@/features/regulars/regular.collection';
 
 import { forEachInTransaction, matching } from '../database';
 import { readerOf, readMany, type Reader } from '../reading';
@@ -38,16 +39,18 @@ const copiesOf = (userId: string): Copies[] => [
     query: matching(jobsCollection, { studioId: userId }),
     fieldsOf: (profile) => ({ studioName: profile?.name ?? '' }),
   },
-  {
-    query: matching(bookingsCollection, { studioId: userId }),
-    fieldsOf: (profile) => ({ studioName: profile?.name ?? '' }),
-    readerIdOf: (booking) => booking.get('instructorId'),
-  },
-  {
-    query: matching(bookingsCollection, { instructorId: userId }),
-    fieldsOf: (profile) => ({ instructorName: profile?.name ?? '' }),
-    readerIdOf: (booking) => booking.get('studioId'),
-  },
+  ...[bookingsCollection, regularsCollection].flatMap((collection): Copies[] => [
+    {
+      query: matching(collection, { studioId: userId }),
+      fieldsOf: (profile) => ({ studioName: profile?.name ?? '' }),
+      readerIdOf: (copy) => copy.get('instructorId'),
+    },
+    {
+      query: matching(collection, { instructorId: userId }),
+      fieldsOf: (profile) => ({ instructorName: profile?.name ?? '' }),
+      readerIdOf: (copy) => copy.get('studioId'),
+    },
+  ]),
   {
     query: matching(threadsCollection).where('memberIds', 'array-contains', userId),
     fieldsOf: (profile) => ({ [`members.${userId}`]: profile }),

@@ -39,7 +39,7 @@ export async function readApplicant(transaction: Transaction, { jobId, instructo
     applicationsCollection.doc(ids),
     bookingsCollection.doc(ids),
   ]);
-  const link = bookingRow ?? applicationRow;
+  const link = bookingRow ?? applicationRow ?? jobRow;
   if (!link) return null;
 
   const { title, zone, taken, released, studioName } = jobEssentials.parse(jobRow ?? link);
@@ -54,6 +54,7 @@ export async function readApplicant(transaction: Transaction, { jobId, instructo
     booked,
     pay,
     names: { studio: studioName, instructor: instructorName },
+    hasApplied: Boolean(applicationRow),
     job: parseOrSkip(jobsCollection.reader, jobRow),
     application: parseOrSkip(applicationsCollection.reader, applicationRow),
   };
@@ -76,7 +77,7 @@ export async function openApplicant(transaction: Transaction, ids: ApplicantIds,
     openContact(transaction, studioId, ids.instructorId),
   ]);
   contact.requireOpen();
-  if (applicant?.studioId !== studioId) throw new Refusal('denied');
+  if (applicant?.studioId !== studioId || !applicant.hasApplied) throw new Refusal('denied');
 
   const { application } = applicant;
   if (!application) throw new Refusal('unreadable');

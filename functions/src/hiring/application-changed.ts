@@ -10,6 +10,7 @@ import { resumesCollection } from '@/features/profiles/resume.collection';
 import { MINUTE } from '@/utils/dates';
 import { sameValue } from '@/utils/edits';
 
+import { followOffer } from '../cover/follow-offer';
 import { inTransaction, matching, refOf } from '../database';
 import { parseSnapshot, readerOf, readMany } from '../reading';
 import { aboutJob, openContact } from '../safety/contact';
@@ -26,6 +27,8 @@ function noticeOfChange(before: Application | null, after: Application) {
     kind,
     id: `${kind}_${after.id}_${Math.floor(time)}`,
   });
+  // The server has told the studio that she booked herself.
+  if (after.tookCoverAt !== (before?.tookCoverAt ?? 0)) return null;
   if (!before) return named('applied', after.createdAt);
   if (after.stage === 'withdrawn' && before.stage !== 'withdrawn') return named('withdrawn', after.createdAt);
 
@@ -92,5 +95,6 @@ export async function followApplication(change: { before?: DocumentSnapshot; aft
     await syncStudioAccess(application.studioId, application.instructorId);
   if (hasInvalidOffer(change.after)) await emptyInvalidOffer(application);
   if (after) await tellStudio(before, after);
+  if (before && changed(change, 'stage', 'offer')) await followOffer(application);
   if (changed(change, 'stage', 'blocked')) await recountStages(application.jobId);
 }

@@ -1,6 +1,5 @@
 import { bookableClasses, NO_CONFLICTS } from '@/engine/offers';
 import { createSchedule } from '@/engine/schedule';
-import { isWithinLimits } from '@/features/availability/availability-limits.logic';
 import { availabilityCollection } from '@/features/availability/availability.collection';
 import { blankAvailability } from '@/features/availability/availability.logic';
 import {
@@ -21,29 +20,34 @@ import { dateIn } from '@/utils/time-zones';
 import { handler } from '../calls';
 import { ownJob } from '../jobs/own-job';
 import { parseOrSkip, readerOf, readMany, readOne, type Reader } from '../reading';
+import { usableAvailability } from './candidates';
+
+/** Her schedule, and the conflicts that she has accepted at a job. Null if it cannot be read whole, when nothing is booked into it. */
+export async function readWeek(reader: Reader, job: Job, instructorId: string) {
+  const [[availabilityRow, conflictsRow], bookingRows] = await Promise.all([
+    reader.get([
+      availabilityCollection.doc({ userId: instructorId }),
+      acceptedConflictsCollection.doc({ jobId: job.id, instructorId }),
+    ]),
+    reader.list(bookingsQuery('instructor', instructorId, dateIn(job.zone, Date.now()))),
+  ]);
+  // With no availability she has set no reach, so nothing is far.
+  const availability = availabilityRow
+    ? usableAvailability(availabilityRow)
+    : blankAvailability(placeOf(job));
+  const bookings = bookingRows.flatMap((row) => parseOrSkip(bookingsCollection.reader, row) ?? []);
+  const hasAllBookings = bookings.length === bookingRows.length && bookings.length < MAX_CURRENT_BOOKINGS;
+  if (!availability || !hasAllBookings) return null;
+
+  const accepted = parseOrSkip(acceptedConflictsCollection.reader, conflictsRow) ?? NO_CONFLICTS;
+  return { schedule: createSchedule(availability, bookings), accepted };
+}
 
 export async function readBookable(reader: Reader, job: Job, application: Application) {
   const now = Date.now();
   const offered = standingOffer(application, job, now);
-  if (offered.length === 0) return [];
-  const userId = application.instructorId;
-  const [[availabilityRow, conflictsRow], bookingRows] = await Promise.all([
-    reader.get([availabilityCollection.doc({ userId }), acceptedConflictsCollection.doc(application)]),
-    reader.list(bookingsQuery('instructor', userId, dateIn(job.zone, now))),
-  ]);
-
-  // With no availability she has set no reach, so nothing is far.
-  const availability = availabilityRow
-    ? parseOrSkip(availabilityCollection.reader, availabilityRow)
-    : blankAvailability(placeOf(job));
-  const bookings = bookingRows.flatMap((row) => parseOrSkip(bookingsCollection.reader, row) ?? []);
-
-  // Nothing is booked into a week that cannot be read whole.
-  const hasAllBookings = bookings.length === bookingRows.length && bookings.length < MAX_CURRENT_BOOKINGS;
-  if (!availability || !isWithinLimits(availability) || !hasAllBookings) return [];
-
-  const accepted = parseOrSkip(acceptedConflictsCollection.reader, conflictsRow) ?? NO_CONFLICTS;
-  return bookableClasses(offered, job, createSchedule(availability, bookings), accepted, now);
+  const week = offered.length > 0 ? await readWeek(reader, job, application.instructorId) : null;
+  return week ? bookableClasses(offered, job, week.schedule, week.accepted, now) : [];
 }
 
 export const reviewOffers = handler(

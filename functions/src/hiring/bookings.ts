@@ -1,34 +1,34 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { intersect, normalize, subtract, union } from '@/engine/class-sets';
+import { intersect, subtract, union } from '@/engine/class-sets';
 import { spanOf, upcoming, type ClassSet } from '@/engine/classes';
 import { withClasses, withoutClasses, type AgreedPay } from '@/features/hiring/agreed-pay.logic';
+import { applicationsCollection } from '@/features/hiring/application.collection';
 import { bookingsCollection } from '@/features/hiring/booking.collection';
-import { listingFields, releasedFields } from '@/features/jobs/job-state.logic';
+import { classFieldsOf, releasedFields } from '@/features/jobs/job-state.logic';
 import { jobsCollection, type Job } from '@/features/jobs/job.collection';
 import { sitePlaceOf } from '@/features/profiles/site.logic';
 import { Refusal } from '@/services/failure.logic';
 
 import { refOf } from '../database';
 import type { Applicant } from './applicant';
+import { freedFields } from './freed';
 
 // The only writer of bookings and of a job's taken classes, which therefore always agree.
 
 /** Half of a document, which leaves room for every later release to cut the sets further. */
 const MAX_CLASS_BYTES = 500_000;
 
+/** Of a job that cannot be read, only the taken and released classes are written. */
 function setTaken(
   transaction: Transaction,
-  { jobId, job, zone }: Applicant,
-  taken: ClassSet,
-  released: ClassSet,
+  { jobId, job }: Applicant,
+  changes: Pick<Job, 'taken' | 'released'> & { cancelled?: ClassSet },
 ) {
-  const now = Date.now();
-  transaction.update(refOf(jobsCollection.doc({ jobId })), {
-    taken,
-    ...releasedFields(normalize(upcoming(released, zone, now))),
-    ...(job && listingFields({ ...job, taken }, now)),
-  });
+  const fields = job
+    ? classFieldsOf(job, changes, Date.now())
+    : { taken: changes.taken, ...releasedFields(changes.released) };
+  transaction.update(refOf(jobsCollection.doc({ jobId })), fields);
 }
 
 const classFields = (classes: ClassSet, pay: AgreedPay[]) => ({ classes, pay, lastDate: spanOf(classes).to });
@@ -44,7 +44,7 @@ export function addToBooking(
   const booked = classFields(union(applicant.booked, classes), withClasses(applicant.pay, job, classes));
   if ([taken, booked].some((stored) => JSON.stringify(stored).length > MAX_CLASS_BYTES))
     throw new Refusal('tooIntricate');
-  setTaken(transaction, applicant, taken, subtract(job.released, classes));
+  setTaken(transaction, applicant, { taken, released: subtract(job.released, classes) });
 
   const about = { jobId, jobTitle, studioId, studioName: job.studioName, instructorId, instructorName };
   transaction.set(
@@ -55,11 +55,26 @@ export function addToBooking(
 }
 
 /** Frees those of the classes that she is booked for and that have not started, and returns them. */
-export function removeFromBooking(transaction: Transaction, applicant: Applicant, classes: ClassSet) {
+export function removeFromBooking(
+  transaction: Transaction,
+  applicant: Applicant,
+  classes: ClassSet,
+  { cancels = false } = {},
+) {
+  const { job, application, released } = applicant;
   const freed = intersect(upcoming(applicant.booked, applicant.zone, Date.now()), classes);
   if (freed.length === 0) return freed;
-  if (applicant.taken)
-    setTaken(transaction, applicant, subtract(applicant.taken, freed), union(applicant.released, freed));
+  if (applicant.taken) {
+    const fate = cancels
+      ? { released, cancelled: union(job?.cancelled ?? [], freed) }
+      : { released: union(released, freed) };
+    setTaken(transaction, applicant, { taken: subtract(applicant.taken, freed), ...fate });
+  }
+  if (job && application)
+    transaction.update(
+      refOf(applicationsCollection.doc(applicant)),
+      freedFields(job, [...application.freed, ...freed], Date.now()),
+    );
 
   const booking = refOf(bookingsCollection.doc(applicant));
   const remaining = subtract(applicant.booked, freed);

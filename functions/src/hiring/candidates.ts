@@ -10,6 +10,7 @@ import { cellsAt } from '@/features/places/cells.logic';
 import { resumesCollection, type Resume } from '@/features/profiles/resume.collection';
 import { talentQuery } from '@/features/profiles/talent-search.logic';
 import type { Filter } from '@/services/query.logic';
+import type { Row } from '@/services/row.logic';
 import { addDays, datesIn, earlier, later, YEAR_DAYS } from '@/utils/dates';
 import { isInside } from '@/utils/geo';
 import { unique } from '@/utils/lists';
@@ -20,7 +21,12 @@ import { parseOrSkip, readList, readMany, type Reader } from '../reading';
 const MAX_IN_REACH = 10_000;
 
 /** `availability` is null for someone who has stored none. */
-export type Candidate = { resume: Resume; availability: Availability | null };
+export type Candidate = { resume: Resume; availability: Availability | null; isRegular?: boolean };
+
+export function usableAvailability(row: Row | null | undefined) {
+  const availability = parseOrSkip(availabilityCollection.reader, row);
+  return availability && isWithinLimits(availability) ? availability : null;
+}
 
 /** The dates of the classes or, for a job with none, up to a year of its own dates. */
 function datesToCheck(job: Job, classes: ClassTime[]) {
@@ -39,12 +45,7 @@ function canReachOn(date: string, job: Job, availability: Availability) {
 async function readAvailabilityNear(reader: Reader, job: Job) {
   const where: Filter[] = [['reach', 'array-contains-any', cellsAt(job)]];
   const rows = await reader.list(availabilityCollection.query({ where, limit: MAX_IN_REACH }));
-  return new Map(
-    rows.map((row) => {
-      const availability = parseOrSkip(availabilityCollection.reader, row);
-      return [row.id, availability && isWithinLimits(availability) ? availability : null];
-    }),
-  );
+  return new Map(rows.map((row) => [row.id, usableAvailability(row)]));
 }
 
 type AvailabilityById = Awaited<ReturnType<typeof readAvailabilityNear>>;
@@ -57,7 +58,7 @@ function idsInReach(near: AvailabilityById, job: Job, classes: ClassTime[]) {
     .map(([id]) => id);
 }
 
-const readResumes = (reader: Reader, ids: string[]) =>
+export const readResumes = (reader: Reader, ids: string[]) =>
   readMany(
     reader,
     ids.map((userId) => resumesCollection.doc({ userId })),

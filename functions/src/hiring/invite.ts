@@ -1,3 +1,4 @@
+import { within } from '@/engine/classes';
 import { openClassSet } from '@/engine/openings';
 import { applicationsCollection, invitationsCollection } from '@/features/hiring/application.collection';
 import { inviteCall } from '@/features/hiring/hiring.logic';
@@ -18,7 +19,7 @@ const RATE_LIMIT = { name: 'invitations', uses: 300, period: DAY };
 export const invite = transactionHandler(
   inviteCall,
   ['studio'],
-  async ({ jobId, instructorId }, caller, transaction) => {
+  async ({ jobId, instructorId, date }, caller, transaction) => {
     const ids = { jobId, instructorId, studioId: caller.id };
     const reader = readerOf(transaction);
     const [job, contact, [invitation, application, resume, viewer]] = await Promise.all([
@@ -45,11 +46,12 @@ export const invite = transactionHandler(
       jobOpen: true,
       createdAt: serverTime,
     });
+    const open = openClassSet(job, Date.now());
     contact.notify({
       ...aboutJob(job),
       kind: 'invited',
       rate: job.rate,
-      classes: openClassSet(job, Date.now()),
+      classes: date ? within(open, { from: date, to: date }) : open,
     });
   },
 );

@@ -11,6 +11,7 @@ import { inTransaction } from '../database';
 import { ownOpenJob } from '../jobs/own-job';
 import { consumeRateLimit } from '../rate-limits';
 import { readerOf, readOne } from '../reading';
+import { findVisibleRegulars } from '../regulars/regular-candidates';
 import { findVisibleCandidates } from './candidates';
 import { findFree } from './find-free';
 
@@ -18,9 +19,12 @@ import { findFree } from './find-free';
 export const WHO_IS_FREE_LIMIT = { name: 'whoIsFree', uses: 30, period: HOUR };
 
 const bestFirst = (a: FreeInstructor, b: FreeInstructor) =>
-  (b.free ?? 0) - (a.free ?? 0) || b.yearsTeaching - a.yearsTeaching || (a.id < b.id ? -1 : 1);
+  Number(b.isRegular) - Number(a.isRegular) ||
+  (b.free ?? 0) - (a.free ?? 0) ||
+  b.yearsTeaching - a.yearsTeaching ||
+  (a.id < b.id ? -1 : 1);
 
-export const whoIsFree = handler(whoIsFreeCall, ['studio'], async ({ jobId }, caller) => {
+export const whoIsFree = handler(whoIsFreeCall, ['studio'], async ({ jobId, date }, caller) => {
   const reader = readerOf();
   const [job, hidden, allowed] = await Promise.all([
     ownOpenJob(reader, jobId, caller.id),
@@ -29,10 +33,19 @@ export const whoIsFree = handler(whoIsFreeCall, ['studio'], async ({ jobId }, ca
   ]);
   if (!allowed) throw new Refusal('tooOften');
 
-  const classes = openClasses(job, Date.now());
-  const candidates = await findVisibleCandidates(reader, job, classes);
+  const classes = openClasses(job, Date.now(), date ? { from: date, to: date } : undefined);
+  const [regulars, nearby] = await Promise.all([
+    findVisibleRegulars(reader, job),
+    findVisibleCandidates(reader, job, classes),
+  ]);
+  const regularIds = new Set(regulars.map(({ resume }) => resume.id));
+  const candidates = [...regulars, ...nearby.filter(({ resume }) => !regularIds.has(resume.id))];
   const instructors = (await findFree(reader, candidates, job, classes))
     .filter(({ resume, free }) => free?.length !== 0 && !hidden?.userIds.includes(resume.id))
-    .map(({ resume, free }) => ({ ...summaryOf(resume), free: free && countClasses(free) }));
+    .map(({ resume, free }) => ({
+      ...summaryOf(resume),
+      free: free && countClasses(free),
+      isRegular: regularIds.has(resume.id),
+    }));
   return { total: classes.length, instructors: instructors.sort(bestFirst).slice(0, MAX_FREE_INSTRUCTORS) };
 });

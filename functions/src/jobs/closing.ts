@@ -1,6 +1,10 @@
-import { subtract } from '@/engine/class-sets';
-import { releasedFields } from '@/features/jobs/job-state.logic';
-import { jobsCollection } from '@/features/jobs/job.collection';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { intersect, subtract, union } from '@/engine/class-sets';
+import { hasAnyClass, type ClassSet } from '@/engine/classes';
+import { classSetOf } from '@/engine/timetable';
+import { classFieldsOf } from '@/features/jobs/job-state.logic';
+import { jobsCollection, type Job } from '@/features/jobs/job.collection';
 import { CLOSED, closeJobCall, closingTime, dismissReleasedCall } from '@/features/jobs/job.logic';
 import { Refusal } from '@/services/failure.logic';
 import { DAY } from '@/utils/dates';
@@ -21,13 +25,24 @@ export const closeJob = transactionHandler(
   },
 );
 
-/** For released classes that the studio has cancelled, or covered some other way. */
+/** For classes that nobody is booked for. A cover job that is left with nothing to teach closes. */
+export function cancelClasses(transaction: Transaction, job: Job, classes: ClassSet) {
+  const changes = { cancelled: union(job.cancelled, classes), released: subtract(job.released, classes) };
+  const isEmptied = job.isCover && !classSetOf({ ...job, ...changes }).some(hasAnyClass);
+  transaction.update(refOf(jobsCollection.doc({ jobId: job.id })), {
+    ...classFieldsOf(job, changes, Date.now()),
+    ...(isEmptied && CLOSED),
+  });
+}
+
+/** For released classes that the studio has called off, or covered some other way. */
 export const dismissReleased = transactionHandler(
   dismissReleasedCall,
   ['studio'],
   async ({ jobId, classes }, caller, transaction) => {
     const job = await ownJob(readerOf(transaction), jobId, caller.id);
-    transaction.update(refOf(jobsCollection.doc({ jobId })), releasedFields(subtract(job.released, classes)));
+    if (intersect(classes, job.taken).length > 0) throw new Refusal('alreadyCovered');
+    cancelClasses(transaction, job, intersect(job.released, classes));
   },
 );
 

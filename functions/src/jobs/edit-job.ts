@@ -35,6 +35,7 @@ export const editJob = transactionHandler(
     ]);
     if (job?.studioId !== caller.id) throw new Refusal('denied');
     if (!isOpen(job, now)) throw new Refusal('jobClosed');
+    if (job.isCover) throw new Refusal('coverNotEditable');
 
     const form = applyEdit({ ...jobFormOf(job), ...raw }, edit, JOB_MERGERS);
     const fields = storedJobFields(edit.edited.place ? atStoredSite(form, studio) : form);

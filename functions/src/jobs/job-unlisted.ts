@@ -5,7 +5,7 @@ import { upcoming } from '@/engine/classes';
 import { applicationsCollection, invitationsCollection } from '@/features/hiring/application.collection';
 import { bookingsCollection } from '@/features/hiring/booking.collection';
 import { isPending } from '@/features/hiring/standing.logic';
-import { jobStateOf } from '@/features/jobs/job-state.logic';
+import { jobStateOf, type JobState } from '@/features/jobs/job-state.logic';
 import { jobsCollection } from '@/features/jobs/job.collection';
 
 import { forEachMatch, inTransaction, matching, updateAll } from '../database';
@@ -14,6 +14,8 @@ import { readerOf, readMany } from '../reading';
 import { aboutJob, openContact } from '../safety/contact';
 
 const NOTICE_KINDS = { filled: 'jobFilled', ended: 'jobEnded', closed: 'jobClosed' } as const;
+
+export const unlistedNoticeId = (state: JobState, jobId: string) => `${state}_${jobId}`;
 
 /** Works from what is stored now, since a release may have opened the job again. */
 async function tellOne(transaction: Transaction, ids: ApplicantIds) {
@@ -31,7 +33,7 @@ async function tellOne(transaction: Transaction, ids: ApplicantIds) {
   const losesOffer = state === 'closed' && application?.stage === 'hired' && classes.length > 0;
   if (application && !isPending(application) && !losesOffer) return;
 
-  const id = `${state}_${job.id}`;
+  const id = unlistedNoticeId(state, job.id);
   const contact = await openContact(transaction, job.studioId, ids.instructorId);
   if (!(await contact.hasNotified(id)))
     contact.notify({ ...aboutJob(job), id, kind: NOTICE_KINDS[state], classes });

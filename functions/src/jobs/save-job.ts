@@ -32,12 +32,14 @@ export const JOB_COUNT_LIMITS = {
 
 export const PUBLISHING_LIMIT = { name: 'publishing', uses: 100, period: DAY };
 
-async function requireRoom(transaction: Transaction, studioId: string, status: 'open' | 'draft') {
+export async function requireRoomForJob(
+  transaction: Transaction,
+  studioId: string,
+  status: 'open' | 'draft',
+) {
   const { max, refusal } = JOB_COUNT_LIMITS[status];
   const counted = await transaction.get(matching(jobsCollection, { studioId, status }).count());
   if (counted.data().count >= max) throw new Refusal(refusal);
-  if (status === 'open' && !(await consumeRateLimit(transaction, studioId, PUBLISHING_LIMIT)))
-    throw new Refusal('tooManyPublished');
 }
 
 export const saveJob = transactionHandler(
@@ -73,7 +75,9 @@ export const saveJob = transactionHandler(
     const source = copyOf ? await ownJob(readerOf(transaction), copyOf, caller.id) : stored;
     const share = await shareClasses(transaction, job, source);
     if (publish && !share.fields.listed) throw new Refusal('nothingLeftToPost');
-    if (stored?.status !== status) await requireRoom(transaction, caller.id, status);
+    if (stored?.status !== status) await requireRoomForJob(transaction, caller.id, status);
+    if (publish && !(await consumeRateLimit(transaction, caller.id, PUBLISHING_LIMIT)))
+      throw new Refusal('tooManyPublished');
     share.save();
     save({
       ...fields,

@@ -3,11 +3,10 @@ import { z } from 'zod';
 import type { Role } from '@/features/account/account.logic';
 import { unreadCollection } from '@/features/messaging/message.collection';
 import { totalUnread, unreadCounts } from '@/features/messaging/unread.logic';
-import { noticeText } from '@/features/notifications/notice-text.logic';
+import { noticeText, noticeTitle } from '@/features/notifications/notice-text.logic';
 import type { Notice } from '@/features/notifications/notice.collection';
-import { changesBookings, targetOfNotice, type PushTarget } from '@/features/notifications/notice.logic';
+import { isVital, needsCover, targetOfNotice, type PushTarget } from '@/features/notifications/notice.logic';
 import { deviceCalendarSchema, PUSH_CHANNEL } from '@/features/notifications/push.logic';
-import { DEFAULT_PREFERENCES, settingsCollection } from '@/features/notifications/settings.collection';
 import { text } from '@/localization';
 import { createFormats } from '@/utils/date-formats';
 import { HOUR } from '@/utils/dates';
@@ -20,6 +19,7 @@ import { openContact } from '../safety/contact';
 import { sha256 } from '../sha256';
 import { deliverOnce } from './delivery';
 import { devicesOf, MAX_DEVICES } from './devices';
+import { readPreferences } from './preferences';
 
 /** A whole push may have 4,096 bytes, and a character up to four. */
 const MAX_BODY_LENGTH = 600;
@@ -51,8 +51,8 @@ export async function pushTo(userId: string, push: Push) {
   const devices = (await devicesOf(reader, userId)).slice(0, MAX_DEVICES);
   if (devices.length === 0) return;
 
-  const [[preferences = DEFAULT_PREFERENCES], [unread]] = await Promise.all([
-    readMany(reader, [settingsCollection.doc({ userId })]),
+  const [preferences, [unread]] = await Promise.all([
+    readPreferences(reader, userId),
     readMany(reader, [unreadCollection.doc({ userId })]),
   ]);
   const wanted = target.kind === 'message' ? preferences.pushMessages : preferences.pushNotices;
@@ -77,17 +77,16 @@ export async function pushTo(userId: string, push: Push) {
 }
 
 export async function pushNotice(userId: string, notice: Notice) {
-  const { id, kind, senderId, jobId, jobTitle } = notice;
+  const { id, kind, senderId, jobId } = notice;
   if (!senderId) return;
-  // News that classes were booked or freed is never held back, nor replaced by later news.
-  const isVital = changesBookings(notice);
+  const title = noticeTitle(notice);
   await pushTo(userId, {
     senderId,
     key: `${userId}_${id}`,
-    group: isVital ? id : `${jobId}_${senderId}_${kind}`,
-    rateLimit: isVital ? null : { name: `noticePushes_${senderId}`, uses: 10, period: HOUR },
+    group: isVital(notice) ? id : `${jobId}_${senderId}_${kind}`,
+    rateLimit: isVital(notice) ? null : { name: `noticePushes_${senderId}`, uses: 10, period: HOUR },
     wordsFor: (role, { zone, ...calendar }) => ({
-      title: role === 'studio' && kind === 'released' ? text.notices.needsCover(jobTitle) : jobTitle,
+      title: needsCover(notice, role) ? text.notices.needsCover(title) : title,
       body: shortened(
         noticeText(notice, role, createFormats({ ...calendar, zone: zone ?? notice.zone ?? 'UTC' })),
         MAX_BODY_LENGTH,

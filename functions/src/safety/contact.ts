@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { usersCollection } from '@/features/account/user.collection';
@@ -7,6 +6,8 @@ import { applicationsCollection, type StudioStage } from '@/features/hiring/appl
 import type { Job } from '@/features/jobs/job.collection';
 import { noticesCollection, type Notice } from '@/features/notifications/notice.collection';
 import type { PushTarget } from '@/features/notifications/notice.logic';
+import { payOf } from '@/features/pay/rate.logic';
+import { siteLabel } from '@/features/profiles/site.logic';
 import { blocksCollection } from '@/features/safety/safety.collection';
 import { Refusal } from '@/services/failure.logic';
 
@@ -16,7 +17,6 @@ import { readerOf } from '../reading';
 
 type NewNotice = Omit<Notice, 'id' | 'senderId' | 'createdAt'> & {
   senderName: string;
-  zone: string;
 
   /** Triggers repeat, so theirs is made from the event. */
   id?: string;
@@ -29,6 +29,9 @@ export const aboutJob = ({ id, title, zone, studioName }: Job) => ({
   zone,
   senderName: studioName,
 });
+
+/** The same with where and for how much, for a notice that is enough to decide on. */
+export const aboutWork = (job: Job) => ({ ...aboutJob(job), ...payOf(job), site: siteLabel(job) });
 
 /**
  * The one door from one person to another. Every notice, push and change of stage goes through it, in the

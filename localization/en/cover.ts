@@ -1,0 +1,183 @@
+import { counted } from './common';
+
+export const regulars = {
+  title: 'Regulars',
+  link: { instructor: 'Studios where you can book cover yourself', studio: 'Who is asked first for cover' },
+  withAsking: (count: number) => (count > 0 ? `Regulars · ${count} asking` : 'Regulars'),
+  regular: 'Regular',
+  hint: {
+    instructor:
+      'These studios ask you first when they need cover, and your yes books you. They see whether you were free to be asked, and nothing else of your week.',
+    studio: 'Only you see this list. Regulars are asked first for cover, and the first yes is booked.',
+  },
+  waiting: { instructor: 'Waiting for the studio to answer', studio: 'Asks to be a regular' },
+  none: {
+    instructor: {
+      title: 'No studio lists you yet',
+      body: 'Open a studio that you know and ask to be a regular. You then hear first when it needs cover.',
+    },
+    studio: {
+      title: 'No regulars yet',
+      body: 'Add teachers that you trust from a résumé, an applicant or a booked class. They can also ask from your studio’s page.',
+    },
+  },
+  find: { instructor: 'Find studios', studio: 'Browse talent' },
+  add: 'Add to regulars',
+  approve: 'Approve as a regular',
+  added: (name: string) => `${name} is now a regular`,
+  ask: 'Ask to be a regular',
+  askHint:
+    'Regulars hear first when this studio needs cover. Asking shows it your résumé, even if that is hidden.',
+  isListed: { instructor: 'You are a regular here', studio: 'One of your regulars' },
+  remove: { instructor: 'Leave', studio: 'Remove' },
+  turnDown: { instructor: 'Withdraw', studio: 'Not now' },
+  removeQuestion: {
+    instructor: (name: string) => ({
+      title: `Leave the regulars of ${name}?`,
+      body: 'You will no longer be asked first for cover. Booked classes stay booked.',
+      confirm: 'Leave',
+    }),
+    studio: (name: string) => ({
+      title: `Remove ${name} from your regulars?`,
+      body: 'They can no longer book themselves. Booked classes stay booked.',
+      confirm: 'Remove',
+    }),
+  },
+};
+
+export const cover = {
+  need: 'Need cover',
+  request: 'Cover request',
+  job: {
+    title: (apparatus: string) => (apparatus ? `${apparatus} cover` : 'Class cover'),
+    description: (apparatus: string) =>
+      `Temporary cover for the classes listed here${apparatus && `, on ${apparatus.toLowerCase()}`}.`,
+  },
+  inJob: (type: string) => `Temporary cover in a ${type.toLowerCase()} job`,
+  regularsOnly: 'Regulars only',
+
+  days: { today: 'Today', tomorrow: 'Tomorrow', other: 'Another day' },
+  times: 'Class times',
+  otherTime: 'Another time',
+  startsAt: 'Starts at',
+  details: 'Change site, apparatus, length or rate',
+  rateHint: 'What the cover teacher is paid.',
+  note: 'Note',
+  noteHint: 'Optional. Everyone who is asked can read it.',
+  send: 'Ask for cover',
+  sent: 'Cover request sent',
+  offline: 'Asking for cover needs a connection. What you entered is kept.',
+  sameTime: (title: string, when: string) =>
+    `“${title}” already needs an instructor on ${when}. Sending this asks for a second teacher, for another room.`,
+  openThatClass: 'Open that class',
+  count: {
+    chooseTime: 'Choose a time to see how many regulars are free.',
+    counting: 'Checking your regulars…',
+    failed: (why: string) => `Your regulars could not be counted. ${why}`,
+    none: 'You have no regulars yet.',
+    free: (free: number, regulars: number) =>
+      `${free} of ${counted(regulars, 'regular')} ${free === 1 ? 'is' : 'are'} free.`,
+    withoutHours: (count: number) => `${count} with no set hours will be asked too.`,
+    thenEveryone: 'Everyone nearby is asked at once.',
+    thenNobody: 'Nobody is asked until you choose to ask everyone nearby.',
+  },
+
+  attention: 'Needs attention',
+  attentionFailed: 'Uncovered classes could not be loaded.',
+  showMore: (count: number) => `Show ${count} more`,
+  notAskedYet: 'No cover request yet',
+  andMore: (when: string, more: number) => (more > 0 ? `${when} and ${more} more` : when),
+  askRegulars: 'Ask for cover',
+  released: (amount: string) => `Released and without an instructor: ${amount}.`,
+  closedJob: 'This job is closed, so nobody can apply.',
+  postJob: 'Post a temporary job',
+  dismissQuestion: {
+    title: 'Stop looking for cover?',
+    body: 'These classes are cancelled here, and nobody can be booked for them.',
+    confirm: 'No cover needed',
+  },
+
+  states: {
+    open: 'Needs cover',
+    covered: 'Covered',
+    cancelled: 'Cancelled',
+    missed: 'Started without cover',
+  },
+  until: (amount: string, day: string) => `${amount}, until ${day}`,
+  stillOpen: (amount: string) => `Still open: ${amount}`,
+  withoutInstructor: (amount: string) => `Nobody booked for ${amount}`,
+  teaches: (name: string, amount: string) => `${name} teaches ${amount}`,
+  regularsHeading: 'Your regulars',
+  asking: 'Asking your regulars…',
+  nobodyAsked: 'No regular was free to ask',
+  formerRegular: 'A former regular',
+  answers: {
+    booked: (names: string) => `Took it: ${names}`,
+    offered: (names: string) => `Said yes, for you to confirm: ${names}`,
+    asked: (names: string) => `Asked, no answer: ${names}`,
+    declined: (names: string) => `Can’t: ${names}`,
+    dropped: (names: string) => `Said yes, but not booked: ${names}`,
+    notAsked: (names: string) => `Not asked: ${names}`,
+  },
+  andOthers: (names: string, count: number) => `${names} and ${count} more`,
+  notAskedHint:
+    'Those who are not free, or do not teach this apparatus, get no push. They can still take it.',
+  gaveUp: (name: string) => `${name} can’t teach this`,
+  audience: {
+    everyone: 'Everyone nearby has been asked',
+    opening: 'Asking everyone nearby…',
+    at: (when: string) => `Everyone nearby is asked at ${when}, or once no regular is left to answer`,
+    regulars: 'Kept to your regulars',
+  },
+  askEveryone: 'Ask everyone nearby now',
+  keepToRegulars: 'Keep it to my regulars',
+  confirmYes: (name: string) => `Confirm ${name}`,
+  applicants: (count: number) => (count > 0 ? `${counted(count, 'applicant')} waiting` : 'All applicants'),
+  cancel: 'Cancel request',
+  cancelQuestion: (classesGo: boolean) => ({
+    title: 'Cancel this request?',
+    body: `Those who answered are told, and booked classes stay booked. ${classesGo ? 'The other classes leave your calendar.' : 'The other classes stay open in their job.'}`,
+    confirm: 'Cancel request',
+    cancel: 'Keep looking',
+  }),
+
+  needsYou: (studio: string) => `${studio} needs cover`,
+  tags: { asked: 'Can you take it?', notAsked: 'May not fit your day', offered: 'You said yes' },
+  yourDay: (day: string) => `Your day, ${day}`,
+  thisRequest: 'This request',
+  nothingElse: 'You teach nothing else that day.',
+  notOnResume: (apparatus: string) => `This needs ${apparatus}, which is not on your résumé.`,
+  nothingForYou: 'None of the open classes is offered to you.',
+  take: 'I’ll take it',
+  takeSome: (amount: string) => `I’ll take ${amount}`,
+  decline: 'Can’t',
+  firstYes: 'The first yes is booked at once.',
+  studioConfirms: 'The studio confirms each yes before it is booked.',
+  takingOffline: 'Answering needs a connection.',
+  outcomes: { booked: 'You are booked', offered: 'The studio has your yes' },
+  youAreBooked: (amount: string) => `You are booked for ${amount}`,
+  openClass: 'Open the class',
+  yours: {
+    offered: 'You said yes. You are not booked until the studio confirms.',
+    declined: 'You said that you can’t. You can still change your mind while it is open.',
+    dropped: 'Your yes no longer stands, and you are not booked.',
+    asked: null,
+    notAsked: null,
+    booked: null,
+    gaveUp: null,
+    other: null,
+  },
+  ended: {
+    covered: 'Already covered. Someone else teaches this.',
+    cancelled: 'The studio has cancelled this request.',
+    missed: 'This class has started.',
+  },
+
+  settings: {
+    title: 'How cover works',
+    coverStartsByItself: 'When a teacher gives up a class, cover is looked for without waiting for you.',
+    coverOpensToAll: 'After a quarter of the time until the class, and at most a day.',
+    coverNeedsConfirming: 'When off, the first regular to say yes is booked.',
+    appliesToNew: 'Requests that are already open stay as they are.',
+  },
+};
