@@ -4,6 +4,7 @@ import { readJob } from '@/dev/sample/documents';
 import { countClasses } from '@/engine/class-sets';
 import { within } from '@/engine/classes';
 import { classSetOf } from '@/engine/timetable';
+import { db } from '@/functions/src/database';
 import { closeJob } from '@/functions/src/jobs/closing';
 import { block, british, classLabel, dayOfWeek, MONDAY, only } from '@/tests/support/dates';
 import {
@@ -126,6 +127,7 @@ test('a class released from a closed job needs cover, under any number of notice
   const date = dayOfWeek(2, 2);
   await addHire(job, maya);
   await closeJob.run({ jobId: job.id }, owner);
+  await db.doc(`settings/${owner.id}`).set({ coverStartsByItself: false });
   await releaseFrom(job, maya, within(classSetOf(job), only(date)));
   await addNotices(owner, job, 24);
   const [phone, studio] = [await openPhone(hannah), await openPhone(owner)];

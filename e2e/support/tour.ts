@@ -89,7 +89,7 @@ export const studioTour = tourOf([
   ['Regulars', tapping('Close', /^Regulars/)],
   ['Cover settings', tapping('How cover works')],
   leaving('Close', 'Back'),
-  ['Cover request', tapping(/^Show \d+ more/, /Reformer cover/)],
+  ['Cover request', tapping(/Reformer cover/)],
   leaving('Back'),
   ['Applicants', opening(/^Parental leave cover, evenings(?! ·)/)],
   ['Hire', opening('Hire')],

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { studioRecord, weeklyAt } from '@/dev/sample/records';
+import { classSetOf } from '@/engine/timetable';
 import { placeAtSite } from '@/features/profiles/site.logic';
 import { studiosCollection } from '@/features/profiles/studio.collection';
 import { block, dayOfWeek, MONDAY } from '@/tests/support/dates';
@@ -43,9 +44,9 @@ it('starts tomorrow, on the last request’s terms and not a newer job’s', () 
 });
 
 it('offers that weekday’s class times before the studio’s others, and common ones to a new studio', () => {
-  const hours = (from: number) => Array.from({ length: 8 }, (_, index) => `${from + index}:15`);
+  const hours = (from: number) => Array.from({ length: 12 }, (_, index) => `${from + index}:15`);
   const jobs = [parsedJob('busy', block([1, 3], hours(10))), parsedJob('early', block([2], ['06:45']))];
-  expect(usualTimes(jobs, dayOfWeek(1, 2))).toEqual(['06:45', ...hours(10).slice(0, 7)]);
+  expect(usualTimes(jobs.flatMap(classSetOf), dayOfWeek(1, 2))).toEqual(['06:45', ...hours(10).slice(0, 11)]);
   expect(usualTimes([], MONDAY)).toContain('06:00');
 });
 

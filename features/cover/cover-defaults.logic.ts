@@ -1,4 +1,4 @@
-import { classesOnDate } from '@/engine/classes';
+import { classesOnDate, type Slot } from '@/engine/classes';
 import { uncoveredClasses } from '@/features/jobs/job-state.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { DEFAULT_CLASS_MINUTES } from '@/features/jobs/timetable.logic';
@@ -11,7 +11,7 @@ import { dateIn } from '@/utils/time-zones';
 import type { StandingAlone } from './cover.logic';
 
 const COMMON_TIMES = ['07:00', '09:00', '12:00', '18:00', '19:00', '06:00'];
-const TIMES_OFFERED = 8;
+const TIMES_OFFERED = 12;
 
 /** Tomorrow, on the terms of the last request or, before the first, of the newest job. `jobs` has the newest first. */
 export function coverDefaults(studio: Studio, jobs: Job[], now: number): StandingAlone {
@@ -29,9 +29,8 @@ export function coverDefaults(studio: Studio, jobs: Job[], now: number): Standin
   };
 }
 
-/** The times that the studio's jobs use most, with that weekday's first. Common ones fill any room that is left. */
-export function usualTimes(jobs: Job[], date: string) {
-  const slots = jobs.flatMap(({ timetable }) => timetable?.weekly ?? []);
+/** The times that the studio's classes have most, with that weekday's first. Common ones fill any room that is left. */
+export function usualTimes(slots: Slot[], date: string) {
   const ranked = [...groupBy(slots, ({ at }) => at)]
     .map(([at, uses]) => ({
       at,

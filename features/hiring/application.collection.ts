@@ -48,6 +48,8 @@ export const applicationSchema = invitationSchema.extend({
   instructorName: z.string().default(''),
   /** Classes that she was booked for and no longer is. */
   freed: readableClassesSchema,
+  /** The id that their job shares with its other postings. */
+  freedIn: idSchema.nullable().default(null),
   /** When she last booked herself, as a regular. */
   tookCoverAt: z.number().default(0),
 });

@@ -1,4 +1,6 @@
+import { union } from '@/engine/class-sets';
 import type { Rate } from '@/engine/pay';
+import { familyOf } from '@/features/jobs/job-copies.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { whereEqual } from '@/services/query.logic';
 
@@ -42,3 +44,29 @@ export const applicantsQuery = (studioId: string, jobId: string, stage: Stage) =
     where: whereEqual({ studioId, jobId, stage, blocked: false }),
     orderBy: [['createdAt', 'desc']],
   });
+
+export const freedFromQuery = (instructorId: string, from: string) =>
+  applicationsCollection.query({
+    where: [
+      ['instructorId', '==', instructorId],
+      ['freedUntil', '>=', from],
+    ],
+    orderBy: [['freedUntil', 'asc']],
+    limit: MAX_ON_OPEN_JOBS,
+  });
+
+/** A job as it is open to her: without the classes that she was freed from in its other postings. */
+export function withoutFreedElsewhere(job: Job, applications: Application[]): Job {
+  const elsewhere = applications.filter(
+    ({ jobId, freedIn }) => freedIn === familyOf(job) && jobId !== job.id,
+  );
+  return elsewhere.length === 0
+    ? job
+    : {
+        ...job,
+        taken: union(
+          job.taken,
+          elsewhere.flatMap(({ freed }) => freed),
+        ),
+      };
+}

@@ -4,8 +4,10 @@ import { NO_CONFLICTS } from '@/engine/offers';
 import { useAccount } from '@/features/account/use-account';
 import { useHiddenUsers } from '@/features/safety/use-blocks';
 import { allLoaded, mapLoaded } from '@/hooks/loadable.logic';
+import { useToday } from '@/hooks/use-clock';
 import { useEachLiveDocument, useLiveDocument, useLiveItems } from '@/hooks/use-live';
 import { useLiveList } from '@/hooks/use-live-list';
+import { addDays } from '@/utils/dates';
 
 import {
   acceptedConflictsCollection,
@@ -13,7 +15,7 @@ import {
   invitationsCollection,
   type Stage,
 } from './application.collection';
-import { applicantsQuery, applicationsQuery, onOpenJobs } from './application.logic';
+import { applicantsQuery, applicationsQuery, freedFromQuery, onOpenJobs } from './application.logic';
 
 export const useMyApplications = () => useLiveList(applicationsQuery(useAccount().userId));
 
@@ -31,6 +33,9 @@ export function useAcceptedConflicts(links: { jobId: string; instructorId: strin
 
 export const useApplicationsToOpenJobs = () =>
   useLiveItems(applicationsCollection.query(onOpenJobs(useAccount().userId)));
+
+export const useApplicationsWithFreed = () =>
+  useLiveItems(freedFromQuery(useAccount().userId, addDays(useToday(), -2)));
 
 export const useApplicants = (jobId: string, stage: Stage) =>
   useLiveList(applicantsQuery(useAccount().userId, jobId, stage));

@@ -21,6 +21,9 @@ export const blankJob = (place: JobForm['place']): JobForm => ({
   timetable: null,
 });
 
+/** A job's postings share this id, so that a class is known again when it is posted anew. */
+export const familyOf = (job: Job) => job.originId ?? job.id;
+
 /** What a job keeps from its other postings: every class while it is open, then the booked ones, and always the cancelled ones. */
 export const heldClasses = (job: Job, now: number) =>
   upcoming([...(isOpen(job, now) ? classSetOf(job) : job.taken), ...job.cancelled], job.zone, now);

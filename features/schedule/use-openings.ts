@@ -1,7 +1,12 @@
 import { useMemo } from 'react';
 
 import type { Availability } from '@/features/availability/availability.collection';
-import { useApplicationsToOpenJobs, useInvitations } from '@/features/hiring/use-applications';
+import { withoutFreedElsewhere } from '@/features/hiring/application.logic';
+import {
+  useApplicationsToOpenJobs,
+  useApplicationsWithFreed,
+  useInvitations,
+} from '@/features/hiring/use-applications';
 import { isOpen } from '@/features/jobs/job.logic';
 import { useJobsById } from '@/features/jobs/use-jobs';
 import { useHiddenUsers } from '@/features/safety/use-blocks';
@@ -24,6 +29,7 @@ export function useOpenings(availability: Availability | undefined, { from, to }
   const nearby = useLiveQueries(queries);
   const applied = useApplicationsToOpenJobs();
   const invited = useInvitations();
+  const withFreed = useApplicationsWithFreed();
   const hiddenUsers = useHiddenUsers();
 
   const nearbyIds = new Set(nearby.data?.flatMap(({ items }) => items.map(({ id }) => id)));
@@ -33,18 +39,22 @@ export function useOpenings(availability: Availability | undefined, { from, to }
   return useMemo(
     () =>
       mapLoaded(
-        allLoaded(nearby, elsewhere, applied, invited, hiddenUsers),
-        ([near, far, applications, invitations, hidden]) => ({
-          jobs: uniqueById([...near.flatMap(({ items }) => items), ...far]).filter(
-            (job) => isOpen(job, now) && !hidden.includes(job.studioId),
-          ),
+        allLoaded(nearby, elsewhere, applied, invited, hiddenUsers, withFreed),
+        ([near, far, applications, invitations, hidden, freedFrom]) => ({
+          jobs: uniqueById([...near.flatMap(({ items }) => items), ...far])
+            .filter((job) => isOpen(job, now) && !hidden.includes(job.studioId))
+            .map((job) =>
+              applications.some(({ jobId }) => jobId === job.id)
+                ? job
+                : withoutFreedElsewhere(job, freedFrom),
+            ),
           applications,
           invitations,
           cutShort: near.some(({ isFull }) => isFull),
           unreadable: near.reduce((sum, { unreadable }) => sum + unreadable, 0),
         }),
       ),
-    [nearby, elsewhere, applied, invited, hiddenUsers, now],
+    [nearby, elsewhere, applied, invited, hiddenUsers, withFreed, now],
   );
 }
 

@@ -78,7 +78,7 @@ export const notices = {
     when ? `${who} now offers ${when}.` : `${who} changed their offer.`,
   withdrawn: (who: string, when: When) => `${who} withdrew${when ? `, and no longer offers ${when}` : ''}.`,
   regularAdded: (who: string) =>
-    `${who} made you a regular. You hear first when it needs cover, and your yes books you.`,
+    `${who} made you a regular. You are asked first for cover, and your yes books you.`,
   regularAsked: (who: string) => `${who} asks to be one of your regulars.`,
   coverAsked: (who: string, when: When, site = '') => `${who} needs cover at ${site}. Can you take ${when}?`,
   coverOpening: (who: string, when: When, site = '') =>

@@ -1,6 +1,7 @@
 import { Fact } from '@/components/patterns/Fact';
 import { Stack } from '@/components/primitives/Layout';
 import { Tag } from '@/components/primitives/Tag';
+import { isSubset } from '@/engine/class-sets';
 import { spanOf, type ClassSet } from '@/engine/classes';
 import type { CoverRequest } from '@/features/cover/cover.collection';
 import { requestStateOf } from '@/features/cover/request-state.logic';
@@ -37,7 +38,11 @@ export function RequestHeader({ request, job, open }: { request: CoverRequest; j
         where={useWorkPlace(job)}
         pay={<Fact icon="cash-outline">{describePay(job, formats) || text.pay.notStated}</Fact>}
       >
-        <Tag {...STATE_LOOKS[state]} label={text.cover.states[state]} />
+        {state === 'covered' && !isSubset(request.classes, job.taken) ? (
+          <Tag label={text.cover.notAllCovered} />
+        ) : (
+          <Tag {...STATE_LOOKS[state]} label={text.cover.states[state]} />
+        )}
         {from !== to && <Tag label={text.cover.until(describeAmount(classes), formats.day(to))} />}
       </ClassHeader>
       <Fact icon="chatbox-outline">{request.note}</Fact>

@@ -8,11 +8,11 @@ import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
 import { Stack } from '@/components/primitives/Layout';
 import { SPACE } from '@/constants/tokens';
-import { countClasses, intersect, subtract } from '@/engine/class-sets';
-import { spanOf } from '@/engine/classes';
+import { countClasses, intersect, sameClasses, subtract } from '@/engine/class-sets';
+import { firstClassOf, spanOf } from '@/engine/classes';
 import { otherSideOf } from '@/features/account/other-side.logic';
 import { Answers } from '@/features/cover/components/Answers';
-import { describeAudience, regularName } from '@/features/cover/cover-labels.logic';
+import { describeAudience, describeFirstClass, regularName } from '@/features/cover/cover-labels.logic';
 import { cancelCover, setCoverAudience } from '@/features/cover/cover-source';
 import type { CoverAsk, CoverRequest } from '@/features/cover/cover.collection';
 import { openClassesOf } from '@/features/cover/request-state.logic';
@@ -30,7 +30,7 @@ import { useOnline } from '@/hooks/use-online';
 import { text } from '@/localization';
 import { ask } from '@/services/overlay-store';
 
-import { useRoutes } from '../routes';
+import { openClass, useRoutes } from '../routes';
 import { RequestHeader } from '../shared/RequestHeader';
 
 type Props = { request: CoverRequest; job: Job };
@@ -45,6 +45,7 @@ function GaveUp({ instructorId }: { instructorId: string }) {
 /** Who teaches which of the request's classes, and which nobody does. */
 function Outcome({ request, job }: Props) {
   const navigation = useRoutes();
+  const formats = useFormats();
   const bookings = useBookings(spanOf(request.classes).from).data ?? [];
   const open = openClassesOf(request, job, useNow());
   const lost = subtract(request.classes, [...job.taken, ...open]);
@@ -55,7 +56,8 @@ function Outcome({ request, job }: Props) {
       classes: intersect(booking.classes, request.classes),
     }))
     .filter(({ classes }) => classes.length > 0);
-  if (covered.length === 0 && countClasses(request.classes) === 1) return null;
+  const firstLost = firstClassOf(lost, job.zone);
+  if (sameClasses(open, request.classes) && countClasses(open) === 1) return null;
 
   return (
     <Card style={{ gap: SPACE.sm }}>
@@ -76,8 +78,12 @@ function Outcome({ request, job }: Props) {
           color="warning"
         />
       )}
-      {lost.length > 0 && (
-        <ClassSummary title={words.withoutInstructor(describeAmount(lost))} classes={lost} zone={job.zone} />
+      {firstLost && (
+        <LinkRow
+          title={words.withoutInstructor(describeAmount(lost))}
+          detail={describeFirstClass(lost, job.zone, formats)}
+          onPress={() => openClass(navigation, job.id, firstLost)}
+        />
       )}
     </Card>
   );

@@ -110,7 +110,7 @@ describe('sending', () => {
     });
     await addRequest(studio);
     const wasAsked = async (person: Person) =>
-      (await noticesOf(person)).some((notice) => notice.includes('needs cover'));
+      (await noticesOf(person)).some((notice) => notice.includes('Can you take'));
     expect(await Promise.all([...asked, ...spared].map(wasAsked))).toEqual([
       true,
       true,
@@ -131,7 +131,7 @@ describe('sending', () => {
         standingAlone({ date: dayOfWeek(1 + (hour % 2), 2), times: [`${hour - (hour % 2)}:00`] }),
       );
     await pushAllNotices(maya);
-    expect((await pushesTo(maya)).filter(({ body }) => body.includes('needs cover'))).toHaveLength(12);
+    expect((await pushesTo(maya)).filter(({ body }) => body.includes('Can you take'))).toHaveLength(12);
   });
 
   it('creates nothing twice when it is repeated, and nothing at all from bad input', async () => {

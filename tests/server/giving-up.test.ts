@@ -5,8 +5,10 @@ import { clearDatabase } from '@/dev/local/emulator-data';
 import { readJob } from '@/dev/sample/documents';
 import { countClasses, isSubset, normalize, union } from '@/engine/class-sets';
 import { within, type ClassSet } from '@/engine/classes';
+import { openClassSet } from '@/engine/openings';
 import { classSetOf } from '@/engine/timetable';
 import { asksQuery, openRequestsQuery } from '@/features/cover/cover.logic';
+import { freedFromQuery, withoutFreedElsewhere } from '@/features/hiring/application.logic';
 import { classesHeldAt } from '@/features/jobs/job-copies.logic';
 import { jobListQuery } from '@/features/jobs/job-queries.logic';
 import { uncoveredClasses } from '@/features/jobs/job-state.logic';
@@ -21,7 +23,7 @@ import { closeJob } from '@/functions/src/jobs/closing';
 import { readerOf, readList } from '@/functions/src/reading';
 
 import { addRegulars, addRequest, decline, readRequest, take } from '../support/cover';
-import { block, classLabel, dayOfWeek, only } from '../support/dates';
+import { block, classLabel, dayOfWeek, MONDAY, only } from '../support/dates';
 import { pounds } from '../support/jobs';
 import {
   addHire,
@@ -119,6 +121,8 @@ describe('a sick call', () => {
     await sweepRequests();
     const { instructors } = await whoIsFree.run({ jobId: requested.job.id }, studio);
     expect(instructors.map(({ displayName }) => displayName)).toEqual(['Hannah', 'Temp']);
+    const hers = await readList(readerOf(), freedFromQuery(maya.id, MONDAY));
+    expect(openClassSet(withoutFreedElsewhere(requested.job, hers), Date.now())).toEqual([]);
     expect(await addHire(requested.job, temp)).toEqual({ outcome: 'hired' });
   });
 

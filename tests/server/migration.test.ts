@@ -1,14 +1,16 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import { beforeEach, expect, it } from 'vitest';
 
 import { clearDatabase } from '@/dev/local/emulator-data';
 import { readJob } from '@/dev/sample/documents';
 import { CITIES } from '@/dev/sample/people';
 import { applicationRecord, availabilityRecord, jobRecord, studioRecord } from '@/dev/sample/records';
-import { normalize } from '@/engine/class-sets';
+import { normalize, subtract } from '@/engine/class-sets';
 import { within } from '@/engine/classes';
 import { classSetOf } from '@/engine/timetable';
 import { applicantsQuery } from '@/features/hiring/application.logic';
 import { closedWithReleasesQuery } from '@/features/jobs/job-queries.logic';
+import { releasedFields } from '@/features/jobs/job-state.logic';
 import { CLOSED } from '@/features/jobs/job.logic';
 import { placeOf } from '@/features/places/place.logic';
 import { studioSearch } from '@/features/profiles/studio.logic';
@@ -24,6 +26,8 @@ import { weeksFrom } from '@/utils/dates';
 
 import format1 from '../cases/format-1.json';
 import format2 from '../cases/format-2.json';
+import format3 from '../cases/format-3.json';
+import { addJob } from '../support/world';
 
 const [MAYA, STUDIO, JOB] = ['maya-okafor', 'northlight-pilates', 'northlight-pilates-0'];
 const THREAD = `threads/${MAYA}_${STUDIO}`;
@@ -48,6 +52,7 @@ beforeEach(() => restore(format1));
 it.each([
   [1, format1],
   [2, format2],
+  [3, format3],
 ])('keeps every value that format %i stored', async (_format, released) => {
   await restore(released);
   await migrate();
@@ -143,6 +148,30 @@ it('takes what the old rules let through out of the searches, and finishes earli
   expect(await stored('jobs/junk')).toMatchObject(CLOSED);
   expect(await stored('availability/pest')).toEqual(availabilityRecord());
   expect(await stored('jobs/left')).toMatchObject({ title: 'Removed job', lat: 52 });
+});
+
+it('lists each job under the type of its open work, and learns who gave a class up', async () => {
+  const job = await addJob(
+    { id: STUDIO, name: 'Northlight' },
+    { ...block([2], ['18:00']), type: 'seasonal' },
+  );
+  const classes = normalize(within(classSetOf(job), weeksFrom(MONDAY, 1)));
+  await db
+    .doc(`jobs/${job.id}`)
+    .update({
+      listedAs: FieldValue.delete(),
+      taken: subtract(classSetOf(job), classes),
+      ...releasedFields(classes),
+    });
+  await db.doc(`applications/${job.id}_${MAYA}`).set(applicationRecord(job, MAYA));
+  await db
+    .doc(`users/${STUDIO}/notices/one`)
+    .set({ kind: 'released', senderId: MAYA, jobId: job.id, classes, createdAt: serverTime });
+  await db.doc('config/format').set({ version: 3 });
+
+  await migrate();
+  expect(await stored(`jobs/${job.id}`)).toMatchObject({ type: 'seasonal', listedAs: 'temporary' });
+  expect(await stored(`applications/${job.id}_${MAYA}`)).toMatchObject({ freed: classes, freedIn: job.id });
 });
 
 it('changes nothing when it runs again, as after an interruption', async () => {

@@ -10,7 +10,7 @@ import format3 from '../cases/format-3.json';
 
 /** The id is part of the path. The rest is stored for queries, rules and support, and not read back. */
 const BOOKKEEPING =
-  /At$|^(id|authId|email|userId|clientId|memberIds|productId|status|cells|reach|firstDate|lastDate|listedUntil|listedAs|freedIn|releasedUntil|jobOpen|blocked|lastClientId|ticketId|deviceId)$/;
+  /At$|^(id|authId|email|userId|clientId|memberIds|productId|status|cells|reach|firstDate|lastDate|listedUntil|listedAs|freedUntil|releasedUntil|jobOpen|blocked|lastClientId|ticketId|deviceId)$/;
 
 it.each([format1, format2, format3].flatMap(({ firestore }) => Object.entries(firestore)))(
   'opens %s with its values unchanged',

@@ -44,10 +44,10 @@ export function AnswerRequest({ request, job, ask, open, schedule, children }: P
   const [chosen, setChosen] = useState<ClassSet | null>(null);
   const words = text.cover;
 
-  // She may say yes in spite of anything that the screen tells her, but for a clash.
+  // She may tick a class in spite of anything that the screen tells her, but for a clash.
   const free = freeClasses(open, job, schedule, now);
   const possible = bookableClasses(open, job, schedule, conflictsIn(open, job, schedule, now), now);
-  const ticked = intersect(chosen ?? (free.length > 0 ? free : possible), possible);
+  const ticked = intersect(chosen ?? free, possible);
   const missing = resume ? missingApparatus(job, resume) : [];
 
   const take = useAction(async () => {
@@ -68,6 +68,13 @@ export function AnswerRequest({ request, job, ask, open, schedule, children }: P
             tone="warning"
             icon="barbell-outline"
             message={words.notOnResume(apparatusLabel(missing))}
+          />
+        )}
+        {free.length === 0 && ask.state !== 'offered' && (
+          <Callout
+            tone="warning"
+            icon="warning"
+            message={possible.length > 0 ? words.doesNotFit : words.clashes}
           />
         )}
         <YourDay job={job} classes={open} schedule={schedule} />

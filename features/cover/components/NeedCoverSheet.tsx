@@ -4,7 +4,9 @@ import { DraftNotice } from '@/components/patterns/DraftNotice';
 import { Sheet } from '@/components/patterns/Sheet';
 import { Button } from '@/components/primitives/Button';
 import type { DatedClass } from '@/engine/classes';
+import { classSetOf } from '@/engine/timetable';
 import { MAX_COVER_NOTE_LENGTH } from '@/features/hiring/booking.logic';
+import { useBookings } from '@/features/hiring/use-bookings';
 import type { Job } from '@/features/jobs/job.collection';
 import { DEFAULT_CLASS_MINUTES } from '@/features/jobs/timetable.logic';
 import { useJobsToCover } from '@/features/jobs/use-jobs';
@@ -37,6 +39,8 @@ const words = text.cover;
 /** A request for classes that no job has. */
 export function NeedCoverSheet({ studio, latestCover, onSent, onOpenClass, onClose }: Props) {
   const jobs = uniqueById([...latestCover, ...(useJobsToCover().data ?? [])]);
+  const booked = (useBookings().data ?? []).flatMap(({ classes }) => classes);
+  const slots = [...jobs.flatMap(classSetOf), ...booked];
   const online = useOnline();
   const formats = useFormats();
   const now = useNow();
@@ -60,7 +64,7 @@ export function NeedCoverSheet({ studio, latestCover, onSent, onOpenClass, onClo
       <DraftNotice form={form} />
       <CoverDateField today={today} {...form.field('date')} />
       <CoverTimesField
-        usual={usualTimes(jobs, date).filter(isAhead)}
+        usual={usualTimes(slots, date).filter(isAhead)}
         zoneNote={formats.zoneNote(zone, now)}
         {...form.field('times')}
       />

@@ -26,19 +26,21 @@ export function NeedsAttention({ uncovered, onOpen }: Props) {
 
   const all = uncovered.data ?? [];
   if (all.length === 0) return null;
+  // A request is never folded away, since the studio is waiting on it.
+  const visible = all.filter(({ request }, index) => request || index < shown);
 
   return (
     <Stack gap="sm">
       <AppText kind="heading" role="heading">
         {text.cover.attention}
       </AppText>
-      {all.slice(0, shown).map((entry) => (
+      {visible.map((entry) => (
         <UncoveredCard key={entry.id} {...entry} onPress={() => onOpen(entry)} />
       ))}
-      {all.length > shown && (
+      {all.length > visible.length && (
         <Button
           look="tinted"
-          label={text.cover.showMore(all.length - shown)}
+          label={text.cover.showMore(all.length - visible.length)}
           onPress={() => setShown(shown + SHOWN_AT_ONCE)}
         />
       )}

@@ -4,7 +4,7 @@ import { subtract } from '@/engine/class-sets';
 import type { ClassSet } from '@/engine/classes';
 import { classSetOf } from '@/engine/timetable';
 import { coverRequestsCollection, type CoverRequest } from '@/features/cover/cover.collection';
-import { timetableAround } from '@/features/jobs/job-copies.logic';
+import { familyOf, timetableAround } from '@/features/jobs/job-copies.logic';
 import { listingFields, releasedFields } from '@/features/jobs/job-state.logic';
 import { jobSchema, jobsCollection, type Job, type JobForm } from '@/features/jobs/job.collection';
 import { storedJobFields, UNTOUCHED_BY_SERVER } from '@/features/jobs/job.logic';
@@ -64,7 +64,7 @@ export function moveToCoverJob(
   closed: Job,
   classes: ClassSet,
 ) {
-  const originId = closed.originId ?? closed.id;
+  const originId = familyOf(closed);
   const cover = newCoverJob(
     request.id,
     { ...closed, place: sitePlaceOf(closed), originId },

@@ -1,3 +1,4 @@
+import { Timestamp } from 'firebase-admin/firestore';
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
 import { subtract } from '@/engine/class-sets';
@@ -13,7 +14,7 @@ import { readerOf, readList } from '../reading';
 import { changed } from '../triggers';
 
 /** One fixed time, so that several changes in a row start one run of the trigger. */
-const DUE_NOW = new Date(0);
+const DUE_NOW = Timestamp.fromMillis(0);
 
 /** Changes a request, and has the server take its next step: at once by trigger, or else in the next sweep. */
 export const updateRequest = (transaction: Transaction, { id }: { id: string }, fields: object = {}) =>
@@ -23,7 +24,7 @@ export const updateRequest = (transaction: Transaction, { id }: { id: string }, 
   });
 
 export const isNewlyDue = (change: { before?: DocumentSnapshot; after?: DocumentSnapshot } | undefined) =>
-  changed(change, 'dueAt') && change?.after?.get('dueAt')?.toMillis() === DUE_NOW.getTime();
+  changed(change, 'dueAt') && DUE_NOW.isEqual(change?.after?.get('dueAt'));
 
 export const wakeRequestsOf = (jobId: string) =>
   updateAll(matching(coverRequestsCollection, { jobId, status: 'open' }), { dueAt: DUE_NOW });

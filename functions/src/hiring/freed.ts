@@ -1,6 +1,7 @@
 import { normalize, subtract } from '@/engine/class-sets';
-import { within, type ClassSet } from '@/engine/classes';
+import { spanOf, within, type ClassSet } from '@/engine/classes';
 import { applicationsCollection } from '@/features/hiring/application.collection';
+import { familyOf } from '@/features/jobs/job-copies.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { whereEqual } from '@/services/query.logic';
 import { addDays, YEAR_DAYS } from '@/utils/dates';
@@ -11,16 +12,11 @@ import { readList, type Reader } from '../reading';
 
 const MAX_FREED_INSTRUCTORS = 1000;
 
-/** A job's postings share this id, so that a class is known again when it is posted anew. */
-const familyOf = (job: { id: string; originId: string | null }) => job.originId ?? job.id;
-
 /** What her application stores of the classes that she is no longer booked for. A year of them keeps it small. */
 export function freedFields(job: Job, classes: ClassSet, now: number) {
   const today = dateIn(job.zone, now);
-  return {
-    freed: normalize(within(classes, { from: today, to: addDays(today, YEAR_DAYS) })),
-    freedIn: familyOf(job),
-  };
+  const freed = normalize(within(classes, { from: today, to: addDays(today, YEAR_DAYS) }));
+  return { freed, freedIn: familyOf(job), freedUntil: spanOf(freed).to };
 }
 
 /** Makes a function that takes out the classes that an instructor was freed from. She is never offered those back. */
