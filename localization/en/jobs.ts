@@ -27,7 +27,8 @@ export const jobs = {
   payHint: 'Optional, such as “plus €2 a head over six”.',
   editHint:
     'Classes that you move or remove are dropped from offers. Applicants are told of that, and of new pay, dates or site.',
-  leftOut: (amount: string) => `Leaves out ${amount}, booked or still open in another posting of this job.`,
+  leftOut: (amount: string) =>
+    `Leaves out ${amount}: cancelled, or booked or still open in another posting of this job.`,
   changes: {
     pay: (before: string, after: string) => `Pay: ${after || 'not stated'} (was ${before || 'not stated'}).`,
     rate: (before: string, after: string) =>

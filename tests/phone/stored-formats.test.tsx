@@ -8,12 +8,14 @@ import { SAMPLE_SIGN_INS } from '@/dev/sample/people';
 import format1 from '../cases/format-1.json';
 import format2 from '../cases/format-2.json';
 import format3 from '../cases/format-3.json';
+import format4 from '../cases/format-4.json';
 import { phone } from './driver';
 
 it.each([
   [1, format1],
   [2, format2],
   [3, format3],
+  [4, format4],
 ])(
   'opens the filters, drafts, outbox and unsent availability that format %i left on a phone',
   async (_format, released) => {

@@ -339,7 +339,7 @@ describe('the end of a request', () => {
   it('by cancelling closes its own job, and tells those who were asked', async () => {
     const requested = await addRequest(studio);
     await decline(requested, maya);
-    for (const _repeat of [1, 2]) await cancelCover.run({ requestId: requested.request.id }, studio);
+    for (let tap = 0; tap < 2; tap++) await cancelCover.run({ requestId: requested.request.id }, studio);
     await expect(take(requested, hannah)).rejects.toThrow('requestCancelled');
     expect((await current(requested)).job.status).toBe('closed');
     expect(await newsOf(maya)).toEqual([`Northlight Pilates cancelled its cover request for ${TUESDAY}.`]);

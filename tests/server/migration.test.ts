@@ -21,13 +21,12 @@ import { CURRENT_FORMAT, migrate } from '@/functions/src/migrations/migrate';
 import { consumeRateLimit } from '@/functions/src/rate-limits';
 import { readerOf, readList, rowOfSnapshot } from '@/functions/src/reading';
 import { block, MONDAY } from '@/tests/support/dates';
-import { everythingStored, stored, storedIn } from '@/tests/support/world';
+import { addJob, everythingStored, stored, storedIn } from '@/tests/support/world';
 import { weeksFrom } from '@/utils/dates';
 
 import format1 from '../cases/format-1.json';
 import format2 from '../cases/format-2.json';
 import format3 from '../cases/format-3.json';
-import { addJob } from '../support/world';
 
 const [MAYA, STUDIO, JOB] = ['maya-okafor', 'northlight-pilates', 'northlight-pilates-0'];
 const THREAD = `threads/${MAYA}_${STUDIO}`;
@@ -156,13 +155,11 @@ it('lists each job under the type of its open work, and learns who gave a class 
     { ...block([2], ['18:00']), type: 'seasonal' },
   );
   const classes = normalize(within(classSetOf(job), weeksFrom(MONDAY, 1)));
-  await db
-    .doc(`jobs/${job.id}`)
-    .update({
-      listedAs: FieldValue.delete(),
-      taken: subtract(classSetOf(job), classes),
-      ...releasedFields(classes),
-    });
+  await db.doc(`jobs/${job.id}`).update({
+    listedAs: FieldValue.delete(),
+    taken: subtract(classSetOf(job), classes),
+    ...releasedFields(classes),
+  });
   await db.doc(`applications/${job.id}_${MAYA}`).set(applicationRecord(job, MAYA));
   await db
     .doc(`users/${STUDIO}/notices/one`)

@@ -18,7 +18,7 @@ import { COLLECTIONS, holds } from '@/tests/support/collections';
 import { block } from '@/tests/support/dates';
 import { jobRow } from '@/tests/support/jobs';
 
-import released from '../cases/format-3.json';
+import released from '../cases/format-4.json';
 
 const SAMPLES = {
   'availability/maya/acceptedConflicts/job': { ...NO_CONFLICTS, off: classSetOf(block([2], ['18:00'])) },

@@ -5,6 +5,7 @@ import { collectionAt } from '@/tests/support/collections';
 import format1 from '../cases/format-1.json';
 import format2 from '../cases/format-2.json';
 import format3 from '../cases/format-3.json';
+import format4 from '../cases/format-4.json';
 
 // Each file is what a release stored. It is never edited: a later format gets a file of its own.
 
@@ -12,7 +13,7 @@ import format3 from '../cases/format-3.json';
 const BOOKKEEPING =
   /At$|^(id|authId|email|userId|clientId|memberIds|productId|status|cells|reach|firstDate|lastDate|listedUntil|listedAs|freedUntil|releasedUntil|jobOpen|blocked|lastClientId|ticketId|deviceId)$/;
 
-it.each([format1, format2, format3].flatMap(({ firestore }) => Object.entries(firestore)))(
+it.each([format1, format2, format3, format4].flatMap(({ firestore }) => Object.entries(firestore)))(
   'opens %s with its values unchanged',
   (path, row) => {
     const { reader } = collectionAt(path.replace('waivers', 'acceptedConflicts'));

@@ -76,7 +76,7 @@ export function JobEditor({ start, sites, onDone }: Props) {
             form={form}
             rhythms={['weekly', 'once', 'agreed']}
             mayBeOpen={form.values.type === 'permanent'}
-            held={classesHeldAt(form.values.place, otherPostings, now)}
+            held={[...classesHeldAt(form.values.place, otherPostings, now), ...(job?.cancelled ?? [])]}
             onOneDayChange={followOneDay}
           />
         </Section>

@@ -22,7 +22,7 @@ type Props = {
   form: DatedForm;
   rhythms: Rhythm[];
   mayBeOpen: boolean;
-  /** Classes that belong to the job's other postings. */
+  /** Classes that are cancelled, or belong to the job's other postings. */
   held?: ClassSet;
   onOneDayChange?(oneDay: boolean): void;
 };
