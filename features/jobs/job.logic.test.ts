@@ -71,6 +71,7 @@ describe('a job’s life', () => {
     expect(listingFields(halfBooked, Date.now())).toEqual({
       listed: true,
       listedUntil: new Date(morning.start),
+      listedAs: 'temporary',
     });
   });
 });
