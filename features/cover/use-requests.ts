@@ -6,7 +6,6 @@ import { useHiddenUsers } from '@/features/safety/use-blocks';
 import { allLoaded, mapLoaded } from '@/hooks/loadable.logic';
 import { loadableOf } from '@/hooks/query-result';
 import { useLiveDocument, useLiveItems } from '@/hooks/use-live';
-import { MINUTE } from '@/utils/dates';
 
 import { countRegulars } from './cover-source';
 import { coverRequestsCollection } from './cover.collection';
@@ -40,8 +39,8 @@ export function useRegularsCount(target: CoverTarget | null) {
   const result = useQuery({
     queryKey: ['regularsCount', target],
     queryFn: target ? () => countRegulars(target) : skipToken,
-    staleTime: MINUTE,
-    gcTime: MINUTE,
+    // One yes changes the answer, so none is kept.
+    gcTime: 0,
     meta: { persist: false },
   });
   return target && loadableOf(result);
