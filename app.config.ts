@@ -99,6 +99,15 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    [
+      'expo-calendar',
+      {
+        calendarPermission:
+          'Your events keep studios from booking you when you are busy, and your bookings are added to a calendar that you choose. Only start and end times leave this phone.',
+        // The library links the reminders API, so the store wants a text for it though the app never asks.
+        remindersPermission: 'This app does not use your reminders.',
+      },
+    ],
     ['expo-notifications', { icon: './assets/mark.png', color: '#127a3e' }],
     '@react-native-community/datetimepicker',
     // The plugin uploads source maps, and fails the build without an account to upload them to.

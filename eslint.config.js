@@ -26,6 +26,7 @@ const FEATURES = [
   'jobs',
   'availability',
   'hiring',
+  'phone-calendar',
   'schedule',
   'messaging',
   'notifications',

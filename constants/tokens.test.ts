@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { PALETTES, TONES } from './tokens';
+import { PALETTES, PARTY_COLOURS, TONES } from './tokens';
 
 function luminance(hex: string) {
   const linear = (offset: number) => {
@@ -25,3 +25,13 @@ it.each(Object.entries(PALETTES))('keeps text at a contrast of 4.5 in the %s pal
   });
   expect(tooFaint).toEqual([]);
 });
+
+it.each(['light', 'dark'] as const)(
+  'keeps a name readable on every studio’s colour in the %s palette',
+  (name) => {
+    for (const colour of PARTY_COLOURS[name]) {
+      const levels = [colour, PALETTES[name].onAccent].map((hex) => luminance(hex) + 0.05);
+      expect(Math.max(...levels) / Math.min(...levels)).toBeGreaterThanOrEqual(4.5);
+    }
+  },
+);

@@ -46,6 +46,12 @@ const dark: Palette = {
 
 export const PALETTES = { light, dark };
 
+/** One of these is each studio's own on the schedule. `onAccent` reads on all of them. */
+export const PARTY_COLOURS = {
+  light: ['#127a3e', '#1d4ed8', '#7e22ce', '#be185d', '#0e7490', '#9a4508', '#4d7c0f', '#4338ca'],
+  dark: ['#3ecf7e', '#93c5fd', '#d8b4fe', '#f9a8d4', '#67e8f9', '#fdba74', '#bef264', '#a5b4fc'],
+};
+
 /** Each tone's text colour, and the tint that it sits on. */
 export const TONES = {
   neutral: ['quiet', 'well'],

@@ -62,7 +62,7 @@ test('a day off taken offline over a booking stays in view until she releases it
   await expect.poll(phone.stored).toContain('instructorName');
 
   await phone.setOffline(true);
-  await phone.tap(/^Change this day/, 'Take this day off', 'Save', 'Settle');
+  await phone.tap('Take this day off', 'Settle');
   await expect(phone.control('Release 1 class')).toBeDisabled();
   await phone.restart();
   await phone.sees('You are still booked for 1 class');

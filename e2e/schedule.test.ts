@@ -39,14 +39,14 @@ test('with split shifts and two outside studios, she finds the noon class and ap
     /too little time to travel/,
     /outside your hours/,
     /Fits 4 of 4/,
-    /while you already teach/,
+    /while you are busy/,
   ]);
   await phone.tap('Fits my schedule');
   await expect(phone.cards('job-card')).toHaveText([/Class at 12:00/]);
 
   await phone.tab('Schedule');
   await pickCalendarDate(phone, dayOfWeek(1, 2));
-  await expect(phone.cards('day-entry')).toHaveText([/City gym/, /Dance school/, /Class at 12:00/]);
+  await expect(phone.cards('day-entry')).toHaveText([/City gym/, /Class at 12:00/, /Dance school/]);
   await phone.tap(
     'Week',
     /^Opening: Class at 12:00/,
@@ -119,7 +119,7 @@ test('tapping 1 July in Los Angeles saves 1 July, even offline and through a res
   await pickCalendarDate(phone, JULY_FIRST);
   await expect.poll(phone.stored).toContain('gapMinutes');
   await phone.setOffline(true);
-  await phone.tap(/^Change this day/, 'Take this day off', 'Save');
+  await phone.tap('Take this day off');
   await expect(phone.control(/July 1, Time off/)).toBeVisible();
   await phone.restart();
   await phone.setOffline(false);

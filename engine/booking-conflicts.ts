@@ -7,7 +7,7 @@ import { tightJourneysIn } from './tight-journeys';
 
 /**
  * Makes a function that gives the classes of a booking that are in her time off, out of her reach, under a
- * class elsewhere, or too near another class of `schedule` to get there.
+ * class elsewhere or a calendar event, or too near another class of `schedule` to get there.
  */
 export function bookingConflictsIn(schedule: Schedule, now: number) {
   const withoutBookings = createSchedule(schedule.availability, []);

@@ -29,11 +29,12 @@ export function surroundingsOf(schedule: Schedule, zone: string, date: string) {
   const reachable = (span: Interval) => overlaps(span, { start: midnight, end: midnight + 2 * DAY }, margin);
   const days = NEARBY_DAYS.map((offset) => schedule.dayAt(day + offset));
   const { off, place } = schedule.dayAt(day);
+  const events = NEARBY_DAYS.flatMap((offset) => schedule.eventsOn(Math.floor(midnight / DAY) + 1 + offset));
 
   return {
     off,
     place,
-    busy: [...days.flatMap(({ busy }) => busy), ...schedule.events].filter(reachable),
+    busy: [...days.flatMap(({ busy }) => busy), ...events].filter(reachable),
     windows: joinIntervals(days.flatMap(({ windows }) => windows).filter(reachable)),
   };
 }

@@ -14,7 +14,7 @@ const PACES = {
   drive: { inTown: 3, beyond: 1 },
 };
 const TOWN_KM = 10;
-const SAME_SITE_KM = 0.2;
+export const SAME_SITE_KM = 0.2;
 const LONGEST_JOURNEY_MINUTES = 240;
 
 /** Whose class it is, and where, as far as these are known. */

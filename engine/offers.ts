@@ -2,8 +2,17 @@ import { addDays } from '@/utils/dates';
 import { overlaps } from '@/utils/intervals';
 import { memo } from '@/utils/memo';
 
-import { classLookup, subtract } from './class-sets';
-import { changeDatesOf, classesIn, slotKey, type ClassSet, type ClassTime } from './classes';
+import { classLookup, slotsOf, subtract } from './class-sets';
+import {
+  changeDatesOf,
+  classesIn,
+  ofSlot,
+  slotKey,
+  startingOn,
+  within,
+  type ClassSet,
+  type ClassTime,
+} from './classes';
 import { filterClasses } from './filter-classes';
 import { createFit, type Obstacle, type Venue, type Verdict } from './fit';
 import { createSchedule, type BookingTimes, type Schedule, type ScheduleAvailability } from './schedule';
@@ -36,9 +45,26 @@ export function classesWithVerdict(classes: ClassSet, venue: Venue, schedule: Sc
     });
 }
 
+/** An event in the last week that her calendar was read for probably repeats, so that slot is not free afterwards. */
+function probablyTaken(classes: ClassSet, venue: Venue, { availability }: Schedule, now: number) {
+  const { busyUntil } = availability;
+  const lastWeek = busyUntil ? within(classes, { from: addDays(busyUntil, -6), to: busyUntil }) : [];
+  if (!busyUntil || lastWeek.length === 0) return [];
+
+  const eventsAlone = createSchedule({ ...availability, commitments: [] }, []);
+  const clear = classesWithVerdict(lastWeek, venue, eventsAlone, now)('free', ['off', 'far', 'hours']);
+  const slots = slotsOf(subtract(lastWeek, clear));
+  return startingOn(
+    slots.flatMap((slot) => ofSlot(classes, slot)),
+    addDays(busyUntil, 1),
+  );
+}
+
 /** With no hours set, any class counts that nothing else rules out. */
-export const freeClasses = (classes: ClassSet, venue: Venue, schedule: Schedule, now: number) =>
-  classesWithVerdict(classes, venue, schedule, now)('free', schedule.hasHours ? [] : ['hours']);
+export function freeClasses(classes: ClassSet, venue: Venue, schedule: Schedule, now: number) {
+  const free = classesWithVerdict(classes, venue, schedule, now)('free', schedule.hasHours ? [] : ['hours']);
+  return subtract(free, probablyTaken(classes, venue, schedule, now));
+}
 
 export function conflictsIn(
   offer: ClassSet,

@@ -1,5 +1,6 @@
 import {
   dateOfDay,
+  DAY,
   dayNumber,
   inRange,
   minuteOfDay,
@@ -11,7 +12,7 @@ import type { Point, ZonedPoint } from '@/utils/geo';
 import type { Interval } from '@/utils/intervals';
 import { groupBy, unique } from '@/utils/lists';
 import { memo } from '@/utils/memo';
-import { clockIn, dateIn } from '@/utils/time-zones';
+import { clockIn } from '@/utils/time-zones';
 
 import { changeDatesOf, classOn, runsOn, totalMinutes, type ClassSet, type ClassTime } from './classes';
 import type { Stop, TravelMode } from './journeys';
@@ -33,6 +34,8 @@ export type ScheduleAvailability = {
   commitments: (Dated & { label: string; place?: ZonedPoint | null })[];
   /** Other engagements, as instants. They never pause, and do not count towards her cap. */
   busy?: Interval[];
+  /** The last date that those are known for. */
+  busyUntil?: string;
 };
 
 /** Classes that she owes a studio: a booking or, for the planner, a standing offer. */
@@ -99,17 +102,24 @@ function busySeriesOf(availability: ScheduleAvailability, bookings: BookingTimes
   return [...outside, ...bookings.flatMap(seriesBooked)];
 }
 
+/** Under each UTC day that it touches, so that a date's few are found among thousands. */
+function eventsByDay(spans: Interval[]) {
+  const byDay = new Map<number, (Interval & { stop: Stop; label: string })[]>();
+  for (const { start, end } of spans) {
+    const event = { start, end, stop: NOWHERE, label: '' };
+    for (let day = Math.floor(start / DAY); day * DAY < end; day++) {
+      if (!byDay.get(day)?.push(event)) byDay.set(day, [event]);
+    }
+  }
+  return byDay;
+}
+
 /** Reads her availability and bookings date by date. Each date is worked out once, when first asked for. */
 export function createSchedule(availability: ScheduleAvailability, bookings: BookingTimes[]) {
   const { home, hours, timeOff, trips } = availability;
   const overrides = new Map(availability.overrides.map(({ date, windows }) => [date, windows]));
   const busySeries = busySeriesOf(availability, bookings);
-  const events = (availability.busy ?? []).map(({ start, end }) => ({
-    start,
-    end,
-    stop: NOWHERE,
-    label: '',
-  }));
+  const events = eventsByDay(availability.busy ?? []);
   const busyByWeekday = groupBy(busySeries, ({ series }) => series.day);
 
   const dayAt = memo((day: number) => {
@@ -137,7 +147,7 @@ export function createSchedule(availability: ScheduleAvailability, bookings: Boo
   return {
     availability,
     bookings,
-    events,
+    eventsOn: (utcDay: number) => events.get(utcDay) ?? [],
     dayAt,
     on: (date: string) => dayAt(dayNumber(date)),
     hasHours: hasHours(availability),
@@ -145,7 +155,7 @@ export function createSchedule(availability: ScheduleAvailability, bookings: Boo
     changeDates: unique([
       ...[...timeOff, ...trips].flatMap(({ from, to }) => [from, to]),
       ...overrides.keys(),
-      ...events.flatMap(({ start, end }) => [dateIn(home.zone, start), dateIn(home.zone, end)]),
+      ...[...events.keys()].map(dateOfDay),
       ...changeDatesOf(busySeries.map(({ series }) => series)),
     ]),
     zones: unique([home, ...trips.map(({ place }) => place), ...busySeries].map(({ zone }) => zone)),

@@ -16,6 +16,8 @@ export const useNow = () => useClock((clock) => clock.now);
 export const useToday = () => useClock((clock) => dateIn(clock.formats.zone, clock.now));
 export const useFormats = () => useClock((clock) => clock.formats);
 
+export const phoneZone = () => useClock.getState().formats.zone;
+
 /** Timers stop in the background, where the zone or the clock style may also change. */
 export function useRunningClock() {
   useEffect(() => {

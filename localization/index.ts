@@ -6,6 +6,7 @@ import { applications, bookings, hiring, stages } from './en/hiring';
 import { jobs, purchases, timetable } from './en/jobs';
 import { messages, notices } from './en/messages';
 import { pay, statement } from './en/pay';
+import { phoneCalendar } from './en/phone-calendar';
 import {
   apparatus,
   classTypes,
@@ -41,6 +42,7 @@ export const text = {
   notices,
   papers,
   pay,
+  phoneCalendar,
   places,
   plan,
   profile,

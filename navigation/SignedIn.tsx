@@ -5,6 +5,7 @@ import { useAvailabilitySync } from '@/features/availability/use-availability';
 import { useMessageSync } from '@/features/messaging/use-message-sync';
 import { useNoticeSync } from '@/features/notifications/use-notices';
 import { usePushRegistration } from '@/features/notifications/use-push';
+import { useCalendarSync } from '@/features/phone-calendar/use-phone-calendar';
 import { useMyStudio } from '@/features/profiles/use-studios';
 import { useVisibilitySync } from '@/features/profiles/use-visibility';
 import { usePurchaseSync } from '@/features/purchases/use-purchases';
@@ -36,6 +37,7 @@ import { GuardedStack, RouteStack } from './stack';
 function InstructorSync() {
   useAvailabilitySync();
   useVisibilitySync();
+  useCalendarSync();
   return null;
 }
 

@@ -19,6 +19,7 @@ beforeAll(async () => {
 
 it.each(PLATFORMS)('builds the %s release with nothing of the development tools', (platform) => {
   const { sources } = readJson(`${readJson('metadata.json').fileMetadata[platform].bundle}.map`);
+  expect(sources).toContain('/node_modules/expo-calendar/src/Calendar.ts');
   expect(sources).toContain('/features/purchases/store-adapter.ts');
   expect(sources.filter((source: string) => source.startsWith('/dev/'))).toEqual([]);
 });

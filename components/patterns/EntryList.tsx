@@ -24,6 +24,8 @@ type Props<Entry> = Omit<FieldProps<Entry[]>, 'onChange'> & {
   onChange(entries: Entry[]): unknown;
   /** Entries that fail this are kept, but not listed. */
   shows?(entry: Entry): boolean;
+  /** Without it, they are listed as they were entered. */
+  orderBy?(entry: Entry): string;
   addLabel: string;
   max?: number;
   describe(entry: Entry): { title: string; detail?: string | null };
@@ -35,6 +37,7 @@ export function EntryList<Entry>({
   value,
   onChange,
   shows = () => true,
+  orderBy = () => '',
   error,
   addLabel,
   max = Infinity,
@@ -53,10 +56,15 @@ export function EntryList<Entry>({
       await onChange(removedAt(value, index));
   });
 
+  const listed = value
+    .map((entry, index) => ({ entry, index }))
+    .sort((a, b) => orderBy(a.entry).localeCompare(orderBy(b.entry)));
+
   return (
     <FieldFrame error={error}>
-      {value.map(
-        (entry, index) =>
+      {' '}
+      {listed.map(
+        ({ entry, index }) =>
           shows(entry) && (
             <Inline key={index}>
               <Tappable onPress={() => setEditing(index)} style={{ flex: 1 }}>

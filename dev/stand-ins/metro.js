@@ -17,6 +17,9 @@ module.exports = (config) => ({
   resolver: {
     ...config.resolver,
     resolveRequest(context, name, platform) {
+      if (name === 'expo-calendar' && platform === 'web')
+        return { type: 'sourceFile', filePath: require.resolve('./expo-calendar.ts') };
+
       const resolution = config.resolver.resolveRequest(context, name, platform);
       const filePath = STAND_INS[resolution.filePath];
       return filePath ? { type: 'sourceFile', filePath } : resolution;

@@ -3,6 +3,7 @@ import { applyEdit, mergeList, sameValue, type Edit, type Mergers } from '@/util
 import { groupBy } from '@/utils/lists';
 
 import type { Availability } from './availability.collection';
+import { joinWindows, weeklyWindows } from './hours.logic';
 
 const MERGERS: Mergers<Availability> = {
   hours: (stored, base, edited) =>
@@ -21,3 +22,18 @@ const MERGERS: Mergers<Availability> = {
 
 export const applyAvailabilityEdit = (stored: Availability, edit: Edit<Availability>) =>
   applyEdit(stored, edit, MERGERS);
+
+const distinct = <Entry>(entries: Entry[]) => mergeList([], [], entries);
+
+/** The same hours, time off or classes entered twice are stored once. */
+export function withoutRepeats({ hours, overrides, timeOff, commitments, ...others }: Partial<Availability>) {
+  const joinedOn = (day: number) =>
+    joinWindows(weeklyWindows(hours ?? [], day)).map((window) => ({ day, ...window }));
+  return {
+    ...others,
+    ...(hours && { hours: WEEKDAYS.flatMap(joinedOn) }),
+    ...(overrides && { overrides: overrides.map((one) => ({ ...one, windows: joinWindows(one.windows) })) }),
+    ...(timeOff && { timeOff: distinct(timeOff) }),
+    ...(commitments && { commitments: distinct(commitments) }),
+  };
+}

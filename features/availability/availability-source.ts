@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { z } from 'zod';
 
 import { parseRow } from '@/services/documents';
 import { queryClient } from '@/services/query-cache';
@@ -9,6 +10,7 @@ import { editBetween } from '@/utils/edits';
 import { useUnsentAvailability } from './availability-store';
 import { availabilityCollection } from './availability.collection';
 import { saveAvailabilityCall } from './availability.logic';
+import { eraseBusyTimesCall, saveBusyTimesCall } from './busy-times.logic';
 
 const oneAtATime = pLimit(1);
 
@@ -29,3 +31,9 @@ export const sendAvailability = (userId: string) =>
       edit: latest === edit ? null : { base: edit.edited, edited: latest.edited },
     });
   });
+
+// In the same queue, so that the answer to an earlier edit cannot put older busy times back on screen.
+export const sendBusyTimes = (input: z.infer<typeof saveBusyTimesCall.input>) =>
+  oneAtATime(() => callServer(saveBusyTimesCall, input));
+
+export const eraseBusyTimes = () => oneAtATime(() => callServer(eraseBusyTimesCall, {}));

@@ -22,6 +22,8 @@ import {
 import { rangesOverlap, type DateRange } from '@/utils/dates';
 import { listSchema, reason, textSchema, wholeNumberSchema } from '@/utils/schemas';
 
+import { storedBusyTimesSchema, type StoredBusyTimes } from './busy-times.logic';
+
 export const MAX_WINDOWS_A_DAY = 10;
 export const MAX_TRIPS = 50;
 export const MAX_DATED_ENTRIES = 1000;
@@ -42,16 +44,26 @@ const rangeFields = { from: dateSchema, to: dateSchema };
 
 export const windowsSchema = listSchema(z.object(windowFields).refine(...timeOrder), MAX_WINDOWS_A_DAY);
 
-export const timeOffSchema = z.object(rangeFields).refine(...dateOrder);
+const timeOffSchema = z.object(rangeFields).refine(...dateOrder);
+
+/** An entry that is over would be saved, and never be seen again. */
+const notOver = (today: string) =>
+  [(range: DateRange) => range.to >= today, { path: ['to'], error: reason('alreadyOver') }] satisfies [
+    unknown,
+    unknown,
+  ];
+
+export const timeOffFormSchema = (today: string) => timeOffSchema.refine(...notOver(today));
 
 export const commitmentSchema = datedSchema
   .extend({ label: textSchema(0, 60), place: pinnedPlaceSchema.nullish() })
   .superRefine(checkTimetable);
 
-export const tripFormSchema = (otherTrips: DateRange[]) =>
+export const tripFormSchema = (otherTrips: DateRange[], today: string) =>
   z
     .object({ ...rangeFields, place: chosenPlaceSchema })
     .refine(...dateOrder)
+    .refine(...notOver(today))
     .refine((trip) => !otherTrips.some((other) => rangesOverlap(trip, other)), {
       path: ['to'],
       error: reason('tripsOverlap'),
@@ -83,7 +95,7 @@ export const availabilitySchema = z.object({
   commitments: listSchema(commitmentSchema, MAX_DATED_ENTRIES),
 });
 
-export type Availability = z.infer<typeof availabilitySchema>;
+export type Availability = z.infer<typeof availabilitySchema> & StoredBusyTimes;
 
 export type Trip = Availability['trips'][number];
 
@@ -95,7 +107,7 @@ const storedPinSchema = storedPlaceSchema.extend({
 });
 
 // No entry is left out, since a week with a part missing would look freer than it is.
-const storedAvailabilitySchema = z.object({
+const storedAvailabilitySchema = storedBusyTimesSchema.extend({
   home: storedPinSchema,
   radiusKm: z.number().positive(),
   gapMinutes: z.number().nonnegative(),

@@ -1,7 +1,8 @@
 import type { TimeWindow } from '@/engine/schedule';
 import { text } from '@/localization';
 import type { Formats } from '@/utils/date-formats';
-import { addDays, inRange, type DateRange } from '@/utils/dates';
+import { addDays, inRange, minuteOfDay, timeOfMinute, type DateRange } from '@/utils/dates';
+import { joinIntervals } from '@/utils/intervals';
 
 import type { Availability } from './availability.collection';
 
@@ -24,6 +25,12 @@ export const withWindows = (hours: Availability['hours'], weekdays: number[], wi
   ...hours.filter(({ day }) => !weekdays.includes(day)),
   ...weekdays.flatMap((day) => windows.map((window) => ({ day, ...window }))),
 ];
+
+/** In order, with those that touch or overlap made one. */
+export const joinWindows = (windows: TimeWindow[]): TimeWindow[] =>
+  joinIntervals(windows.map(({ from, to }) => ({ start: minuteOfDay(from), end: minuteOfDay(to) }))).map(
+    ({ start, end }) => ({ from: timeOfMinute(start), to: timeOfMinute(end) }),
+  );
 
 /** Takes one date out of her time off, splitting a range around it. */
 export const withoutDayOff = (timeOff: DateRange[], date: string) =>

@@ -9,11 +9,13 @@ import { failureReason, failureText, Refusal } from '@/services/failure.logic';
 import { showToast } from '@/services/overlay-store';
 import { editBetween } from '@/utils/edits';
 
+import { withoutRepeats } from './availability-edits.logic';
 import { fitWithinLimits } from './availability-limits.logic';
 import { sendAvailability } from './availability-source';
 import { useUnsentAvailability } from './availability-store';
 import { availabilityCollection, availabilitySchema, type Availability } from './availability.collection';
 import { defaultAvailability, isHomeIn } from './availability.logic';
+import { splitBusyTimes } from './busy-times.logic';
 
 /** What she has stored, with unsent edits on top. Null until she has a home city, here or in her résumé. */
 export function useAvailability(): Loadable<Availability | null> {
@@ -24,7 +26,11 @@ export function useAvailability(): Loadable<Availability | null> {
   const { edit } = useUnsentAvailability();
   return useMemo(() => {
     const unreadable = stored.status === 'failed' && failureReason(stored.error) === 'unreadable';
-    if (edit && !unreadable) return { status: 'ready', data: edit.edited };
+    if (edit && !unreadable)
+      return {
+        status: 'ready',
+        data: { ...edit.edited, ...(stored.data && splitBusyTimes(stored.data).busyTimes) },
+      };
     return mapLoaded(
       allLoaded(stored, resume),
       ([availability, own]) => availability ?? defaultAvailability(own),
@@ -35,12 +41,13 @@ export function useAvailability(): Loadable<Availability | null> {
 /** Saves on the device at once. `useAvailabilitySync` takes it to the server. */
 export function changeAvailability(current: Availability, changes: Partial<Availability>) {
   const { edit } = useUnsentAvailability.getState();
-  const before = edit?.edited ?? current;
-  const edited = fitWithinLimits({ ...before, ...changes }, before, Date.now());
+  const own: Availability = splitBusyTimes(current).rest;
+  const before = edit?.edited ?? own;
+  const edited = fitWithinLimits({ ...before, ...withoutRepeats(changes) }, before, Date.now());
   // A change that the server would refuse must not be queued, where it would hold up every later one.
   if (!availabilitySchema.partial().safeParse(editBetween(before, edited).edited).success)
     throw new Refusal('badRequest');
-  useUnsentAvailability.setState({ edit: { base: edit?.base ?? current, edited } });
+  useUnsentAvailability.setState({ edit: { base: edit?.base ?? own, edited } });
 }
 
 export function useAvailabilitySync() {

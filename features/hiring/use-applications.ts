@@ -7,7 +7,7 @@ import { allLoaded, mapLoaded } from '@/hooks/loadable.logic';
 import { useToday } from '@/hooks/use-clock';
 import { useEachLiveDocument, useLiveDocument, useLiveItems } from '@/hooks/use-live';
 import { useLiveList } from '@/hooks/use-live-list';
-import { addDays } from '@/utils/dates';
+import { addDays, monthOf } from '@/utils/dates';
 
 import {
   acceptedConflictsCollection,
@@ -34,8 +34,9 @@ export function useAcceptedConflicts(links: { jobId: string; instructorId: strin
 export const useApplicationsToOpenJobs = () =>
   useLiveItems(applicationsCollection.query(onOpenJobs(useAccount().userId)));
 
+// From a date that changes monthly, so that the list saved on the phone still answers tomorrow.
 export const useApplicationsWithFreed = () =>
-  useLiveItems(freedFromQuery(useAccount().userId, addDays(useToday(), -2)));
+  useLiveItems(freedFromQuery(useAccount().userId, addDays(monthOf(useToday()).from, -2)));
 
 export const useApplicants = (jobId: string, stage: Stage) =>
   useLiveList(applicantsQuery(useAccount().userId, jobId, stage));

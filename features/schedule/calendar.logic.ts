@@ -1,36 +1,49 @@
 import type { ClassTime } from '@/engine/classes';
+import { stopAt } from '@/engine/fit';
+import type { Stop } from '@/engine/journeys';
 import type { Role } from '@/features/account/account.logic';
 import { otherSideOf } from '@/features/account/other-side.logic';
 import { paidClassesIn } from '@/features/hiring/agreed-pay.logic';
 import type { Booking } from '@/features/hiring/booking.collection';
 import type { Job } from '@/features/jobs/job.collection';
 import type { Pay } from '@/features/pay/rate.logic';
-import { DAY, dayNumber, MINUTE, minuteOfDay, type DateRange } from '@/utils/dates';
+import type { PhoneEvent } from '@/features/phone-calendar/events.logic';
+import { text } from '@/localization';
+import { DAY, dayNumber, MINUTE, timeOfMinute, weekdayOf, type DateRange } from '@/utils/dates';
+import { overlaps } from '@/utils/intervals';
 import { clockIn } from '@/utils/time-zones';
 
 /** In the order in which they are listed. */
 export const ENTRY_KINDS = [
   'booked',
   'outside',
+  'event',
   'planned',
   'offered',
   'invited',
   'uncovered',
   'opening',
 ] as const;
-type EntryKind = (typeof ENTRY_KINDS)[number];
-export type Mark = EntryKind | 'off';
+export type EntryKind = (typeof ENTRY_KINDS)[number];
+export type Mark = EntryKind | 'off' | 'trip';
 
 export type Entry = {
   kind: EntryKind;
   time: ClassTime;
   zone: string;
   title: string;
-  detail: string;
+  /** The studio or, for a studio, the instructor. */
+  party?: { id: string; name: string };
   jobId: string | null;
   /** For a class of a job: where it is, and what it pays. */
   terms?: Pay & { siteName: string };
+  stop?: Stop;
+  /** From where she lives that day. */
+  km?: number;
+  isAllDay?: boolean;
   isUnderpaid?: boolean;
+  /** Why she could not teach a class that she is invited to. */
+  obstacle?: string;
 };
 
 /** What decides where a tap on an entry leads. */
@@ -39,18 +52,13 @@ export type EntryLink = Pick<Entry, 'kind' | 'time'> & { jobId: string };
 export type CalendarDay = {
   date: string;
   off: boolean;
+  /** The city of the trip that she is on. */
+  trip?: string;
   /** The zone of the time axis. Without one, each class is drawn at its own wall-clock time. */
   zone: string | null;
   windows: { from: string; to: string }[];
   entries: Entry[];
 };
-
-/** Classes of one kind that are drawn as one shape. `from` and `to` are minutes of the day. */
-export type Stretch = { kind: EntryKind; from: number; to: number; entries: Entry[] };
-
-const DAY_MINUTES = 24 * 60;
-const BACK_TO_BACK_MINUTES = 15;
-const SHORTEST_AXIS_HOURS = 6;
 
 export function entriesByDate(entries: Entry[]) {
   const byDate: Record<string, Entry[]> = {};
@@ -59,69 +67,11 @@ export function entriesByDate(entries: Entry[]) {
   return byDate;
 }
 
-export const marksOf = ({ off, entries }: CalendarDay): Mark[] => [
+export const marksOf = ({ off, trip, entries }: CalendarDay): Mark[] => [
   ...(off ? (['off'] as const) : []),
-  ...ENTRY_KINDS.filter((kind) => entries.some((entry) => entry.kind === kind)),
+  ...(trip ? (['trip'] as const) : []),
+  ...ENTRY_KINDS.filter((kind) => entries.some((entry) => entry.kind === kind && !entry.obstacle)),
 ];
-
-/** Joins the stretches of each group that come nearer than `slack` minutes. */
-function joinNear(stretches: Stretch[], groupOf: (stretch: Stretch) => string, slack: number) {
-  const latest = new Map<string, Stretch>();
-  return stretches
-    .sort((a, b) => a.from - b.from)
-    .filter((stretch) => {
-      const previous = latest.get(groupOf(stretch));
-      if (!previous || stretch.from >= previous.to + slack) return latest.set(groupOf(stretch), stretch);
-      previous.to = Math.max(previous.to, stretch.to);
-      previous.entries.push(...stretch.entries);
-      return false;
-    });
-}
-
-/** One job's back-to-back classes merge, then whatever overlaps within a kind, so that thirty openings stay readable. */
-export function stretchesOf({ date, zone, entries }: CalendarDay) {
-  const single = entries.map((entry): Stretch => {
-    const minute = (clockIn(zone ?? entry.zone).wall(entry.time.start) - dayNumber(date) * DAY) / MINUTE;
-    const from = Math.min(Math.max(minute, 0), DAY_MINUTES - 30);
-    return { kind: entry.kind, from, to: Math.min(from + entry.time.minutes, DAY_MINUTES), entries: [entry] };
-  });
-  const blocks = joinNear(
-    single,
-    (one) => `${one.kind} ${one.entries[0]?.jobId} ${one.entries[0]?.detail}`,
-    BACK_TO_BACK_MINUTES + 1,
-  );
-  return joinNear(blocks, ({ kind }) => kind, 0);
-}
-
-/** The whole hours that a week's axis needs. */
-export function axisHours(days: CalendarDay[]) {
-  const spans = days.flatMap((day) => [
-    ...stretchesOf(day),
-    ...day.windows.map(({ from, to }) => ({ from: minuteOfDay(from), to: minuteOfDay(to) })),
-  ]);
-  const first = spans.length > 0 ? Math.floor(Math.min(...spans.map(({ from }) => from)) / 60) : 9;
-  const last = Math.ceil(Math.max(0, ...spans.map(({ to }) => to)) / 60);
-  const length = Math.max(last - first, SHORTEST_AXIS_HOURS);
-  return Array.from({ length }, (_, index) => Math.min(first, 24 - length) + index);
-}
-
-/** One row for each job's classes of a kind: what she must teach first, then the rest, each by time. */
-export function rowsOfDay({ entries }: CalendarDay) {
-  const rows = new Map<string, Entry & { id: string; times: ClassTime[] }>();
-  for (const entry of entries) {
-    const id = [
-      entry.kind,
-      entry.jobId,
-      entry.title,
-      entry.detail,
-      entry.isUnderpaid,
-      JSON.stringify(entry.terms?.rate),
-      entry.terms?.payText,
-    ].join('/');
-    if (!rows.get(id)?.times.push(entry.time)) rows.set(id, { ...entry, id, times: [entry.time] });
-  }
-  return [...rows.values()].sort((a, b) => Number(a.kind === 'opening') - Number(b.kind === 'opening'));
-}
 
 /** One of a job's classes, as an instructor sees it. */
 export const jobEntry = (kind: EntryKind, job: Job, time: ClassTime): Entry => ({
@@ -130,22 +80,41 @@ export const jobEntry = (kind: EntryKind, job: Job, time: ClassTime): Entry => (
   zone: job.zone,
   jobId: job.id,
   title: job.title,
-  detail: job.studioName,
+  party: { id: job.studioId, name: job.studioName },
   terms: job,
 });
 
-/** Each with the name of the side that is not reading. */
+/** Each with the side that is not reading. */
 export const bookedEntries = (bookings: Booking[], range: DateRange, reader: Role) =>
   bookings.flatMap((booking) => {
     const { zone, jobId, jobTitle: title, siteName } = booking;
-    const detail = otherSideOf(booking, reader).name;
+    const about = { zone, jobId, title, party: otherSideOf(booking, reader), stop: stopAt(booking) };
     return paidClassesIn(booking, range).map(({ rate, payText, ...time }): Entry => ({
+      ...about,
       kind: 'booked',
       time,
       terms: { rate, payText, siteName },
-      zone,
-      jobId,
-      title,
-      detail,
     }));
   });
+
+/** The part of each busy event that falls on a date, by the clock of `zone`. */
+export function eventEntriesOn(date: string, zone: string, events: PhoneEvent[]): Entry[] {
+  const clock = clockIn(zone);
+  const day = dayNumber(date);
+  const whole = { start: clock.instant(day, 0), end: clock.instant(day + 1, 0) };
+
+  return events
+    .filter((event) => event.isBusy && overlaps(event, whole))
+    .map((event) => {
+      const [start, end] = [Math.max(event.start, whole.start), Math.min(event.end, whole.end)];
+      const at = timeOfMinute((clock.wall(start) - day * DAY) / MINUTE);
+      return {
+        kind: 'event',
+        time: { date, day: weekdayOf(date), at, minutes: (end - start) / MINUTE, start, end },
+        zone,
+        jobId: null,
+        title: event.title || text.phoneCalendar.busy,
+        isAllDay: start === whole.start && end === whole.end,
+      };
+    });
+}

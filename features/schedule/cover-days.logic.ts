@@ -18,7 +18,7 @@ export function coverDays(jobs: Job[], bookings: Booking[], range: DateRange, no
         zone: job.zone,
         jobId: job.id,
         title: job.title,
-        detail: '',
+
         terms: job,
       })),
     ),

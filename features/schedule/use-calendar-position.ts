@@ -1,22 +1,33 @@
 import { useMemo, useState } from 'react';
 
 import { useFormats, useToday } from '@/hooks/use-clock';
-import { addDays, addMonths, monthGridOf, weekOf } from '@/utils/dates';
+import { addDays, addMonths, monthGridOf, weekOf, weeksFrom } from '@/utils/dates';
 
-export const CALENDAR_VIEWS = ['month', 'week', 'day'] as const;
-type CalendarView = (typeof CALENDAR_VIEWS)[number];
+type CalendarView = 'agenda' | 'week' | 'month' | 'day';
 
-/** The chosen date and view. `range` is the month's whole grid, so that changing the view needs no new data. */
-export function useCalendarPosition(firstView: CalendarView) {
+/** The chosen date and view, starting on the first. `range` is the month's grid, so that most changes need no new data. */
+export function useCalendarPosition(views: [CalendarView, ...CalendarView[]]) {
   const today = useToday();
   const { firstWeekday } = useFormats();
   const [date, setDate] = useState(today);
-  const [view, setView] = useState(firstView);
+  const [view, setView] = useState(views[0]);
+
   const month = `${date.slice(0, 7)}-01`;
-  const range = useMemo(() => monthGridOf(month, firstWeekday), [month, firstWeekday]);
+  const grid = monthGridOf(month, firstWeekday);
+  const shown = {
+    agenda: weeksFrom(date, 1),
+    week: weekOf(date, firstWeekday),
+    month: grid,
+    day: { from: date, to: date },
+  }[view];
+
+  const { from } = grid;
+  const to = shown.to > grid.to ? addDays(grid.to, 7) : grid.to;
+  const range = useMemo(() => ({ from, to }), [from, to]);
+
   const step = (by: 1 | -1) =>
-    setDate(view === 'month' ? addMonths(month, by) : addDays(date, view === 'week' ? 7 * by : by));
-  return { date, setDate, view, setView, range, week: weekOf(date, firstWeekday), step, today };
+    setDate(view === 'month' ? addMonths(month, by) : addDays(date, view === 'day' ? by : 7 * by));
+  return { date, setDate, views, view, setView, range, shown, step, today };
 }
 
 export type CalendarPosition = ReturnType<typeof useCalendarPosition>;

@@ -1,6 +1,7 @@
 import { onCall } from 'firebase-functions/https';
 
 import { chooseRole } from './account/choose-role';
+import { eraseBusyTimes, saveBusyTimes } from './availability/busy-times';
 import { saveAvailability } from './availability/save-availability';
 import { routeTo } from './calls';
 import { declineCover, takeCover } from './cover/answer';
@@ -34,6 +35,8 @@ export const createApi = (storeNamed: Stores) =>
       setVisibility,
       saveStudio,
       saveAvailability,
+      saveBusyTimes,
+      eraseBusyTimes,
       saveJob,
       editJob,
       closeJob,

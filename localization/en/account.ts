@@ -58,7 +58,7 @@ export const account = {
   delete: 'Delete account',
   deleteForGood: 'Delete my account',
   deleteWarning:
-    'This erases your profile, picture, e-mail address, availability and applications. Your jobs close, and your future classes are released. Messages that you sent stay with their recipients, from “Deleted user”. It cannot be undone.',
+    'This erases your profile, picture, e-mail address, availability, busy times and applications. Your jobs close, and your future classes are released. Messages that you sent stay with their recipients, from “Deleted user”. It cannot be undone.',
 };
 
 export const profile = {

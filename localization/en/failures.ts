@@ -25,6 +25,13 @@ export const failures = {
   siteInUse:
     'A site with open jobs or booked classes cannot be removed or moved to another city. Add a new site, and move or close those jobs first.',
   siteGone: 'That site has been removed. Choose another.',
+  calendarDenied: 'This app may not read your calendar. You can allow full access in your phone’s settings.',
+  calendarGone:
+    'A calendar that you chose has been deleted or hidden. Choose your calendars again, under Availability.',
+  calendarUnreadable: 'Your calendar could not be read.',
+  calendarUnwritable: 'Some of your bookings could not be put in your calendar, or taken out of it.',
+  calendarTooFull:
+    'These calendars have over 10,000 events, or 5,000 separate busy times, in six months. Choose fewer calendars.',
   badPhoto: 'That picture could not be read. Choose another.',
   availabilityFull:
     'Your availability can hold 1,000 dated entries, 50 trips, and 1,000 weekly classes elsewhere with 1,000 skipped dates. Remove some first.',

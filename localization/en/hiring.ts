@@ -77,7 +77,7 @@ export const bookings = {
   conflicts: {
     off: 'In your time off',
     far: 'Too far from where you will be',
-    clash: 'While you teach elsewhere',
+    clash: 'While you are busy elsewhere',
   },
   stayBooked: 'Stay booked',
 };

@@ -6,6 +6,9 @@ export const schedule = {
     return parts.filter(Boolean).join(' + ') + (cap ? ` of your ${cap} cap` : '');
   },
   changeHours: 'Change this day’s hours',
+  addClass: 'Add a class',
+  nextBooked: (when: string) => `Next booked: ${when}`,
+  moreUnderJobs: (count: number) => `Jobs has ${count} more.`,
   looking: 'Looking for openings…',
   openingsFailed: 'Openings could not be loaded, so only your own classes are shown.',
   tooManyOpenings: 'There are more jobs in reach than can be shown. Choose a smaller radius to see them all.',
@@ -13,20 +16,40 @@ export const schedule = {
 };
 
 export const calendar = {
-  views: { month: 'Month', week: 'Week', day: 'Day' },
+  views: { agenda: 'Agenda', month: 'Month', week: 'Week', day: 'Day' },
   previous: { month: 'Previous month', week: 'Previous week', day: 'Previous day' },
   next: { month: 'Next month', week: 'Next week', day: 'Next day' },
   today: 'Today',
   noClasses: 'No classes on this day.',
+  nothingMore: 'Nothing more today.',
+  moreOpenings: (count: number) => `${counted(count, 'more opening')} in this gap`,
+  journey: (minutes: number, place: string, available: string) =>
+    `About ${minutes} min to ${place}; you have ${available}`,
+  inCity: (city: string) => `In ${city}`,
+  offShort: 'Off',
+  several: (count: number, areEvents: boolean) => `${count} ${areEvents ? 'events' : 'jobs'}`,
+  /** What a shape on the week's grid says under its name. */
+  states: {
+    booked: null,
+    outside: null,
+    event: null,
+    planned: 'Planned',
+    offered: 'Applied',
+    invited: 'Invited',
+    uncovered: 'Open',
+    opening: 'Open',
+  },
   kinds: {
     booked: 'Booked',
     outside: 'Elsewhere',
+    event: 'Calendar',
     planned: 'In the plan',
     offered: 'Applied for',
     invited: 'Invited',
     uncovered: 'Needs cover',
     opening: 'Opening',
     off: 'Time off',
+    trip: 'Trip',
   },
 };
 
@@ -41,14 +64,15 @@ export const fit = {
     off: (count: number) => `${count} in your time off`,
     far: (count: number) => `${count} beyond your radius`,
     away: (count: number) => `${count} while you are on a trip`,
-    clash: (count: number) => `${count} while you already teach`,
+    clash: (count: number) => `${count} while you are busy`,
     travel: (count: number) => `${count} with too little time to travel`,
     hours: (count: number) => `${count} outside your hours`,
   },
   short: {
     off: 'Time off',
     far: 'Too far',
-    clash: 'Already teaching',
+    clash: 'Already busy',
+    travel: 'Too little time to travel',
 
     hours: 'Outside your hours',
   },
@@ -64,7 +88,7 @@ export const fit = {
     to: (needed: number, place: string, available: number) =>
       `You allow ${needed} min before ${place}; you have ${available}`,
   },
-  anotherClass: 'another class',
+  somethingElse: 'something else in your day',
   slotFits: 'Fits',
   alsoOffered: (studio: string) => `Also offered to ${studio}`,
 };
@@ -76,8 +100,7 @@ export const availability = {
   whereTitle: 'Where do you teach?',
   whereHint: 'Openings are looked for around this city.',
   whenTitle: 'When do you want to teach?',
-  whenHint:
-    'Pick the closest match to see what fits. Then add the classes that you already teach under Availability.',
+  whenHint: 'Pick the closest match to see what fits. You can change each day later.',
   presets: { allDay: 'All day', split: 'Split shifts', mornings: 'Mornings', evenings: 'Evenings' },
   weeklyHours: 'Weekly hours',
   weeklyHoursHint: 'When you want to teach. Studios never see these.',
@@ -86,6 +109,8 @@ export const availability = {
   addWindow: 'Add hours',
   copyTo: 'Copy to other days',
   dayOff: 'Take this day off',
+  undoDayOff: 'Work this day after all',
+  earlierStudios: 'Entered before',
   backToUsual: 'Back to my usual hours',
   overrides: 'Changed days',
   overridesHint: 'Tap a day in your Schedule to change its hours.',
@@ -156,7 +181,7 @@ export const plan = {
     classLimit: 'Each opening has more classes on one day than you asked for in a week. Ask for more.',
     underpaid: 'The openings that fit your week pay less than your minimum.',
     hours: 'There are openings in reach, but they fall outside your hours.',
-    busy: 'The openings in reach fall in your time off, or too close to classes that you teach or have offered.',
+    busy: 'The openings in reach fall in your time off, or too close to your classes, offers and calendar events.',
     unsuited:
       'You have applied to the openings in reach, or they need an apparatus or job type that your résumé leaves out.',
     radius: 'No job with class times is within your radius in these weeks.',

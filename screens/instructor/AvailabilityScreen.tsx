@@ -10,6 +10,7 @@ import { QuickStart } from '@/features/availability/components/QuickStart';
 import { WeeklyHours } from '@/features/availability/components/WeeklyHours';
 import { useAvailability } from '@/features/availability/use-availability';
 import { BookingConflicts } from '@/features/hiring/components/BookingConflicts';
+import { CalendarSection } from '@/features/phone-calendar/components/CalendarSection';
 import { allLoaded } from '@/hooks/loadable.logic';
 import { text } from '@/localization';
 
@@ -27,6 +28,7 @@ export function AvailabilityScreen() {
             {!availability?.hours.length && <QuickStart availability={availability} />}
             {availability && (
               <>
+                <CalendarSection />
                 <WeeklyHours availability={availability} />
                 <DatedEntries availability={availability} />
                 <Journeys availability={availability} />

@@ -3,6 +3,8 @@ import { ActionBar } from '@/components/patterns/ActionBar';
 import { Loaded } from '@/components/patterns/Loaded';
 import { Button } from '@/components/primitives/Button';
 import { QuickStart } from '@/features/availability/components/QuickStart';
+import { CalendarSection } from '@/features/phone-calendar/components/CalendarSection';
+import { CalendarStatus } from '@/features/phone-calendar/components/CalendarStatus';
 import { MySchedule } from '@/features/schedule/components/MySchedule';
 import { useWeek } from '@/features/schedule/use-week';
 import { allLoaded } from '@/hooks/loadable.logic';
@@ -21,6 +23,7 @@ export function ScheduleScreen() {
         {([own]) => (
           <FormScroll>
             <WaitingRequests />
+            {own && (own.schedule.hasHours ? <CalendarStatus /> : <CalendarSection />)}
             {!own?.schedule.hasHours && <QuickStart availability={own?.availability ?? null} />}
             {own && (
               <MySchedule
@@ -29,6 +32,7 @@ export function ScheduleScreen() {
                 onOpenJob={(jobId) => navigation.navigate('JobDetail', { jobId })}
               />
             )}
+            {own?.schedule.hasHours && !own.availability.busyPhoneId && <CalendarSection />}
           </FormScroll>
         )}
       </Loaded>

@@ -12,6 +12,7 @@ import { DeleteAccount } from '@/features/account/components/DeleteAccount';
 import { LegalLinks } from '@/features/account/components/LegalLinks';
 import { useAccount } from '@/features/account/use-account';
 import { NotificationSettings } from '@/features/notifications/components/NotificationSettings';
+import { removeBookingEvents } from '@/features/phone-calendar/calendar-source';
 import { ResumeStatus } from '@/features/profiles/components/ResumeStatus';
 import { useMyResume } from '@/features/profiles/use-resumes';
 import { useMyStudio } from '@/features/profiles/use-studios';
@@ -92,7 +93,7 @@ function StudioLinks() {
 
 export function ProfileScreen() {
   const navigation = useRoutes();
-  const { role } = useAccount();
+  const { role, userId } = useAccount();
   const signOut = useSignOut();
   return (
     <TabScreen title={text.tabs.Profile}>
@@ -119,7 +120,7 @@ export function ProfileScreen() {
         </Card>
         <NotificationSettings />
         <Button look="tinted" label={text.account.signOut} onPress={signOut.run} busy={signOut.busy} />
-        <DeleteAccount />
+        <DeleteAccount onDeleted={role === 'instructor' ? () => removeBookingEvents(userId) : undefined} />
         <LegalLinks pages={['support', 'terms', 'privacy']} />
         <AppText kind="caption" color="quiet" centred>
           {text.places.credit}

@@ -112,7 +112,7 @@ export const openingsOf = ({ jobs }: ScheduleCase) =>
     return { id: job.id, studioId: job.studio, ...job.place, ...datedOf(job), taken, rate: job.pay };
   });
 
-const utc = (start: number) => `${new Date(start).toISOString().slice(0, 16)}Z`;
+export const utc = (start: number) => `${new Date(start).toISOString().slice(0, 16)}Z`;
 
 export function answerFit(input: ScheduleCase) {
   const { fit, now, range } = settingOf(input);

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { EARLIER, may, NOW, startOver, WRITTEN } from './setting';
+import { EARLIER, may, NOW, startOver, VISITORS, WRITTEN } from './setting';
 
 type Changes = Record<string, object>;
 
@@ -74,4 +74,17 @@ describe('changing a document', () => {
     expect(await may(writer).update(path, { ...allowed, ...spoiler })).toBe(false);
     expect(await may(writer).update(path, allowed)).toBe(true);
   });
+});
+
+it('keeps her busy times from every other reader, and from any write but the server’s', async () => {
+  const busy = [{ start: 1, end: 2 }];
+  await startOver({
+    'availability/maya': { ...WRITTEN['availability/maya'], busy },
+    'regulars/north_maya': { status: 'regular' },
+  });
+  for (const visitor of VISITORS) {
+    expect(await may(visitor).get('availability/maya')).toBe(visitor === 'maya');
+    expect(await may(visitor).list('availability', [])).toBe(false);
+    expect(await may(visitor).update('availability/maya', { busy: [] })).toBe(false);
+  }
 });

@@ -40,12 +40,21 @@ describe('a production build', () => {
       Object.keys(ios.infoPlist)
         .filter((key) => key.endsWith('UsageDescription'))
         .sort(),
-    ).toEqual(['NSLocationWhenInUseUsageDescription', 'NSPhotoLibraryUsageDescription']);
+    ).toEqual([
+      'NSCalendarsFullAccessUsageDescription',
+      'NSCalendarsUsageDescription',
+      'NSLocationWhenInUseUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+      'NSRemindersFullAccessUsageDescription',
+      'NSRemindersUsageDescription',
+    ]);
     expect(granted.map(({ $ }) => $['android:name'].split('.').pop()).sort()).toEqual([
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
       'INTERNET',
+      'READ_CALENDAR',
       'VIBRATE',
+      'WRITE_CALENDAR',
     ]);
   });
 });

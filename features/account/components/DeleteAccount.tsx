@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { Sheet } from '@/components/patterns/Sheet';
-import { Button } from '@/components/primitives/Button';
 import { AppText } from '@/components/primitives/AppText';
+import { Button } from '@/components/primitives/Button';
 import { useAction } from '@/hooks/use-action';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
@@ -11,12 +11,18 @@ import { deleteAccount } from '../account-source';
 import { passwordFormSchema } from '../account.logic';
 import { PasswordField } from './CredentialFields';
 
-function DeleteAccountSheet({ onClose }: { onClose(): void }) {
+/** `onDeleted` tidies up what the account left outside the app. */
+type Props = { onDeleted?(): unknown };
+
+function DeleteAccountSheet({ onDeleted, onClose }: Props & { onClose(): void }) {
   const form = useSchemaForm({ password: '' });
   const submit = useAction(async () => {
     const entered = await form.validate(passwordFormSchema);
     if (entered)
-      await deleteAccount(entered.password).catch(form.catchFieldErrors({ wrongPassword: 'password' }));
+      await deleteAccount(entered.password).then(
+        onDeleted,
+        form.catchFieldErrors({ wrongPassword: 'password' }),
+      );
   });
   return (
     <Sheet
@@ -38,12 +44,12 @@ function DeleteAccountSheet({ onClose }: { onClose(): void }) {
   );
 }
 
-export function DeleteAccount() {
+export function DeleteAccount({ onDeleted }: Props) {
   const [open, setOpen] = useState(false);
   return (
     <>
       <Button look="warning" label={text.account.delete} onPress={() => setOpen(true)} />
-      {open && <DeleteAccountSheet onClose={() => setOpen(false)} />}
+      {open && <DeleteAccountSheet onDeleted={onDeleted} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -12,7 +12,8 @@ import { text } from '@/localization';
 import type { Availability, Commitment } from '../availability.collection';
 import { describeWindows } from '../hours.logic';
 import { changeAvailability } from '../use-availability';
-import { CommitmentSheet, TimeOffSheet, TripSheet } from './DatedEntrySheets';
+import { CommitmentSheet } from './CommitmentSheet';
+import { TimeOffSheet, TripSheet } from './DatedEntrySheets';
 import { DaySheet } from './DaySheet';
 
 export function DatedEntries({ availability }: { availability: Availability }) {
@@ -53,6 +54,7 @@ export function DatedEntries({ availability }: { availability: Availability }) {
           value={availability.timeOff}
           onChange={(timeOff) => change({ timeOff })}
           shows={({ to }) => to >= today}
+          orderBy={({ from }) => from}
           addLabel={words.addTimeOff}
           describe={(range) => ({ title: formats.range(range) })}
           Editor={TimeOffSheet}
@@ -63,6 +65,7 @@ export function DatedEntries({ availability }: { availability: Availability }) {
           value={availability.trips}
           onChange={(trips) => change({ trips })}
           shows={({ to }) => to >= today}
+          orderBy={({ from }) => from}
           addLabel={words.addTrip}
           describe={(trip) => ({ title: placeLabel(trip.place), detail: formats.range(trip) })}
           Editor={TripSheet}

@@ -1,26 +1,15 @@
 import { DateTimeField } from '@/components/fields/DateTimeField';
 import { FieldPair } from '@/components/fields/FieldPair';
-import { RemovableRow } from '@/components/fields/RemovableRow';
-import { TextField } from '@/components/fields/TextField';
 import type { EntryEditorProps } from '@/components/patterns/EntryList';
 import { FormSheet } from '@/components/patterns/FormSheet';
-import { AppText } from '@/components/primitives/AppText';
-import { TimetableFields } from '@/features/jobs/components/TimetableFields';
 import { CityField } from '@/features/places/components/CityField';
-import { PositionField } from '@/features/places/components/PositionField';
-import { atCentreOf, type Place } from '@/features/places/place.logic';
+import type { Place } from '@/features/places/place.logic';
 import { useToday } from '@/hooks/use-clock';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 import { later, type DateRange } from '@/utils/dates';
 
-import {
-  commitmentSchema,
-  timeOffSchema,
-  tripFormSchema,
-  type Commitment,
-  type Trip,
-} from '../availability.collection';
+import { timeOffFormSchema, tripFormSchema, type Trip } from '../availability.collection';
 
 function RangeFields({
   form,
@@ -59,7 +48,7 @@ export function TimeOffSheet({ entry, onSave, onClose }: EntryEditorProps<DateRa
     <FormSheet
       title={text.availability.timeOff}
       form={form}
-      schema={timeOffSchema}
+      schema={timeOffFormSchema(today)}
       onSave={onSave}
       onClose={onClose}
     >
@@ -77,50 +66,12 @@ export function TripSheet({ entry, others, onSave, onClose }: EntryEditorProps<T
     <FormSheet
       title={text.availability.trip}
       form={form}
-      schema={tripFormSchema(others)}
+      schema={tripFormSchema(others, today)}
       onSave={onSave}
       onClose={onClose}
     >
       <CityField label={text.places.city} {...form.field('place')} />
       <RangeFields form={form} />
-    </FormSheet>
-  );
-}
-
-export function CommitmentSheet({ entry, onSave, onClose }: EntryEditorProps<Commitment>) {
-  const form = useSchemaForm<Commitment>(
-    entry ?? { label: '', startDate: null, endDate: null, timetable: { weekly: [], skip: [] } },
-  );
-  const { place = null } = form.values;
-  return (
-    <FormSheet
-      title={text.availability.commitments}
-      form={form}
-      schema={commitmentSchema}
-      onSave={onSave}
-      onClose={onClose}
-    >
-      <TextField label={text.availability.commitmentLabel} {...form.field('label')} />
-      <TimetableFields form={form} rhythms={['weekly', 'once']} mayBeOpen />
-      <AppText color="quiet">{text.availability.pauseHint}</AppText>
-      <RemovableRow
-        name={text.availability.commitmentPlace}
-        onRemove={place ? () => form.set({ place: null }) : undefined}
-      >
-        <CityField
-          label={text.availability.commitmentCity}
-          hint={text.availability.commitmentCityHint}
-          value={place}
-          onChange={(city) => form.set({ place: atCentreOf(city) })}
-        />
-      </RemovableRow>
-      {place && (
-        <PositionField
-          label={text.sites.position}
-          value={place}
-          onChange={(pinned) => form.set({ place: pinned })}
-        />
-      )}
     </FormSheet>
   );
 }

@@ -1,20 +1,19 @@
 import { z } from 'zod';
 
-import { SwitchField } from '@/components/fields/SwitchField';
 import { FormSheet } from '@/components/patterns/FormSheet';
 import { Button } from '@/components/primitives/Button';
 import type { TimeWindow } from '@/engine/schedule';
 import { useFormats } from '@/hooks/use-clock';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
-import { inRange, weekdayOf } from '@/utils/dates';
+import { weekdayOf } from '@/utils/dates';
 
 import { windowsSchema, type Availability } from '../availability.collection';
-import { describeWindows, weeklyWindows, withoutDayOff } from '../hours.logic';
+import { describeWindows, joinWindows, weeklyWindows } from '../hours.logic';
 import { changeAvailability } from '../use-availability';
 import { WindowsField } from './WindowsField';
 
-const dayFormSchema = z.object({ windows: windowsSchema, off: z.boolean() });
+const dayFormSchema = z.object({ windows: windowsSchema });
 
 type Props = {
   availability: Availability;
@@ -23,26 +22,23 @@ type Props = {
   onClose(): void;
 };
 
-/** Changes one date's hours, or takes it off. */
+/** Changes one date's hours. */
 export function DaySheet({ availability, date, onClose }: Props) {
   const formats = useFormats();
-  const { hours, overrides, timeOff } = availability;
+  const { hours, overrides } = availability;
   const usual = weeklyWindows(hours, weekdayOf(date));
-  const wasOff = timeOff.some((range) => inRange(date, range));
-  const saved = overrides.find((override) => override.date === date)?.windows ?? usual;
-  const form = useSchemaForm({ windows: saved, off: wasOff });
-  const isUsual = (windows: TimeWindow[]) =>
-    describeWindows(windows, formats) === describeWindows(usual, formats);
 
-  function save({ windows, off }: typeof form.values) {
-    const day = { from: date, to: date };
-    const changedTimeOff = off ? [...timeOff, day] : withoutDayOff(timeOff, date);
+  const saved = overrides.find((override) => override.date === date)?.windows ?? usual;
+  const form = useSchemaForm({ windows: saved });
+  const isUsual = (windows: TimeWindow[]) =>
+    describeWindows(joinWindows(windows), formats) === describeWindows(usual, formats);
+
+  function save({ windows }: typeof form.values) {
     changeAvailability(availability, {
       overrides: [
         ...overrides.filter((override) => override.date !== date),
         ...(isUsual(windows) ? [] : [{ date, windows }]),
       ],
-      timeOff: off === wasOff ? timeOff : changedTimeOff,
     });
     onClose();
   }
@@ -55,13 +51,8 @@ export function DaySheet({ availability, date, onClose }: Props) {
       onSave={save}
       onClose={onClose}
     >
-      <SwitchField
-        label={text.availability.dayOff}
-        value={form.values.off}
-        onChange={(off) => form.set({ off, windows: saved })}
-      />
-      {!form.values.off && <WindowsField {...form.field('windows')} />}
-      {!form.values.off && !isUsual(form.values.windows) && (
+      <WindowsField {...form.field('windows')} />
+      {!isUsual(form.values.windows) && (
         <Button
           look="bare"
           label={text.availability.backToUsual}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { z } from 'zod';
 
-import { AnyOfField } from '@/components/fields/ChoiceFields';
+import { WeekdaysField } from '@/components/fields/WeekdaysField';
 import { FormSheet } from '@/components/patterns/FormSheet';
 import { LinkRow } from '@/components/patterns/LinkRow';
 import { Section } from '@/components/patterns/Section';
@@ -45,12 +45,7 @@ function WeekdaySheet({
       onClose={onClose}
     >
       <WindowsField {...form.field('windows')} />
-      <AnyOfField
-        label={text.availability.copyTo}
-        options={formats.weekdays.filter((day) => day !== weekday)}
-        labelOf={formats.weekday}
-        {...form.field('copyTo')}
-      />
+      <WeekdaysField label={text.availability.copyTo} except={weekday} {...form.field('copyTo')} />
     </FormSheet>
   );
 }

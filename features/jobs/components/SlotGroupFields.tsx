@@ -1,11 +1,10 @@
-import { AnyOfField } from '@/components/fields/ChoiceFields';
 import { DateTimeField } from '@/components/fields/DateTimeField';
 import { NumberField } from '@/components/fields/ParsedField';
 import { RemovableRow } from '@/components/fields/RemovableRow';
+import { WeekdaysField } from '@/components/fields/WeekdaysField';
 import { removedAt, replacedAt } from '@/components/fields/list-edits.logic';
 import { Button } from '@/components/primitives/Button';
 import { Stack } from '@/components/primitives/Layout';
-import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
 import { nextStart, type SlotGroup } from '../slot-groups.logic';
@@ -13,16 +12,13 @@ import { nextStart, type SlotGroup } from '../slot-groups.logic';
 type Props = { group: SlotGroup; onChange(group: SlotGroup): void; onRemove?(): void; showDays: boolean };
 
 export function SlotGroupFields({ group, onChange, onRemove, showDays }: Props) {
-  const formats = useFormats();
   const { days, times, minutes } = group;
   const setTimes = (changed: string[]) => onChange({ ...group, times: changed });
   return (
     <Stack>
       {showDays && (
-        <AnyOfField
+        <WeekdaysField
           label={text.timetable.days}
-          options={formats.weekdays}
-          labelOf={formats.weekday}
           value={days}
           onChange={(changed) => onChange({ ...group, days: changed })}
         />

@@ -19,7 +19,7 @@ const SOONEST_SHOWN = 20;
 export function CoverCalendar({ onOpenEntry }: { onOpenEntry(entry: EntryLink): void }) {
   const formats = useFormats();
   const now = useNow();
-  const position = useCalendarPosition('month');
+  const position = useCalendarPosition(['month', 'week', 'day']);
   const jobs = useJobsToCover();
   const days = mapLoaded(allLoaded(jobs, useBookings(position.range.from)), (loaded) =>
     coverDays(...loaded, position.range, now),

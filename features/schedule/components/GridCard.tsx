@@ -3,11 +3,8 @@ import type { PropsWithChildren } from 'react';
 import { Card } from '@/components/primitives/Card';
 import { SPACE } from '@/constants/tokens';
 
-import type { CalendarDay } from '../calendar.logic';
-import { Legend } from './Marks';
-
 /** Wider than other cards, so that seven columns each stay large enough for a thumb. */
-export function GridCard({ days, children }: PropsWithChildren<{ days: CalendarDay[] }>) {
+export function GridCard({ children }: PropsWithChildren) {
   return (
     <Card
       style={{
@@ -18,7 +15,6 @@ export function GridCard({ days, children }: PropsWithChildren<{ days: CalendarD
       }}
     >
       {children}
-      <Legend days={days} />
     </Card>
   );
 }

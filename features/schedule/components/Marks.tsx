@@ -1,22 +1,24 @@
 import { AppText } from '@/components/primitives/AppText';
 import { Icon, type IconName } from '@/components/primitives/Icon';
 import { Inline } from '@/components/primitives/Layout';
-import { SPACE, type Tone, TONES } from '@/constants/tokens';
+import { SPACE, TONES, type Tone } from '@/constants/tokens';
 import { text } from '@/localization';
 import type { Formats } from '@/utils/date-formats';
 
-import { type CalendarDay, type Mark, marksOf } from '../calendar.logic';
+import { marksOf, type CalendarDay, type Mark } from '../calendar.logic';
 
 /** Each mark has its own shape, so that none depends on colour. */
 export const MARK_LOOKS: Record<Mark, { icon: IconName; tone: Tone }> = {
   booked: { icon: 'checkmark-circle', tone: 'accent' },
   outside: { icon: 'briefcase', tone: 'neutral' },
+  event: { icon: 'calendar-clear', tone: 'neutral' },
   planned: { icon: 'sparkles', tone: 'warning' },
   offered: { icon: 'hourglass', tone: 'info' },
   invited: { icon: 'mail', tone: 'info' },
   uncovered: { icon: 'warning', tone: 'warning' },
   opening: { icon: 'add-circle-outline', tone: 'warning' },
   off: { icon: 'moon', tone: 'neutral' },
+  trip: { icon: 'airplane', tone: 'info' },
 };
 
 export function MarkIcon({ mark, size = 13 }: { mark: Mark; size?: number }) {

@@ -6,10 +6,10 @@ import { Tappable } from '@/components/primitives/Tappable';
 import { useFormats } from '@/hooks/use-clock';
 import { chunksOf } from '@/utils/lists';
 
-import { type CalendarDay, marksOf } from '../calendar.logic';
+import { marksOf, type CalendarDay } from '../calendar.logic';
 import { DayNumber } from './DayNumber';
 import { GridCard } from './GridCard';
-import { MarkIcon, spokenDay } from './Marks';
+import { Legend, MarkIcon, spokenDay } from './Marks';
 
 const MAX_MARKS = 3;
 
@@ -23,13 +23,14 @@ export function MonthGrid({
   onSelect(date: string): void;
 }) {
   const formats = useFormats();
-  // Outside classes repeat every week, so they give way when a day has more marks than room.
+  // Classes elsewhere and calendar events repeat every week, so they give way when a day has more marks than room.
   const shownMarks = (day: CalendarDay) =>
     marksOf(day)
-      .filter((mark, _, all) => mark !== 'outside' || all.length <= MAX_MARKS)
+      .filter((mark, _, all) => (mark !== 'outside' && mark !== 'event') || all.length <= MAX_MARKS)
       .slice(0, MAX_MARKS);
   return (
-    <GridCard days={days}>
+    <GridCard>
+      <Legend days={days} />
       <Inline gap={null} aria-hidden>
         {formats.weekdays.map((weekday) => (
           <AppText key={weekday} kind="tag" color="quiet" maxFontSizeMultiplier={1.25} centred grow>

@@ -1,71 +1,71 @@
 import { useMemo, useState } from 'react';
 
-import { Callout } from '@/components/patterns/Callout';
 import { LinkRow } from '@/components/patterns/LinkRow';
 import { Section } from '@/components/patterns/Section';
-import { UnreadableNotice } from '@/components/patterns/UnreadableNotice';
 import { AppText } from '@/components/primitives/AppText';
-import { Button } from '@/components/primitives/Button';
-import { Card } from '@/components/primitives/Card';
-import { SPACE } from '@/constants/tokens';
 import type { DatedClass } from '@/engine/classes';
+import { otherSideOf } from '@/features/account/other-side.logic';
 import type { Availability } from '@/features/availability/availability.collection';
-import { DaySheet } from '@/features/availability/components/DaySheet';
-import { describeWindows } from '@/features/availability/hours.logic';
-import { useUnreadableBookings } from '@/features/hiring/use-bookings';
+import { AddClassSheet } from '@/features/availability/components/AddClassSheet';
 import { useOffers } from '@/features/hiring/use-standing';
-import { describeDates } from '@/features/jobs/class-labels.logic';
+import { describeJob } from '@/features/jobs/components/JobCaption';
 import { rememberJob } from '@/features/jobs/use-jobs';
+import { usePhoneEvents } from '@/features/phone-calendar/use-phone-calendar';
+import { useMyResume } from '@/features/profiles/use-resumes';
 import { mapLoaded } from '@/hooks/loadable.logic';
 import { useFormats, useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
-import { scheduleDays, untimedJobsOn } from '../schedule-days.logic';
+import { firstBookedAfter, scheduleDays, untimedJobsIn } from '../schedule-days.logic';
 import { useCalendarPosition } from '../use-calendar-position';
 import { useOpenings } from '../use-openings';
 import { useWeek } from '../use-week';
+import { AllDayNotes } from './AllDayNotes';
 import { Calendar } from './Calendar';
+import { DayActions } from './DayActions';
+import { ScheduleNotices } from './ScheduleNotices';
 import { WeekLoad } from './WeekLoad';
 
 const NO_OPENINGS = { jobs: [], applications: [], invitations: [] };
-const UNTIMED_SHOWN = 10;
+const UNTIMED_SHOWN = 5;
+const USUAL_HOUR = 9;
 
-export function MySchedule({
-  availability,
-  onOpenJob,
-  onOpenClass,
-}: {
+type Props = {
   availability: Availability;
   onOpenJob(jobId: string): void;
   onOpenClass(jobId: string, time: DatedClass): void;
-}) {
+};
+
+export function MySchedule({ availability, onOpenJob, onOpenClass }: Props) {
   const formats = useFormats();
   const now = useNow();
-  const position = useCalendarPosition('week');
-  const { range, date, view, today } = position;
+  const position = useCalendarPosition(['agenda', 'week', 'month', 'day']);
+  const { range, date, view, shown, today } = position;
   const week = useWeek(range.from);
   const openings = useOpenings(availability, range);
-  const unreadableBookings = useUnreadableBookings(range.from);
+  const resume = useMyResume().data;
+  const events = usePhoneEvents();
   const schedule = week.data?.schedule;
   const offers = useOffers(schedule, openings.data?.applications, openings.data?.jobs);
-  const [editingDay, setEditingDay] = useState(false);
+  const [adding, setAdding] = useState<{ date: string; hour: number } | null>(null);
 
   // Her own classes are drawn without waiting for the openings.
   const days = useMemo(
     () =>
       mapLoaded(week, (own) =>
-        own ? scheduleDays({ ...own, ...(openings.data ?? NO_OPENINGS), offers }, range, now) : [],
+        own
+          ? scheduleDays({ ...own, ...(openings.data ?? NO_OPENINGS), offers, events, resume }, range, now)
+          : [],
       ),
-    [week, openings, offers, range, now],
+    [week, openings, offers, events, resume, range, now],
   );
+
+  const isAgenda = view === 'agenda';
   const untimed =
-    schedule && date >= today
-      ? untimedJobsOn(date, openings.data?.jobs ?? [], schedule).slice(0, UNTIMED_SHOWN)
-      : [];
-  const nothingFits =
-    openings.data &&
-    range.to >= today &&
-    days.data?.every(({ entries }) => entries.every(({ kind }) => kind !== 'opening'));
+    schedule && isAgenda ? untimedJobsIn(shown, openings.data?.jobs ?? [], schedule, resume) : [];
+  const hasNoOpening = days.data?.every(({ entries }) => entries.every(({ kind }) => kind !== 'opening'));
+  const nothingFits = Boolean(openings.data && range.to >= today && hasNoOpening && schedule?.hasHours);
+  const next = isAgenda ? firstBookedAfter(shown, week.data?.bookings ?? []) : undefined;
 
   function openJob(jobId: string) {
     const job = openings.data?.jobs.find(({ id }) => id === jobId);
@@ -79,45 +79,19 @@ export function MySchedule({
         <WeekLoad
           schedule={schedule}
           offers={offers}
-          shown={view === 'week' ? position.week : { from: date, to: date }}
+          shown={view === 'month' ? { from: date, to: date } : shown}
         />
       )}
-      {openings.status === 'failed' && (
-        <Callout tone="warning" message={text.schedule.openingsFailed}>
-          <Button look="bare" label={text.common.retry} onPress={openings.retry} />
-        </Callout>
-      )}
-      {nothingFits && schedule?.hasHours && <Callout message={text.schedule.nothingFits} />}
-      <UnreadableNotice count={unreadableBookings} of="bookings" />
-      <UnreadableNotice count={openings.data?.unreadable} />
-      {openings.data?.cutShort && <Callout tone="warning" message={text.schedule.tooManyOpenings} />}
-    </>
-  );
-  const hours = schedule && (
-    <Card style={{ paddingVertical: SPACE.sm }}>
-      <LinkRow
-        icon="time-outline"
-        title={text.schedule.changeHours}
-        detail={
-          schedule.on(date).off
-            ? text.calendar.kinds.off
-            : describeWindows(schedule.on(date).windows, formats)
-        }
-        onPress={() => setEditingDay(true)}
-      />
-    </Card>
-  );
-  const untimedList = untimed.length > 0 && (
-    <Section title={text.timetable.toBeAgreed}>
-      {untimed.map((job) => (
+      <ScheduleNotices openings={openings} from={range.from} nothingFits={nothingFits} />
+      {next && (
         <LinkRow
-          key={job.id}
-          title={job.title}
-          detail={`${job.studioName} · ${describeDates(job, formats)}`}
-          onPress={() => openJob(job.id)}
+          icon="checkmark-circle-outline"
+          title={text.schedule.nextBooked(`${formats.day(next.time.date)}, ${formats.time(next.time.at)}`)}
+          detail={otherSideOf(next.booking, 'instructor').name}
+          onPress={() => onOpenClass(next.booking.jobId, next.time)}
         />
-      ))}
-    </Section>
+      )}
+    </>
   );
 
   return (
@@ -125,26 +99,52 @@ export function MySchedule({
       <Calendar
         position={position}
         days={days}
+        travel={availability.travel}
+        summary={summary}
         onOpenEntry={({ kind, jobId, time }) =>
           kind === 'booked' ? onOpenClass(jobId, time) : openJob(jobId)
         }
-        summary={summary}
-        aboveDay={hours}
-        belowDay={untimedList}
+        onAddAt={(day, hour) => setAdding({ date: day, hour })}
+        notesOf={(day, isFirst) => (
+          <AllDayNotes availability={availability} events={events} date={day.date} withEarlier={isFirst} />
+        )}
+        dayActions={
+          schedule &&
+          date >= today && (
+            <DayActions
+              availability={availability}
+              schedule={schedule}
+              date={date}
+              onAddClass={() => setAdding({ date, hour: USUAL_HOUR })}
+            />
+          )
+        }
       />
       {openings.status === 'loading' && (
         <AppText color="quiet" role="progressbar" aria-label={text.schedule.looking} centred>
           {text.schedule.looking}
         </AppText>
       )}
-      {editingDay && (
-        <DaySheet
-          availability={availability}
-          date={date}
-
-          onClose={() => setEditingDay(false)}
-        />
+      {untimed.length > 0 && (
+        <Section
+          title={text.timetable.toBeAgreed}
+          hint={
+            untimed.length > UNTIMED_SHOWN
+              ? text.schedule.moreUnderJobs(untimed.length - UNTIMED_SHOWN)
+              : null
+          }
+        >
+          {untimed.slice(0, UNTIMED_SHOWN).map((job) => (
+            <LinkRow
+              key={job.id}
+              title={job.title}
+              detail={describeJob(job, formats)}
+              onPress={() => openJob(job.id)}
+            />
+          ))}
+        </Section>
       )}
+      {adding && <AddClassSheet availability={availability} {...adding} onClose={() => setAdding(null)} />}
     </>
   );
 }

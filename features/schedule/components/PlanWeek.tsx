@@ -6,6 +6,7 @@ import { Stack } from '@/components/primitives/Layout';
 import { fullestWeek, type Run } from '@/engine/planner/runs';
 import type { Offer } from '@/features/hiring/standing.logic';
 import type { Job } from '@/features/jobs/job.collection';
+import { usePhoneEvents } from '@/features/phone-calendar/use-phone-calendar';
 import { useFormats, useNow } from '@/hooks/use-clock';
 import { addDays, earlier, weekOf, type DateRange } from '@/utils/dates';
 import { byStart } from '@/utils/intervals';
@@ -31,6 +32,7 @@ type Props = {
 export function PlanWeek({ week, openings, offers, runs, range, onOpenEntry }: Props) {
   const formats = useFormats();
   const now = useNow();
+  const events = usePhoneEvents();
   const planned = entriesByDate(
     runs.flatMap(({ job, classes }) => classes.map((time) => jobEntry('planned', job, time))),
   );
@@ -38,12 +40,14 @@ export function PlanWeek({ week, openings, offers, runs, range, onOpenEntry }: P
   const [openedDate, setOpenedDate] = useState<string | null>(null);
   const shown = weekOf(earlier(date, range.to), formats.firstWeekday);
 
-  const days = scheduleDays({ ...week, ...openings, offers, invitations: [] }, shown, now).map((day) => ({
-    ...day,
-    entries: [...day.entries.filter(({ kind }) => kind !== 'opening'), ...(planned[day.date] ?? [])].sort(
-      (a, b) => byStart(a.time, b.time),
-    ),
-  }));
+  const days = scheduleDays({ ...week, ...openings, offers, events, invitations: [] }, shown, now).map(
+    (day) => ({
+      ...day,
+      entries: [...day.entries.filter(({ kind }) => kind !== 'opening'), ...(planned[day.date] ?? [])].sort(
+        (a, b) => byStart(a.time, b.time),
+      ),
+    }),
+  );
   const opened = days.find((day) => day.date === openedDate);
 
   return (
@@ -65,7 +69,8 @@ export function PlanWeek({ week, openings, offers, runs, range, onOpenEntry }: P
       {opened && (
         <Sheet title={formats.longDay(opened.date)} onClose={() => setOpenedDate(null)}>
           <DayList
-            day={opened}
+            entries={opened.entries}
+            travel={week.availability.travel}
             onOpenEntry={(entry) => {
               setOpenedDate(null);
               onOpenEntry(entry);

@@ -1,92 +1,75 @@
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { AppText } from '@/components/primitives/AppText';
-import { initialsOf } from '@/components/primitives/Avatar';
-import { Icon } from '@/components/primitives/Icon';
-import { Inline } from '@/components/primitives/Layout';
 import { Tappable } from '@/components/primitives/Tappable';
-import { CORNER, SPACE, TONES, TOUCH_TARGET } from '@/constants/tokens';
-import { useFormats } from '@/hooks/use-clock';
+import { TOUCH_TARGET } from '@/constants/tokens';
+import { useFormats, useToday } from '@/hooks/use-clock';
 import { usePalette } from '@/hooks/use-palette';
 import { text } from '@/localization';
-import { minuteOfDay, timeOfMinute } from '@/utils/dates';
+import { MINUTE, minuteOfDay } from '@/utils/dates';
+import { unique } from '@/utils/lists';
 
-import { ENTRY_KINDS, stretchesOf, type CalendarDay, type EntryLink, type Stretch } from '../calendar.logic';
-import { MARK_LOOKS, MarkIcon } from './Marks';
+import { ENTRY_KINDS, type CalendarDay, type EntryLink } from '../calendar.logic';
+import { stretchesOf, stretchesOverlap, targetOf, type Stretch } from '../week-grid.logic';
+import { StretchShape } from './StretchShape';
 
-export const HOUR_HEIGHT = 28;
+/** At this height, the shortest shape is still 24 points tall. */
+export const HOUR_HEIGHT = 48;
 
 type Props = {
   day: CalendarDay;
-  firstHour: number;
+  hours: number[];
   onOpenEntry(entry: EntryLink): void;
   onOpenDay(date: string): void;
+  onAddAt?(date: string, hour: number): void;
 };
 
-function StretchShape({
-  stretch: { kind, entries },
-  height,
-  narrow,
-}: {
-  stretch: Stretch;
-  height: number;
-  narrow: boolean;
-}) {
-  const palette = usePalette();
-  const [color, tint] = TONES[MARK_LOOKS[kind].tone];
-  const ink = kind === 'booked' ? 'onAccent' : color;
-  const jobs = new Set(entries.map(({ jobId }) => jobId)).size;
-  const look = {
-    height,
-    backgroundColor: palette[kind === 'booked' ? color : tint],
-    borderColor: palette[color],
-  };
-  return (
-    <Inline wrap gap={null} style={[styles.shape, look, kind === 'opening' && styles.dashed]}>
-      <Icon name={MARK_LOOKS[kind].icon} size={13} color={ink} />
-      {(jobs > 1 || !narrow) && (
-        <AppText kind="tiny" color={ink} allowFontScaling={false}>
-          {jobs > 1 ? jobs : initialsOf(entries[0]?.detail || entries[0]?.title || '')}
-        </AppText>
-      )}
-    </Inline>
-  );
-}
-
-export function WeekColumn({ day, firstHour, onOpenEntry, onOpenDay }: Props) {
+export function WeekColumn({ day, hours, onOpenEntry, onOpenDay, onAddAt }: Props) {
   const palette = usePalette();
   const formats = useFormats();
-  const stretches = stretchesOf(day);
-  const box = (from: number, to: number) => ({
-    top: (from / 60 - firstHour) * HOUR_HEIGHT,
-    height: ((to - from) / 60) * HOUR_HEIGHT,
+  const today = useToday();
+  const axis = { from: 60 * (hours[0] ?? 0), to: 60 * ((hours.at(-1) ?? 0) + 1) };
+  const stretches = stretchesOf(day)
+    .map((stretch) => ({
+      ...stretch,
+      from: Math.max(stretch.from, axis.from),
+      to: Math.min(stretch.to, axis.to),
+    }))
+    .filter(({ from, to }) => from < to);
+
+  const pointsOf = (minutes: number) => (minutes / 60) * HOUR_HEIGHT;
+  const box = ({ from, to }: { from: number; to: number }) => ({
+    top: pointsOf(from - axis.from),
+    height: pointsOf(to - from),
   });
 
   function drawStretch(stretch: Stretch) {
-    const { top, height } = box(stretch.from, stretch.to);
-    const lanes = ENTRY_KINDS.filter((kind) =>
-      stretches.some((other) => other.kind === kind && other.from < stretch.to && stretch.from < other.to),
+    const { kind, entries } = stretch;
+    const [first] = entries;
+    if (!first) return null;
+    const lanes = ENTRY_KINDS.filter((one) =>
+      stretches.some((other) => other.kind === one && stretchesOverlap(stretch, other)),
     );
-    const [jobId, otherJobId] = new Set(stretch.entries.map((entry) => entry.jobId));
-    const [first] = stretch.entries;
-    const titles = [...new Set(stretch.entries.map(({ title }) => title))].slice(0, 3).join(', ');
+    const target = targetOf(stretch, stretches, (60 * TOUCH_TARGET) / HOUR_HEIGHT);
+    const [jobId, otherJobId] = new Set(entries.map((entry) => entry.jobId));
+
+    const names = unique(
+      entries.map(({ title, party }) => [title, party?.name].filter(Boolean).join(', ')),
+    ).slice(0, 3);
+    const minutes = (Math.max(...entries.map(({ time }) => time.end)) - first.time.start) / MINUTE;
+    const when = `${formats.day(day.date)}, ${formats.span(first.time.at, minutes)}`;
+    const lane: ViewStyle = {
+      left: `${(100 * lanes.indexOf(kind)) / lanes.length}%`,
+      width: `${100 / lanes.length}%`,
+    };
+
     return (
       <Tappable
-        key={`${stretch.kind} ${stretch.from}`}
-        aria-label={`${text.calendar.kinds[stretch.kind]}: ${titles}, ${formats.day(day.date)}, ${formats.span(timeOfMinute(stretch.from), stretch.to - stretch.from)}`}
-        onPress={() =>
-          first && jobId && !otherJobId ? onOpenEntry({ ...first, jobId }) : onOpenDay(day.date)
-        }
-        style={[
-          styles.target,
-          {
-            top: top - Math.max(0, TOUCH_TARGET - height) / 2,
-            left: `${(100 * lanes.indexOf(stretch.kind)) / lanes.length}%`,
-            width: `${100 / lanes.length}%`,
-          },
-        ]}
+        key={`${kind} ${stretch.from}`}
+        aria-label={`${text.calendar.kinds[kind]}: ${names.join('; ')}, ${when}`}
+        onPress={() => (jobId && !otherJobId ? onOpenEntry({ ...first, jobId }) : onOpenDay(day.date))}
+        style={[styles.target, box(target), lane, { paddingTop: pointsOf(stretch.from - target.from) }]}
       >
-        <StretchShape stretch={stretch} height={Math.max(height, 18)} narrow={lanes.length > 1} />
+        <StretchShape stretch={stretch} height={box(stretch).height} isNarrow={lanes.length > 1} />
       </Tappable>
     );
   }
@@ -97,17 +80,27 @@ export function WeekColumn({ day, firstHour, onOpenEntry, onOpenDay }: Props) {
         <View
           key={index}
           style={[
-            styles.window,
-            box(minuteOfDay(from), minuteOfDay(to)),
+            styles.wash,
+            box({ from: minuteOfDay(from), to: minuteOfDay(to) }),
             { backgroundColor: palette.accentTint },
           ]}
         />
       ))}
-      {day.off && (
-        <View style={[styles.window, styles.off, { backgroundColor: palette.well }]}>
-          <MarkIcon mark="off" size={16} />
-        </View>
-      )}
+      {day.off && <View style={[styles.wash, box(axis), { backgroundColor: palette.well }]} />}
+      {/* Screen readers skip these, and add a class from the day. */}
+      {onAddAt &&
+        day.date >= today &&
+        hours.map((hour) => (
+          <Pressable
+            key={hour}
+            testID={`empty ${day.date} ${hour}`}
+            accessible={false}
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => onAddAt(day.date, hour)}
+            style={({ pressed }) => [{ height: HOUR_HEIGHT }, pressed && { backgroundColor: palette.line }]}
+          />
+        ))}
       {stretches.map(drawStretch)}
     </View>
   );
@@ -115,16 +108,6 @@ export function WeekColumn({ day, firstHour, onOpenEntry, onOpenDay }: Props) {
 
 const styles = StyleSheet.create({
   column: { flex: 1, borderLeftWidth: 1 },
-  window: { position: 'absolute', left: 0, right: 0, opacity: 0.75 },
-  off: { top: 0, bottom: 0, alignItems: 'center', paddingTop: SPACE.sm },
-  target: { position: 'absolute', minWidth: 0, paddingHorizontal: 1 },
-  shape: {
-    justifyContent: 'center',
-    alignContent: 'center',
-    columnGap: 2,
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderRadius: CORNER.small,
-  },
-  dashed: { borderStyle: 'dashed' },
+  wash: { position: 'absolute', left: 0, right: 0, opacity: 0.75 },
+  target: { position: 'absolute', minWidth: 0, minHeight: 0, justifyContent: 'flex-start' },
 });

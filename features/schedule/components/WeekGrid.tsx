@@ -1,3 +1,4 @@
+import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/primitives/AppText';
@@ -5,26 +6,31 @@ import { Inline } from '@/components/primitives/Layout';
 import { Tappable } from '@/components/primitives/Tappable';
 import { useFormats, useToday } from '@/hooks/use-clock';
 import { usePalette } from '@/hooks/use-palette';
+import { text } from '@/localization';
 import { weekdayOf } from '@/utils/dates';
 
-import { axisHours, type CalendarDay, type EntryLink } from '../calendar.logic';
+import type { CalendarDay } from '../calendar.logic';
+import { axisHours } from '../week-grid.logic';
 import { DayNumber } from './DayNumber';
 import { GridCard } from './GridCard';
 import { spokenDay } from './Marks';
 import { HOUR_HEIGHT, WeekColumn } from './WeekColumn';
 
-const AXIS_WIDTH = 30;
+const AXIS_WIDTH = 24;
+const TWELVE_HOUR_AXIS_WIDTH = 32;
 
-type Props = { days: CalendarDay[]; onOpenEntry(entry: EntryLink): void; onOpenDay(date: string): void };
+type Props = Omit<ComponentProps<typeof WeekColumn>, 'day' | 'hours'> & { days: CalendarDay[] };
 
 export function WeekGrid({ days, ...handlers }: Props) {
   const formats = useFormats();
   const palette = usePalette();
   const today = useToday();
   const hours = axisHours(days);
+  const axisWidth = formats.hour(10).length > 2 ? TWELVE_HOUR_AXIS_WIDTH : AXIS_WIDTH;
+
   return (
-    <GridCard days={days}>
-      <Inline gap={null} style={{ paddingLeft: AXIS_WIDTH }}>
+    <GridCard>
+      <Inline gap={null} style={{ paddingLeft: axisWidth, alignItems: 'flex-start' }}>
         {days.map((day) => (
           <Tappable
             key={day.date}
@@ -32,10 +38,21 @@ export function WeekGrid({ days, ...handlers }: Props) {
             onPress={() => handlers.onOpenDay(day.date)}
             style={{ flex: 1, minWidth: 0, alignItems: 'center' }}
           >
-            <AppText kind="tag" color="quiet" maxFontSizeMultiplier={1.25}>
+            <AppText kind="tag" color="quiet" maxFontSizeMultiplier={1.25} numberOfLines={1}>
               {formats.weekday(weekdayOf(day.date))}
             </AppText>
             <DayNumber date={day.date} selected={day.date === today} />
+            {[day.off && text.calendar.offShort, day.trip].filter(Boolean).map((words) => (
+              <AppText
+                key={String(words)}
+                kind="tiny"
+                color="info"
+                numberOfLines={1}
+                allowFontScaling={false}
+              >
+                {words}
+              </AppText>
+            ))}
           </Tappable>
         ))}
       </Inline>
@@ -44,16 +61,23 @@ export function WeekGrid({ days, ...handlers }: Props) {
           <View
             key={hour}
             aria-hidden
-            style={{ height: HOUR_HEIGHT, borderTopWidth: 1, borderColor: palette.line }}
+            style={{ height: HOUR_HEIGHT, borderTopWidth: 1, borderColor: palette.line, overflow: 'hidden' }}
           >
-            <AppText kind="tiny" color="quiet" allowFontScaling={false} style={{ width: AXIS_WIDTH }} centred>
+            <AppText
+              kind="tiny"
+              color="quiet"
+              allowFontScaling={false}
+              numberOfLines={1}
+              style={{ width: axisWidth }}
+              centred
+            >
               {formats.hour(hour)}
             </AppText>
           </View>
         ))}
-        <View style={[StyleSheet.absoluteFill, { left: AXIS_WIDTH, flexDirection: 'row' }]}>
+        <View style={[StyleSheet.absoluteFill, { left: axisWidth, flexDirection: 'row' }]}>
           {days.map((day) => (
-            <WeekColumn key={day.date} day={day} firstHour={hours[0] ?? 0} {...handlers} />
+            <WeekColumn key={day.date} day={day} hours={hours} {...handlers} />
           ))}
         </View>
       </View>

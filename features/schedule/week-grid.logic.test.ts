@@ -6,7 +6,8 @@ import { classSetOf } from '@/engine/timetable';
 import { block, MONDAY, only } from '@/tests/support/dates';
 import { timeOfMinute } from '@/utils/dates';
 
-import { axisHours, type CalendarDay, type Entry, stretchesOf } from './calendar.logic';
+import type { CalendarDay, Entry } from './calendar.logic';
+import { axisHours, shortName, stretchesOf, targetOf } from './week-grid.logic';
 
 function dayWith(classes: [jobId: string, at: string][]): CalendarDay {
   const entries = classes.flatMap(([jobId, at]) =>
@@ -16,7 +17,6 @@ function dayWith(classes: [jobId: string, at: string][]): CalendarDay {
       zone: 'UTC',
       jobId,
       title: jobId,
-      detail: '',
     })),
   );
   return { date: MONDAY, off: false, zone: 'UTC', windows: [], entries };
@@ -59,3 +59,24 @@ it.each([
   const hours = axisHours([{ ...dayWith([]), windows }]);
   expect([hours[0], hours.at(-1)]).toEqual([first, last]);
 });
+
+it('never lets one shape’s tap reach into another’s, and makes it a thumb tall where there is room', () => {
+  const opening = fc.tuple(
+    fc.constantFrom(...'abc'),
+    fc.nat(90).map((quarter) => timeOfMinute(quarter * 15)),
+  );
+  fc.assert(
+    fc.property(fc.array(opening, { minLength: 1, maxLength: 8 }), (classes) => {
+      const shapes = stretchesOf(dayWith(classes));
+      const targets = shapes.map((shape) => targetOf(shape, shapes, 90));
+      expect(targets.filter(({ to }, index) => to > (targets[index + 1]?.from ?? Infinity))).toEqual([]);
+      if (shapes.length === 1) expect(targets[0].to - targets[0].from).toBeGreaterThanOrEqual(90);
+    }),
+  );
+});
+
+it.each([
+  ['The Spring Room', 'Spring Room'],
+  ['Pilates am Rhein', 'am Rhein'],
+  ['The Pilates Studio', 'The Pilates Studio'],
+])('shortens %s to %s', (name, short) => expect(shortName(name)).toBe(short));
