@@ -40,7 +40,7 @@ test('Schedule opens on what comes next, in order and in words', async ({ openPh
 
   await phone.tab('Schedule');
   await expect(phone.cards('agenda-day', 'Tomorrow')).toHaveText([
-    /07:00–07:50.*Opening.*The Spring Room.*£50 per class · 0.0 km.*1 more opening.*12:00–12:50.*Booked.*Northlight Pilates · Soho.*£45 per class.*About 45 min to Uxbridge.*15:00/,
+    /07:00–07:50 · 0.0 km.*Opening.*The Spring Room.*£50 per class.*1 more opening.*12:00–12:50.*Booked.*Northlight Pilates · Soho.*£45 per class.*About 45 min to Uxbridge.*15:00/,
   ]);
   await expect(phone.control(/^Privates/)).toHaveCount(1);
 });

@@ -78,6 +78,13 @@ const mayasWeek = (today: string) =>
         place: { ...CITIES.london, lat: 51.515, lng: -0.09, positionFrom: 'pasted' },
       },
       { label: 'Private client', startDate: null, endDate: null, timetable: weeklyAt([5], ['17:00']) },
+      {
+        label: 'Office mat class',
+        startDate: null,
+        endDate: null,
+        timetable: weeklyAt([2], ['16:15']),
+        place: { ...CITIES.london, lat: 51.52, lng: -0.17, positionFrom: 'pasted' },
+      },
     ],
     timeOff: [{ from: addDays(weekOf(today).to, 18), to: addDays(weekOf(today).to, 21) }],
     trips: [{ ...weeksFrom(addDays(today, 63), 2), place: CITIES.lisbon }],

@@ -5,9 +5,9 @@ import { dayOfWeek, MONDAY, only } from '@/tests/support/dates';
 import { problemsWith } from '@/tests/support/jobs';
 import { editBetween } from '@/utils/edits';
 
-import { applyAvailabilityEdit } from './availability-edits.logic';
+import { applyAvailabilityEdit, withoutRepeats } from './availability-edits.logic';
 import { fitWithinLimits } from './availability-limits.logic';
-import { timeOffSchema, tripFormSchema, windowsSchema } from './availability.collection';
+import { timeOffFormSchema, tripFormSchema, windowsSchema } from './availability.collection';
 import { blankAvailability } from './availability.logic';
 import { HOUR_PRESETS, withoutDayOff, withWindows } from './hours.logic';
 
@@ -16,14 +16,30 @@ const trip = { from: dayOfWeek(1, 1), to: dayOfWeek(1, 5), place: CITIES.lisbon 
 
 describe('availability', () => {
   it('names each mistake beside its field', () => {
-    expect(problemsWith(timeOffSchema, { from: trip.to, to: trip.from })).toEqual({
+    expect(problemsWith(timeOffFormSchema(MONDAY), { from: trip.to, to: trip.from })).toEqual({
       to: 'The end date is before the start date.',
     });
     expect(problemsWith(windowsSchema, [{ from: '10:00', to: '09:00' }])).toEqual({
       0: 'The end must be after the start.',
     });
-    expect(problemsWith(tripFormSchema([trip]), { ...trip, ...only(trip.to) })).toEqual({
+    expect(problemsWith(tripFormSchema([trip], MONDAY), { ...trip, ...only(trip.to) })).toEqual({
       to: 'These dates overlap another trip.',
+    });
+  });
+
+  it('refuses time off and a trip that are over, and keeps what is entered twice once', () => {
+    const today = dayOfWeek(2, 1);
+    for (const schema of [timeOffFormSchema(today), tripFormSchema([], today)])
+      expect(problemsWith(schema, trip)).toEqual({ to: 'This date has passed.' });
+
+    const hours = [
+      { day: 1, from: '16:00', to: '24:00' },
+      { day: 1, from: '15:00', to: '17:00' },
+      { day: 1, from: '16:00', to: '24:00' },
+    ];
+    expect(withoutRepeats({ hours, timeOff: [only(today), only(today)] })).toEqual({
+      hours: [{ day: 1, from: '15:00', to: '24:00' }],
+      timeOff: [only(today)],
     });
   });
 

@@ -1,6 +1,6 @@
-import type { FailureReason } from '@/localization/en/failures';
 import { create } from 'zustand';
 
+import type { FailureReason } from '@/localization/en/failures';
 import { createAccountStore } from '@/services/account-storage';
 import type { Interval } from '@/utils/intervals';
 

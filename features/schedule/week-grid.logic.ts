@@ -10,6 +10,7 @@ export type Stretch = { kind: EntryKind; from: number; to: number; entries: Entr
 const DAY_MINUTES = 24 * 60;
 const BACK_TO_BACK_MINUTES = 15;
 const SHORTEST_AXIS_HOURS = 6;
+const LETTERS_A_LINE = 8;
 
 /** A shorter class is drawn this long, so that its name has room. */
 const SHORTEST_DRAWN_MINUTES = 30;
@@ -80,6 +81,18 @@ export const shortName = (name: string) =>
     .split(/\s+/)
     .filter((word) => !/^(the|pilates|studio)$/i.test(word))
     .join(' ') || name;
+
+/** Breaks only between words, since a column is too narrow for a text's own wrapping. The last line takes the rest. */
+export function linesOfName(name: string, maxLines: number) {
+  const lines: string[] = [];
+  for (const word of name.split(/\s+/)) {
+    const joined = `${lines.at(-1)} ${word}`;
+    const staysOnLine = lines.length > 0 && (lines.length >= maxLines || joined.length <= LETTERS_A_LINE);
+    if (staysOnLine) lines.splice(-1, 1, joined);
+    else lines.push(word);
+  }
+  return lines.slice(0, Math.max(0, maxLines));
+}
 
 /** Steady for an id, whoever else is on the grid. */
 export const colourIndexOf = (id: string, count: number) =>

@@ -26,6 +26,7 @@ export const calendar = {
   journey: (minutes: number, place: string, available: string) =>
     `About ${minutes} min to ${place}; you have ${available}`,
   inCity: (city: string) => `In ${city}`,
+  upTo: (money: string) => `to ${money}`,
   offShort: 'Off',
   several: (count: number, areEvents: boolean) => `${count} ${areEvents ? 'events' : 'jobs'}`,
   /** What a shape on the week's grid says under its name. */

@@ -5,14 +5,25 @@ import { Button } from '@/components/primitives/Button';
 import { QuickStart } from '@/features/availability/components/QuickStart';
 import { CalendarSection } from '@/features/phone-calendar/components/CalendarSection';
 import { CalendarStatus } from '@/features/phone-calendar/components/CalendarStatus';
+import { ChooseCalendars } from '@/features/phone-calendar/components/ChooseCalendars';
 import { MySchedule } from '@/features/schedule/components/MySchedule';
-import { useWeek } from '@/features/schedule/use-week';
+import { useWeek, type Week } from '@/features/schedule/use-week';
 import { allLoaded } from '@/hooks/loadable.logic';
 import { text } from '@/localization';
 
 import { openClass, useRoutes } from '../routes';
 import { TabScreen } from '../shared/TabScreen';
 import { WaitingRequests } from './WaitingRequests';
+
+/** A step of setting up at first, and after that one line. */
+function PhoneCalendar({ availability, schedule }: Week) {
+  if (!schedule.hasHours) return <CalendarSection />;
+  return availability.busyPhoneId ? (
+    <CalendarStatus />
+  ) : (
+    <ChooseCalendars look="bare" label={text.phoneCalendar.connect} />
+  );
+}
 
 export function ScheduleScreen() {
   const navigation = useRoutes();
@@ -23,7 +34,7 @@ export function ScheduleScreen() {
         {([own]) => (
           <FormScroll>
             <WaitingRequests />
-            {own && (own.schedule.hasHours ? <CalendarStatus /> : <CalendarSection />)}
+            {own && <PhoneCalendar {...own} />}
             {!own?.schedule.hasHours && <QuickStart availability={own?.availability ?? null} />}
             {own && (
               <MySchedule
@@ -32,7 +43,6 @@ export function ScheduleScreen() {
                 onOpenJob={(jobId) => navigation.navigate('JobDetail', { jobId })}
               />
             )}
-            {own?.schedule.hasHours && !own.availability.busyPhoneId && <CalendarSection />}
           </FormScroll>
         )}
       </Loaded>

@@ -11,7 +11,7 @@ import { failureReason } from '@/services/failure.logic';
 import { askForCalendars, type CalendarOption } from '../calendar-device';
 import { CalendarChoicesSheet } from './CalendarChoicesSheet';
 
-type Props = { label: string; look?: 'filled' | 'tinted' | 'bare' };
+type Props = { label: string; look?: 'tinted' | 'bare' };
 
 /** Asks for permission, and then which calendars. */
 export function ChooseCalendars({ label, look = 'tinted' }: Props) {

@@ -51,15 +51,12 @@ export function EntryCard({ row, onOpenEntry }: Props) {
     >
       <Inline wrap style={{ justifyContent: 'space-between', rowGap: 0 }}>
         <AppText kind="tag" color="quiet">
-          {joined(spans, formats.zoneNote(zone, time.start))}
+          {joined(spans, formats.zoneNote(zone, time.start), km !== undefined && distanceLabel(km))}
         </AppText>
         <Tag {...MARK_LOOKS[kind]} label={text.calendar.kinds[kind]} />
       </Inline>
       <Inline>
-        <Caption
-          title={joined(party?.name ?? title, terms?.siteName)}
-          detail={joined(party && title, pay, km !== undefined && distanceLabel(km))}
-        />
+        <Caption title={joined(party?.name ?? title, terms?.siteName)} detail={joined(party && title, pay)} />
       </Inline>
       {warning ? (
         <AppText kind="tag" color="warning">

@@ -30,7 +30,6 @@ export function MonthGrid({
       .slice(0, MAX_MARKS);
   return (
     <GridCard>
-      <Legend days={days} />
       <Inline gap={null} aria-hidden>
         {formats.weekdays.map((weekday) => (
           <AppText key={weekday} kind="tag" color="quiet" maxFontSizeMultiplier={1.25} centred grow>
@@ -63,6 +62,7 @@ export function MonthGrid({
           </Inline>
         ))}
       </View>
+      <Legend days={days} />
     </GridCard>
   );
 }

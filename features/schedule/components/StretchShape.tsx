@@ -8,9 +8,10 @@ import { usePalette } from '@/hooks/use-palette';
 import { text } from '@/localization';
 import type { Formats } from '@/utils/date-formats';
 
+import { bestOpenings, rowsOf } from '../agenda.logic';
 import type { EntryKind } from '../calendar.logic';
 import { usePartyColour } from '../use-party-colour';
-import { shortName, type Stretch } from '../week-grid.logic';
+import { linesOfName, shortName, type Stretch } from '../week-grid.logic';
 import { MARK_LOOKS } from './Marks';
 
 const LINE_HEIGHT = 12;
@@ -22,11 +23,13 @@ function wordsOf({ kind, entries }: Stretch, formats: Formats) {
   const [first] = entries;
   const count = new Set(entries.map(({ jobId, party, title }) => `${jobId} ${party?.id} ${title}`)).size;
   const state = text.calendar.states[kind];
-  if (!first || count > 1) return { name: text.calendar.several(count, kind === 'event'), state };
+  const ownName = first?.party ? shortName(first.party.name) : (first?.title ?? '');
+  const name = count > 1 ? text.calendar.several(count, kind === 'event') : ownName;
 
-  const rate = kind === 'opening' && first.terms?.rate;
-  const pay = rate && formats.money({ ...rate, amount: payFor(rate, first.time.minutes) });
-  return { name: shortName(first.party?.name ?? first.title), state, pay };
+  const [best] = kind === 'opening' ? bestOpenings(rowsOf(entries), 1) : [];
+  const rate = best?.terms?.rate;
+  const pay = best && rate && formats.money({ ...rate, amount: payFor(rate, best.time.minutes) });
+  return { name, state, pay: pay && (count > 1 ? text.calendar.upTo(pay) : pay) };
 }
 
 export function StretchShape({ stretch, height, isNarrow }: Props) {
@@ -48,17 +51,16 @@ export function StretchShape({ stretch, height, isNarrow }: Props) {
   const ink = kind === 'booked' ? 'onAccent' : 'ink';
 
   const lines = Math.max(1, Math.floor((height - 2) / LINE_HEIGHT));
-  const stateLines = [state, lines > 2 && pay].filter(Boolean);
-  const nameLines = Math.min(3, lines - stateLines.length);
-  const line = (words: string, numberOfLines: number, isName = false) => (
+  const stateLines = [state, lines > 2 ? pay : null].filter((words) => typeof words === 'string');
+  const nameLines = linesOfName(name, Math.min(3, lines - stateLines.length));
+  const line = (words: string, index: number) => (
     <AppText
-      key={words}
+      key={index}
       kind="tiny"
       color={ink}
-      numberOfLines={numberOfLines}
+      numberOfLines={1}
       allowFontScaling={false}
-      centred
-      style={[styles.line, !isName && { fontWeight: '400' }]}
+      style={[styles.line, index >= nameLines.length && { fontWeight: '400' }]}
     >
       {words}
     </AppText>
@@ -69,7 +71,7 @@ export function StretchShape({ stretch, height, isNarrow }: Props) {
       {isNarrow ? (
         <Icon name={MARK_LOOKS[kind].icon} size={13} color={ink} />
       ) : (
-        [nameLines > 0 && line(name, nameLines, true), ...stateLines.map((words) => line(String(words), 1))]
+        [...nameLines, ...stateLines].map(line)
       )}
     </View>
   );
