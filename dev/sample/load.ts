@@ -15,7 +15,6 @@ import { dateIn } from '@/utils/time-zones';
 import { withoutTriggers } from '../local/emulator-data';
 import { runScript } from '../local/processes';
 import { addAccount } from './accounts';
-import { playCoverStory } from './cover-story';
 import { sampleInstructors, sampleJobs, sampleStudios } from './market';
 import { CITIES, SAMPLE_INSTRUCTORS, SAMPLE_SIGN_INS, SAMPLE_STUDIOS } from './people';
 import { studioRecord } from './records';
@@ -48,7 +47,6 @@ async function loadMarket() {
   batch.set(refOf(formatCollection.doc({})), { version: CURRENT_FORMAT });
   await batch.commit();
   await playStories(today);
-  await playCoverStory(today);
 }
 
 runScript(async () => {

@@ -29,6 +29,7 @@ import { addDays, WEEKDAYS, weekOf, weeksFrom } from '@/utils/dates';
 
 import { storeNamed } from '../stand-ins/stores';
 import { signedInAs } from './accounts';
+import { playCoverStory } from './cover-story';
 import { readJob, storeMessage } from './documents';
 import { CITIES, SAMPLE_SIGN_INS } from './people';
 import { applicationRecord, availabilityRecord, weeklyAt } from './records';
@@ -98,6 +99,8 @@ export async function playStories(today: string) {
   );
   await refOf(settingsCollection.doc({ userId: maya.id })).set({ jobAlerts: true });
   await registerDevice.run({ token: 'ExponentPushToken[sample]' }, signedInAs(maya.id));
+
+  await playCoverStory(today);
 
   const [leaveCover, weekends] = [`${northlight.id}-0`, `${northlight.id}-1`];
   await apply(maya.id, leaveCover, 'hired', [2]);

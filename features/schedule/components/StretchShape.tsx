@@ -8,7 +8,6 @@ import { usePalette } from '@/hooks/use-palette';
 import { text } from '@/localization';
 import type { Formats } from '@/utils/date-formats';
 
-import { bestOpenings, rowsOf } from '../agenda.logic';
 import type { EntryKind } from '../calendar.logic';
 import { usePartyColour } from '../use-party-colour';
 import { linesOfName, shortName, type Stretch } from '../week-grid.logic';
@@ -26,10 +25,13 @@ function wordsOf({ kind, entries }: Stretch, formats: Formats) {
   const ownName = first?.party ? shortName(first.party.name) : (first?.title ?? '');
   const name = count > 1 ? text.calendar.several(count, kind === 'event') : ownName;
 
-  const [best] = kind === 'opening' ? bestOpenings(rowsOf(entries), 1) : [];
-  const rate = best?.terms?.rate;
-  const pay = best && rate && formats.money({ ...rate, amount: payFor(rate, best.time.minutes) });
-  return { name, state, pay: pay && (count > 1 ? text.calendar.upTo(pay) : pay) };
+  const pays = entries.flatMap(({ terms, time }) =>
+    kind === 'opening' && terms?.rate ? [{ ...terms.rate, amount: payFor(terms.rate, time.minutes) }] : [],
+  );
+  const [most] = pays.sort((a, b) => b.amount - a.amount);
+  if (!most || pays.some(({ currency }) => currency !== most.currency)) return { name, state, pay: null };
+  const isAlike = pays.length === entries.length && pays.every(({ amount }) => amount === most.amount);
+  return { name, state, pay: isAlike ? formats.money(most) : text.calendar.upTo(formats.money(most)) };
 }
 
 export function StretchShape({ stretch, height, isNarrow }: Props) {
