@@ -15,6 +15,8 @@ function project(platform) {
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      // The Admin SDK, with which a test plays the studio, needs this package's Node build.
+      '^uuid$': require.resolve('uuid'),
       // The phone build of Firestore needs the phone's XMLHttpRequest.
       '^@firebase/firestore$': '<rootDir>/node_modules/@firebase/firestore/dist/index.node.cjs.js',
     },

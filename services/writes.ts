@@ -1,4 +1,4 @@
-import { getDocFromServer, runTransaction, type Transaction } from 'firebase/firestore';
+import { runTransaction, type Transaction } from 'firebase/firestore';
 
 import type { DocumentSpec } from './collection.logic';
 import { checkConnection, requireConnection } from './connectivity';
@@ -6,16 +6,14 @@ import { withDeadline } from './deadline';
 import { documentRef, parseRow, rowOfSnapshot } from './documents';
 import { failureReason, Refusal } from './failure.logic';
 import { firestore } from './firebase';
+import { readFromServer } from './server-reads';
 
 /** How to tell, from one document, that a change has been made. */
 type Evidence<Item> = { document: DocumentSpec<Item>; isDone(stored: Item | null): boolean };
 
 /** False also when the server cannot be asked. */
 export const isConfirmed = <Item>({ document, isDone }: Evidence<Item>) =>
-  withDeadline(getDocFromServer(documentRef(document))).then(
-    (snapshot) => isDone(parseRow(document.schema, rowOfSnapshot(snapshot))),
-    () => false,
-  );
+  readFromServer(document).then(isDone, () => false);
 
 /** Null when the document is missing, or is of a kind that may be hidden and is. */
 export async function readInTransaction<Item>(transaction: Transaction, document: DocumentSpec<Item>) {

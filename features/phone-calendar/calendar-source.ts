@@ -1,14 +1,19 @@
 import pLimit from 'p-limit';
 
 import { eraseBusyTimes, sendBusyTimes } from '@/features/availability/availability-source';
+import { availabilityCollection } from '@/features/availability/availability.collection';
 import { MAX_BUSY_SPANS } from '@/features/availability/busy-times.logic';
 import type { Booking } from '@/features/hiring/booking.collection';
+import { bookingsQuery } from '@/features/hiring/booking.logic';
 import type { Place } from '@/features/places/place.logic';
 import { phoneZone } from '@/hooks/use-clock';
 import type { FailureReason } from '@/localization/en/failures';
+import { checkConnection } from '@/services/connectivity';
 import { reportProblem } from '@/services/crash-reports';
 import { newDocumentId } from '@/services/documents';
-import { Refusal } from '@/services/failure.logic';
+import { failureReason, Refusal } from '@/services/failure.logic';
+import { listFromServer, readFromServer } from '@/services/server-reads';
+import { dateIn } from '@/utils/time-zones';
 
 import { bookingEventsOf, changesToCalendar } from './booking-events.logic';
 import { calendarWithId, createEvent, readCalendars, updateEvent } from './calendar-device';
@@ -39,34 +44,55 @@ function readingOf({ calendars, hers, window }: Phone, countedIds: string[]): Re
   return { events: hers, busy, window };
 }
 
-async function writeBookings(
-  phone: Phone,
-  userId: string,
-  bookings: Booking[],
-  targetId: string | null,
-  isWriter: boolean,
-) {
-  const now = Date.now();
-  const target = isWriter && targetId ? calendarWithId(phone.calendars, targetId) : null;
-  const wanted = bookingEventsOf(bookings, phone.window, now);
-  const { remove, update, create } = changesToCalendar(wanted, phone.own, { targetId, isWriter, now });
+/** Her bookings, and whether this is the phone that adds them. */
+type Mirrored = { bookings: Booking[]; isWriter: boolean };
 
+function changesFor(phone: Phone, { bookings, isWriter }: Mirrored, targetId: string | null) {
+  const now = Date.now();
+  return changesToCalendar(bookingEventsOf(bookings, phone.window, now), phone.own, {
+    targetId,
+    isWriter,
+    now,
+  });
+}
+
+async function writeBookings(phone: Phone, userId: string, mirrored: Mirrored, targetId: string | null) {
+  const target = mirrored.isWriter && targetId ? calendarWithId(phone.calendars, targetId) : null;
+  const { remove, update, create } = changesFor(phone, mirrored, targetId);
   for (const { event } of remove) await event.delete();
   for (const [found, event] of update) await updateEvent(found, event);
   if (target) for (const event of create) await createEvent(target, event, userId);
 }
 
+/** What is on screen may be a copy from days ago, so her calendar changes only on what the server says now. */
+async function mirrorBookings(
+  phone: Phone,
+  userId: string,
+  shown: Mirrored,
+  { phoneId, targetId }: CalendarChoices,
+) {
+  const isUpToDate = Object.values(changesFor(phone, shown, targetId)).flat().length === 0;
+  if (isUpToDate || !(await checkConnection())) return;
+
+  const [bookings, availability] = await Promise.all([
+    listFromServer(bookingsQuery('instructor', userId, dateIn('UTC', Date.now()))),
+    readFromServer(availabilityCollection.doc({ userId })),
+  ]);
+  await writeBookings(phone, userId, { bookings, isWriter: availability?.busyPhoneId === phoneId }, targetId);
+}
+
 /** The library's own errors have no cause that she could act on. */
 function problemOf(error: unknown, otherwise: FailureReason) {
-  if (error instanceof Refusal) return error.reason;
+  if (failureReason(error) !== 'unexpected') return failureReason(error);
   reportProblem(error);
   return otherwise;
 }
 
-/** Reads her events, and brings the app's own into line with `bookings` if those are known. Neither stops the other. */
-export const refreshCalendar = (userId: string, bookings: Booking[] | undefined, isWriter: boolean) =>
+/** Reads her events, and brings the app's own into line with her bookings if those are known. Neither stops the other. */
+export const refreshCalendar = (userId: string, shown: Mirrored | undefined) =>
   oneAtATime(async () => {
-    const { phoneId, countedIds, targetId } = useCalendarChoices.getState();
+    const choices = useCalendarChoices.getState();
+    const { phoneId, countedIds } = choices;
     if (!phoneId) return;
     const isStillConnected = () => useCalendarChoices.getState().phoneId === phoneId;
     const problems: FailureReason[] = [];
@@ -85,8 +111,8 @@ export const refreshCalendar = (userId: string, bookings: Booking[] | undefined,
       useLastReading.setState({ reading });
     if (reading) useCalendarChoices.setState({ readAt: Date.now() });
 
-    if (phone && bookings)
-      await writeBookings(phone, userId, bookings, targetId, isWriter).catch((error: unknown) =>
+    if (phone && shown)
+      await mirrorBookings(phone, userId, shown, choices).catch((error: unknown) =>
         problems.push(problemOf(error, 'calendarUnwritable')),
       );
     if (isStillConnected()) useLastReading.setState({ problem: problems[0] ?? null });
@@ -115,7 +141,9 @@ export const connectCalendar = (userId: string, home: Place, choices: Omit<Calen
 
 /** Takes the account's coming classes out of this phone's calendars. False if that could not be done. */
 export const removeBookingEvents = (userId: string) =>
-  oneAtATime(async () => writeBookings(await readPhone(userId, []), userId, [], null, true)).then(
+  oneAtATime(async () =>
+    writeBookings(await readPhone(userId, []), userId, { bookings: [], isWriter: true }, null),
+  ).then(
     () => true,
     () => false,
   );

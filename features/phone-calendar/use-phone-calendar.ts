@@ -3,12 +3,11 @@ import { useCallback, useEffect, useMemo } from 'react';
 import { useAccount } from '@/features/account/use-account';
 import { sendBusyTimes } from '@/features/availability/availability-source';
 import { useAvailability } from '@/features/availability/use-availability';
-import { useBookings, useUnreadableBookings } from '@/features/hiring/use-bookings';
+import { useBookings } from '@/features/hiring/use-bookings';
 import { placeOf } from '@/features/places/place.logic';
 import { useBackgroundTask } from '@/hooks/use-background-task';
 import { useToday } from '@/hooks/use-clock';
-import { useInForeground } from '@/hooks/use-online';
-import { OPEN_END } from '@/utils/dates';
+import { useInForeground, useOnline } from '@/hooks/use-online';
 
 import { refreshCalendar } from './calendar-source';
 import { useCalendarChoices, useLastReading } from './calendar-store';
@@ -47,12 +46,12 @@ export function usePhoneEvents() {
 /** Makes a function that reads the calendar again, and brings her bookings in it up to date. */
 export function useRefreshCalendar() {
   const { userId } = useAccount();
-  const { availability, source } = useCalendarLink();
+  const isWriter = useCalendarLink().source === 'here';
   const bookings = useBookings().data;
-  // A booking that this build cannot read must not lose its events.
-  const isKnown = useUnreadableBookings(OPEN_END) === 0 && availability !== undefined;
-  const known = isKnown ? bookings : undefined;
-  return useCallback(() => refreshCalendar(userId, known, source === 'here'), [userId, known, source]);
+  return useCallback(
+    () => refreshCalendar(userId, bookings && { bookings, isWriter }),
+    [userId, bookings, isWriter],
+  );
 }
 
 /** Keeps both directions up to date, whichever screen is open. */
@@ -61,11 +60,12 @@ export function useCalendarSync() {
   const { countedIds, targetId } = useCalendarChoices();
   const inForeground = useInForeground();
   const today = useToday();
+  const online = useOnline();
   const refresh = useRefreshCalendar();
 
   useEffect(() => {
     if (inForeground) void refresh();
-  }, [refresh, inForeground, today, countedIds, targetId]);
+  }, [refresh, inForeground, online, today, countedIds, targetId]);
   useEffect(() => () => useLastReading.setState(useLastReading.getInitialState()), []);
 
   useBackgroundTask(async () => {
