@@ -36,6 +36,8 @@ export async function changeState(change: (state: CalendarState) => void) {
 }
 
 async function readWithPermission() {
+  // A native call answers in a later turn, which lets the screen draw.
+  await new Promise((resume) => setTimeout(resume, 0));
   const state = await readState();
   if (state.permission !== 'granted')
     throw new Error('CALENDAR permission is required to do this operation.');
