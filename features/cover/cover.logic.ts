@@ -34,7 +34,7 @@ export const standingAloneSchema = z.object({
 export type StandingAlone = z.infer<typeof standingAloneSchema>;
 
 /** What a request is for: some classes of a job, or one day's classes that no job has. */
-export const coverTargetSchema = z.union([ofJobSchema, standingAloneSchema]);
+const coverTargetSchema = z.union([ofJobSchema, standingAloneSchema]);
 export type CoverTarget = z.infer<typeof coverTargetSchema>;
 
 export const classesOfDay = ({ date, times, minutes }: Pick<StandingAlone, 'date' | 'times' | 'minutes'>) =>

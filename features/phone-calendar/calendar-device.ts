@@ -21,7 +21,7 @@ import { MAX_EVENTS, phoneEventOf, type PhoneEvent } from './events.logic';
 
 const ALARM_MINUTES = 60;
 
-export type OwnEvent = FoundEvent & { event: ExpoCalendarEvent };
+type OwnEvent = FoundEvent & { event: ExpoCalendarEvent };
 
 /** Android lists no events of a hidden calendar, which must not pass for an empty one. */
 async function usableCalendars() {
@@ -91,7 +91,6 @@ export async function readCalendars(userId: string, countedIds: string[], window
   if (!sorted) throw new Refusal('calendarUnreadable');
   return { calendars, ...sorted };
 }
-export type PhoneCalendars = Awaited<ReturnType<typeof readCalendars>>;
 
 const detailsOf = ({ title, location, start, end, zone }: BookingEvent) => ({
   title,

@@ -7,7 +7,7 @@ import { clockIn, dateIn } from '@/utils/time-zones';
 export const MAX_EVENTS = 10_000;
 
 /** The part of an event, as expo-calendar gives it, that decides whether she is busy. */
-export type RawEvent = {
+type RawEvent = {
   startDate: string | Date;
   endDate: string | Date;
   allDay: boolean;

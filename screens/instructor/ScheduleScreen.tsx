@@ -6,8 +6,9 @@ import { QuickStart } from '@/features/availability/components/QuickStart';
 import { CalendarSection } from '@/features/phone-calendar/components/CalendarSection';
 import { CalendarStatus } from '@/features/phone-calendar/components/CalendarStatus';
 import { ChooseCalendars } from '@/features/phone-calendar/components/ChooseCalendars';
+import { useCalendarLink } from '@/features/phone-calendar/use-phone-calendar';
 import { MySchedule } from '@/features/schedule/components/MySchedule';
-import { useWeek, type Week } from '@/features/schedule/use-week';
+import { useWeek } from '@/features/schedule/use-week';
 import { allLoaded } from '@/hooks/loadable.logic';
 import { text } from '@/localization';
 
@@ -16,12 +17,18 @@ import { TabScreen } from '../shared/TabScreen';
 import { WaitingRequests } from './WaitingRequests';
 
 /** A step of setting up at first, and after that one line. */
-function PhoneCalendar({ availability, schedule }: Week) {
-  if (!schedule.hasHours) return <CalendarSection />;
-  return availability.busyPhoneId ? (
-    <CalendarStatus />
-  ) : (
-    <ChooseCalendars look="bare" label={text.phoneCalendar.connect} />
+function PhoneCalendar({ hasHours }: { hasHours: boolean }) {
+  const { source } = useCalendarLink();
+  const words = text.phoneCalendar;
+  if (!hasHours) return <CalendarSection />;
+
+  return (
+    <>
+      <CalendarStatus />
+      {source !== 'here' && (
+        <ChooseCalendars look="bare" label={source ? words.connectHere : words.connect} />
+      )}
+    </>
   );
 }
 
@@ -34,7 +41,7 @@ export function ScheduleScreen() {
         {([own]) => (
           <FormScroll>
             <WaitingRequests />
-            {own && <PhoneCalendar {...own} />}
+            {own && <PhoneCalendar hasHours={own.schedule.hasHours} />}
             {!own?.schedule.hasHours && <QuickStart availability={own?.availability ?? null} />}
             {own && (
               <MySchedule

@@ -31,7 +31,7 @@ import { readRequests } from './requests';
 export const REQUEST_LIMIT = { name: 'coverRequests', uses: 50, period: DAY };
 
 /** Keeps a studio from mapping a regular's week by trying one time after another. */
-export const COUNT_LIMIT = { name: 'regularsCount', uses: 100, period: HOUR };
+const COUNT_LIMIT = { name: 'regularsCount', uses: 100, period: HOUR };
 
 /** The job and classes that a target means. `save` is there if the job is a new one. */
 async function readTarget(

@@ -22,7 +22,7 @@ import { consumeRateLimit } from '../rate-limits';
 import { readerOf, readOne } from '../reading';
 import { openContact } from '../safety/contact';
 
-export const JOINING_LIMITS = {
+const JOINING_LIMITS = {
   studio: { name: 'regulars', uses: 2 * MAX_REGULARS, period: DAY },
   instructor: { name: 'regulars', uses: 20, period: DAY },
 };
