@@ -22,7 +22,7 @@ test('after a block her application leaves the studio’s list, and each side ca
   await addApplication(await addJob(owner, block([2], ['18:00'])), instructor);
   await addMessage(instructor, owner, 'Something rude');
   const [maya, studio] = [await openPhone(instructor), await openPhone(owner)];
-  await studio.tap(/Reformer teacher/);
+  await studio.tap(/^Reformer teacher/);
   await studio.sees('Offers 8 classes');
 
   await maya.tap(/Reformer teacher/, 'Report or block', 'Block Northlight Pilates', 'Block');

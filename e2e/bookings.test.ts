@@ -105,7 +105,7 @@ test('a job posted again leaves out what its two teachers have', async ({ openPh
   await addHire(job, await addInstructor('Priya'), within([wednesdays], weeksFrom(dayOfWeek(2, 1), 2)));
   const [phone, studio] = [await openPhone(await addInstructor()), await openPhone(owner)];
 
-  await studio.tap(/Reformer teacher/, 'Edit job', 'Close job', 'Close job');
+  await studio.tap(/^Reformer teacher/, 'Edit job', 'Close job', 'Close job');
   await studio.cards('job-card', 'Closed').click();
   await studio.tap('Manage job', 'Post again');
   await studio.sees('Leaves out 2 classes');

@@ -50,7 +50,7 @@ test('Hire keeps its classes in view while its answer is slow, and finds out whe
   const [maya, owner] = [await addInstructor(), await addStudio()];
   await addApplication(await addJob(owner, block([2], ['18:00'])), maya);
   const studio = await openPhone(owner);
-  await studio.tap(/Reformer teacher/);
+  await studio.tap(/^Reformer teacher/);
   await studio.sees('Maya Okafor');
   await studio.tap('Hire');
   await studio.sees('Book 8 classes');

@@ -226,7 +226,7 @@ test('a studio fills its list of regulars, who come first in Who is free, and in
   await studio.tap('Regulars · 1 asking', 'Approve as a regular');
   await phone.sees('You are a regular here');
 
-  await studio.tap('Back', /Reformer teacher/, 'Who is free', british.day(dayOfWeek(2, 2)));
+  await studio.tap('Back', /^Reformer teacher/, 'Who is free', british.day(dayOfWeek(2, 2)));
   await expect(studio.cards('free-instructor')).toHaveText([
     /Maya.*Regular.*Free for 1 of 1/,
     /Priya.*Regular/,

@@ -72,7 +72,7 @@ test('she drops a weekly slot in one tap, and both sides read the dates that she
   await phone.fill({ 'Cover note': 'Away in spring' });
   await sendApplication(phone);
   await phone.sees('Your note: Away in spring');
-  await studio.tap(/Reformer teacher/);
+  await studio.tap(/^Reformer teacher/);
 
   for (const side of [phone, studio]) {
     await side.sees('and 1 more date');
@@ -107,7 +107,7 @@ test('a changed offer is all that she offers, even if a colleague’s classes op
   await phone.sees('You offer 3 classes');
   await releaseFrom(job, hannah, classSetOf(job));
 
-  await studio.tap(/Reformer teacher/);
+  await studio.tap(/^Reformer teacher/);
   await studio.sees('Offers 3 classes');
   await studio.tap('Hire', 'Book 3 classes');
   await phone.sees('Booked for 3 classes');
@@ -143,7 +143,7 @@ test('a new day off comes out of her offer, for both sides', async ({ openPhone 
 
   await setAvailability(maya, { timeOff: [only(dayOfWeek(2, 2))] });
   await phone.sees(/You offer 3 classes.*Not free for 1 class/);
-  await studio.tap(/Reformer teacher/);
+  await studio.tap(/^Reformer teacher/);
   await studio.sees(/Offers 3 classes.*Not free for 1 class/);
 });
 
@@ -202,6 +202,6 @@ test('a class elsewhere on one day of a trip is not booked over', async ({ openP
   await phone.tap('Save');
   await expect.poll(async () => (await stored(`availability/${maya.id}`)).commitments).toHaveLength(1);
 
-  await studio.tap(/Reformer teacher/, 'Hire');
+  await studio.tap(/^Reformer teacher/, 'Hire');
   await studio.sees('Cannot be booked until they change their offer.');
 });

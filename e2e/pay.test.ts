@@ -63,10 +63,10 @@ test('both statements keep the agreed rate after a cut and a release', async ({ 
   const permissions = ['clipboard-read', 'clipboard-write'];
   const [phone, studio] = [await openPhone(maya, { permissions }), await openPhone(owner)];
 
-  await studio.tap(/Reformer teacher/, 'Edit job');
+  await studio.tap(/^Reformer teacher/, 'Edit job');
   await studio.fill({ Rate: '35' });
   await studio.sees('Booked classes keep their pay');
-  await studio.tap('Save changes', /Reformer teacher/);
+  await studio.tap('Save changes', /^Reformer teacher/);
   await studio.sees(
     /Agreed pay: £60 per class.*Applied at £60 per class\. Cannot be booked at £35 per class/,
   );

@@ -79,7 +79,7 @@ test('a studio cannot book over an event, a booking reaches her calendar once, a
   await addApplication(job, maya);
   const [phone, studio] = [await openPhone(maya), await openPhone(owner)];
 
-  await studio.tap(/Reformer teacher/, 'Hire');
+  await studio.tap(/^Reformer teacher/, 'Hire');
   await expect(studio.control('Book 3 classes')).toBeEnabled();
   await phone.tab('Schedule');
   await connect(phone, [DENTIST]);
@@ -166,7 +166,7 @@ test('no fault counts as an empty calendar, and each says what it is', async ({ 
 
   await phone.setOffline(true);
   await setCalendar(phone, { ...working, events: [] });
-  await phone.tap('Read it again');
+  await leaveAndReturn(phone);
   await phone.sees('until this phone has sent them');
   await phone.setOffline(false);
   await expect.poll(() => busyOf(maya)).toEqual([]);

@@ -79,7 +79,7 @@ test('a studio opens a second site, and a teacher hears why she cannot be at bot
   await expect(phone.cards('slot')).toHaveText([/11:20.*About 45 min from Soho/, /14:00.*Fits/]);
   await sendApplication(phone);
 
-  await studio.tap(/Uxbridge cover/, 'Hire', 'Book 1 class');
+  await studio.tap(/^Uxbridge cover/, 'Hire', 'Book 1 class');
   await expect(phone.cards('arrival-notes')).toHaveText(/Door code 2222/);
   await phone.page.evaluate('window.open = (url) => void (window.opened = url)');
   await phone.tap(/^4 Windsor Street/);
@@ -131,7 +131,7 @@ test('her papers show on her applicant card, and Hire warns of one that ends bef
   await phone.tap('Publish changes');
 
   const insurance = `Insurance until ${british.date(dayOfWeek(3, 2))}`;
-  await studio.tap(/Reformer teacher/);
+  await studio.tap(/^Reformer teacher/);
   await expect(studio.cards('papers')).toHaveText(new RegExp(`${insurance}.*First aid until.*own statement`));
   await studio.tap('Hire');
   await studio.sees(`as long as this work: ${insurance}.`);

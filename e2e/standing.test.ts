@@ -52,7 +52,7 @@ test('an applicant and an invitee see a job fill, open again and close', async (
   await expect.poll(() => noticesOf(hannah)).toContain('This job at Northlight Pilates has closed.');
 
   const studio = await openPhone(owner);
-  await studio.tap('Closed', /Reformer teacher/, 'Hire');
+  await studio.tap('Closed', /^Reformer teacher/, 'Hire');
   await studio.sees('This job is closed, so no class can be booked.');
 });
 
@@ -64,7 +64,7 @@ test('a declined applicant is asked to confirm her offer only when the studio th
   const [phone, studio] = [await openPhone(maya), await openPhone(owner)];
   await phone.tap(/Reformer teacher/);
 
-  await studio.tap(/Reformer teacher/, 'Decline');
+  await studio.tap(/^Reformer teacher/, 'Decline');
   await phone.sees('The studio declined your application');
   await expect(phone.control(/offer/)).toHaveCount(0);
 
@@ -91,7 +91,7 @@ test('withdrawn, declined and hired are told apart, and a withdrawn applicant ca
 
   await phone.tap(/Applied/, 'Withdraw', 'Withdraw', 'Back');
   await expect(phone.cards('job-card')).toHaveText([/Withdrawn/]);
-  await studio.tap(/Reformer teacher/, 'Withdrawn 1');
+  await studio.tap(/^Reformer teacher/, 'Withdrawn 1');
   await expect(studio.cards('applicant-card')).toHaveText([/Maya.*Withdrew/]);
   await studio.tap('Who is free');
   for (const [name, status] of Object.entries({ Maya: 'Withdrawn', Hannah: 'Declined', Priya: 'Hired' }))

@@ -57,7 +57,7 @@ test('hiding acts at once, takes her out of open lists, and says so when it has 
   await studio.sees('Maya Okafor');
 
   await studio.tab('MyJobs');
-  await studio.tap(/Reformer teacher/, 'Who is free');
+  await studio.tap(/^Reformer teacher/, 'Who is free');
   await studio.sees('Free for 8 of 8');
   await maya.setOffline(true);
   await maya.tap('Visible to studios');
