@@ -1,9 +1,15 @@
 import type { ExpoConfig } from 'expo/config';
 
+import english from './localization/en/permissions.json';
+import spanish from './localization/es/permissions.json';
+import portuguese from './localization/pt/permissions.json';
+
 export type AppSettings = {
   firebase: { apiKey: string; projectId: string; appId: string };
   emulators?: { host: string; ports: Record<'auth' | 'firestore' | 'functions', number> };
   links: Record<'terms' | 'privacy' | 'support', string>;
+  /** Where the server answers shared links. */
+  linksUrl: string;
   sentryDsn?: string;
 };
 
@@ -38,6 +44,22 @@ if (emulators && process.env.EAS_BUILD)
   throw new Error('A store build cannot use the emulators. Unset APP_EMULATORS.');
 const values = emulators ? DEMO_VALUES : productionValues();
 
+const linksUrl = emulators
+  ? `http://${emulators.host}:${emulators.ports.functions}/${values.FIREBASE_PROJECT_ID}/us-central1/links`
+  : `https://us-central1-${values.FIREBASE_PROJECT_ID}.cloudfunctions.net/links`;
+
+/** What iOS says when it asks for a permission. Android has words of its own. */
+const promptsIn = (prompts: typeof english) => ({
+  ios: {
+    NSLocationWhenInUseUsageDescription: prompts.location,
+    NSPhotoLibraryUsageDescription: prompts.photos,
+    NSCalendarsUsageDescription: prompts.calendar,
+    NSCalendarsFullAccessUsageDescription: prompts.calendar,
+    NSRemindersUsageDescription: prompts.reminders,
+    NSRemindersFullAccessUsageDescription: prompts.reminders,
+  },
+});
+
 const settings: AppSettings = {
   firebase: {
     apiKey: values.FIREBASE_API_KEY,
@@ -46,16 +68,19 @@ const settings: AppSettings = {
   },
   emulators,
   links: { terms: values.TERMS_URL, privacy: values.PRIVACY_URL, support: values.SUPPORT_URL },
+  linksUrl,
   sentryDsn: emulators ? undefined : process.env.SENTRY_DSN,
 };
 
 const config: ExpoConfig = {
   name: 'Pilates Jobs',
   slug: 'pilates-jobs',
-  version: '4.0.0',
+  version: '5.0.0',
+  scheme: 'pilatesjobs',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: { en: promptsIn(english), es: promptsIn(spanish), 'pt-BR': promptsIn(portuguese) },
   ios: { bundleIdentifier: values.APP_ID, config: { usesNonExemptEncryption: false } },
   android: {
     package: values.APP_ID,
@@ -84,8 +109,7 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Your location is used to show how far away jobs, studios and instructors are, and to place your home or studio if you ask.',
+        locationWhenInUsePermission: english.location,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
@@ -94,7 +118,7 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        photosPermission: 'You can choose a picture for your résumé or studio profile.',
+        photosPermission: english.photos,
         cameraPermission: false,
         microphonePermission: false,
       },
@@ -102,13 +126,13 @@ const config: ExpoConfig = {
     [
       'expo-calendar',
       {
-        calendarPermission:
-          'Your events keep studios from booking you when you are busy, and your bookings are added to a calendar that you choose. Only start and end times leave this phone.',
+        calendarPermission: english.calendar,
         // The library links the reminders API, so the store wants a text for it though the app never asks.
-        remindersPermission: 'This app does not use your reminders.',
+        remindersPermission: english.reminders,
       },
     ],
     ['expo-notifications', { icon: './assets/mark.png', color: '#127a3e' }],
+    ['expo-localization', { supportedLocales: ['en', 'es', 'pt-BR'] }],
     '@react-native-community/datetimepicker',
     // The plugin uploads source maps, and fails the build without an account to upload them to.
     ...(process.env.SENTRY_ORG ? ['@sentry/react-native'] : []),

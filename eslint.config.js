@@ -20,6 +20,7 @@ const FEATURES = [
   'pay',
   'search',
   'account',
+  'links',
   'safety',
   'profiles',
   'regulars',
@@ -71,6 +72,18 @@ module.exports = defineConfig([
             { target: LAYERS, from: 'functions' },
             { target: [...LAYERS, 'functions'], from: ['dev', 'scripts', 'tests'] },
           ],
+        },
+      ],
+    },
+  },
+  {
+    ignores: [...TESTS, 'tests/**', 'e2e/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "MemberExpression[object.name='text']:not(:function *)",
+          message: 'Read words when they are needed: the language can change.',
         },
       ],
     },

@@ -129,7 +129,7 @@ service cloud.firestore {
 
     match /applications/{id} {
       function hasFreshOffer(data) {
-        return isClassSet(data.offer) && data.offerLapsed == false && data.offeredAt == request.time
+        return isClassSet(data.offer) && data.offerLapsed == false && data.offeredAt == request.time && data.get('relocates', false) is bool
           && data.rate == get(at('jobs', data.jobId)).data.get('rate', null) && !isBlocked(data.studioId);
       }
       function takesApplications(job) {
@@ -138,8 +138,8 @@ service cloud.firestore {
 
       function isNew(data) {
         let job = get(at('jobs', data.jobId)).data;
-        return hasExactly(data, ['jobId', 'studioId', 'instructorId', 'note', 'offer', 'offerLapsed', 'offeredAt',
-            'rate', 'stage', 'jobOpen', 'blocked', 'createdAt', 'stageChangedAt'])
+        return data.keys().removeAll(['relocates']).toSet() == ['jobId', 'studioId', 'instructorId', 'note', 'offer',
+            'offerLapsed', 'offeredAt', 'rate', 'stage', 'jobOpen', 'blocked', 'createdAt', 'stageChangedAt'].toSet()
           && id == data.jobId + '_' + me() && data.instructorId == me()
           && takesApplications(job) && data.studioId == job.studioId && data.jobOpen == true
           && data.blocked == false
@@ -147,7 +147,7 @@ service cloud.firestore {
           && isText(data.note, 1000) && hasFreshOffer(data);
       }
       function isAmendment() {
-        return changesOnly(['offer', 'rate', 'offerLapsed', 'offeredAt']) && hasFreshOffer(incoming())
+        return changesOnly(['offer', 'relocates', 'rate', 'offerLapsed', 'offeredAt']) && hasFreshOffer(incoming())
           && resource.data.stage != 'declined' && get(at('jobs', resource.data.jobId)).data.status == 'open';
       }
       function isWithdrawal() {

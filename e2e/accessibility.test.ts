@@ -2,16 +2,9 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 import { loadSampleData } from '@/dev/local/emulator-data';
-import { SAMPLE_SIGN_INS } from '@/dev/sample/people';
 
 import { test } from './support/fixtures';
-import { instructorTour, signedOutTour, studioTour } from './support/tour';
-
-const TOURS = [
-  ['a visitor', null, signedOutTour],
-  ['an instructor', SAMPLE_SIGN_INS.instructor, instructorTour],
-  ['a studio', SAMPLE_SIGN_INS.studio, studioTour],
-] as const;
+import { TOURS } from './support/tour';
 
 for (const [who, person, tour] of TOURS) {
   test(`axe finds nothing serious on any screen that ${who} sees`, async ({ openPhone }) => {

@@ -57,9 +57,9 @@ test('a large photo is stored as a JPEG of 1080 pixels', async ({ openPhone }) =
   const phone = await openPhone(maya, { deviceScaleFactor: 3 });
   await phone.tab('Profile');
   await phone.tap('Edit résumé');
-  const buffer = await phone.page.screenshot();
+  const buffer = await phone.page.screenshot({ type: 'jpeg' });
   const [chooser] = await Promise.all([phone.page.waitForEvent('filechooser'), phone.tap('Add photo')]);
-  await chooser.setFiles({ name: 'me.png', mimeType: 'image/png', buffer });
+  await chooser.setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer });
   await expect(phone.control('Remove picture')).toBeVisible();
   await phone.tap('Publish changes');
   await phone.toast('Résumé published');

@@ -1,19 +1,19 @@
 import { useRef } from 'react';
 import {
+  useForm,
+  useWatch,
   type DefaultValues,
   type FieldErrors,
   type FieldValues,
   type Path,
   type PathValue,
-  useForm,
-  useWatch,
 } from 'react-hook-form';
 import { z } from 'zod';
 import { create } from 'zustand';
 
 import type { FailureReason } from '@/localization/en/failures';
-import { describeReason } from '@/localization/en/validation';
 import { failureReason, failureText } from '@/services/failure.logic';
+import { describeReason } from '@/utils/schemas';
 
 export type FieldProps<Value> = { value: Value; onChange(value: Value): void; error?: string };
 

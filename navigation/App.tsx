@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashGuard } from '@/components/patterns/CrashGuard';
 import { OverlayHost } from '@/components/patterns/OverlayHost';
 import { followSession } from '@/features/account/session-store';
+import { followLinks } from '@/features/links/link-store';
 import { useRunningClock } from '@/hooks/use-clock';
 import { watchConnectivity } from '@/services/connectivity';
 import { queryClient } from '@/services/query-cache';
@@ -17,6 +18,7 @@ import { SessionGate } from './SessionGate';
 export function App() {
   useEffect(() => watchConnectivity(), []);
   useEffect(() => followSession(), []);
+  useEffect(() => followLinks(), []);
   useRunningClock();
   return (
     <GestureHandlerRootView>

@@ -18,6 +18,7 @@ import { ProfileScreen } from '@/screens/shared/ProfileScreen';
 import { MyJobsScreen } from '@/screens/studio/MyJobsScreen';
 import { TalentScreen } from '@/screens/studio/TalentScreen';
 
+import { useLinkRouting } from './use-link-routing';
 import { usePushRouting } from './use-push-routing';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -38,6 +39,7 @@ export function HomeTabs() {
   const { total } = useUnread();
   const { bottom } = useSafeAreaInsets();
   usePushRouting();
+  useLinkRouting();
   return (
     <Tabs.Navigator
       screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
@@ -54,7 +56,8 @@ export function HomeTabs() {
         tabBarInactiveTintColor: palette.quiet,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: TYPE.tiny,
+        // The library's padding would cut the longest names short.
+        tabBarLabelStyle: { ...TYPE.tiny, marginHorizontal: -5, maxWidth: 200, letterSpacing: -0.3 },
         tabBarStyle: { height: 56 + bottom },
         tabBarIcon: ({ focused }) => (
           <Icon

@@ -8,6 +8,7 @@ import { signOutAndWipe } from '@/features/account/account-source';
 import { useSession } from '@/features/account/session-store';
 import { useStoredUser } from '@/features/account/use-account';
 import { useUpdateNeeded } from '@/features/account/use-update-needed';
+import { useWaitingLink } from '@/features/links/link-store';
 import { text } from '@/localization';
 import { RoleChoiceScreen } from '@/screens/auth/RoleChoiceScreen';
 import { UpdateScreen } from '@/screens/shared/UpdateScreen';
@@ -23,6 +24,7 @@ const PROFILE_EDITORS = { instructor: 'ResumeEditor', studio: 'StudioEditor' } a
 function AccountGate({ userId }: { userId: string }) {
   const user = useStoredUser(userId);
   const update = useUpdateNeeded();
+  const hasLink = useWaitingLink().path !== null;
   const [isNew, setNew] = useState(false);
   if (user.data === null && !isNew) setNew(true);
 
@@ -54,7 +56,7 @@ function AccountGate({ userId }: { userId: string }) {
   }
   const { role, purchaseToken } = user.data;
   return (
-    <ThemedNavigation key={role} startOn={isNew ? PROFILE_EDITORS[role] : undefined}>
+    <ThemedNavigation key={role} startOn={isNew && !hasLink ? PROFILE_EDITORS[role] : undefined}>
       <SignedIn userId={userId} role={role} purchaseToken={purchaseToken ?? ''} />
     </ThemedNavigation>
   );

@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import { z } from 'zod';
 
 import { useAccount } from '@/features/account/use-account';
-import { pushTargetSchema } from '@/features/notifications/notice.logic';
+import { destinationOfTarget, pushTargetSchema } from '@/features/notifications/notice.logic';
 import { onPushTapped, showPushesWhen } from '@/features/notifications/push-device';
-import { openTarget, type Routes, useRoutes } from '@/screens/routes';
+import { openDestination, useRoutes, type Routes } from '@/screens/routes';
 
 /** Undefined for a push that was meant for an earlier account on this phone. */
 const targetOf = (data: unknown, userId: string) =>
@@ -19,7 +19,7 @@ export function usePushRouting() {
     () =>
       onPushTapped((data) => {
         const target = targetOf(data, userId);
-        if (target) openTarget(navigation, target, role);
+        if (target) openDestination(navigation, destinationOfTarget(target, role), role);
       }),
     [navigation, userId, role],
   );

@@ -1,10 +1,10 @@
-import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import { CommonActions, useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { DatedClass } from '@/engine/classes';
 import type { Role } from '@/features/account/account.logic';
 import type { Job } from '@/features/jobs/job.collection';
-import type { PushTarget } from '@/features/notifications/notice.logic';
+import { isOpenTo, type Destination } from '@/features/links/routes.logic';
 
 export type TabRoutes = Record<
   'Jobs' | 'Schedule' | 'Applications' | 'Talent' | 'Messages' | 'Profile',
@@ -57,16 +57,16 @@ export const openProfile = (navigation: Navigation, role: Role, otherId: string)
     ? navigation.navigate('ResumeView', { instructorId: otherId })
     : navigation.navigate('StudioDetail', { studioId: otherId });
 
-/** The class, request, person or job that a notice or a push is about. */
-export function openTarget(navigation: Navigation, target: PushTarget, role: Role) {
-  if (target.kind === 'message') return navigation.navigate('Thread', { otherId: target.senderId });
-  const { jobId, requestId, senderId, firstClass } = target;
-  if (requestId) navigation.navigate('CoverRequest', { requestId });
-  else if (!jobId) navigation.navigate('Regulars');
-  else if (firstClass) openClass(navigation, jobId, firstClass);
-  else if (role === 'instructor') navigation.navigate('JobDetail', { jobId });
-  else if (senderId) navigation.navigate('Applicant', { jobId, instructorId: senderId });
-  else navigation.navigate('Applicants', { jobId });
+/** For links, pushes and notices alike. */
+export function openDestination(
+  navigation: Pick<ReturnType<typeof useRoutes>, 'dispatch'>,
+  destination: Destination,
+  role: Role,
+) {
+  const { name, params } = destination satisfies {
+    [Name in keyof Routes]: { name: Name; params: Routes[Name] };
+  }[keyof Routes];
+  if (isOpenTo(role, destination)) navigation.dispatch(CommonActions.navigate(name, params));
 }
 
 /** For leaving a screen when a save ends, by which time the user may be on another one. */

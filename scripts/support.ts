@@ -10,6 +10,7 @@ const USAGE = `Usage: npm run support -- --project ID COMMAND
   take-down-account USER_ID      Disable a sign-in and erase its account
   migrate                        Bring the stored data to this release's format
   min-version VERSION [URL]      Ask older apps to be updated, from that address
+  store-links URL [URL]          Say where shared links send people who lack the app
 
 A project whose id starts with "demo-" means the running demo.`;
 
@@ -36,6 +37,7 @@ async function run() {
   else if (command === 'take-down-account' && subject) await support.takeDownAccount(subject);
   else if (command === 'migrate') await (await import('@/functions/src/migrations/migrate')).migrate();
   else if (command === 'min-version' && subject) await support.setMinVersion(subject, value ?? null);
+  else if (command === 'store-links' && subject) await support.setStoreLinks(positionals.slice(1));
   else throw new Error(USAGE);
   console.log('Done.');
 }

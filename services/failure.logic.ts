@@ -1,4 +1,5 @@
-import { type FailureReason, failures } from '@/localization/en/failures';
+import { text } from '@/localization';
+import type { FailureReason } from '@/localization/en/failures';
 
 /** A refusal with a known cause, which the app puts into words. */
 export class Refusal extends Error {
@@ -30,11 +31,11 @@ const REASON_BY_CODE: Record<string, FailureReason> = {
 export function failureReason(error: unknown): FailureReason {
   if (error instanceof Refusal) return error.reason;
   const { code = '', details } = (error ?? {}) as { code?: string; details?: { reason?: FailureReason } };
-  if (details?.reason && details.reason in failures) return details.reason;
+  if (details?.reason && details.reason in text.failures) return details.reason;
   return REASON_BY_CODE[code] ?? 'unexpected';
 }
 
-export const failureText = (error: unknown) => failures[failureReason(error)];
+export const failureText = (error: unknown) => text.failures[failureReason(error)];
 
 export const isWorthRetrying = (reason: FailureReason) =>
   ['unreachable', 'unconfirmed', 'offline', 'denied', 'unexpected'].includes(reason);

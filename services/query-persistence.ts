@@ -13,7 +13,7 @@ import { queryClient } from './query-cache';
 const MAX_BYTES = 1_800_000;
 
 /** Raise this when a cached shape changes. The cache holds nothing that the server lacks. */
-const CACHE_FORMAT = '4';
+const CACHE_FORMAT = '5';
 export const CACHE_KEY = 'cache';
 
 const sizes = new WeakMap<object, number>();

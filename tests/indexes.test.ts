@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { PROJECT } from '@/dev/local/addresses';
 import { jobListQuery } from '@/features/jobs/job-queries.logic';
 import { studioSearch } from '@/features/profiles/studio.logic';
+import { talentQuery } from '@/features/profiles/talent-search.logic';
 import declared from '@/firestore.indexes.json';
 import { readerOf } from '@/functions/src/reading';
 
@@ -22,6 +23,7 @@ const EQUALITY_FIELDS = [
   'status',
   'studioId',
   'userId',
+  'visible',
 ];
 
 const nameOf = (collection: string, fields: Field[]) =>
@@ -33,12 +35,16 @@ async function neededIn(project: string): Promise<string[]> {
   return reports.flatMap(({ index }) => {
     const fields: Field[] = index.fields.filter(({ fieldPath }: Field) => fieldPath !== '__name__');
     const needsNone =
-      fields.length < 2 || fields.every(({ fieldPath }) => EQUALITY_FIELDS.includes(fieldPath));
+      fields.length < 2 ||
+      fields.every(
+        ({ fieldPath }) => EQUALITY_FIELDS.includes(fieldPath) || fieldPath.startsWith('nameIndex.'),
+      );
     return needsNone ? [] : nameOf(index.name.split('/')[5], fields);
   });
 }
 
 it('declares an index for every query that the tests ran, and for every mix of filters', async () => {
+  await readerOf().list(talentQuery(null, null, true));
   for (const country of [null, 'GB']) {
     await readerOf().list(studioSearch({ circle: null, apparatus: null, country }).query);
     for (const type of [null, 'seasonal'] as const)

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { LANGUAGES, text } from '@/localization';
 import type { Reason } from '@/localization/en/validation';
 
 import type { Edit } from './edits';
@@ -7,13 +8,20 @@ import type { Edit } from './edits';
 /** Schemas give reason codes, with a limit after a colon; the catalogue turns them into sentences. */
 export const reason = (code: Reason, limit?: number) => (limit === undefined ? code : `${code}:${limit}`);
 
+export function describeReason(message: string) {
+  const [code, limit = ''] = message.split(':');
+  return (
+    Object.entries(text.validation).find(([name]) => name === code)?.[1](limit) ?? text.validation.invalid()
+  );
+}
+
 export const textSchema = (min: number, max: number) =>
   z
     .string()
     .trim()
     .min(min, min > 1 ? reason('tooShort', min) : reason('required'))
     // The rules count UTF-16 units, where zod's own `max` would count an emoji as one.
-    .refine((text) => text.length <= max, reason('tooLong', max));
+    .refine((typed) => typed.length <= max, reason('tooLong', max));
 
 export const wholeNumberSchema = (min: number, max: number) =>
   z.int(reason('wholeNumber')).min(min, reason('tooSmall', min)).max(max, reason('tooLarge', max));
@@ -46,3 +54,6 @@ export function editSchema<Values>(writable: z.ZodObject & z.ZodType<Values>) {
   const fields = writable.partial();
   return z.object({ base: fields.catch({}), edited: fields }) as z.ZodType<Edit<Values>>;
 }
+
+/** English for a phone that names none, or one that only a newer build has. */
+export const languageSchema = z.enum(LANGUAGES).default('en').catch('en');

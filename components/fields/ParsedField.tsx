@@ -36,3 +36,15 @@ export function NumberField(props: FieldProps<number> & TextFieldProps) {
     />
   );
 }
+
+/** Null while it is empty. */
+export function OptionalNumberField(props: FieldProps<number | null> & TextFieldProps) {
+  return (
+    <ParsedField
+      {...props}
+      inputMode="numeric"
+      parse={(typed) => (typed.trim() ? parseWholeNumber(typed) : null)}
+      print={(value) => String(value ?? '')}
+    />
+  );
+}

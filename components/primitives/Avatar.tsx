@@ -1,10 +1,11 @@
 import { Image } from 'expo-image';
 import { View } from 'react-native';
 
+import { PALETTES } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
 
-import { Icon } from './Icon';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 
 export const initialsOf = (name: string) =>
   name
@@ -15,13 +16,25 @@ export const initialsOf = (name: string) =>
     .join('')
     .toUpperCase();
 
-export function Avatar({ name, image, size = 48 }: { name: string; image?: string | null; size?: number }) {
+type Props = { name: string; image?: string | null; size?: number; isLogo?: boolean };
+
+/** A logo is shown whole, on the white that it was most likely drawn for. */
+export function Avatar({ name, image, size = 48, isLogo }: Props) {
   const palette = usePalette();
-  const shape = { width: size, height: size, borderRadius: size / 2 };
+  const shape = { width: size, height: size, borderRadius: isLogo ? size / 4 : size / 2 };
+
   if (image)
     return (
-      <Image source={{ uri: image }} style={shape} cachePolicy="memory" accessibilityLabel="" aria-hidden />
+      <Image
+        source={{ uri: image }}
+        style={[shape, { backgroundColor: PALETTES.light.card }]}
+        contentFit={isLogo ? 'contain' : 'cover'}
+        cachePolicy="memory"
+        accessibilityLabel=""
+        aria-hidden
+      />
     );
+
   return (
     <View
       aria-hidden

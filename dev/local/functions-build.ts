@@ -1,6 +1,6 @@
-import { build } from 'esbuild';
-import { copyFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, cpSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { build } from 'esbuild';
 
 import manifest from '@/functions/package.json';
 
@@ -15,6 +15,7 @@ export async function buildEmulatedFunctions(folder: string) {
     format: 'esm',
   });
   copyFileSync('functions/package.json', join(folder, 'package.json'));
+  cpSync('functions/data', join(folder, 'data'), { recursive: true });
   // Without it the emulator would ask Google for the secret.
   writeFileSync(join(folder, '.secret.local'), 'SERVICE_KEYS={}');
 }

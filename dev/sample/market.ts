@@ -2,7 +2,6 @@ import { APPARATUS } from '@/constants/teaching';
 import type { Rate } from '@/engine/pay';
 import type { Dated } from '@/engine/timetable';
 import { HOUR_PRESETS, PRESET_NAMES, withWindows } from '@/features/availability/hours.logic';
-import type { JobForm } from '@/features/jobs/job.collection';
 import type { Pay } from '@/features/pay/rate.logic';
 import type { Place } from '@/features/places/place.logic';
 import { firstSiteAt, placeAtSite, type Site, type SiteForm } from '@/features/profiles/site.logic';
@@ -10,6 +9,7 @@ import { currencyOf } from '@/utils/currencies';
 import { addDays, DAY, weekdayOf, WEEKDAYS, weeksFrom } from '@/utils/dates';
 import { pickerFrom, seededRandom } from '@/utils/seeded-random';
 
+import { JOB_KINDS, type JobKind } from './job-kinds';
 import { CITIES, SAMPLE_INSTRUCTORS, SAMPLE_SIGN_INS, SAMPLE_STUDIOS } from './people';
 import { availabilityRecord, jobRecord, resumeRecord, weeklyAt } from './records';
 
@@ -38,6 +38,13 @@ const RATES_BY_COUNTRY: Record<string, number[]> = {
   AU: [7000],
   CH: [8000],
 };
+const ABOUTS = [
+  'A neighbourhood studio with a room for privates and a loyal morning crowd.',
+  'Classical apparatus in a converted workshop. Classes never pass six people.',
+  'Twelve reformers, good music and clients who book weeks ahead.',
+  'We share a building with a physiotherapy clinic, and many clients come from there.',
+  'Owned by two former dancers, with a monthly workshop that is free for our teachers.',
+];
 const STREETS = ['Canal Street', 'Market Row', 'Chapel Lane', 'Garden Walk'];
 
 const UXBRIDGE: SiteForm = {
@@ -55,104 +62,6 @@ function samplePay(country: string, index: number): Pay {
   const rate: Rate = { amount, currency: currencyOf(country), per: index === 3 ? 'hour' : 'class' };
   return { rate, payText: index === 1 ? 'plus a bonus for full classes' : '' };
 }
-
-type JobKind = Pick<JobForm, 'title' | 'type' | 'apparatus'> & {
-  days: number[];
-  times: string[];
-  weeks: number | null;
-};
-
-/** No days means one date; no times means times to be agreed. */
-const JOB_KINDS: JobKind[] = [
-  {
-    title: 'Parental leave cover, evenings',
-    type: 'temporary',
-    apparatus: ['reformer'],
-    days: [2, 4],
-    times: ['18:00', '19:00'],
-    weeks: 8,
-  },
-  {
-    title: 'Weekend reformer teacher',
-    type: 'permanent',
-    apparatus: ['reformer'],
-    days: [6],
-    times: ['09:00', '10:00', '11:00'],
-    weeks: null,
-  },
-  {
-    title: 'Early class cover',
-    type: 'temporary',
-    apparatus: ['reformer'],
-    days: [],
-    times: ['07:00'],
-    weeks: null,
-  },
-  {
-    title: 'Lunchtime mat series',
-    type: 'seasonal',
-    apparatus: ['mat'],
-    days: [1, 3],
-    times: ['12:00'],
-    weeks: 12,
-  },
-  {
-    title: 'Private sessions, full apparatus',
-    type: 'permanent',
-    apparatus: ['cadillac', 'chair', 'barrel'],
-    days: [],
-    times: [],
-    weeks: null,
-  },
-  {
-    title: 'Morning tower classes',
-    type: 'seasonal',
-    apparatus: ['tower'],
-    days: [2, 5],
-    times: ['09:30', '10:30'],
-    weeks: 10,
-  },
-  {
-    title: 'Holiday cover',
-    type: 'temporary',
-    apparatus: ['mat', 'reformer'],
-    days: [1, 5],
-    times: ['17:30', '18:30'],
-    weeks: 2,
-  },
-  {
-    title: 'Beginners’ course',
-    type: 'seasonal',
-    apparatus: ['reformer'],
-    days: [3],
-    times: ['19:30'],
-    weeks: 6,
-  },
-  {
-    title: 'Evening cover',
-    type: 'temporary',
-    apparatus: ['mat'],
-    days: [],
-    times: ['18:15', '19:15'],
-    weeks: null,
-  },
-  {
-    title: 'Sunrise reformer',
-    type: 'permanent',
-    apparatus: ['reformer'],
-    days: [4],
-    times: ['06:30', '07:30'],
-    weeks: null,
-  },
-  {
-    title: 'Postnatal mat classes',
-    type: 'seasonal',
-    apparatus: ['mat'],
-    days: [4],
-    times: ['11:00'],
-    weeks: 8,
-  },
-];
 
 function datesOfKind({ days, times, weeks }: JobKind, startDate: string): Dated {
   if (times.length === 0) return { startDate: null, endDate: null, timetable: null };
@@ -181,7 +90,7 @@ export const sampleStudios = SAMPLE_STUDIOS.map(({ id, name, place }, index) => 
   name,
   place,
   sites: sitesOf(id, place, index),
-  about: `A neighbourhood studio in ${place.city} with ${pick([6, 8, 10])} reformers, a room for privates and a loyal morning crowd.`,
+  about: ABOUTS[index % ABOUTS.length] ?? '',
   apparatus: [...APPARATUS],
   website: `${id}.example.com`,
 }));
@@ -189,15 +98,18 @@ export const sampleStudios = SAMPLE_STUDIOS.map(({ id, name, place }, index) => 
 export const sampleJobs = (today: string) =>
   sampleStudios.flatMap((studio, studioIndex) =>
     Array.from({ length: studio.place.country === 'GB' ? 7 : 3 + (studioIndex % 2) }, (_, index) => {
-      const kind = JOB_KINDS[(3 * studioIndex + index) % JOB_KINDS.length] as JobKind;
+      const turn = 3 * studioIndex + index;
+      const kind = JOB_KINDS[turn % JOB_KINDS.length] as JobKind;
+      const variant =
+        studioIndex === 0 ? 0 : (studioIndex + Math.floor(turn / JOB_KINDS.length)) % kind.titles.length;
       const form = {
-        title: kind.title,
+        title: studio.place.country === 'PT' ? kind.inPortuguese : kind.titles[variant],
         type: kind.type,
         apparatus: kind.apparatus,
         ...datesOfKind(kind, addDays(today, studioIndex === 0 ? 1 : 1 + Math.floor(random() ** 2 * 35))),
         place: placeAtSite(studio.sites.at(index === 6 ? -1 : 0) as Site),
         ...samplePay(studio.place.country, index),
-        description: `${studio.name} is looking for a warm, well-prepared teacher for mixed-level clients. We handle bookings and set-up. You bring your own insurance and a recognised certification.`,
+        description: `${kind.description} ${studio.about}`,
       };
       return {
         id: `${studio.id}-${index}`,
@@ -223,7 +135,7 @@ export const sampleInstructors = (today: string) =>
       certifications: [{ name: 'Mat and Reformer', body: pick(SCHOOLS), year }],
       languages: ['English', pick(['French', 'Spanish', 'Portuguese', 'German'])],
       history: [{ studio: pick(SAMPLE_STUDIOS).name, role: 'Teacher', from: `${year}-09-01`, to: null }],
-      relocate: index % 4 === 1,
+      relocate: index === 0 || index % 4 === 1,
       insuranceExpires: index % 4 === 2 ? null : addDays(today, index % 3 === 0 ? 30 : 200 + index),
       firstAidExpires: index % 2 === 1 ? addDays(today, 400 + index) : null,
     });

@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { SAMPLE_PASSWORD } from '@/dev/sample/people';
+import { text } from '@/localization';
 
 type Name = string | RegExp;
 
@@ -45,9 +46,10 @@ export class Phone {
   }
 
   async signIn(email: string) {
-    await this.tap('Sign in');
-    await this.fill({ 'E-mail address': email, Password: SAMPLE_PASSWORD });
-    await this.tap('Sign in');
+    const words = text.account;
+    await this.tap(words.signIn);
+    await this.fill({ [words.email]: email, [words.password]: SAMPLE_PASSWORD });
+    await this.tap(words.signIn);
     await this.page.getByTestId('tab-Profile').waitFor();
   }
 

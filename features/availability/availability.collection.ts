@@ -26,6 +26,7 @@ import { storedBusyTimesSchema, type StoredBusyTimes } from './busy-times.logic'
 
 export const MAX_WINDOWS_A_DAY = 10;
 export const MAX_TRIPS = 50;
+export const MAX_ALERT_COUNTRIES = 20;
 export const MAX_DATED_ENTRIES = 1000;
 
 const timeOrder = [
@@ -82,6 +83,8 @@ export const availabilitySchema = z.object({
   weeklyCapMinutes: wholeNumberSchema(60, 6000).nullable(),
   /** Whether studios may find her through Who is free. */
   discoverable: z.boolean(),
+  /** Where she wants to hear of work that she would relocate for. */
+  alertCountries: listSchema(placeSchema.shape.country, MAX_ALERT_COUNTRIES),
   hours: listSchema(
     z.object({ day: weekdaySchema, ...windowFields }).refine(...timeOrder),
     7 * MAX_WINDOWS_A_DAY,
@@ -115,6 +118,7 @@ const storedAvailabilitySchema = storedBusyTimesSchema.extend({
   minimumPay: storedRateSchema,
   weeklyCapMinutes: z.number().nullable(),
   discoverable: z.boolean(),
+  alertCountries: z.array(z.string()).default([]),
   hours: z.array(z.object({ day: weekdaySchema, ...windowFields })),
   overrides: z.array(z.object({ date: storedDateSchema, windows: z.array(z.object(windowFields)) })),
   timeOff: z.array(z.object({ from: storedDateSchema, to: storedDateSchema })),

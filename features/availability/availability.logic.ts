@@ -7,6 +7,7 @@ import { isPinned, placeSchema, sameCity, type Place } from '@/features/places/p
 import { defineCall } from '@/services/call.logic';
 import { currencyOf } from '@/utils/currencies';
 import { samePoint } from '@/utils/geo';
+import { unique } from '@/utils/lists';
 import { editSchema } from '@/utils/schemas';
 import { isKnownZone } from '@/utils/time-zones';
 
@@ -23,6 +24,7 @@ export const blankAvailability = (home: Place): Availability => ({
   minimumPay: null,
   weeklyCapMinutes: null,
   discoverable: true,
+  alertCountries: [],
   hours: [],
   overrides: [],
   timeOff: [],
@@ -38,10 +40,10 @@ export const ownCurrency = ({ minimumPay, home }: Availability) =>
 export const isHomeIn = (city: Place, { home }: Availability) =>
   isPinned(home) ? sameCity(home, city) : samePoint(home, city);
 
-/** `reach` holds the cells within her radius, at home and on trips, so that a job finds her in one query. */
+/** `reach` holds the cells within her radius, at home and on trips, and her alert countries, so that a job finds her by query. */
 export function storedAvailability(availability: Availability, today: string) {
   const cells = circlesOfReach(availability, today).flatMap((circle) => cellsCovering([circle]));
-  return { ...availability, reach: [...new Set(cells)] };
+  return { ...availability, reach: unique([...cells, ...availability.alertCountries]) };
 }
 
 /** What holds until she stores her own. Null without a home city in a zone that this build knows. */

@@ -12,7 +12,6 @@ import type { CoverAsk, CoverRequest } from './cover.collection';
 import type { RegularsCount } from './cover.logic';
 import { coverableOf } from './request-state.logic';
 
-const words = text.cover;
 const ANSWERS = ['booked', 'offered', 'asked', 'declined', 'dropped', 'notAsked'] as const;
 
 /** "Mon 11 Jan, 06:00–06:50 and 2 more", with the zone if the phone's clock differs. */
@@ -23,7 +22,7 @@ export function describeFirstClass(classes: ClassSet, zone: string, formats: For
     `${formats.day(first.date)}, ${formats.span(first.at, first.minutes)}`,
     formats.zoneNote(zone, first.start),
   ];
-  return words.andMore(when.filter(Boolean).join(' '), (countClasses(coverableOf(classes)) ?? 1) - 1);
+  return text.cover.andMore(when.filter(Boolean).join(' '), (countClasses(coverableOf(classes)) ?? 1) - 1);
 }
 
 export const describeTerms = (job: Job, formats: Formats) =>
@@ -31,7 +30,8 @@ export const describeTerms = (job: Job, formats: Formats) =>
 
 export function regularName(regulars: Regular[], instructorId: string) {
   return (
-    regulars.find((regular) => regular.instructorId === instructorId)?.instructorName ?? words.formerRegular
+    regulars.find((regular) => regular.instructorId === instructorId)?.instructorName ??
+    text.cover.formerRegular
   );
 }
 
@@ -44,21 +44,23 @@ export function describeAnswers(asks: CoverAsk[], regulars: Regular[], maxNames 
       .sort();
     if (names.length === 0) return [];
     const shown = names.slice(0, maxNames).join(', ');
-    const line = words.answers[state](
-      names.length > maxNames ? words.andOthers(shown, names.length - maxNames) : shown,
+    const line = text.cover.answers[state](
+      names.length > maxNames ? text.cover.andOthers(shown, names.length - maxNames) : shown,
     );
     return [{ state, line }];
   });
 }
 
 export function describeAudience({ isOpenToAll, opensAt }: CoverRequest, formats: Formats, now: number) {
-  if (isOpenToAll) return words.audience.everyone;
-  if (opensAt === null) return words.audience.regulars;
-  return opensAt <= now + MINUTE ? words.audience.opening : words.audience.at(formats.instant(opensAt, now));
+  if (isOpenToAll) return text.cover.audience.everyone;
+  if (opensAt === null) return text.cover.audience.regulars;
+  return opensAt <= now + MINUTE
+    ? text.cover.audience.opening
+    : text.cover.audience.at(formats.instant(opensAt, now));
 }
 
 export function describeCount({ regulars, free, withoutHours }: RegularsCount, opensToAll: boolean) {
-  const { count } = words;
+  const { count } = text.cover;
   const withNobodyToAsk = opensToAll ? count.thenEveryone : count.thenNobody;
   return [
     regulars === 0 ? count.none : count.free(free, regulars),

@@ -1,6 +1,7 @@
 import type { ClassSet } from '@/engine/classes';
 import type { AcceptedConflicts } from '@/engine/offers';
 import type { Job } from '@/features/jobs/job.collection';
+import { text } from '@/localization';
 import { newDocumentId } from '@/services/documents';
 import { askServer, callServer } from '@/services/server-calls';
 
@@ -17,7 +18,7 @@ import {
 export const newRequestId = newDocumentId;
 
 export const requestCover = (requestId: string, target: CoverTarget, note: string) =>
-  callServer(requestCoverCall, { requestId, target, note });
+  callServer(requestCoverCall, { requestId, target, note, language: text.language });
 
 export const countRegulars = (target: CoverTarget) => askServer(countRegularsCall, target);
 

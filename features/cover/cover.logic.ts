@@ -14,7 +14,7 @@ import { dateSchema, timeSchema } from '@/utils/date-schemas';
 import { weekdayOf } from '@/utils/dates';
 import { idSchema } from '@/utils/ids';
 import { unique } from '@/utils/lists';
-import { choicesSchema, listSchema, refuseField } from '@/utils/schemas';
+import { choicesSchema, languageSchema, listSchema, refuseField } from '@/utils/schemas';
 
 import { coverAsksCollection, coverRequestsCollection, type CoverAsk } from './cover.collection';
 
@@ -72,7 +72,7 @@ const oneRequest = z.object({ requestId: idSchema });
  */
 export const requestCoverCall = defineCall(
   'requestCover',
-  oneRequest.extend({ target: coverTargetSchema, note: coverNoteSchema }),
+  oneRequest.extend({ target: coverTargetSchema, note: coverNoteSchema, language: languageSchema }),
 )<string>();
 
 /** `free` and `withoutHours` together are those who would be asked. */

@@ -20,7 +20,7 @@ import {
 import { newApplication } from './application.logic';
 import { refusalToAmend } from './standing.logic';
 
-type Proposal = { offer: ClassSet; acceptedConflicts: AcceptedConflicts };
+type Proposal = { offer: ClassSet; acceptedConflicts: AcceptedConflicts; relocates?: boolean };
 
 /** The rules would refuse some of these too, but without a reason. */
 async function requireJobAsSeen(
@@ -42,7 +42,7 @@ async function requireJobAsSeen(
 export function applyTo(
   job: Job,
   instructorId: string,
-  { note, offer, acceptedConflicts }: Proposal & { note: string },
+  { note, offer, acceptedConflicts, relocates }: Proposal & { note: string },
 ) {
   const ids = { jobId: job.id, instructorId };
   const document = applicationsCollection.doc(ids);
@@ -56,7 +56,7 @@ export function applyTo(
     if (stored) throw new Refusal('alreadyApplied');
     await requireJobAsSeen(transaction, job, offer, refusalToApply);
     transaction.set(documentRef(document), {
-      ...newApplication(job, instructorId, { note, offer }),
+      ...newApplication(job, instructorId, { note, offer, relocates }),
       createdAt: serverTimestamp(),
       stageChangedAt: serverTimestamp(),
       offeredAt: serverTimestamp(),
@@ -65,7 +65,11 @@ export function applyTo(
   });
 }
 
-export function amendOffer(job: Job, application: Application, { offer, acceptedConflicts }: Proposal) {
+export function amendOffer(
+  job: Job,
+  application: Application,
+  { offer, acceptedConflicts, relocates = false }: Proposal,
+) {
   const document = applicationsCollection.doc(application);
   const isDone = (stored: Application | null) =>
     stored !== null &&
@@ -80,6 +84,7 @@ export function amendOffer(job: Job, application: Application, { offer, accepted
     );
     transaction.update(documentRef(document), {
       offer,
+      relocates,
       rate: job.rate,
       offerLapsed: false,
       offeredAt: serverTimestamp(),

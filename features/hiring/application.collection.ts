@@ -40,6 +40,8 @@ export const applicationSchema = invitationSchema.extend({
   offer: readableClassesSchema,
   /** The job's rate when she last sent her offer. She is never booked for less. */
   rate: storedRateSchema,
+  /** That she would go to stay at the job, which her offer counts on. */
+  relocates: z.boolean().default(false),
   /** Only her own writes move this. */
   offeredAt: z.number(),
   /** Set by Declined. If the studio thinks again, she clears it by confirming her offer. */
@@ -59,7 +61,10 @@ export const applicationsCollection = defineCollection({
   path: 'applications',
   id: '{jobId}_{instructorId}',
   reader: applicationSchema,
-  writable: { checkedBy: 'rules', schema: noteFormSchema.extend({ offer: classSetSchema }) },
+  writable: {
+    checkedBy: 'rules',
+    schema: noteFormSchema.extend({ offer: classSetSchema, relocates: z.boolean() }),
+  },
 });
 
 const conflictsSchema = (classes: z.ZodType<ClassSet>) =>

@@ -14,12 +14,14 @@ export const predatesMove = (application: Application, job: Job) => application.
 export const newApplication = (
   job: { id: string; studioId: string; rate: Rate | null },
   instructorId: string,
-  proposal: Pick<Application, 'note' | 'offer'>,
+  { note, offer, relocates = false }: Pick<Application, 'note' | 'offer'> & { relocates?: boolean },
 ) => ({
   jobId: job.id,
   studioId: job.studioId,
   instructorId,
-  ...proposal,
+  note,
+  offer,
+  relocates,
   rate: job.rate,
   stage: 'new',
   offerLapsed: false,

@@ -32,8 +32,6 @@ export function statementOf(bookings: Booking[], month: DateRange, reader: Role,
 
 export type StatementPart = ReturnType<typeof statementOf>[number];
 
-const words = text.statement;
-
 /** Classes with no rate are counted beside the money, so that a total never looks more complete than it is. */
 export function describeTotal(classes: PaidClass[], formats: Formats) {
   const unpriced = classes.filter(({ rate }) => !rate).length;
@@ -47,11 +45,15 @@ export function describeTotal(classes: PaidClass[], formats: Formats) {
 /** One line for each agreed pay, with the dates of its classes. */
 export function linesOf(classes: PaidClass[], formats: Formats) {
   const byPay = groupBy(classes, ({ rate, payText }) =>
-    rate ? describeRate(rate, formats) : words.noRate(payText),
+    rate ? describeRate(rate, formats) : text.statement.noRate(payText),
   );
 
   return [...byPay].map(([pay, paid]) => ({
-    title: words.line(text.common.classes(paid.length), pay, describeTotals(totalPay(paid), formats)),
+    title: text.statement.line(
+      text.common.classes(paid.length),
+      pay,
+      describeTotals(totalPay(paid), formats),
+    ),
     detail: [...groupBy(paid, ({ date }) => date)]
       .map(
         ([date, times]) =>
@@ -64,17 +66,17 @@ export function linesOf(classes: PaidClass[], formats: Formats) {
 /** The statement as it is shared. */
 export function statementText(heading: string, parts: StatementPart[], formats: Formats) {
   const totalLine = (classes: PaidClass[]) =>
-    words.total(Object.values(describeTotal(classes, formats)).filter(Boolean).join(' · '));
+    text.statement.total(Object.values(describeTotal(classes, formats)).filter(Boolean).join(' · '));
   const sections = parts.map(({ name, classes, toCome }) => [
     name,
     ...linesOf(classes, formats).flatMap(({ title, detail }) => [title, detail]),
     totalLine(classes),
-    ...(toCome > 0 ? [words.toCome(toCome)] : []),
+    ...(toCome > 0 ? [text.statement.toCome(toCome)] : []),
   ]);
   const overall =
-    parts.length > 1 ? [[words.everyone, totalLine(parts.flatMap(({ classes }) => classes))]] : [];
+    parts.length > 1 ? [[text.statement.everyone, totalLine(parts.flatMap(({ classes }) => classes))]] : [];
 
-  return [[heading], ...sections, ...overall, [words.notAnInvoice]]
+  return [[heading], ...sections, ...overall, [text.statement.notAnInvoice]]
     .map((lines) => lines.join('\n'))
     .join('\n\n');
 }

@@ -8,6 +8,7 @@ import { useJobsById } from '@/features/jobs/use-jobs';
 import { useNow } from '@/hooks/use-clock';
 
 import type { Application } from './application.collection';
+import { scheduleBehind } from './relocation.logic';
 import { isInvolved, standingOf, standingOffer, type Offer } from './standing.logic';
 import { useAcceptedConflicts, useApplicationsToOpenJobs } from './use-applications';
 import { useBooking } from './use-bookings';
@@ -28,8 +29,11 @@ export function useMyStanding(application: Application, job: Job, schedule: Sche
   const offered = useMemo(() => standingOffer(application, job, now), [application, job, now]);
   const accepted = useAcceptedConflicts(offered.length > 0 ? [application] : [])[0]?.data;
   const bookable = useMemo(
-    () => schedule && accepted && bookableClasses(offered, job, schedule, accepted, now),
-    [offered, job, schedule, accepted, now],
+    () =>
+      schedule &&
+      accepted &&
+      bookableClasses(offered, job, scheduleBehind(application, job, schedule, now), accepted, now),
+    [application, offered, job, schedule, accepted, now],
   );
   return useStanding(application, job, bookable);
 }
@@ -53,10 +57,12 @@ export function useOffers(
 
   return useMemo(
     () =>
-      standing.map(({ job, offered }, index) => {
+      standing.map(({ application, job, offered }, index) => {
         const accepted = conflicts[index]?.data;
         const classes =
-          schedule && accepted ? bookableClasses(offered, job, schedule, accepted, now) : offered;
+          schedule && accepted
+            ? bookableClasses(offered, job, scheduleBehind(application, job, schedule, now), accepted, now)
+            : offered;
         return { job, ...bookingAt(job, classes) };
       }),
     [standing, conflicts, schedule, now],

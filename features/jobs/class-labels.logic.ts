@@ -8,8 +8,6 @@ import { datesIn, weekdayOf } from '@/utils/dates';
 import { classesOfGroup, groupsOfClasses, type ClassGroup } from './class-groups.logic';
 import { groupsOfSlots } from './slot-groups.logic';
 
-const words = text.timetable;
-
 /** How much a short description holds before it says how much more there is. */
 export const BRIEF = { groups: 3, dates: 4 };
 export const WHOLE = { groups: Infinity, dates: Infinity };
@@ -37,23 +35,23 @@ export function describeAmount(set: ClassSet) {
   const series = normalize(set);
   const weekly = series.filter(({ to }) => to === null).length;
   const dated = countClasses(series.filter(({ to }) => to !== null)) ?? 0;
-  return weekly > 0 ? words.classesAWeek(weekly, dated) : text.common.classes(dated);
+  return weekly > 0 ? text.timetable.classesAWeek(weekly, dated) : text.common.classes(dated);
 }
 
 function describeDateList(dates: string[], formats: Formats, limit: number) {
   const shown = listOf(dates.slice(0, limit), formats.shortDate);
-  return dates.length > limit ? words.andMoreDates(shown, dates.length - limit) : shown;
+  return dates.length > limit ? text.timetable.andMoreDates(shown, dates.length - limit) : shown;
 }
 
 /** A span less its exceptions, or the dates themselves if they are fewer. */
 function describeGroupDates({ days, from, to, except }: ClassGroup, formats: Formats, limit: number) {
-  const span = to ? formats.shortRange({ from, to }) : words.withNoEnd(formats.shortDate(from));
+  const span = to ? formats.shortRange({ from, to }) : text.timetable.withNoEnd(formats.shortDate(from));
   if (except.length === 0) return span;
   const skipped = new Set(except);
   const dates =
     to && datesIn({ from, to }).filter((date) => days.includes(weekdayOf(date)) && !skipped.has(date));
   if (dates && dates.length <= except.length) return describeDateList(dates, formats, limit);
-  return words.spanExcept(span, describeDateList(except, formats, limit));
+  return text.timetable.spanExcept(span, describeDateList(except, formats, limit));
 }
 
 function describeGroup(group: ClassGroup, formats: Formats, dateLimit: number) {
@@ -67,7 +65,7 @@ export function describeClasses(set: ClassSet, formats: Formats, limits = WHOLE)
   const groups = groupsOfClasses(set);
   const lines = groups.slice(0, limits.groups).map((group) => describeGroup(group, formats, limits.dates));
   const rest = groups.slice(limits.groups).flatMap(classesOfGroup);
-  return rest.length > 0 ? [...lines, words.andAlso(describeAmount(rest))] : lines;
+  return rest.length > 0 ? [...lines, text.timetable.andAlso(describeAmount(rest))] : lines;
 }
 
 /** The dates alone, for classes that share one weekly slot. */

@@ -7,7 +7,7 @@ import { CITIES } from '@/dev/sample/people';
 import { distanceLabel, RADII_KM } from '@/features/places/place.logic';
 import { createRowParsers, type Row } from '@/services/row.logic';
 import type { SearchGoal } from '@/services/search.logic';
-import { block } from '@/tests/support/dates';
+import { block, british } from '@/tests/support/dates';
 import { jobRow, parsedJob } from '@/tests/support/jobs';
 import { MINUTE } from '@/utils/dates';
 import { distanceKm } from '@/utils/geo';
@@ -73,7 +73,7 @@ describe('searching jobs', () => {
   it('crosses the date line', async () => {
     const [centre, place] = [at(-16.8, 179.95), at(-16.8, -179.95)];
     expect(await find([jobRow('east', { place })], { circle: { centre, radiusKm: 25 } })).toEqual(['east']);
-    expect(distanceLabel(distanceKm(centre, place))).toBe('11 km');
+    expect(distanceLabel(distanceKm(centre, place), british)).toBe('11 km');
   });
 
   it.each([0.095, 3])(

@@ -1,10 +1,14 @@
 import type { Apparatus, JobType } from '@/constants/teaching';
-import { searchCells } from '@/features/places/cells.logic';
+import { within } from '@/engine/classes';
+import { openClassSet } from '@/engine/openings';
+import { datesOf } from '@/engine/timetable';
+import { searchCells, wordSearchCells } from '@/features/places/cells.logic';
 import { filterIf, whereEqual } from '@/services/query.logic';
 import { firstLimit, type Search } from '@/services/search.logic';
-import { DAY, type DateRange } from '@/utils/dates';
+import { DAY, monthOf, rangesOverlap, type DateRange } from '@/utils/dates';
 import { isInside, type Circle } from '@/utils/geo';
 import { dateIn } from '@/utils/time-zones';
+import { hasWordsBeginning } from '@/utils/words';
 
 import { takesApplications } from './job-state.logic';
 import { jobsCollection, type Job } from './job.collection';
@@ -17,16 +21,24 @@ export type JobFilters = {
   type: JobType | null;
   country: string | null;
   apparatus: Apparatus | null;
+  /** Its first day. */
+  month?: string | null;
+  /** Beginnings of words in the title, the longest first. */
+  words?: string[];
 };
 
 export const jobListQuery = (
-  { type, country, apparatus }: Omit<JobFilters, 'circle'>,
+  { type, country, apparatus, words: [longestWord] = [] }: Omit<JobFilters, 'circle'>,
   area: Circle | Circle[] | null,
 ) =>
   jobsCollection.query({
     where: [
       ['listed', '==', true],
-      ['cells', 'array-contains-any', searchCells(area, apparatus)],
+      [
+        'cells',
+        'array-contains-any',
+        longestWord ? wordSearchCells(area, longestWord) : searchCells(area, apparatus),
+      ],
       ...filterIf('listedAs', type),
       ...filterIf('country', country),
     ],
@@ -37,11 +49,24 @@ export const jobListQuery = (
     limit: firstLimit(area !== null),
   });
 
-export const jobSearch = ({ circle, ...filters }: JobFilters): Search<Job> => ({
-  query: jobListQuery(filters, circle),
-  keep: (job) => isInside(job, circle) && takesApplications(job, Date.now()),
-  readBudget: 500,
-});
+const hasWorkIn = (job: Job, range: DateRange, now: number) =>
+  job.timetable ? within(openClassSet(job, now), range).length > 0 : rangesOverlap(datesOf(job), range);
+
+export function jobSearch({ circle, ...filters }: JobFilters): Search<Job> {
+  const { apparatus, month, words = [] } = filters;
+  const range = month && monthOf(month);
+
+  return {
+    query: jobListQuery(filters, circle),
+    keep: (job) =>
+      isInside(job, circle) &&
+      takesApplications(job, Date.now()) &&
+      (!apparatus || job.apparatus.includes(apparatus)) &&
+      (!range || hasWorkIn(job, range, Date.now())) &&
+      (words.length === 0 || hasWordsBeginning(job.title, words)),
+    readBudget: 500,
+  };
+}
 
 export const inListOrder = (jobs: Job[], now: number) =>
   [...jobs].sort(

@@ -2,11 +2,12 @@ import { z } from 'zod';
 
 import { upcoming } from '@/engine/classes';
 import { classSetOf, datesOf } from '@/engine/timetable';
-import { listingCells } from '@/features/places/cells.logic';
+import { listingCells, wordCells } from '@/features/places/cells.logic';
 import { sitePlaceOf } from '@/features/profiles/site.logic';
 import { defineCall } from '@/services/call.logic';
 import { dayNumber } from '@/utils/dates';
 import { mergeList, sameValue, type Mergers } from '@/utils/edits';
+import type { Point } from '@/utils/geo';
 import { idSchema } from '@/utils/ids';
 import { editSchema, refuseField, textSchema } from '@/utils/schemas';
 import { clockIn } from '@/utils/time-zones';
@@ -77,6 +78,11 @@ export const JOB_MERGERS: Mergers<JobForm> = {
   },
 };
 
+export const jobCells = (place: Point, { apparatus, title }: Pick<JobForm, 'apparatus' | 'title'>) => [
+  ...listingCells(place, apparatus),
+  ...wordCells(place, title),
+];
+
 export function storedJobFields({ place, ...terms }: JobForm) {
   const { from, to } = datesOf(terms);
   return {
@@ -84,7 +90,7 @@ export function storedJobFields({ place, ...terms }: JobForm) {
     ...sitePlaceOf(place),
     firstDate: from,
     lastDate: to,
-    cells: listingCells(place, terms.apparatus),
+    cells: jobCells(place, terms),
   };
 }
 

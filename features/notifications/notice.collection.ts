@@ -21,6 +21,7 @@ export const noticeKindSchema = knownChoice([
   'jobClosed',
   'invited',
   'opening',
+  'openingAway',
   'applied',
   'offerChanged',
   'withdrawn',

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { firstClassOf, upcoming } from '@/engine/classes';
 import type { Role } from '@/features/account/account.logic';
 import { storedSlotSchema } from '@/features/jobs/class-set.logic';
+import type { Destination } from '@/features/links/routes.logic';
 import { storedDateSchema } from '@/utils/date-schemas';
 import { idSchema } from '@/utils/ids';
 
@@ -39,6 +40,22 @@ export function targetOfNotice(notice: Notice, now: number): PushTarget {
   const { kind, jobId, requestId, senderId, classes = [], zone = 'UTC' } = notice;
   const first = firstClassOf(upcoming(classes, zone, now), zone) ?? firstClassOf(classes, zone);
   return { kind, jobId, requestId, senderId, firstClass: changesBookings(notice) ? first : undefined };
+}
+
+/** The class, request, person or job that a notice or a push is about. */
+export function destinationOfTarget(target: PushTarget, role: Role): Destination {
+  if (target.kind === 'message') return { name: 'Thread', params: { otherId: target.senderId } };
+
+  const { jobId, requestId, senderId, firstClass } = target;
+  if (requestId) return { name: 'CoverRequest', params: { requestId } };
+  if (!jobId) return { name: 'Regulars', params: undefined };
+  if (firstClass) {
+    const { date, day, at, minutes } = firstClass;
+    return { name: 'Class', params: { jobId, date, day, at, minutes } };
+  }
+  if (role === 'instructor') return { name: 'JobDetail', params: { jobId } };
+  if (senderId) return { name: 'Applicant', params: { jobId, instructorId: senderId } };
+  return { name: 'Applicants', params: { jobId } };
 }
 
 export const noticesQuery = (userId: string) =>

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import pLimit from 'p-limit';
 
+import { text } from '@/localization';
 import { withDeadline } from '@/services/deadline';
 import { readDeviceCalendar } from '@/services/device-calendar';
 import { callServer } from '@/services/server-calls';
@@ -18,7 +19,7 @@ export const registerDevice = () =>
     const token = await withDeadline(readPushToken());
     if (!token) return;
     await AsyncStorage.setItem(REGISTERED_KEY, token);
-    await callServer(registerDeviceCall, { token, calendar: readDeviceCalendar() });
+    await callServer(registerDeviceCall, { token, calendar: readDeviceCalendar(), language: text.language });
   });
 
 export const forgetDevice = () =>

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { defineCall } from '@/services/call.logic';
 import { weekdaySchema, zoneSchema } from '@/utils/date-schemas';
+import { languageSchema } from '@/utils/schemas';
 
 export const DAILY_ALERT_LIMIT = 5;
 export const PUSH_CHANNEL = 'default';
@@ -28,6 +29,6 @@ export const deviceCalendarSchema = z
 
 export const registerDeviceCall = defineCall(
   'registerDevice',
-  device.extend({ calendar: deviceCalendarSchema }),
+  device.extend({ calendar: deviceCalendarSchema, language: languageSchema }),
 )<void>();
 export const forgetDeviceCall = defineCall('forgetDevice', device)<void>();

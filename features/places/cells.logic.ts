@@ -1,5 +1,6 @@
 import { APPARATUS, type Apparatus } from '@/constants/teaching';
 import { distanceKm, EARTH_RADIUS_KM, RADIANS, type Circle, type Point } from '@/utils/geo';
+import { beginningOf, wordBeginningsOf } from '@/utils/words';
 
 /** Cells per degree. firestore.rules builds the same tokens, to check them against the position. */
 const LEVELS = [1, 2, 4, 8, 16];
@@ -31,6 +32,16 @@ const withEachApparatus = (cells: string[], apparatus: Apparatus[]) => [
 /** What a job, résumé or studio stores in `cells`. */
 export const listingCells = (point: Point, apparatus: Apparatus[]) =>
   withEachApparatus(cellsAt(point), apparatus);
+
+/** Longer beginnings are told apart on the phone, which keeps a job's index small. */
+const INDEXED_LETTERS = 8;
+const withWord = (cells: string[], beginning: string) => cells.map((cell) => `${cell}#${beginning}`);
+
+/** A job stores these too: each beginning of its title's words, worldwide and in its whole degree. */
+export const wordCells = (point: Point, title: string) =>
+  wordBeginningsOf(title, INDEXED_LETTERS).flatMap((beginning) =>
+    withWord(cellsAt(point).slice(0, 2), beginning),
+  );
 
 /** A studio stores these too, since its sites can be in several countries. */
 export const countryCells = (country: string, apparatus: Apparatus[]) =>
@@ -71,6 +82,10 @@ const quartersOf = ({ level, row, column }: Cell) =>
     column: column * 2 + (quarter & 1),
   }));
 
+const degreeCellsOfAll = (circles: Circle[]) => [
+  ...new Map(circles.flatMap(degreeCells).map((cell) => [tokenOf(cell), cell])).values(),
+];
+
 /** Covers circles tightly, by splitting whichever cell sheds the most area per token while tokens last. */
 export function cellsCovering(circles: Circle[]) {
   const isNeeded = (cell: Cell) => circles.some((circle) => touches(circle)(cell));
@@ -80,7 +95,7 @@ export function cellsCovering(circles: Circle[]) {
     const shed = cell.level === FINEST_LEVEL ? 0 : 16 - kept + 4 * (4 - parts.length);
     return { cell, parts, gain: shed / cell.level ** 2 / parts.length };
   };
-  const coarse = [...new Map(circles.flatMap(degreeCells).map((cell) => [tokenOf(cell), cell])).values()];
+  const coarse = degreeCellsOfAll(circles);
   if (coarse.length > MAX_QUERY_CELLS) return [WORLD];
   const cover = coarse.map(weigh);
   for (;;) {
@@ -101,4 +116,13 @@ export function searchCells(
 ) {
   const cells = area ? cellsCovering([area].flat()) : [country ?? WORLD];
   return apparatus ? withApparatus(cells, apparatus) : cells;
+}
+
+/** The tokens that a search for one word asks for. */
+export function wordSearchCells(area: Circle | Circle[] | null, word: string) {
+  const near = area && degreeCellsOfAll([area].flat()).map(tokenOf);
+  return withWord(
+    near && near.length <= MAX_QUERY_CELLS ? near : [WORLD],
+    beginningOf(word, INDEXED_LETTERS),
+  );
 }

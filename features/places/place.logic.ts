@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
 import { text } from '@/localization';
+import type { Formats } from '@/utils/date-formats';
 import { zoneSchema } from '@/utils/date-schemas';
 import { distanceKm } from '@/utils/geo';
 import { reason, textSchema } from '@/utils/schemas';
 
-import countries from './data/countries.json';
+import { countryName } from './areas.logic';
 
 export const RADII_KM = [10, 25, 50, 100];
 
@@ -58,14 +59,9 @@ export const placeOf = ({ city, country, lat, lng, zone }: Place): Place => ({
   zone,
 });
 
-export function distanceLabel(km: number) {
-  const tenths = km.toFixed(1);
-  return text.places.km(Number(tenths) < 10 ? tenths : Math.round(km));
+export function distanceLabel(km: number, formats: Formats) {
+  return text.places.km(formats.number(km, Number(km.toFixed(1)) < 10 ? 1 : 0));
 }
-
-export const COUNTRY_NAMES: Record<string, string> = countries;
-
-export const countryName = (code: string) => COUNTRY_NAMES[code] ?? code;
 
 export const placeLabel = (place: Pick<Place, 'city' | 'country'>) =>
   `${place.city}, ${countryName(place.country)}`;

@@ -4,6 +4,7 @@ import { APPARATUS, CLASS_TYPES, JOB_TYPES } from '@/constants/teaching';
 import { placeSchema, storedPlaceSchema } from '@/features/places/place.logic';
 import { defineCollection } from '@/services/collection.logic';
 import { anyDateSchema } from '@/utils/date-schemas';
+import { DAY } from '@/utils/dates';
 import { idSchema } from '@/utils/ids';
 import {
   choicesSchema,
@@ -26,23 +27,36 @@ export const RESUME_LIMITS = {
   languages: 20,
 };
 
+const EARLIEST_YEAR = 1950;
+
 export const certificationSchema = z.object({
   name: textSchema(1, 100),
   body: textSchema(1, 100),
-  year: wholeNumberSchema(1950, new Date().getFullYear() + 1),
+  year: wholeNumberSchema(EARLIEST_YEAR, new Date().getFullYear() + 1),
   expires: anyDateSchema.nullish(),
 });
 
 export type Certification = z.infer<typeof certificationSchema>;
 
+/** A month's first day, though format 4 stored any. A day's margin takes in every zone's today. */
+const pastMonthSchema = z.iso
+  .date({ error: reason('chooseMonth'), abort: true })
+  .refine(
+    (date) => date >= `${EARLIEST_YEAR}` && Date.parse(date.slice(0, 7)) < Date.now() + DAY,
+    reason('pastMonth', EARLIEST_YEAR),
+  );
+
 export const positionSchema = z
   .object({
     studio: textSchema(1, 80),
     role: textSchema(1, 80),
-    from: anyDateSchema,
-    to: anyDateSchema.nullable(),
+    from: pastMonthSchema,
+    to: pastMonthSchema.nullable(),
   })
-  .refine(({ from, to }) => to === null || from <= to, { path: ['to'], error: reason('endBeforeStart') });
+  .refine(({ from, to }) => to === null || from.slice(0, 7) <= to.slice(0, 7), {
+    path: ['to'],
+    error: reason('endBeforeStart'),
+  });
 
 export type Position = z.infer<typeof positionSchema>;
 
@@ -56,7 +70,7 @@ export const resumeDraftSchema = z.object({
   firstAidExpires: anyDateSchema.nullable(),
   apparatus: choicesSchema(APPARATUS),
   classTypes: choicesSchema(CLASS_TYPES),
-  yearsTeaching: wholeNumberSchema(0, 60),
+  yearsTeaching: wholeNumberSchema(0, 60).nullable(),
   languages: listSchema(z.string(), RESUME_LIMITS.languages).refine(
     (languages) => languages.join('').length <= 400,
     reason('tooLong', 400),
@@ -83,7 +97,7 @@ const storedResumeSchema = z.object({
   firstAidExpires: anyDateSchema.nullable().default(null),
   apparatus: knownEntries(z.enum(APPARATUS)),
   classTypes: knownEntries(z.enum(CLASS_TYPES)),
-  yearsTeaching: z.number(),
+  yearsTeaching: z.number().nullable(),
   languages: knownEntries(z.string()),
   history: knownEntries(
     z.object({ studio: z.string(), role: z.string(), from: anyDateSchema, to: anyDateSchema.nullable() }),

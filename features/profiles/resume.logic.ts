@@ -6,6 +6,7 @@ import { chosenPlaceSchema } from '@/features/places/place.logic';
 import { defineCall } from '@/services/call.logic';
 import { choicesSchema, editSchema, reason, textSchema } from '@/utils/schemas';
 
+import { nameIndexOf } from './name-search.logic';
 import { fullPhotoSchema } from './photo.collection';
 import { RESUME_LIMITS, resumeDraftSchema, type Resume, type ResumeForm } from './resume.collection';
 
@@ -27,7 +28,7 @@ export const BLANK_RESUME: ResumeForm = {
   firstAidExpires: null,
   apparatus: [],
   classTypes: [],
-  yearsTeaching: 0,
+  yearsTeaching: null,
   languages: [],
   history: [],
   place: null,
@@ -41,6 +42,7 @@ export const resumeFormOf = ({ id, status, visible, ...form }: Resume): ResumeFo
 export const storedResumeFields = ({ place, ...resume }: ResumeForm) => ({
   ...resume,
   ...place,
+  nameIndex: nameIndexOf(resume.displayName),
   cells: place ? listingCells(place, resume.apparatus) : [],
 });
 

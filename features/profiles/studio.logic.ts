@@ -6,10 +6,12 @@ import { placeOf } from '@/features/places/place.logic';
 import { defineCall } from '@/services/call.logic';
 import { firstLimit, type Search } from '@/services/search.logic';
 import { mergeById, type Mergers } from '@/utils/edits';
+import { fold } from '@/utils/fold';
 import { isInside, type Circle } from '@/utils/geo';
 import { unique } from '@/utils/lists';
 import { editSchema } from '@/utils/schemas';
 
+import { exactSearch, nameIndexOf, whereNameHas } from './name-search.logic';
 import { fullPhotoSchema } from './photo.collection';
 import type { SiteForm } from './site.logic';
 import {
@@ -38,11 +40,14 @@ export const studioCells = ({ sites, apparatus }: Pick<Studio, 'sites' | 'appara
     ]),
   );
 
+export const studioNameFields = (name: string) => ({ sortName: fold(name), nameIndex: nameIndexOf(name) });
+
 /** The studio's own city and position are those of its first site. */
 export const storedStudio = (userId: string, { sites, ...profile }: StudioForm) => ({
   ...profile,
   ...(sites[0] && placeOf(sites[0].place)),
   sites: sites.map(({ arrivalNotes, ...site }) => site),
+  ...studioNameFields(profile.name),
   userId,
   cells: studioCells({ ...profile, sites }),
 });
@@ -56,13 +61,16 @@ type StudioFilters = { circle: Circle | null; country: string | null; apparatus:
 export const studioSearch = ({ circle, country, apparatus }: StudioFilters): Search<Studio> => ({
   query: studiosCollection.query({
     where: [['cells', 'array-contains-any', searchCells(circle, apparatus, country)]],
-    orderBy: [['name', 'asc']],
+    orderBy: [['sortName', 'asc']],
     limit: firstLimit(circle !== null),
   }),
   keep: ({ sites }) =>
     sites.some(({ place }) => isInside(place, circle) && (!country || place.country === country)),
   readBudget: 300,
 });
+
+export const studioNameSearch = (words: string[]) =>
+  exactSearch(studiosCollection.query({ where: whereNameHas(words) }));
 
 export const saveStudioCall = defineCall(
   'saveStudio',

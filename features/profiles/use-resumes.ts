@@ -10,7 +10,7 @@ import { liveQuery } from '@/services/live-query';
 import { documentSubscription } from '@/services/subscriptions';
 
 import { resumesCollection } from './resume.collection';
-import { talentSearch } from './talent-search.logic';
+import { talentNameSearch, talentSearch } from './talent-search.logic';
 
 export const useResume = (instructorId: string | null) =>
   useLiveDocument(instructorId ? resumesCollection.doc({ userId: instructorId }) : null);
@@ -25,12 +25,13 @@ export const useApplicantResume = (instructorId: string, expectsAccess: boolean)
     refetchInterval: ({ state }) => expectsAccess && state.data === null && 3000,
   }).data;
 
-export function useTalentSearch(origin: Origin) {
-  const { radiusKm, apparatus, type, certification } = useFilters();
-  const filters = { apparatus, type, certification };
+export function useTalentSearch(origin: Origin, words: string[]) {
+  const { radiusKm, apparatus, type, certification, relocates } = useFilters();
+  const filters = { apparatus, type, certification, relocates };
+  const byName = words.length > 0;
   const list = useSearch(
-    ['talent', origin.key(radiusKm), filters],
-    () => talentSearch({ ...filters, circle: origin.circle(radiusKm) }),
+    byName ? ['talent', words] : ['talent', origin.key(radiusKm), filters],
+    () => (byName ? talentNameSearch(words) : talentSearch({ ...filters, circle: origin.circle(radiusKm) })),
     origin.settled,
   );
   return useWithoutHidden(list, (resume) => resume.id);

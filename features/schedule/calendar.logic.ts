@@ -5,6 +5,7 @@ import type { Role } from '@/features/account/account.logic';
 import { otherSideOf } from '@/features/account/other-side.logic';
 import { paidClassesIn } from '@/features/hiring/agreed-pay.logic';
 import type { Booking } from '@/features/hiring/booking.collection';
+import { shownTitle } from '@/features/jobs/job-labels.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import type { Pay } from '@/features/pay/rate.logic';
 import type { PhoneEvent } from '@/features/phone-calendar/events.logic';
@@ -87,7 +88,8 @@ export const jobEntry = (kind: EntryKind, job: Job, time: ClassTime): Entry => (
 /** Each with the side that is not reading. */
 export const bookedEntries = (bookings: Booking[], range: DateRange, reader: Role) =>
   bookings.flatMap((booking) => {
-    const { zone, jobId, jobTitle: title, siteName } = booking;
+    const { zone, jobId, siteName } = booking;
+    const title = shownTitle(booking.jobTitle);
     const about = { zone, jobId, title, party: otherSideOf(booking, reader), stop: stopAt(booking) };
     return paidClassesIn(booking, range).map(({ rate, payText, ...time }): Entry => ({
       ...about,

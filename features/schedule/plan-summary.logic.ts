@@ -8,8 +8,6 @@ import { decimalsOf } from '@/utils/currencies';
 import type { Formats } from '@/utils/date-formats';
 import { groupBy, unique } from '@/utils/lists';
 
-const words = text.plan;
-
 const paidClassesOf = (runs: Run<Job>[]) =>
   runs.flatMap(({ job, classes }) => classes.map(({ minutes }) => ({ minutes, rate: job.rate })));
 
@@ -17,6 +15,7 @@ const paidClassesOf = (runs: Run<Job>[]) =>
 export function summaryOfPlan(runs: Run<Job>[], weeks: number, formats: Formats) {
   const classes = paidClassesOf(runs);
   const isWeekly = classes.length >= weeks;
+  const perWeek = Number((classes.length / weeks).toFixed(1));
   const totals = totalPay(classes);
   const weekly = totals.map(({ amount, currency }) => {
     const unit = 10 ** decimalsOf(currency);
@@ -28,17 +27,17 @@ export function summaryOfPlan(runs: Run<Job>[], weeks: number, formats: Formats)
 
   return {
     classes: isWeekly
-      ? words.classesAWeek(Number((classes.length / weeks).toFixed(1)))
-      : words.classesInAll(classes.length, weeks),
-    money: money && (isWeekly ? words.moneyAWeek(money) : words.moneyInAll(money)),
+      ? text.plan.classesAWeek(perWeek, formats.number(perWeek, Number.isInteger(perWeek) ? 0 : 1))
+      : text.plan.classesInAll(classes.length, weeks),
+    money: money && (isWeekly ? text.plan.moneyAWeek(money) : text.plan.moneyInAll(money)),
     detail: [
-      words.makeUp(
+      text.plan.makeUp(
         classes.length,
         studios,
         text.common.duration(totalMinutes(classes)),
         isWeekly ? weeks : null,
       ),
-      unpriced > 0 && words.unpriced(unpriced),
+      unpriced > 0 && text.plan.unpriced(unpriced),
     ]
       .filter(Boolean)
       .join(' '),

@@ -23,6 +23,7 @@ import { saveStudio } from './profiles/save-studio';
 import type { Stores } from './purchases/store';
 import { purchaseVerifier } from './purchases/verify-purchase';
 import { addRegular, askToBeRegular, removeRegular } from './regulars/membership';
+import { findCities } from './search-cities';
 import { secrets } from './settings';
 
 /** One callable serves every call, so that a user waits for one cold start at most. */
@@ -58,6 +59,7 @@ export const createApi = (storeNamed: Stores) =>
       declineCover,
       setCoverAudience,
       cancelCover,
+      findCities,
       registerDevice,
       forgetDevice,
       purchaseVerifier(storeNamed),

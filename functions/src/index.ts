@@ -6,6 +6,7 @@ import { coverRequestsCollection } from '@/features/cover/cover.collection';
 import { applicationsCollection } from '@/features/hiring/application.collection';
 import { bookingsCollection } from '@/features/hiring/booking.collection';
 import { jobsCollection } from '@/features/jobs/job.collection';
+import { APP_SCHEME } from '@/features/links/routes.logic';
 import { messagesCollection, readMarkersCollection } from '@/features/messaging/message.collection';
 import { noticesCollection } from '@/features/notifications/notice.collection';
 import { resumesCollection } from '@/features/profiles/resume.collection';
@@ -24,6 +25,7 @@ import { followApplication } from './hiring/application-changed';
 import { sweepJobs } from './jobs/closing';
 import { followJob } from './jobs/follow-job';
 import { followSites } from './jobs/job-site';
+import { createLinkPages } from './links/link-pages';
 import { announceMessage } from './messaging/message-sent';
 import { recountUnread } from './messaging/unread';
 import { pushNotice } from './notifications/push';
@@ -36,6 +38,8 @@ import { secrets } from './settings';
 import { changed, everyDocumentOf } from './triggers';
 
 export const api = createApi(storeNamed);
+
+export const links = createLinkPages(`${APP_SCHEME}://`);
 
 export const jobWritten = onDocumentWritten(
   { ...everyDocumentOf(jobsCollection), memory: '512MiB' },

@@ -11,6 +11,7 @@ import { activeUser } from './account/active-user';
 import { eraseAccount, eraseProfile } from './account/erase';
 import { refOf } from './database';
 import { removeJob } from './jobs/remove-job';
+import { storesCollection } from './links/stores.collection';
 import { readerOf, readList, readMany } from './reading';
 
 export async function newestReports() {
@@ -62,4 +63,12 @@ export async function setMinVersion(minVersion: string, updateUrl: string | null
   if (updateUrl && !updateUrl.startsWith('https://'))
     throw new Error('The address must start with https://.');
   await refOf(configCollection.doc({})).set({ minVersion, updateUrl });
+}
+
+export async function setStoreLinks(urls: string[]) {
+  const at = (host: string) => urls.find((url) => url.startsWith(`https://${host}/`)) ?? null;
+  const stores = { appStore: at('apps.apple.com'), googlePlay: at('play.google.com') };
+  if (Object.values(stores).filter(Boolean).length !== urls.length)
+    throw new Error('Give one address at https://apps.apple.com/, one at https://play.google.com/, or both.');
+  await refOf(storesCollection.doc({})).set(stores);
 }

@@ -1,7 +1,7 @@
-import { counted } from './common';
+import { counted, listed } from '../counted';
 
-const roleQuestion = (role: string) => ({
-  title: `Continue as ${role}?`,
+const roleQuestion = (title: string) => ({
+  title,
   body: 'Only support can change this later.',
   confirm: 'Continue',
 });
@@ -37,21 +37,21 @@ export const account = {
     instructor: {
       title: 'Instructor',
       detail: 'Find jobs and fill your schedule.',
-      question: roleQuestion('an instructor'),
+      question: roleQuestion('Continue as an instructor?'),
     },
     studio: {
       title: 'Studio',
       detail: 'Post jobs and hire instructors.',
-      question: roleQuestion('a studio'),
+      question: roleQuestion('Continue as a studio?'),
     },
   },
   unsent: {
     messages: (count: number) => counted(count, 'unsent message'),
     drafts: (count: number) => counted(count, 'draft'),
     availability: 'changes to your availability',
-    question: (losses: string) => ({
+    question: (losses: string[]) => ({
       title: 'Sign out and lose unsent work?',
-      body: `Only this phone has ${losses}. Signing out erases them.`,
+      body: `Only this phone has ${listed(losses, 'and')}. Signing out erases them.`,
       confirm: 'Sign out anyway',
     }),
   },
@@ -65,6 +65,9 @@ export const profile = {
   editResume: 'Edit résumé',
   viewResume: 'View résumé',
   editStudio: 'Edit studio profile',
+  language: 'Language',
+  phoneLanguage: 'Same as my phone',
+  languageName: 'English',
 };
 
 export const safety = {

@@ -1,5 +1,4 @@
-export const counted = (count: number, one: string, many = `${one}s`) =>
-  `${count} ${count === 1 ? one : many}`;
+import { counted, duration } from '../counted';
 
 export const tabs = {
   Jobs: 'Jobs',
@@ -38,11 +37,7 @@ export const common = {
   classes: (count: number) => counted(count, 'class', 'classes'),
   weeks: (count: number) => counted(count, 'week'),
   minutes: (minutes: number) => `${minutes} min`,
-  duration(minutes: number) {
-    const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
-    if (rest === 0) return `${hours} h`;
-    return hours === 0 ? `${rest} min` : `${hours} h ${rest} min`;
-  },
+  duration,
   zoneTime: (city: string) => `${city} time`,
   offline: 'Offline. Showing saved data.',
   offlinePublishing: 'Publishing needs a connection. Your changes are kept on this phone.',
@@ -78,4 +73,18 @@ export const common = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+};
+
+/** Patterns and names are moment's. */
+export const dates = {
+  locale: 'en',
+  patterns: (monthFirst: boolean) => ({
+    date: monthFirst ? 'MMM D' : 'D MMM',
+    year: monthFirst ? ', YYYY' : ' YYYY',
+    longDay: monthFirst ? 'dddd, MMMM D' : 'dddd D MMMM',
+    longYear: monthFirst ? ', YYYY' : ' YYYY',
+    month: 'MMMM YYYY',
+  }),
+  /** For what happens every week. Monday is first. */
+  weekly: ['Mondays', 'Tuesdays', 'Wednesdays', 'Thursdays', 'Fridays', 'Saturdays', 'Sundays'],
 };

@@ -1,4 +1,4 @@
-import { counted } from './common';
+import { counted } from '../counted';
 
 export const regulars = {
   title: 'Regulars',
@@ -53,7 +53,12 @@ export const cover = {
     description: (apparatus: string) =>
       `Temporary cover for the classes listed here${apparatus && `, on ${apparatus.toLowerCase()}`}.`,
   },
-  inJob: (type: string) => `Temporary cover in a ${type.toLowerCase()} job`,
+  inJob: {
+    permanent: 'Temporary cover in a permanent job',
+    seasonal: 'Temporary cover in a seasonal job',
+    temporary: 'Temporary cover',
+    other: 'Temporary cover',
+  },
   regularsOnly: 'Regulars only',
 
   days: { today: 'Today', tomorrow: 'Tomorrow', other: 'Another day' },

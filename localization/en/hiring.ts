@@ -1,4 +1,4 @@
-import { counted } from './common';
+import { counted } from '../counted';
 
 export const stages = {
   new: 'New',
@@ -86,6 +86,13 @@ export const hiring = {
   applicants: 'Applicants',
   applicant: 'Applicant',
   noApplicants: 'No applicants yet',
+  stageCounts: {
+    new: (count: number) => `${count} new`,
+    shortlisted: (count: number) => `${count} shortlisted`,
+    interview: (count: number) => `${count} interview`,
+    hired: (count: number) => `${count} hired`,
+    declined: (count: number) => `${count} declined`,
+  },
 
   noResume: 'This résumé is hidden.',
   nobodyIn: (stage: string) => `Nobody in ${stage}`,

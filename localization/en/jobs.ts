@@ -1,10 +1,14 @@
-import { common, counted } from './common';
+import { counted } from '../counted';
+import { common, dates } from './common';
 
 export const jobs = {
   job: 'Job',
   lists: { jobs: 'Openings', studios: 'Studios' },
   statuses: { open: 'Open', draft: 'Drafts', closed: 'Closed' },
-  noMatches: { title: 'No jobs match these filters', body: 'Try a wider distance, or check back soon.' },
+  noMatches: {
+    title: 'No jobs match these filters',
+    body: 'Try fewer filters or other words, or check back soon.',
+  },
   noneOfStatus: {
     open: { title: 'No open jobs', body: 'Post a job, and the instructors that it fits are told.' },
     draft: { title: 'No drafts', body: 'A job that you save without publishing waits here.' },
@@ -93,7 +97,7 @@ export const timetable = {
   andAlso: (amount: string) => `and ${amount} besides`,
   showAll: 'Show all dates',
   showFewer: 'Show fewer dates',
-  every: (weekday: string, time: string) => `${weekday}s ${time}`,
+  every: (weekday: number, time: string) => `${dates.weekly[weekday - 1]} ${time}`,
   dates: 'Dates',
   datesOf: (slot: string) => `Dates of ${slot}`,
   selectAll: 'Select all',

@@ -1,4 +1,4 @@
-import { counted } from './common';
+import { counted } from '../counted';
 
 export const messages = {
   message: 'Message',
@@ -73,6 +73,8 @@ export const notices = {
   invited: (who: string, when: When) => `${who} invited you to apply${when ? ` for ${when}` : ''}.`,
   opening: (who: string, when: When) =>
     `${who} has openings that fit your schedule.${when ? ` You are free for ${when}.` : ''}`,
+  openingAway: (who: string, when: When, site = '') =>
+    `${who} is hiring in ${site}.${when ? ` If you go, you are free for ${when}.` : ''}`,
   applied: (who: string, when: When) => `${who} applied${when ? ` for ${when}` : ''}.`,
   offerChanged: (who: string, when: When) =>
     when ? `${who} now offers ${when}.` : `${who} changed their offer.`,

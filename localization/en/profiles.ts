@@ -1,4 +1,4 @@
-import { counted } from './common';
+import { counted, listed } from '../counted';
 
 export const apparatus = {
   mat: 'Mat',
@@ -21,15 +21,18 @@ export const places = {
   city: 'City',
   chooseCity: 'Choose a city',
   search: 'Search for a city',
-  noCity: 'No city has that name. For a village, choose the nearest town.',
+  noCity: 'No place has that name. For a hamlet, choose the nearest town.',
+  searchingSmall: 'Looking for smaller places…',
+  onlyLarge: 'The server could not be reached, so only large cities are listed.',
   credit: 'Places from GeoNames (geonames.org), CC BY 4.0',
   country: 'Country',
   anyCountry: 'Any country',
   noCountry: 'No country has that name.',
   fromCity: (city: string) => `Distances from ${city}, your home city`,
   fromHome: (city: string) => `Distances from your home in ${city}`,
+  fromChosenCity: (city: string) => `Distances from ${city}`,
   fromPosition: 'Distances from your location',
-  noOrigin: 'To filter by distance, allow location or add a city to your profile.',
+  noOrigin: 'To filter by distance, allow location, choose a city, or add one to your profile.',
   useLocation: 'Use my location',
   sources: { centre: 'City centre', phone: 'Where I am now', pasted: 'Paste coordinates' },
   held: {
@@ -55,6 +58,22 @@ export const filters = {
   certification: 'Certification',
   fits: 'Fits my schedule',
   meetsMinimum: 'Hide underpaid',
+  month: 'Month',
+  anyMonth: 'Any month',
+  around: 'Search around',
+  home: 'Home',
+  anotherCity: 'Another city',
+  search: { jobs: 'Search job titles', studios: 'Search by name', talent: 'Search by name' },
+  clearSearch: 'Clear the search',
+  byName: 'Names are looked for worldwide, whatever the filters.',
+  noSuchName: {
+    title: 'Nobody here has that name',
+    body: 'Try just the start of it. They may not have joined yet.',
+  },
+  /** With no city, it is measured from the phone. */
+  nothingNear: (km: number, city: string | null) =>
+    `Nothing was found within ${km} km of ${city ?? 'your location'}.`,
+  searchWorldwide: 'Search worldwide',
 };
 
 export const resumes = {
@@ -72,7 +91,7 @@ export const resumes = {
   homeCity: 'Home city',
   apparatus: 'Apparatus you teach',
   jobTypes: 'Jobs you want',
-  wants: (types: string) => `Wants ${types.toLowerCase()} work`,
+  wants: (types: string[]) => `Wants ${listed(types, 'or').toLowerCase()} work`,
   experience: 'Experience',
   optional: 'Everything from here on is optional.',
   bio: 'Bio',
@@ -92,11 +111,14 @@ export const resumes = {
   addPosition: 'Add position',
   studio: 'Studio',
   role: 'Role',
+  started: { month: 'Month started', year: 'Year started' },
+  ended: { month: 'Month ended', year: 'Year ended' },
   stillThere: 'I still work here',
   present: 'now',
   availability: 'Availability note',
   availabilityHint: 'Studios see this. The hours in your Schedule stay private.',
   relocate: 'Willing to relocate',
+  relocateHint: 'Far seasonal and permanent jobs then show how they would fit if you went.',
   visible: 'Visible to studios',
   visibleHint:
     'Changes at once, without publishing. When off, only studios that you apply to see your résumé.',
@@ -106,7 +128,7 @@ export const resumes = {
   published: 'Résumé published',
   noMatches: {
     title: 'No instructors match these filters',
-    body: 'Try a wider distance, or post a job so that instructors find you.',
+    body: 'Try fewer filters, or post a job so that instructors find you.',
   },
 };
 
@@ -127,7 +149,7 @@ export const studios = {
     body: 'Instructors need to know who you are and where.',
     action: 'Set up studio profile',
   },
-  noMatches: { title: 'No studios match these filters', body: 'Try a wider distance or another country.' },
+  noMatches: { title: 'No studios match these filters', body: 'Try fewer filters, or another country.' },
 };
 
 export const sites = {

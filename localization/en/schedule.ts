@@ -1,4 +1,5 @@
-import { common, counted } from './common';
+import { byCount, counted } from '../counted';
+import { common, dates } from './common';
 
 export const schedule = {
   load({ booked, offered, planned, cap }: Record<'booked' | 'offered' | 'planned' | 'cap', string | null>) {
@@ -57,6 +58,8 @@ export const calendar = {
 export const fit = {
   fits: (free: number, total: number, weeks: number | null) =>
     `Fits ${free} of ${common.classes(total)}${weeks ? ` over ${weeks} weeks` : ''}`,
+  fitsIfYouGo: (free: number, total: number, weeks: number | null) =>
+    `If you go, fits ${free} of ${common.classes(total)}${weeks ? ` over ${weeks} weeks` : ''}`,
   unknown: 'Availability unknown',
   nothingOpen: 'No open classes right now',
   needs: (pieces: string) => `Needs ${pieces}`,
@@ -164,7 +167,8 @@ export const plan = {
   from: 'Starting',
   length: 'For',
   when: (from: string, weeks: number) => `From ${from}, for ${weeks} weeks`,
-  classesAWeek: (count: number) => `+${common.classes(count)} a week`,
+  classesAWeek: (count: number, written: string) =>
+    `+${written} ${byCount(count, 'class', 'classes')} a week`,
   classesInAll: (count: number, weeks: number) => `+${common.classes(count)} in ${weeks} weeks`,
   moneyAWeek: (money: string) => `About ${money} a week`,
   moneyInAll: (money: string) => `${money} in all`,
@@ -174,7 +178,7 @@ export const plan = {
   onlyCurrency: (currency: string) => `Only rates in ${currency} count towards the most pay.`,
   journey: (minutes: number) => `about ${minutes} min away`,
   dropHint: 'Drop any that you do not want, and the plan is made again.',
-  drop: (title: string, weekday: string) => `Drop ${title} on ${weekday}s`,
+  drop: (title: string, weekday: number) => `Drop ${title} on ${dates.weekly[weekday - 1]}`,
   undoDrops: 'Bring back what I dropped',
   nothingFits: 'Nothing more fits',
   obstacles: {

@@ -1,4 +1,4 @@
-const reasons = {
+export const validation = {
   required: () => 'Fill this in.',
   tooShort: (min: string) => `Use at least ${min} characters.`,
   tooLong: (max: string) => `Use at most ${max} characters.`,
@@ -13,6 +13,10 @@ const reasons = {
   chooseCity: () => 'Choose a city.',
   unknownZone: () => 'This version of the app does not know that city’s time zone. Update the app.',
   chooseDate: () => 'Choose a date.',
+  chooseMonth: () => 'Choose a month, and enter a year of four digits.',
+  pastMonth: (year: string) => `Each month must be between ${year} and now.`,
+  noSuchCountry: () => 'No country has that name.',
+  whichCountry: () => 'That could be several countries. Tap the one that you mean.',
   chooseTime: () => 'Choose a time.',
   tooFarAhead: (years: string) => `Choose a date within ${years} years.`,
   endBeforeStart: () => 'The end date is before the start date.',
@@ -30,11 +34,7 @@ const reasons = {
   email: () => 'Enter an e-mail address, such as name@example.com.',
   website: () => 'Enter a web address, such as example.com.',
   acceptTerms: () => 'Accept the terms to continue.',
+  invalid: () => 'This is not valid.',
 };
 
-export type Reason = keyof typeof reasons;
-
-export function describeReason(message: string) {
-  const [code, limit = ''] = message.split(':');
-  return Object.entries(reasons).find(([name]) => name === code)?.[1](limit) ?? 'This is not valid.';
-}
+export type Reason = keyof typeof validation;

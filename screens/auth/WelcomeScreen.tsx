@@ -3,13 +3,15 @@ import { Image } from 'expo-image';
 import { ScrollView } from 'react-native';
 
 import { Backdrop } from '@/components/patterns/Backdrop';
+import { Callout } from '@/components/patterns/Callout';
+import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
 import { Caption } from '@/components/primitives/Caption';
 import { Card } from '@/components/primitives/Card';
 import { Icon } from '@/components/primitives/Icon';
 import { Inline, Stack } from '@/components/primitives/Layout';
-import { AppText } from '@/components/primitives/AppText';
 import { CORNER, SPACE } from '@/constants/tokens';
+import { useWaitingLink } from '@/features/links/link-store';
 import { text } from '@/localization';
 
 import type { ScreenProps } from '../routes';
@@ -21,6 +23,8 @@ const PROMISE_ICONS = {
 } as const;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+  const hasLink = useWaitingLink().path !== null;
+
   return (
     <Backdrop testID={useIsFocused() ? 'focused-screen' : undefined}>
       <ScrollView
@@ -50,6 +54,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         </Card>
       </ScrollView>
       <Stack gap="sm" style={{ padding: SPACE.xxl, paddingTop: 0 }}>
+        {hasLink && <Callout icon="link-outline" message={text.sharing.signInToOpen} />}
         <Button label={text.account.signUp} onPress={() => navigation.navigate('SignUp')} />
         <Button look="tinted" label={text.account.signIn} onPress={() => navigation.navigate('SignIn')} />
       </Stack>

@@ -3,6 +3,7 @@ import { Loaded } from '@/components/patterns/Loaded';
 import { Screen } from '@/components/patterns/Screen';
 import { Tag } from '@/components/primitives/Tag';
 import { useUnsentAvailability } from '@/features/availability/availability-store';
+import { CountryAlerts } from '@/features/availability/components/CountryAlerts';
 import { DatedEntries } from '@/features/availability/components/DatedEntries';
 import { Journeys } from '@/features/availability/components/Journeys';
 import { Limits } from '@/features/availability/components/Limits';
@@ -33,6 +34,7 @@ export function AvailabilityScreen() {
                 <DatedEntries availability={availability} />
                 <Journeys availability={availability} />
                 <Limits availability={availability} />
+                <CountryAlerts availability={availability} />
               </>
             )}
           </FormScroll>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { ActionBar } from '@/components/patterns/ActionBar';
 import { Fact } from '@/components/patterns/Fact';
@@ -43,6 +43,7 @@ export function JobForInstructor({ job }: { job: Job }) {
   const invited = useInvitations().data?.some(({ jobId }) => jobId === job.id);
   const [offering, setOffering] = useState(false);
   const words = text.applications;
+  const there = useMemo(() => week.data?.at(job), [week.data, job]);
 
   const next =
     application && standingOf({ application, job, booking, bookable: undefined }, now).next.instructor;
@@ -87,10 +88,11 @@ export function JobForInstructor({ job }: { job: Job }) {
       {(application ? next : takesApplications(job, now)) && (
         <ActionBar offlineNote={words.offline}>{mainAction()}</ActionBar>
       )}
-      {offering && week.data && (
+      {offering && there && (
         <OfferSheet
           job={job}
-          schedule={week.data.schedule}
+          schedule={there.schedule}
+          relocates={there.relocates}
           application={application}
           acceptedConflicts={accepted[0]?.data ?? NO_CONFLICTS}
           onSent={sent}

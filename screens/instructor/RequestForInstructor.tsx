@@ -2,7 +2,6 @@ import { FormScroll } from '@/components/fields/FormScroll';
 import { Callout } from '@/components/patterns/Callout';
 import { LinkRow } from '@/components/patterns/LinkRow';
 import { Loaded } from '@/components/patterns/Loaded';
-import { Avatar } from '@/components/primitives/Avatar';
 import { Button } from '@/components/primitives/Button';
 import { intersect } from '@/engine/class-sets';
 import { firstClassOf, spanOf, type ClassSet } from '@/engine/classes';
@@ -14,6 +13,7 @@ import { describeAmount } from '@/features/jobs/class-labels.logic';
 import { ClassSummary } from '@/features/jobs/components/ClassSummary';
 import type { Job } from '@/features/jobs/job.collection';
 import { AddressLink } from '@/features/places/components/AddressLink';
+import { StudioLogo } from '@/features/profiles/components/StudioLogo';
 import { useWeek, type Week } from '@/features/schedule/use-week';
 import { allLoaded } from '@/hooks/loadable.logic';
 import { useNow } from '@/hooks/use-clock';
@@ -24,16 +24,18 @@ import { RequestHeader } from '../shared/RequestHeader';
 
 type Props = { request: CoverRequest; job: Job };
 
-const words = text.cover;
-
 function Booked({ job, classes }: { job: Job; classes: ClassSet }) {
   const navigation = useRoutes();
   const first = firstClassOf(classes, job.zone);
   return (
     first && (
-      <Callout tone="accent" icon="checkmark-circle" message={words.youAreBooked(describeAmount(classes))}>
+      <Callout
+        tone="accent"
+        icon="checkmark-circle"
+        message={text.cover.youAreBooked(describeAmount(classes))}
+      >
         <ClassSummary classes={classes} zone={job.zone} />
-        <Button label={words.openClass} onPress={() => openClass(navigation, job.id, first)} />
+        <Button label={text.cover.openClass} onPress={() => openClass(navigation, job.id, first)} />
       </Callout>
     )
   );
@@ -51,13 +53,14 @@ export function RequestForInstructor({ request, job }: Props) {
       week?.bookings.find(({ jobId }) => jobId === job.id)?.classes ?? [],
       request.classes,
     );
-    const ownAnswer = ask && words.yours[ask.state];
-    const news = state === 'open' ? (open.length > 0 ? ownAnswer : words.nothingForYou) : words.ended[state];
+    const ownAnswer = ask && text.cover.yours[ask.state];
+    const news =
+      state === 'open' ? (open.length > 0 ? ownAnswer : text.cover.nothingForYou) : text.cover.ended[state];
 
     const top = (
       <>
         <LinkRow
-          leading={<Avatar name={job.studioName} size={40} />}
+          leading={<StudioLogo studioId={job.studioId} name={job.studioName} size={40} />}
           title={job.studioName}
           detail={job.title}
           onPress={() => navigation.navigate('StudioDetail', { studioId: job.studioId })}

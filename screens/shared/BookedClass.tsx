@@ -14,6 +14,7 @@ import type { Booking } from '@/features/hiring/booking.collection';
 import { AgreedPayLines } from '@/features/hiring/components/AgreedPayLines';
 import { ArrivalNotes } from '@/features/hiring/components/ArrivalNotes';
 import { ReleaseButton } from '@/features/hiring/components/ReleaseButton';
+import { shownTitle } from '@/features/jobs/job-labels.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { AddressLink } from '@/features/places/components/AddressLink';
 import { RegularStatus } from '@/features/regulars/components/RegularStatus';
@@ -59,12 +60,12 @@ export function BookedClass({ booking, job, date }: Props) {
           <AddressLink {...booking} />
           {isReachable && <ArrivalNotes booking={booking} />}
           <LinkRow
-            leading={<Avatar name={other.deleted ? '' : other.name} />}
+            leading={<Avatar name={other.deleted ? '' : other.name} isLogo={role === 'instructor'} />}
             title={other.name}
             detail={text.messages.viewProfile}
             onPress={() => openProfile(navigation, role, other.id)}
           />
-          <LinkRow title={booking.jobTitle} detail={words.wholeBooking} onPress={openBooking} />
+          <LinkRow title={shownTitle(booking.jobTitle)} detail={words.wholeBooking} onPress={openBooking} />
         </Card>
         {isReachable && role === 'studio' && <RegularStatus otherId={other.id} name={other.name} />}
       </FormScroll>

@@ -5,16 +5,17 @@ import { Fact } from '@/components/patterns/Fact';
 import { LinkRow } from '@/components/patterns/LinkRow';
 import { Section } from '@/components/patterns/Section';
 import { AppText } from '@/components/primitives/AppText';
-import { Avatar } from '@/components/primitives/Avatar';
 import { Card } from '@/components/primitives/Card';
 import { SPACE } from '@/constants/tokens';
 import { datesOf } from '@/engine/timetable';
 import { ClassSummary } from '@/features/jobs/components/ClassSummary';
 import { JobFacts } from '@/features/jobs/components/JobFacts';
 import { JobTags } from '@/features/jobs/components/JobTags';
+import { shownTitle } from '@/features/jobs/job-labels.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { AddressLink } from '@/features/places/components/AddressLink';
 import { apparatusLabel } from '@/features/profiles/apparatus.logic';
+import { StudioLogo } from '@/features/profiles/components/StudioLogo';
 import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
 import { inRange } from '@/utils/dates';
@@ -36,7 +37,8 @@ export function JobDescription({ job, children }: PropsWithChildren<{ job: Job }
         role="heading"
         maxFontSizeMultiplier={1.4}
       >
-        {job.title}
+        {' '}
+        {shownTitle(job.title)}{' '}
       </AppText>
       <AppText kind="strong" color="quiet" style={{ marginTop: -SPACE.md }}>
         {job.studioName || text.common.deletedUser}
@@ -65,7 +67,7 @@ export function JobDescription({ job, children }: PropsWithChildren<{ job: Job }
       {job.studioName ? (
         <Card>
           <LinkRow
-            leading={<Avatar name={job.studioName} />}
+            leading={<StudioLogo studioId={job.studioId} name={job.studioName} />}
             title={job.studioName}
             detail={text.studios.view}
             onPress={() => navigation.navigate('StudioDetail', { studioId: job.studioId })}

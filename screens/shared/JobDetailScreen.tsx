@@ -1,6 +1,7 @@
 import { Loaded } from '@/components/patterns/Loaded';
 import { Screen } from '@/components/patterns/Screen';
 import { useAccount } from '@/features/account/use-account';
+import { ShareJobButton } from '@/features/jobs/components/ShareJobButton';
 import { useJob } from '@/features/jobs/use-jobs';
 import { SafetyMenu } from '@/features/safety/components/SafetyMenu';
 import { useHiddenUsers } from '@/features/safety/use-blocks';
@@ -18,12 +19,15 @@ export function JobDetailScreen({ route, navigation }: ScreenProps<'JobDetail'>)
     found && hidden?.includes(found.studioId) ? null : found,
   );
   const menu = job.data?.studioName ? (
-    <SafetyMenu
-      otherId={job.data.studioId}
-      name={job.data.studioName}
-      jobId={job.data.id}
-      onBlocked={ifStillHere(navigation, navigation.popToTop)}
-    />
+    <>
+      <ShareJobButton job={job.data} />
+      <SafetyMenu
+        otherId={job.data.studioId}
+        name={job.data.studioName}
+        jobId={job.data.id}
+        onBlocked={ifStillHere(navigation, navigation.popToTop)}
+      />
+    </>
   ) : null;
   return (
     <Screen title={text.jobs.job} actions={menu}>

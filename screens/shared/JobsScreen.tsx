@@ -19,26 +19,30 @@ import { FilterBar } from '@/features/search/components/FilterBar';
 import type { OptionalFilter } from '@/features/search/components/FilterSheet';
 import { NoMatches } from '@/features/search/components/NoMatches';
 import { useFilters } from '@/features/search/filters-store';
+import { useTypedWords, type TypedWords } from '@/features/search/use-typed-words';
 import { text } from '@/localization';
 
 import { useRoutes } from '../routes';
+import { InviteOthers } from './InviteOthers';
 import { TabScreen } from './TabScreen';
-import { useMyOrigin } from './use-my-origin';
+import { useSearchOrigin } from './use-my-origin';
 
-function JobResults({ origin }: { origin: Origin }) {
+type Props = { origin: Origin; search: TypedWords };
+
+function JobResults({ origin, search }: Props) {
   const navigation = useRoutes();
   const teaches = useAccount().role === 'instructor';
   const week = useWeek();
-  const jobs = useJobSearch(origin, week);
+  const jobs = useJobSearch(origin, week, search.words);
   const needsHours = useFilters().fitsOnly && week.status === 'ready' && !week.data?.schedule.hasHours;
 
-  const offered: OptionalFilter[] = ['type', 'country'];
+  const offered: OptionalFilter[] = ['type', 'country', 'month'];
   if (teaches) offered.push('fitsOnly');
   if (week.data?.availability.minimumPay) offered.push('hideUnderpaid');
 
   const header = (
     <Stack>
-      <FilterBar origin={origin} offered={offered} />
+      <FilterBar origin={origin} offered={offered} search={search} searchLabel={text.filters.search.jobs} />
       {teaches && needsHours && (
         <Callout message={text.fit.needsHours}>
           <Button
@@ -61,17 +65,39 @@ function JobResults({ origin }: { origin: Origin }) {
   }
 
   return (
-    <ItemList list={jobs} header={header} empty={<NoMatches {...text.jobs.noMatches} />} renderItem={card} />
+    <ItemList
+      list={jobs}
+      header={header}
+      empty={
+        <NoMatches {...text.jobs.noMatches} origin={origin} search={search}>
+          {teaches && <InviteOthers />}
+        </NoMatches>
+      }
+      renderItem={card}
+    />
   );
 }
 
-function StudioResults({ origin }: { origin: Origin }) {
+function StudioResults({ origin, search }: Props) {
+  const teaches = useAccount().role === 'instructor';
   const navigation = useRoutes();
   return (
     <ItemList
-      list={useStudioSearch(origin)}
-      header={<FilterBar origin={origin} offered={['country']} />}
-      empty={<NoMatches {...text.studios.noMatches} />}
+      list={useStudioSearch(origin, search.words)}
+      header={
+        <FilterBar
+          origin={origin}
+          offered={['country']}
+          search={search}
+          searchLabel={text.filters.search.studios}
+          searchesNames
+        />
+      }
+      empty={
+        <NoMatches {...text.studios.noMatches} origin={origin} search={search} searchesNames>
+          {teaches && <InviteOthers />}
+        </NoMatches>
+      }
       renderItem={(studio) => (
         <StudioCard
           studio={studio}
@@ -84,7 +110,8 @@ function StudioResults({ origin }: { origin: Origin }) {
 }
 
 export function JobsScreen() {
-  const origin = useMyOrigin();
+  const origin = useSearchOrigin();
+  const search = useTypedWords();
   const [shown, setShown] = useState<'jobs' | 'studios'>('jobs');
   return (
     <TabScreen
@@ -98,7 +125,11 @@ export function JobsScreen() {
         />
       }
     >
-      {shown === 'jobs' ? <JobResults origin={origin} /> : <StudioResults origin={origin} />}
+      {shown === 'jobs' ? (
+        <JobResults origin={origin} search={search} />
+      ) : (
+        <StudioResults origin={origin} search={search} />
+      )}
     </TabScreen>
   );
 }

@@ -3,12 +3,12 @@ import { ItemList } from '@/components/patterns/ItemList';
 import { Screen } from '@/components/patterns/Screen';
 import { useAccount } from '@/features/account/use-account';
 import { NoticeCard } from '@/features/notifications/components/NoticeCard';
-import { targetOfNotice } from '@/features/notifications/notice.logic';
+import { destinationOfTarget, targetOfNotice } from '@/features/notifications/notice.logic';
 import { useNotices, useReadingNotices } from '@/features/notifications/use-notices';
 import { useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
-import { openTarget, useRoutes } from '../routes';
+import { openDestination, useRoutes } from '../routes';
 
 export function NoticesScreen() {
   const navigation = useRoutes();
@@ -33,7 +33,9 @@ export function NoticesScreen() {
           <NoticeCard
             notice={notice}
             isNew={isNew(notice)}
-            onOpen={() => openTarget(navigation, targetOfNotice(notice, now), role)}
+            onOpen={() =>
+              openDestination(navigation, destinationOfTarget(targetOfNotice(notice, now), role), role)
+            }
           />
         )}
       />

@@ -9,6 +9,7 @@ import { Inline } from '@/components/primitives/Layout';
 import { SPACE } from '@/constants/tokens';
 import { signedInEmail } from '@/features/account/account-source';
 import { DeleteAccount } from '@/features/account/components/DeleteAccount';
+import { LanguageChoice } from '@/features/account/components/LanguageChoice';
 import { LegalLinks } from '@/features/account/components/LegalLinks';
 import { useAccount } from '@/features/account/use-account';
 import { NotificationSettings } from '@/features/notifications/components/NotificationSettings';
@@ -26,7 +27,7 @@ function Identity({ name = '', image }: { name?: string; image?: string | null }
   const { role } = useAccount();
   return (
     <Inline gap="md">
-      <Avatar name={name} image={image} size={56} />
+      <Avatar name={name} image={image} size={56} isLogo={role === 'studio'} />
       <Caption title={name || text.account.roles[role].title} detail={signedInEmail()} />
     </Inline>
   );
@@ -118,7 +119,7 @@ export function ProfileScreen() {
             onPress={() => navigation.navigate('BlockedUsers')}
           />
         </Card>
-        <NotificationSettings />
+        <NotificationSettings /> <LanguageChoice />
         <Button look="tinted" label={text.account.signOut} onPress={signOut.run} busy={signOut.busy} />
         <DeleteAccount onDeleted={role === 'instructor' ? () => removeBookingEvents(userId) : undefined} />
         <LegalLinks pages={['support', 'terms', 'privacy']} />

@@ -20,6 +20,7 @@ import { fold } from '@/utils/fold';
 import { uniqueById } from '@/utils/lists';
 
 import { openProfile, useRoutes } from '../routes';
+import { InviteOthers } from './InviteOthers';
 
 function RegularCard({ regular }: { regular: Regular }) {
   const navigation = useRoutes();
@@ -33,7 +34,7 @@ function RegularCard({ regular }: { regular: Regular }) {
       <Layout gap="sm">
         <Stack grow={!isWaiting}>
           <LinkRow
-            leading={<Avatar name={other.name} size={40} />}
+            leading={<Avatar name={other.name} isLogo={role === 'instructor'} size={40} />}
             title={other.name}
             detail={isWaiting ? text.regulars.waiting[role] : null}
             onPress={() => openProfile(navigation, role, other.id)}
@@ -64,7 +65,8 @@ export function RegularsScreen() {
             <Button
               label={words.find[role]}
               onPress={() => navigation.popTo('Home', { screen: role === 'studio' ? 'Talent' : 'Jobs' })}
-            />
+            />{' '}
+            <InviteOthers />
           </EmptyState>
         }
         renderItem={(regular) => <RegularCard regular={regular} />}

@@ -10,13 +10,16 @@ import { Section } from '@/components/patterns/Section';
 import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
+import { IconButton } from '@/components/primitives/IconButton';
 import { Stack } from '@/components/primitives/Layout';
 import { useAccount } from '@/features/account/use-account';
 import { JobCard } from '@/features/jobs/components/JobCard';
 import { takesApplications } from '@/features/jobs/job-state.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { useListedJobs } from '@/features/jobs/use-jobs';
+import { shareLink } from '@/features/links/share-source';
 import { AddressLink } from '@/features/places/components/AddressLink';
+import { placeLabel } from '@/features/places/place.logic';
 import { apparatusLabel } from '@/features/profiles/apparatus.logic';
 import { ProfileHeader } from '@/features/profiles/components/ProfileHeader';
 import { nearestSite, placeAtSite } from '@/features/profiles/site.logic';
@@ -45,6 +48,7 @@ function About({ studio }: { studio: Studio }) {
   return (
     <Stack gap="lg">
       <ProfileHeader
+        isLogo
         userId={studio.id}
         name={studio.name}
         thumbnail={studio.logoUrl}
@@ -85,6 +89,10 @@ export function StudioDetailScreen({ route, navigation }: ScreenProps<'StudioDet
   const studio = useStudio(useHiddenUsers().data?.includes(studioId) ? null : studioId);
   const jobs = mapList(useListedJobs(studioId), (all) => all.filter((job) => takesApplications(job, now)));
 
+  const share = useAction(({ name, ...place }: Studio) =>
+    shareLink(text.sharing.studio(name, placeLabel(place)), { name: 'StudioDetail', params: { studioId } }),
+  );
+
   function card(job: Job) {
     const onPress = () => navigation.push('JobDetail', { jobId: job.id });
     return teaches ? (
@@ -99,11 +107,18 @@ export function StudioDetailScreen({ route, navigation }: ScreenProps<'StudioDet
       title={text.account.roles.studio.title}
       actions={
         studio.data && (
-          <SafetyMenu
-            otherId={studioId}
-            name={studio.data.name}
-            onBlocked={ifStillHere(navigation, navigation.popToTop)}
-          />
+          <>
+            <IconButton
+              icon="share-outline"
+              label={text.sharing.shareStudio}
+              onPress={() => studio.data && share.run(studio.data)}
+            />
+            <SafetyMenu
+              otherId={studioId}
+              name={studio.data.name}
+              onBlocked={ifStillHere(navigation, navigation.popToTop)}
+            />
+          </>
         )
       }
     >

@@ -8,6 +8,7 @@ import { Tag } from '@/components/primitives/Tag';
 import { hasClass, setOfClass, within, type DatedClass } from '@/engine/classes';
 import { useAccount } from '@/features/account/use-account';
 import { describeJob } from '@/features/jobs/components/JobCaption';
+import { shownTitle } from '@/features/jobs/job-labels.logic';
 import { takesApplications, uncoveredClasses } from '@/features/jobs/job-state.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { describePay } from '@/features/pay/rate.logic';
@@ -56,7 +57,7 @@ export function UnbookedClass({ job, time }: { job: Job; time: DatedClass }) {
         {needsCover && <JobCover job={job} date={date} />}
         <Card>
           <LinkRow
-            title={job.title}
+            title={shownTitle(job.title)}
             detail={role === 'studio' ? text.hiring.allApplicants : describeJob(job, formats)}
             onPress={() => navigation.navigate(role === 'studio' ? 'Applicants' : 'JobDetail', { jobId })}
           />

@@ -18,8 +18,8 @@ export function useSignOut() {
       messages > 0 && words.messages(messages),
       drafts > 0 && words.drafts(drafts),
       useUnsentAvailability.getState().edit && words.availability,
-    ].filter(Boolean);
-    if (losses.length === 0 || (await ask({ ...words.question(losses.join(', ')), destructive: true })))
+    ].filter((loss) => typeof loss === 'string');
+    if (losses.length === 0 || (await ask({ ...words.question(losses), destructive: true })))
       await signOutAndWipe(userId);
   });
 }

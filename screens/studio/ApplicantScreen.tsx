@@ -8,6 +8,7 @@ import { ApplicantCard } from '@/features/hiring/components/ApplicantCard';
 import { HireSheet, type Candidate } from '@/features/hiring/components/HireSheet';
 import { StatusTag } from '@/features/hiring/components/StatusTag';
 import { useApplicant } from '@/features/hiring/use-hiring';
+import { shownTitle } from '@/features/jobs/job-labels.logic';
 import { useJob } from '@/features/jobs/use-jobs';
 import { allLoaded, mapLoaded } from '@/hooks/loadable.logic';
 import { text } from '@/localization';
@@ -32,7 +33,7 @@ export function ApplicantScreen({ route, navigation }: ScreenProps<'Applicant'>)
           <>
             <FormScroll>
               <LinkRow
-                title={job.title}
+                title={shownTitle(job.title)}
                 detail={text.hiring.allApplicants}
                 onPress={() => navigation.navigate('Applicants', { jobId })}
               />

@@ -4,6 +4,7 @@ import { Screen } from '@/components/patterns/Screen';
 import { Button } from '@/components/primitives/Button';
 import { IconButton } from '@/components/primitives/IconButton';
 import { ApplicantList } from '@/features/hiring/components/ApplicantList';
+import { ShareJobButton } from '@/features/jobs/components/ShareJobButton';
 import { takesApplications } from '@/features/jobs/job-state.logic';
 import { isOpen } from '@/features/jobs/job.logic';
 import { useJob } from '@/features/jobs/use-jobs';
@@ -30,6 +31,7 @@ export function ApplicantsScreen({ route, navigation }: ScreenProps<'Applicants'
           onPress={() => navigation.navigate('JobEditor', { jobId })}
         />
       )}
+      <ShareJobButton job={loaded.data} />
       <JobMenu job={loaded.data} />
     </>
   );

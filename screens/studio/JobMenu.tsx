@@ -4,6 +4,7 @@ import { LinkRow } from '@/components/patterns/LinkRow';
 import { Sheet } from '@/components/patterns/Sheet';
 import type { IconName } from '@/components/primitives/Icon';
 import { IconButton } from '@/components/primitives/IconButton';
+import { shownTitle } from '@/features/jobs/job-labels.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { isOpen } from '@/features/jobs/job.logic';
 import { useNow } from '@/hooks/use-clock';
@@ -32,7 +33,7 @@ export function JobMenu({ job }: { job: Job }) {
     <>
       <IconButton icon="ellipsis-horizontal" label={text.jobs.manage} onPress={() => setShown(true)} />
       {shown && (
-        <Sheet title={job.title} onClose={() => setShown(false)}>
+        <Sheet title={shownTitle(job.title)} onClose={() => setShown(false)}>
           {link('eye-outline', text.jobs.view, () => navigation.navigate('JobDetail', { jobId }))}
           {open &&
             !job.regularsOnly &&

@@ -34,7 +34,7 @@ import { NeedCoverButton } from './NeedCoverButton';
 
 function StageCounts({ job }: { job: Job }) {
   const counts = STUDIO_STAGES.flatMap((stage) =>
-    job.counts[stage] ? `${job.counts[stage]} ${text.stages[stage].toLowerCase()}` : [],
+    job.counts[stage] ? text.hiring.stageCounts[stage](job.counts[stage]) : [],
   );
   return (
     job.status !== 'draft' && (

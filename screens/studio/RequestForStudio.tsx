@@ -35,11 +35,9 @@ import { RequestHeader } from '../shared/RequestHeader';
 
 type Props = { request: CoverRequest; job: Job };
 
-const words = text.cover;
-
 function GaveUp({ instructorId }: { instructorId: string }) {
   const name = useResume(instructorId).data?.displayName;
-  return <Fact icon="bandage-outline">{name && words.gaveUp(name)}</Fact>;
+  return <Fact icon="bandage-outline">{name && text.cover.gaveUp(name)}</Fact>;
 }
 
 /** Who teaches which of the request's classes, and which nobody does. */
@@ -65,14 +63,14 @@ function Outcome({ request, job }: Props) {
         <LinkRow
           key={id}
           leading={<Avatar name={name} size={40} />}
-          title={words.teaches(name, describeAmount(classes))}
+          title={text.cover.teaches(name, describeAmount(classes))}
           detail={text.messages.message}
           onPress={() => navigation.navigate('Thread', { otherId: id, name })}
         />
       ))}
       {open.length > 0 && (
         <ClassSummary
-          title={words.stillOpen(describeAmount(open))}
+          title={text.cover.stillOpen(describeAmount(open))}
           classes={open}
           zone={job.zone}
           color="warning"
@@ -80,7 +78,7 @@ function Outcome({ request, job }: Props) {
       )}
       {firstLost && (
         <LinkRow
-          title={words.withoutInstructor(describeAmount(lost))}
+          title={text.cover.withoutInstructor(describeAmount(lost))}
           detail={describeFirstClass(lost, job.zone, formats)}
           onPress={() => openClass(navigation, job.id, firstLost)}
         />
@@ -103,14 +101,14 @@ function Audience({ request }: { request: CoverRequest }) {
         <Stack gap="xs">
           <Button
             look="tinted"
-            label={words.askEveryone}
+            label={text.cover.askEveryone}
             onPress={() => change.run('everyone')}
             disabled={disabled}
           />
           {request.opensAt !== null && (
             <Button
               look="bare"
-              label={words.keepToRegulars}
+              label={text.cover.keepToRegulars}
               onPress={() => change.run('regulars')}
               disabled={disabled}
             />
@@ -133,7 +131,8 @@ export function RequestForStudio({ request, job }: Props) {
   const inState = (wanted: CoverAsk['state']) => asks.filter(({ state }) => state === wanted);
 
   const cancel = useAction(async () => {
-    if (await ask({ ...words.cancelQuestion(job.isCover), destructive: true })) await cancelCover(request.id);
+    if (await ask({ ...text.cover.cancelQuestion(job.isCover), destructive: true }))
+      await cancelCover(request.id);
   });
 
   return (
@@ -144,13 +143,13 @@ export function RequestForStudio({ request, job }: Props) {
           <GaveUp key={id} instructorId={instructorId} />
         ))}
         <Outcome request={request} job={job} />
-        <Section title={words.regularsHeading}>
+        <Section title={text.cover.regularsHeading}>
           <Answers request={request} />
           {isLooking &&
             inState('offered').map(({ id, instructorId }) => (
               <Button
                 key={id}
-                label={words.confirmYes(regularName(regulars, instructorId))}
+                label={text.cover.confirmYes(regularName(regulars, instructorId))}
                 onPress={() => navigation.navigate('Applicant', { jobId, instructorId })}
               />
             ))}
@@ -159,7 +158,7 @@ export function RequestForStudio({ request, job }: Props) {
         <Card>
           <LinkRow
             title={job.title}
-            detail={words.applicants(pendingCount(job))}
+            detail={text.cover.applicants(pendingCount(job))}
             onPress={() => navigation.navigate('Applicants', { jobId })}
           />
         </Card>
@@ -168,7 +167,7 @@ export function RequestForStudio({ request, job }: Props) {
         <ActionBar offlineNote={text.common.needsConnection}>
           <Button
             look="danger"
-            label={words.cancel}
+            label={text.cover.cancel}
             onPress={cancel.run}
             busy={cancel.busy}
             disabled={!online}

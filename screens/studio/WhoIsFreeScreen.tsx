@@ -18,6 +18,7 @@ import { InviteButton } from '@/features/hiring/components/InviteButton';
 import type { FreeInstructor } from '@/features/hiring/hiring.logic';
 import { useWhoIsFree } from '@/features/hiring/use-hiring';
 import { useInviteSelection, type InviteSelection } from '@/features/hiring/use-invite-selection';
+import { InviteToJob } from '@/features/jobs/components/ShareJobButton';
 import type { Job } from '@/features/jobs/job.collection';
 import { useJob } from '@/features/jobs/use-jobs';
 import { InstructorSummary } from '@/features/profiles/components/InstructorSummary';
@@ -104,7 +105,8 @@ function FreeInstructors({ job, firstDate }: { job: Job; firstDate: string | nul
             <Button
               label={text.hiring.browseTalent}
               onPress={() => navigation.popTo('Home', { screen: 'Talent' })}
-            />
+            />{' '}
+            <InviteToJob job={job} />
           </EmptyState>
         }
         renderItem={(instructor) => (

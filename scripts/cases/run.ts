@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { answerFit, answerOffers, answerPlan, caseSchema } from './answers';
 import { answerBusy, busyCaseSchema } from './busy';
+import { answerPlaces, placeCaseSchema } from './places';
 
 const answering =
   <Case>(schema: z.ZodType<Case>, answer: (input: Case) => unknown) =>
@@ -15,13 +16,14 @@ const ANSWERS = new Map([
   ['plan', answering(caseSchema, answerPlan)],
   ['offers', answering(caseSchema, answerOffers)],
   ['busy', answering(busyCaseSchema, answerBusy)],
+  ['places', answering(placeCaseSchema, answerPlaces)],
 ]);
 
 const [kind = '', file] = process.argv.slice(2);
 
 try {
   const answer = ANSWERS.get(kind);
-  if (!answer || !file) throw new Error('Usage: npm run -s cases -- fit|plan|offers|busy FILE');
+  if (!answer || !file) throw new Error('Usage: npm run -s cases -- fit|plan|offers|busy|places FILE');
   // TextDecoder drops the byte-order mark that Windows editors add.
   const json = new TextDecoder().decode(readFileSync(resolve(process.env.INIT_CWD ?? '.', file)));
   console.log(JSON.stringify(answer(JSON.parse(json))));

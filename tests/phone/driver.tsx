@@ -44,11 +44,11 @@ export const phone = {
     for (const [label, value] of Object.entries(values))
       fireEvent.changeText(await first(label, () => front().queryAllByLabelText(label)), value);
   },
-  async signIn(email: string) {
+  async signIn(email: string, arrives = () => screen.findByTestId('tab-Profile')) {
     await phone.tap('Sign in');
     await phone.fill({ 'E-mail address': email, Password: SAMPLE_PASSWORD });
     await phone.tap('Sign in');
-    await screen.findByTestId('tab-Profile');
+    await arrives();
   },
   async signOut() {
     await phone.tab('Profile');

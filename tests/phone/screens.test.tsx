@@ -1,16 +1,15 @@
-import * as Notifications from 'expo-notifications';
 import { beforeAll, expect, it, jest } from '@jest/globals';
 import { captureException, init } from '@sentry/react-native';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import * as Notifications from 'expo-notifications';
 import { Linking, Modal, Platform, Share } from 'react-native';
 
 import { CrashGuard } from '@/components/patterns/CrashGuard';
 import { AppText } from '@/components/primitives/AppText';
-import { instructorTour, signedOutTour, studioTour } from '@/e2e/support/tour';
-import { storeAdapter } from '@/features/purchases/store-adapter';
-import { text } from '@/localization';
 import { clearDatabase, loadSampleData } from '@/dev/local/emulator-data';
 import { SAMPLE_SIGN_INS } from '@/dev/sample/people';
+import { storeAdapter } from '@/features/purchases/store-adapter';
+import { text } from '@/localization';
 import { startCrashReports } from '@/services/crash-reports';
 
 import { phone } from './driver';
@@ -22,11 +21,7 @@ beforeAll(async () => {
   await loadSampleData();
 });
 
-it.each([
-  ['a visitor', null, signedOutTour],
-  ['an instructor', maya, instructorTour],
-  ['a studio', northlight, studioTour],
-])('draws every screen that %s sees', async (_who, person, tour) => {
+it.each(TOURS)('draws every screen that %s sees', async (_who, person, tour) => {
   phone.start();
   if (person) await phone.signIn(person.email);
   await tour(phone, async () => {
@@ -64,6 +59,24 @@ it('opens a tapped push, from a cold start too, and only for its own account', a
   await phone.tap('Back');
   await phone.signOut();
   await waitFor(() => expect(Notifications.setBadgeCountAsync).toHaveBeenLastCalledWith(0));
+});
+
+it('opens a link that starts the app once she has signed in, and one that comes later', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(`pilatesjobs://job/${northlight.id}-1`);
+  const listen = jest.spyOn(Linking, 'addEventListener');
+  phone.start();
+  await phone.sees('and the link will open');
+  await phone.signIn(maya.email, () => phone.sees('Weekend reformer teacher'));
+  await phone.tap('Share this job');
+  expect(share).toHaveBeenLastCalledWith({
+    message: expect.stringMatching(new RegExp(`is hiring: .*\\n.*/links/job/${northlight.id}-1$`)),
+  });
+
+  act(() => listen.mock.lastCall[1]({ url: 'pilatesjobs://studio/meltemi-retreats' }));
+  await phone.sees('Island season');
+  await phone.tap('Back', 'Back');
+  await phone.signOut();
 });
 
 it('asks before the back button closes a sheet with typed text', async () => {

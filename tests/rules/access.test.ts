@@ -30,6 +30,7 @@ const ACCESS: Record<string, Access> = {
   'users/north/rateLimits/whoIsFree': {},
   'config/app': { get: `${EVERYONE} signed-out` },
   'config/format': {},
+  'config/stores': {},
   'settings/maya': OWN,
   'resumes/maya': {
     get: 'maya north rival',

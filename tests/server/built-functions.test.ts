@@ -29,7 +29,7 @@ const folder = mkdtempSync(join(tmpdir(), 'functions '));
 
 beforeAll(() => {
   execFileSync('npm', ['run', 'build:functions']);
-  for (const name of ['package.json', 'lib'])
+  for (const name of ['package.json', 'lib', 'data'])
     cpSync(join('functions', name), join(folder, name), { recursive: true });
   for (const name of Object.keys(manifest.dependencies)) {
     const link = join(folder, 'node_modules', name);
@@ -40,11 +40,15 @@ beforeAll(() => {
 afterAll(() => rmSync(folder, { recursive: true }));
 beforeEach(clearDatabase);
 
-const runBuilt = (name: string) =>
+const runBuilt = (name: string, request = {}) =>
   execFileSync(
     'node',
-    ['--input-type=module', '-e', `await (await import('./lib/index.js')).${name}.run({}); process.exit()`],
-    { cwd: folder },
+    [
+      '--input-type=module',
+      '-e',
+      `console.log(JSON.stringify(await (await import('./lib/index.js')).${name}.run(${JSON.stringify(request)}))); process.exit()`,
+    ],
+    { cwd: folder, encoding: 'utf8' },
   );
 
 it('declares the package versions that the tests run on', () => {
@@ -71,6 +75,15 @@ it('loads alone, and its schedule closes ended jobs and ends expired features', 
     CLOSED,
     { status: 'open', featured: false },
   ]);
+});
+
+it('finds a small place in the list beside it', async () => {
+  const request = {
+    data: { name: 'searchCities', input: { typed: 'Mykonos' } },
+    auth: await addStudio(),
+    rawRequest: { rawBody: '' },
+  };
+  expect(JSON.parse(runBuilt('api', request))).toMatchObject([{ city: 'Mykonos', country: 'GR' }]);
 });
 
 it('closes a Los Angeles job that ends on 30 June at 07:00 UTC on 1 July', async () => {

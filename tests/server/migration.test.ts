@@ -9,17 +9,19 @@ import { normalize, subtract } from '@/engine/class-sets';
 import { within } from '@/engine/classes';
 import { classSetOf } from '@/engine/timetable';
 import { applicantsQuery } from '@/features/hiring/application.logic';
-import { closedWithReleasesQuery } from '@/features/jobs/job-queries.logic';
+import { closedWithReleasesQuery, jobSearch } from '@/features/jobs/job-queries.logic';
 import { releasedFields } from '@/features/jobs/job-state.logic';
 import { CLOSED } from '@/features/jobs/job.logic';
 import { placeOf } from '@/features/places/place.logic';
-import { studioSearch } from '@/features/profiles/studio.logic';
+import { studioNameSearch, studioSearch } from '@/features/profiles/studio.logic';
+import { talentNameSearch } from '@/features/profiles/talent-search.logic';
 import { newUser } from '@/functions/src/account/choose-role';
 import { db, inTransaction, serverTime } from '@/functions/src/database';
 import { WHO_IS_FREE_LIMIT } from '@/functions/src/hiring/who-is-free';
 import { CURRENT_FORMAT, migrate } from '@/functions/src/migrations/migrate';
 import { consumeRateLimit } from '@/functions/src/rate-limits';
 import { readerOf, readList, rowOfSnapshot } from '@/functions/src/reading';
+import type { QuerySpec } from '@/services/query.logic';
 import { block, MONDAY } from '@/tests/support/dates';
 import { addJob, everythingStored, stored, storedIn } from '@/tests/support/world';
 import { weeksFrom } from '@/utils/dates';
@@ -27,6 +29,7 @@ import { weeksFrom } from '@/utils/dates';
 import format1 from '../cases/format-1.json';
 import format2 from '../cases/format-2.json';
 import format3 from '../cases/format-3.json';
+import format4 from '../cases/format-4.json';
 
 const [MAYA, STUDIO, JOB] = ['maya-okafor', 'northlight-pilates', 'northlight-pilates-0'];
 const THREAD = `threads/${MAYA}_${STUDIO}`;
@@ -52,6 +55,7 @@ it.each([
   [1, format1],
   [2, format2],
   [3, format3],
+  [4, format4],
 ])('keeps every value that format %i stored', async (_format, released) => {
   await restore(released);
   await migrate();
@@ -169,6 +173,19 @@ it('lists each job under the type of its open work, and learns who gave a class 
   await migrate();
   expect(await stored(`jobs/${job.id}`)).toMatchObject({ type: 'seasonal', listedAs: 'temporary' });
   expect(await stored(`applications/${job.id}_${MAYA}`)).toMatchObject({ freed: classes, freedIn: job.id });
+});
+
+it('makes what format 4 stored findable by its words', async () => {
+  await restore(format4);
+  await migrate();
+
+  const idsOf = async (query: QuerySpec<{ id: string }>) =>
+    (await readList(readerOf(), query)).map(({ id }) => id);
+  const worldwide = { circle: null, type: null, country: null, apparatus: null };
+  expect(await idsOf(talentNameSearch(['oka']).query)).toEqual([MAYA]);
+  expect(await idsOf(studioNameSearch(['north']).query)).toEqual([STUDIO]);
+  expect(await idsOf(studioSearch(worldwide).query)).toEqual(['hundred-co', STUDIO]);
+  expect(await idsOf(jobSearch({ ...worldwide, words: ['parent'] }).query)).toEqual([JOB]);
 });
 
 it('changes nothing when it runs again, as after an interruption', async () => {

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { jobRecord } from '@/dev/sample/records';
 import type { Rate } from '@/engine/pay';
 import { jobSchema, type JobForm } from '@/features/jobs/job.collection';
-import { describeReason } from '@/localization/en/validation';
+import { describeReason } from '@/utils/schemas';
 
 /** A stored job as a query returns it. */
 export const jobRow = (id: string, form: Partial<JobForm> = {}, stored: object = {}) => ({

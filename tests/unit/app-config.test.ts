@@ -27,6 +27,16 @@ describe('a production build', () => {
     expect(configWith(changes)).rejects.toThrow(message),
   );
 
+  it('words each permission in every language', async () => {
+    const { en, ...others } = (await configWith({})).locales;
+    expect(Object.keys(others)).toEqual(['es', 'pt-BR']);
+    for (const { ios } of Object.values(others)) {
+      expect(Object.keys(ios).filter((key) => ios[key] && ios[key] !== en.ios[key])).toEqual(
+        Object.keys(en.ios),
+      );
+    }
+  });
+
   it('asks only for the permissions that the app uses', () => {
     const env = { ...process.env, ...PRODUCTION, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
     const { ios, android } = JSON.parse(

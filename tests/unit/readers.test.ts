@@ -22,6 +22,7 @@ import released from '../cases/format-4.json';
 
 const SAMPLES = {
   'availability/maya/acceptedConflicts/job': { ...NO_CONFLICTS, off: classSetOf(block([2], ['18:00'])) },
+  'config/stores': { appStore: 'https://apps.apple.com/app/id1', googlePlay: null },
   ...released.firestore,
 };
 

@@ -17,7 +17,6 @@ import { reason } from '@/utils/schemas';
 
 import { commitmentSchema, type Commitment } from '../availability.collection';
 
-const words = text.availability;
 const MAX_EARLIER_STUDIOS = 8;
 
 const formSchema = (today: string) =>
@@ -41,7 +40,7 @@ export function CommitmentSheet({ entry, others, onSave, onClose }: EntryEditorP
 
   return (
     <FormSheet
-      title={words.commitments}
+      title={text.availability.commitments}
       form={form}
       schema={formSchema(useToday())}
       onSave={onSave}
@@ -49,7 +48,7 @@ export function CommitmentSheet({ entry, others, onSave, onClose }: EntryEditorP
     >
       {earlier.length > 0 && (
         <OneOfField<string>
-          label={words.earlierStudios}
+          label={text.availability.earlierStudios}
           options={earlier.map((one) => one.label)}
           labelOf={(name) => name}
           value={label}
@@ -58,16 +57,16 @@ export function CommitmentSheet({ entry, others, onSave, onClose }: EntryEditorP
           }
         />
       )}
-      <TextField label={words.commitmentLabel} {...form.field('label')} />
+      <TextField label={text.availability.commitmentLabel} {...form.field('label')} />
       <TimetableFields form={form} rhythms={['weekly', 'once']} mayBeOpen />
-      <AppText color="quiet">{words.pauseHint}</AppText>
+      <AppText color="quiet">{text.availability.pauseHint}</AppText>
       <RemovableRow
-        name={words.commitmentPlace}
+        name={text.availability.commitmentPlace}
         onRemove={place ? () => form.set({ place: null }) : undefined}
       >
         <CityField
-          label={words.commitmentCity}
-          hint={words.commitmentCityHint}
+          label={text.availability.commitmentCity}
+          hint={text.availability.commitmentCityHint}
           value={place}
           onChange={(city) => form.set({ place: atCentreOf(city) })}
         />

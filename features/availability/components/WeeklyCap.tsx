@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { z } from 'zod';
 
-import { ParsedField } from '@/components/fields/ParsedField';
-import { parseWholeNumber } from '@/components/fields/whole-number.logic';
+import { OptionalNumberField } from '@/components/fields/ParsedField';
 import { FormSheet } from '@/components/patterns/FormSheet';
 import { LinkRow } from '@/components/patterns/LinkRow';
 import { useSchemaForm } from '@/hooks/use-schema-form';
@@ -28,12 +27,9 @@ function CapSheet({ availability, onClose }: { availability: Availability; onClo
       onSave={save}
       onClose={onClose}
     >
-      <ParsedField
+      <OptionalNumberField
         label={text.availability.capHours}
         hint={text.availability.capHint}
-        inputMode="numeric"
-        parse={(typed) => (typed.trim() ? parseWholeNumber(typed) : null)}
-        print={(hours) => String(hours ?? '')}
         {...form.field('hours')}
       />
     </FormSheet>

@@ -34,8 +34,6 @@ type Props = {
   onClose(): void;
 };
 
-const words = text.cover;
-
 /** A request for classes that no job has. */
 export function NeedCoverSheet({ studio, latestCover, onSent, onOpenClass, onClose }: Props) {
   const jobs = uniqueById([...latestCover, ...(useJobsToCover().data ?? [])]);
@@ -55,11 +53,11 @@ export function NeedCoverSheet({ studio, latestCover, onSent, onOpenClass, onClo
 
   return (
     <Sheet
-      title={words.need}
+      title={text.cover.need}
       onClose={onClose}
-      offlineNote={words.offline}
+      offlineNote={text.cover.offline}
       notice={online && <FreeRegulars target={toCount} />}
-      actions={<Button label={words.send} onPress={send.run} busy={send.busy} disabled={!online} grow />}
+      actions={<Button label={text.cover.send} onPress={send.run} busy={send.busy} disabled={!online} grow />}
     >
       <DraftNotice form={form} />
       <CoverDateField today={today} {...form.field('date')} />
@@ -72,19 +70,19 @@ export function NeedCoverSheet({ studio, latestCover, onSent, onOpenClass, onClo
         <Callout
           tone="warning"
           icon="warning"
-          message={words.sameTime(twin.job.title, `${formats.day(date)}, ${formats.time(twin.time.at)}`)}
+          message={text.cover.sameTime(twin.job.title, `${formats.day(date)}, ${formats.time(twin.time.at)}`)}
         >
           <Button
             look="bare"
-            label={words.openThatClass}
+            label={text.cover.openThatClass}
             onPress={() => onOpenClass(twin.job.id, twin.time)}
           />
         </Callout>
       )}
       <TermsFields form={form} sites={studio.sites} site={site} />
       <TextField
-        label={words.note}
-        hint={words.noteHint}
+        label={text.cover.note}
+        hint={text.cover.noteHint}
         limit={MAX_COVER_NOTE_LENGTH}
         {...form.field('note')}
       />

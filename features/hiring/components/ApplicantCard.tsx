@@ -1,3 +1,4 @@
+import { Fact } from '@/components/patterns/Fact';
 import { SwipeRow } from '@/components/patterns/SwipeRow';
 import { AppText } from '@/components/primitives/AppText';
 import { Caption } from '@/components/primitives/Caption';
@@ -77,6 +78,9 @@ export function ApplicantCard({ job, application, onHire, ...links }: Props) {
           </Inline>
         )}
         {resume && <Papers resume={resume} />}
+        <Fact icon="airplane-outline">
+          {application.relocates && !withdrawn && text.relocation.wouldRelocate}
+        </Fact>
         {application.note ? <AppText>{application.note}</AppText> : null}
         {standing && <StandingDetails standing={standing} zone={job.zone} />}
         {standing && !withdrawn && (

@@ -8,6 +8,8 @@ import { Chip } from '@/components/primitives/Chip';
 import { Inline, Stack } from '@/components/primitives/Layout';
 import { CoverMeter } from '@/features/jobs/components/CoverMeter';
 import { JobStateTag } from '@/features/jobs/components/JobTags';
+import { InviteToJob } from '@/features/jobs/components/ShareJobButton';
+import { shownTitle } from '@/features/jobs/job-labels.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { text } from '@/localization';
 
@@ -31,7 +33,7 @@ export function ApplicantList({ job, aboveStages, ...links }: Props) {
     <Stack gap="sm">
       <Inline>
         <AppText kind="strong" numberOfLines={2} grow>
-          {job.title}
+          {shownTitle(job.title)}
         </AppText>
         <JobStateTag job={job} />
         {/* A sixth tab would not fit a phone's width. */}
@@ -66,7 +68,9 @@ export function ApplicantList({ job, aboveStages, ...links }: Props) {
             icon="people-outline"
             title={text.hiring.nobodyIn(text.stages[stage])}
             body={stage === 'new' ? text.hiring.noNewBody : text.hiring.swipeHint}
-          />
+          >
+            {stage === 'new' && <InviteToJob job={job} />}
+          </EmptyState>
         }
         renderItem={(application) => (
           <ApplicantCard job={job} application={application} onHire={setHiring} {...links} />

@@ -14,12 +14,15 @@ import { ask } from '@/services/overlay-store';
 
 import { withdraw } from '../application-source';
 import type { Application } from '../application.collection';
+import { datesAhead, scheduleBehind } from '../relocation.logic';
 import { canWithdraw } from '../standing.logic';
 import { useBooking } from '../use-bookings';
 import { useMyStanding } from '../use-standing';
+import { workOfBooking } from '../use-trip-offer';
 import { ReleaseButton } from './ReleaseButton';
 import { StandingDetails } from './StandingDetails';
 import { StatusTag } from './StatusTag';
+import { TripOffer } from './TripOffer';
 
 type Props = PropsWithChildren<{ application: Application; job: Job; schedule: Schedule | undefined }>;
 
@@ -42,12 +45,22 @@ export function ApplicationStatus({ application, job, schedule, children }: Prop
   const standing = useMyStanding(application, job, schedule);
   const booking = useBooking(application).data;
   const journeys = useMemo(
-    () => (standing && schedule ? tightJourneysIn(standing.unavailable, job, schedule, now) : []),
-    [standing, job, schedule, now],
+    () =>
+      standing && schedule
+        ? tightJourneysIn(standing.unavailable, job, scheduleBehind(application, job, schedule, now), now)
+        : [],
+    [application, standing, job, schedule, now],
   );
+  const isHiredUntimed = standing?.situation === 'hiredUntimed';
+  const farWork = booking
+    ? workOfBooking(booking, now)
+    : isHiredUntimed
+      ? { place: job, dates: datesAhead(job, now) }
+      : null;
 
   return (
     <>
+      {' '}
       <Inline wrap>
         <StatusTag application={application} job={job} />
         <AppText kind="caption" color="quiet">
@@ -61,7 +74,7 @@ export function ApplicationStatus({ application, job, schedule, children }: Prop
           whyNotFree={journeys.map(({ journey }) => describeJourney(journey))}
         />
       )}
-      {children}
+      {application.relocates && <TripOffer work={farWork} />} {children}
       {booking && <ReleaseButton booking={booking} />}
       <WithdrawButton application={application} />
     </>

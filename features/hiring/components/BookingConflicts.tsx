@@ -13,22 +13,27 @@ import { describeJourney } from '@/features/availability/journey-labels.logic';
 import { describeAmount } from '@/features/jobs/class-labels.logic';
 import { ClassSummary } from '@/features/jobs/components/ClassSummary';
 import { useAction } from '@/hooks/use-action';
+import { useNow } from '@/hooks/use-clock';
 import { useOnline } from '@/hooks/use-online';
 import { text } from '@/localization';
 import { showToast } from '@/services/overlay-store';
 
 import { acceptConflicts, releaseClasses } from '../booking-source';
 import { useBookingConflicts, type BookingConflict } from '../use-booking-conflicts';
+import { useTripOffer, workOfBooking } from '../use-trip-offer';
+import { TripOffer } from './TripOffer';
 
-const words = text.bookings;
+const farWorkOf = ({ booking, conflicts }: Pick<BookingConflict, 'booking' | 'conflicts'>, now: number) =>
+  conflicts.far.length > 0 ? workOfBooking(booking, now) : null;
 
 function ConflictCard({ booking, conflicts, journeys }: BookingConflict) {
+  const now = useNow();
   const online = useOnline();
   const classes = classesInConflict(conflicts);
   const stay = useAction(() => acceptConflicts(booking, conflicts));
   const release = useAction(async () => {
     await releaseClasses(booking, classes);
-    showToast({ message: words.released(describeAmount(classes)) });
+    showToast({ message: text.bookings.released(describeAmount(classes)) });
   });
   const disabled = !online || stay.busy || release.busy;
 
@@ -40,12 +45,13 @@ function ConflictCard({ booking, conflicts, journeys }: BookingConflict) {
           detail={[booking.jobTitle, booking.siteName].filter(Boolean).join(' · ')}
         />
       </Inline>
+      <TripOffer work={farWorkOf({ booking, conflicts }, now)} />
       {(['off', 'far', 'clash'] as const).map(
         (obstacle) =>
           conflicts[obstacle].length > 0 && (
             <ClassSummary
               key={obstacle}
-              title={words.conflicts[obstacle]}
+              title={text.bookings.conflicts[obstacle]}
               classes={conflicts[obstacle]}
               zone={booking.zone}
               color="warning"
@@ -64,7 +70,7 @@ function ConflictCard({ booking, conflicts, journeys }: BookingConflict) {
       <Inline wrap>
         <Button
           look="tinted"
-          label={words.stayBooked}
+          label={text.bookings.stayBooked}
           onPress={stay.run}
           busy={stay.busy}
           disabled={disabled}
@@ -72,7 +78,7 @@ function ConflictCard({ booking, conflicts, journeys }: BookingConflict) {
         />
         <Button
           look="danger"
-          label={words.releaseAmount(describeAmount(classes))}
+          label={text.bookings.releaseAmount(describeAmount(classes))}
           onPress={release.run}
           busy={release.busy}
           disabled={disabled}
@@ -85,17 +91,28 @@ function ConflictCard({ booking, conflicts, journeys }: BookingConflict) {
 
 function ConflictBanner({ found }: { found: BookingConflict[] }) {
   const [open, setOpen] = useState(false);
+  const now = useNow();
+  const [farWork = null] = found.flatMap((conflict) => farWorkOf(conflict, now) ?? []);
+  const lacksTrip = useTripOffer(farWork) !== null;
   const amount = describeAmount(found.flatMap(({ conflicts }) => classesInConflict(conflicts)));
   return (
-    <Banner tone="warning" icon="warning" message={words.stillBooked(amount)}>
-      <Button look="bare" label={words.settle} onPress={() => setOpen(true)} />
+    <Banner
+      tone="warning"
+      icon="warning"
+      message={
+        farWork && lacksTrip
+          ? text.relocation.lacksTrip(farWork.place.city)
+          : text.bookings.stillBooked(amount)
+      }
+    >
+      <Button look="bare" label={text.bookings.settle} onPress={() => setOpen(true)} />
       {open && (
-        <Sheet title={words.conflictTitle} onClose={() => setOpen(false)}>
-          <AppText color="quiet">{words.conflictHint}</AppText>
+        <Sheet title={text.bookings.conflictTitle} onClose={() => setOpen(false)}>
+          <AppText color="quiet">{text.bookings.conflictHint}</AppText>
           {found.map((conflict) => (
             <ConflictCard key={conflict.booking.id} {...conflict} />
           ))}
-          <OfflineNote note={words.conflictOffline} />
+          <OfflineNote note={text.bookings.conflictOffline} />
         </Sheet>
       )}
     </Banner>

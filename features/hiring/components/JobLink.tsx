@@ -4,6 +4,7 @@ import { LinkRow } from '@/components/patterns/LinkRow';
 import { AppText } from '@/components/primitives/AppText';
 import { Card } from '@/components/primitives/Card';
 import { describeJob } from '@/features/jobs/components/JobCaption';
+import { shownTitle } from '@/features/jobs/job-labels.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { useJob } from '@/features/jobs/use-jobs';
 import { ReportButton } from '@/features/safety/components/ReportButton';
@@ -26,7 +27,7 @@ export function JobLink({ about: { jobId, studioId }, onOpen, children }: Props)
   return (
     <Card testID="application-card">
       {job ? (
-        <LinkRow title={job.title} detail={describeJob(job, formats)} onPress={onOpen} />
+        <LinkRow title={shownTitle(job.title)} detail={describeJob(job, formats)} onPress={onOpen} />
       ) : (
         <AppText kind="strong" color="quiet">
           {job === null ? text.applications.jobGone : whileAbsent}

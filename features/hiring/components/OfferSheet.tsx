@@ -32,7 +32,9 @@ import { RateCut } from './RateCut';
 
 type Props = {
   job: Job;
+  /** With `relocates`, as it would be there. */
   schedule: Schedule;
+  relocates: boolean;
   application: Application | null;
   acceptedConflicts: AcceptedConflicts;
   onSent(): void;
@@ -43,6 +45,7 @@ type Props = {
 export function OfferSheet({
   job,
   schedule,
+  relocates,
   application: current,
   acceptedConflicts,
   onSent,
@@ -74,6 +77,7 @@ export function OfferSheet({
     if (!written) return;
     const ofTicked = conflictsIn(ticked, job, schedule, now);
     const proposal = {
+      relocates,
       offer: union(ticked, booked),
       acceptedConflicts: conflictsBy((obstacle) =>
         union(ofTicked[obstacle], intersect(acceptedConflicts[obstacle], booked)),
@@ -120,6 +124,7 @@ export function OfferSheet({
       actions={action}
     >
       <JobCaption job={job} />
+      {relocates && <Callout icon="airplane-outline" message={text.relocation.applying(job.city)} />}
       {isRateNew && <RateCut appliedAt={application.rate} now={job.rate} />}
       {open.length > 0 && (
         <ClassPicker

@@ -28,8 +28,6 @@ import { useBookings, useUnreadableBookings } from '../use-bookings';
 
 type Props = { month: DateRange; ownName: string };
 
-const words = text.statement;
-
 function Total({ classes, large }: { classes: StatementPart['classes']; large?: boolean }) {
   const { work, money, unpriced } = describeTotal(classes, useFormats());
   return (
@@ -54,7 +52,7 @@ function PartCard({ part, onShare }: { part: StatementPart; onShare(): void }) {
         <AppText kind="heading" role="heading" grow>
           {part.name}
         </AppText>
-        <IconButton icon="share-outline" label={words.shareOne(part.name)} onPress={onShare} />
+        <IconButton icon="share-outline" label={text.statement.shareOne(part.name)} onPress={onShare} />
       </Inline>
       <Total classes={part.classes} />
       {lines.map(({ title, detail }) => (
@@ -62,7 +60,7 @@ function PartCard({ part, onShare }: { part: StatementPart; onShare(): void }) {
           <Caption title={title} detail={showsDates ? detail : null} />
         </Inline>
       ))}
-      <Fact icon="hourglass-outline">{part.toCome > 0 && words.toCome(part.toCome)}</Fact>
+      <Fact icon="hourglass-outline">{part.toCome > 0 && text.statement.toCome(part.toCome)}</Fact>
       <AllDatesToggle value={showsDates} onChange={setShowsDates} />
     </Card>
   );
@@ -83,17 +81,17 @@ export function Statement({ month, ownName }: Props) {
   const isCutShort = (bookings.data?.length ?? 0) + unreadable >= MAX_CURRENT_BOOKINGS;
 
   const share = useAction((shared: StatementPart[]) =>
-    shareText(statementText(words.heading(formats.month(month.from), ownName), shared, formats)),
+    shareText(statementText(text.statement.heading(formats.month(month.from), ownName), shared, formats)),
   );
 
   const header = (
     <Stack gap="sm">
       <UnreadableNotice count={unreadable} of="bookings" />
-      {isCutShort && <Callout tone="warning" icon="warning" message={words.cutShort} />}
+      {isCutShort && <Callout tone="warning" icon="warning" message={text.statement.cutShort} />}
       {parts.length > 1 && <Total classes={parts.flatMap(({ classes }) => classes)} large />}
       {parts.length > 0 && (
         <AppText kind="caption" color="quiet">
-          {words.notAnInvoice}
+          {text.statement.notAnInvoice}
         </AppText>
       )}
     </Stack>
@@ -104,12 +102,23 @@ export function Statement({ month, ownName }: Props) {
       <ItemList
         list={{ ...statement, more: 'none', loadMore() {} }}
         header={header}
-        empty={<EmptyState icon="receipt-outline" title={words.empty} body={words.emptyBody[role]} />}
+        empty={
+          <EmptyState
+            icon="receipt-outline"
+            title={text.statement.empty}
+            body={text.statement.emptyBody[role]}
+          />
+        }
         renderItem={(part) => <PartCard part={part} onShare={() => share.run([part])} />}
       />
       {parts.length > 0 && (
         <ActionBar>
-          <Button icon="share-outline" label={words.shareAll} onPress={() => share.run(parts)} grow />
+          <Button
+            icon="share-outline"
+            label={text.statement.shareAll}
+            onPress={() => share.run(parts)}
+            grow
+          />
         </ActionBar>
       )}
     </>

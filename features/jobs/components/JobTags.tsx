@@ -28,11 +28,11 @@ export function JobTags({ job, children }: PropsWithChildren<{ job: Job }>) {
   const now = useNow();
   const type = text.jobTypes[job.type];
   return (
-    <Inline wrap>
+    <Inline wrap gap="xs" style={{ flexShrink: 1 }}>
       {isOpen(job, now) && isFeatured(job, now) && (
         <Tag tone="warning" icon="star" label={text.jobs.featured} />
       )}
-      <Tag label={workTypeOf(job, now) === job.type ? type : text.cover.inJob(type)} />
+      <Tag label={workTypeOf(job, now) === job.type ? type : text.cover.inJob[job.type]} />
       <JobStateTag job={job} />
       {children}
     </Inline>

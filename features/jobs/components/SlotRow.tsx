@@ -44,9 +44,7 @@ export function SlotRow({ slot, available, zone, suggested, notes, value, onChan
 
   const isWeekly = countClasses(available) !== 1;
   const time = formats.time(slot.at);
-  const name = isWeekly
-    ? words.every(formats.longWeekday(slot.day), time)
-    : `${formats.day(spanOf(available).from)}, ${time}`;
+  const name = isWeekly ? words.every(slot.day, time) : `${formats.day(spanOf(available).from)}, ${time}`;
   const { icon, checked } = boxFor(value, available);
   const dates = isWeekly ? [describeSlotDates(checked ? value : available, formats)] : [];
   const detail = [text.common.minutes(slot.minutes), ...dates].join(' · ');

@@ -41,7 +41,8 @@ export function ThreadRow({
   onOpen(otherId: string, name: string): void;
 }) {
   const unsent = useOutbox().messages.filter(({ threadId }) => threadId === thread.id);
-  const otherId = otherMember(thread.id, useAccount().userId);
+  const { role, userId } = useAccount();
+  const otherId = otherMember(thread.id, userId);
   const { name, photoUrl, deleted } = useCounterpart(otherId, thread);
   const unread = useUnread();
   const [menuOpen, setMenuOpen] = useState(false);
@@ -61,7 +62,7 @@ export function ThreadRow({
         accessibilityHint={text.messages.holdHint}
       >
         <Inline gap="md">
-          <Avatar name={deleted ? '' : name} image={photoUrl} />
+          <Avatar name={deleted ? '' : name} image={photoUrl} isLogo={role === 'instructor'} />
           <Caption title={name} detail={unsent.at(-1)?.text ?? thread.lastText} lines={1} />
           <Stack gap="xs" style={{ alignItems: 'flex-end', maxWidth: '35%' }}>
             <ThreadStatus thread={thread} unsent={unsent} />

@@ -19,8 +19,6 @@ import { useCalendarLink } from '../use-phone-calendar';
 
 type Props = { calendars: CalendarOption[]; availability: Availability; onClose(): void };
 
-const words = text.phoneCalendar;
-
 /** Her earlier choices, less any calendar that has gone. At first, those that she can write to: not holidays or birthdays. */
 function firstChoices(calendars: CalendarOption[]) {
   const { phoneId, countedIds, targetId } = useCalendarChoices.getState();
@@ -42,24 +40,24 @@ export function CalendarChoicesSheet({ calendars, availability, onClose }: Props
   const save = useAction(async () => {
     await connectCalendar(userId, placeOf(availability.home), choices);
     onClose();
-    showToast({ message: words.connected });
+    showToast({ message: text.phoneCalendar.connected });
   });
 
   function nameOf(id: string | null) {
     const calendar = calendars.find((one) => one.id === id);
-    if (!calendar) return words.noTarget;
+    if (!calendar) return text.phoneCalendar.noTarget;
     const hasNamesake = calendars.some((other) => other !== calendar && other.title === calendar.title);
     return hasNamesake ? `${calendar.title} (${calendar.account})` : calendar.title;
   }
 
   return (
     <Sheet
-      title={words.title}
+      title={text.phoneCalendar.title}
       onClose={onClose}
       offlineNote={text.common.needsConnection}
       actions={
         <Button
-          label={source === 'here' ? text.common.save : words.connectNow}
+          label={source === 'here' ? text.common.save : text.phoneCalendar.connectNow}
           onPress={save.run}
           busy={save.busy}
           disabled={!online || isEmpty}
@@ -67,24 +65,24 @@ export function CalendarChoicesSheet({ calendars, availability, onClose }: Props
         />
       }
     >
-      {source === 'elsewhere' && <Callout message={words.replacesOther} />}
+      {source === 'elsewhere' && <Callout message={text.phoneCalendar.replacesOther} />}
       <AnyOfField<string>
-        label={words.counted}
-        hint={words.countedHint}
+        label={text.phoneCalendar.counted}
+        hint={text.phoneCalendar.countedHint}
         options={calendars.map(({ id }) => id)}
         labelOf={nameOf}
         value={choices.countedIds}
         onChange={(countedIds) => setChoices({ ...choices, countedIds })}
       />
       <OneOfField<string | null>
-        label={words.target}
-        hint={words.targetHint}
+        label={text.phoneCalendar.target}
+        hint={text.phoneCalendar.targetHint}
         options={[...calendars.filter(({ isWritable }) => isWritable).map(({ id }) => id), null]}
         labelOf={nameOf}
         value={choices.targetId}
         onChange={(targetId) => setChoices({ ...choices, targetId })}
       />
-      {isEmpty && <Callout tone="warning" message={words.nothingChosen} />}
+      {isEmpty && <Callout tone="warning" message={text.phoneCalendar.nothingChosen} />}
     </Sheet>
   );
 }

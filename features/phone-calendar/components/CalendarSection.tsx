@@ -11,8 +11,6 @@ import { useCalendarLink, useRefreshCalendar } from '../use-phone-calendar';
 import { CalendarStatus } from './CalendarStatus';
 import { ChooseCalendars } from './ChooseCalendars';
 
-const words = text.phoneCalendar;
-
 /** Connecting, changing and disconnecting. */
 export function CalendarSection() {
   const { userId } = useAccount();
@@ -20,23 +18,37 @@ export function CalendarSection() {
   const refresh = useAction(useRefreshCalendar());
 
   const disconnect = useAction(async () => {
-    if (!(await ask({ ...words.disconnectQuestion, destructive: true }))) return;
+    if (!(await ask({ ...text.phoneCalendar.disconnectQuestion, destructive: true }))) return;
     const isClean = await disconnectCalendar(userId);
-    showToast(isClean ? { message: words.disconnected } : { message: words.eventsLeft, failed: true });
+    showToast(
+      isClean
+        ? { message: text.phoneCalendar.disconnected }
+        : { message: text.phoneCalendar.eventsLeft, failed: true },
+    );
   });
 
-  const labels = { here: words.change, elsewhere: words.connectHere };
+  const labels = { here: text.phoneCalendar.change, elsewhere: text.phoneCalendar.connectHere };
 
   return (
-    <Section title={words.title} hint={source ? null : words.pitch}>
+    <Section title={text.phoneCalendar.title} hint={source ? null : text.phoneCalendar.pitch}>
       <CalendarStatus />
-      <ChooseCalendars label={source ? labels[source] : words.connect} />
+      <ChooseCalendars label={source ? labels[source] : text.phoneCalendar.connect} />
       {source && (
         <Inline wrap style={{ justifyContent: 'center' }}>
           {source === 'here' && !problem && (
-            <Button look="bare" label={words.refresh} onPress={refresh.run} busy={refresh.busy} />
+            <Button
+              look="bare"
+              label={text.phoneCalendar.refresh}
+              onPress={refresh.run}
+              busy={refresh.busy}
+            />
           )}
-          <Button look="warning" label={words.disconnect} onPress={disconnect.run} busy={disconnect.busy} />
+          <Button
+            look="warning"
+            label={text.phoneCalendar.disconnect}
+            onPress={disconnect.run}
+            busy={disconnect.busy}
+          />
         </Inline>
       )}
     </Section>

@@ -10,8 +10,6 @@ import { useCalendarChoices } from '../calendar-store';
 import { useCalendarLink, useRefreshCalendar } from '../use-phone-calendar';
 import { OpenSettings } from './ChooseCalendars';
 
-const words = text.phoneCalendar;
-
 /** Says when the calendar was last read, and whatever keeps it from protecting her. Nothing if none is connected. */
 export function CalendarStatus() {
   const formats = useFormats();
@@ -28,26 +26,31 @@ export function CalendarStatus() {
       <Callout
         tone="neutral"
         icon="calendar-outline"
-        message={words.elsewhere(when(availability?.busyChangedAt))}
+        message={text.phoneCalendar.elsewhere(when(availability?.busyChangedAt))}
       />
     );
 
   if (problem) {
-    const message = [text.failures[problem], !reading && words.keptFrom(when(readAt))]
+    const message = [text.failures[problem], !reading && text.phoneCalendar.keptFrom(when(readAt))]
       .filter(Boolean)
       .join(' ');
     return (
       <Callout tone="warning" icon="warning" message={message}>
         {problem === 'calendarDenied' && <OpenSettings />}
-        <Button look="bare" label={words.refresh} onPress={refresh.run} busy={refresh.busy} />
+        <Button look="bare" label={text.phoneCalendar.refresh} onPress={refresh.run} busy={refresh.busy} />
       </Callout>
     );
   }
 
-  if (unsent && !online) return <Callout tone="warning" icon="cloud-upload-outline" message={words.unsent} />;
+  if (unsent && !online)
+    return <Callout tone="warning" icon="cloud-upload-outline" message={text.phoneCalendar.unsent} />;
   return (
     <Fact icon="calendar-outline">
-      {unsent ? words.sending : reading ? words.readAt(when(readAt)) : words.reading}
+      {unsent
+        ? text.phoneCalendar.sending
+        : reading
+          ? text.phoneCalendar.readAt(when(readAt))
+          : text.phoneCalendar.reading}
     </Fact>
   );
 }

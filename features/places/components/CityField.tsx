@@ -1,58 +1,10 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { PickerField } from '@/components/fields/PickerField';
-import { TextField } from '@/components/fields/TextField';
-import { LinkRow } from '@/components/patterns/LinkRow';
-import { Sheet } from '@/components/patterns/Sheet';
-import { Stack } from '@/components/primitives/Layout';
-import { AppText } from '@/components/primitives/AppText';
 import { text } from '@/localization';
 
-import { cityList } from '../city-list';
-import { searchCities } from '../city-search.logic';
-import { countryName, placeLabel, placeOf, type Place } from '../place.logic';
-
-function CitySheet({
-  title,
-  onPick,
-  onClose,
-}: {
-  title: string;
-  onPick(place: Place): void;
-  onClose(): void;
-}) {
-  const [typed, setTyped] = useState('');
-  const wanted = useDeferredValue(typed);
-  const cities = useMemo(() => searchCities(cityList(), wanted), [wanted]);
-  return (
-    <Sheet title={title} onClose={onClose} tall>
-      <TextField
-        label={text.places.search}
-        value={typed}
-        onChange={setTyped}
-        autoFocus
-        autoCorrect={false}
-        maxLength={100}
-      />
-
-      <Stack gap="sm">
-        {cities.map((city) => (
-          <LinkRow
-            key={`${city.city} ${city.lat} ${city.lng}`}
-            title={city.city}
-            detail={[city.region, countryName(city.country)].filter(Boolean).join(', ')}
-            onPress={() => onPick(placeOf(city))}
-          />
-        ))}
-        {wanted.trim() !== '' && cities.length === 0 && <AppText color="quiet">{text.places.noCity}</AppText>}
-      </Stack>
-
-      <AppText kind="caption" color="quiet">
-        {text.places.credit}
-      </AppText>
-    </Sheet>
-  );
-}
+import { placeLabel, type Place } from '../place.logic';
+import { CitySheet } from './CitySheet';
 
 type Props = {
   label: string;

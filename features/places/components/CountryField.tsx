@@ -1,50 +1,43 @@
-import { useState } from 'react';
+import type { ComponentProps } from 'react';
 
-import { FieldFrame } from '@/components/fields/FieldFrame';
 import { TextField } from '@/components/fields/TextField';
 import { Chip } from '@/components/primitives/Chip';
 import { Inline, Stack } from '@/components/primitives/Layout';
-import type { FieldProps } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 
-import { searchCountries } from '../city-search.logic';
-import { countryName } from '../place.logic';
+import { countryName, searchCountries } from '../areas.logic';
+import { MAX_TYPED_PLACE } from '../city-search.logic';
 
 const MAX_SUGGESTIONS = 6;
 
-export function CountryField({ value, onChange }: FieldProps<string | null>) {
-  const [typed, setTyped] = useState('');
-  if (value) {
-    return (
-      <FieldFrame label={text.places.country}>
-        <Inline>
-          <Chip
-            selected
-            icon="close"
-            label={countryName(value)}
-            spokenLabel={text.common.remove(countryName(value))}
-            onPress={() => onChange(null)}
-          />
-        </Inline>
-      </FieldFrame>
-    );
-  }
-  const found = searchCountries(typed).slice(0, MAX_SUGGESTIONS);
+type Props = ComponentProps<typeof TextField> & { onPick(country: string): void };
+
+/** Holds typed text, and offers the countries that it may mean. */
+export function CountryField({ onPick, hint, ...field }: Props) {
+  const found = searchCountries(field.value).slice(0, MAX_SUGGESTIONS);
+
   return (
     <Stack gap="sm">
       <TextField
-        label={text.places.country}
-        placeholder={text.places.anyCountry}
-        value={typed}
-        onChange={setTyped}
-        hint={typed.trim() && found.length === 0 ? text.places.noCountry : undefined}
+        {...field}
+        hint={field.value.trim() && found.length === 0 ? text.places.noCountry : hint}
         autoCorrect={false}
+        maxLength={MAX_TYPED_PLACE}
       />
-      <Inline wrap>
-        {found.map((code) => (
-          <Chip key={code} label={countryName(code)} onPress={() => onChange(code)} />
-        ))}
-      </Inline>
+      {found.length > 0 && (
+        <Inline wrap>
+          {found.map((code) => (
+            <Chip key={code} label={countryName(code)} onPress={() => onPick(code)} />
+          ))}
+        </Inline>
+      )}
     </Stack>
+  );
+}
+
+export function CountryChip({ country, onRemove }: { country: string; onRemove(): void }) {
+  const name = countryName(country);
+  return (
+    <Chip selected icon="close" label={name} spokenLabel={text.common.remove(name)} onPress={onRemove} />
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { z } from 'zod';
 
 import { FieldFrame } from '@/components/fields/FieldFrame';
@@ -11,42 +11,40 @@ import { useAction } from '@/hooks/use-action';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 import { Refusal } from '@/services/failure.logic';
-import { distanceKm, samePoint, type Point } from '@/utils/geo';
+import { distanceKm, type Point } from '@/utils/geo';
 
-import { cityList } from '../city-list';
-import { centreOf } from '../city-search.logic';
+import { findCentre } from '../city-source';
 import { parseCoordinates } from '../coordinates.logic';
 import { CITY_RADIUS_KM, POSITION_SOURCES, type PinnedPlace, type PositionSource } from '../place.logic';
 import { requirePosition } from '../position-source';
+import { usePositionSource } from '../use-city-search';
 
 type Props = { label: string; hint?: string; value: PinnedPlace; onChange(place: PinnedPlace): void };
 
-const words = text.places;
-
-function PasteSheet({ onPaste, onClose }: { onPaste(point: Point): void; onClose(): void }) {
+function PasteSheet({ onPaste, onClose }: { onPaste(point: Point): Promise<void>; onClose(): void }) {
   const form = useSchemaForm({ pasted: '' });
 
   async function use({ pasted }: typeof form.values) {
     const point = parseCoordinates(pasted);
     if (!point) throw new Refusal('badCoordinates');
-    onPaste(point);
+    await onPaste(point);
     onClose();
   }
 
   return (
     <FormSheet
-      title={words.sources.pasted}
+      title={text.places.sources.pasted}
       form={form}
       schema={z.object({ pasted: z.string() })}
-      saveLabel={words.usePosition}
+      saveLabel={text.places.usePosition}
       onSave={(values) =>
         use(values).catch(form.catchFieldErrors({ badCoordinates: 'pasted', pastedElsewhere: 'pasted' }))
       }
       onClose={onClose}
     >
       <TextField
-        label={words.coordinates}
-        hint={words.coordinatesHint}
+        label={text.places.coordinates}
+        hint={text.places.coordinatesHint}
         autoFocus
         autoCapitalize="none"
         autoCorrect={false}
@@ -59,10 +57,11 @@ function PasteSheet({ onPaste, onClose }: { onPaste(point: Point): void; onClose
 /** Where in its city a place is. It always says which position is held, and a refused one changes nothing. */
 export function PositionField({ label, hint, value, onChange }: Props) {
   const [pasting, setPasting] = useState(false);
-  const findCentre = () => centreOf(cityList(), value);
+  const held = usePositionSource(value);
 
-  function pin({ lat, lng }: Point, positionFrom: 'phone' | 'pasted') {
-    if (distanceKm({ lat, lng }, findCentre() ?? value) > CITY_RADIUS_KM)
+  async function pin({ lat, lng }: Point, positionFrom: 'phone' | 'pasted') {
+    const centre = held === 'centre' ? value : await findCentre(value);
+    if (distanceKm({ lat, lng }, centre ?? value) > CITY_RADIUS_KM)
       throw new Refusal(positionFrom === 'phone' ? 'notInCity' : 'pastedElsewhere');
     onChange({ ...value, lat, lng, positionFrom });
   }
@@ -70,17 +69,12 @@ export function PositionField({ label, hint, value, onChange }: Props) {
   const choose = useAction(async (source: PositionSource) => {
     if (source === 'pasted') return setPasting(true);
     if (source === 'phone') return pin(await requirePosition(), 'phone');
-    const centre = findCentre();
+    const centre = await findCentre(value);
     if (!centre) throw new Refusal('noCentre');
     onChange({ ...value, lat: centre.lat, lng: centre.lng, positionFrom: 'centre' });
   });
 
-  // Before positions had a source, a phone was the only way to leave the centre.
-  const held = useMemo(
-    () => value.positionFrom ?? (samePoint(centreOf(cityList(), value) ?? value, value) ? 'centre' : 'phone'),
-    [value],
-  );
-  const position = words.held[held](value.city, `${value.lat}, ${value.lng}`);
+  const position = held && text.places.held[held](value.city, `${value.lat}, ${value.lng}`);
 
   return (
     <FieldFrame label={label} hint={hint}>
@@ -90,7 +84,7 @@ export function PositionField({ label, hint, value, onChange }: Props) {
           <Chip
             key={source}
             role="radio"
-            label={words.sources[source]}
+            label={text.places.sources[source]}
             selected={source === held}
             onPress={() => choose.run(source)}
             disabled={choose.busy}

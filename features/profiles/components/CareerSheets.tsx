@@ -1,4 +1,4 @@
-import { DateTimeField } from '@/components/fields/DateTimeField';
+import { MonthField } from '@/components/fields/MonthField';
 import { OptionalDateField } from '@/components/fields/OptionalDateField';
 import { NumberField } from '@/components/fields/ParsedField';
 import { SwitchField } from '@/components/fields/SwitchField';
@@ -9,6 +9,7 @@ import { useToday } from '@/hooks/use-clock';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 import type { Formats } from '@/utils/date-formats';
+import { monthOf } from '@/utils/dates';
 
 import { certificationSchema, positionSchema, type Certification, type Position } from '../resume.collection';
 
@@ -54,18 +55,15 @@ export function PositionSheet({ entry, onSave, onClose }: EntryEditorProps<Posit
     >
       <TextField label={text.resumes.studio} {...form.field('studio')} />
       <TextField label={text.resumes.role} {...form.field('role')} />
-      <DateTimeField
-        mode="date"
-        label={text.common.from}
-        {...form.field('from')}
-        value={form.values.from || null}
-      />
+      <MonthField labels={text.resumes.started} {...form.field('from')} />
       <SwitchField
         label={text.resumes.stillThere}
         value={current}
-        onChange={(still) => form.set({ to: still ? null : today })}
+        onChange={(still) => form.set({ to: still ? null : monthOf(today).from })}
       />
-      {!current && <DateTimeField mode="date" label={text.common.to} {...form.field('to')} />}
+      {form.values.to !== null && (
+        <MonthField labels={text.resumes.ended} {...form.field('to')} value={form.values.to} />
+      )}
     </FormSheet>
   );
 }

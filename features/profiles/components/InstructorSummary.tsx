@@ -2,7 +2,7 @@ import { Fact } from '@/components/patterns/Fact';
 import { Avatar } from '@/components/primitives/Avatar';
 import { Caption } from '@/components/primitives/Caption';
 import { Inline, Stack } from '@/components/primitives/Layout';
-import { type Place, placeLabel } from '@/features/places/place.logic';
+import { placeLabel, type Place } from '@/features/places/place.logic';
 import { text } from '@/localization';
 
 import { apparatusLabel } from '../apparatus.logic';
@@ -23,7 +23,14 @@ export function InstructorSummary({
       </Inline>
       <Stack gap="xs">
         <Fact icon="location-outline">{resume.place && describePlace(resume.place)}</Fact>
-        <Fact icon="barbell-outline">{`${apparatusLabel(resume.apparatus)} · ${text.resumes.years(resume.yearsTeaching)}`}</Fact>
+        <Fact icon="barbell-outline">
+          {[
+            apparatusLabel(resume.apparatus),
+            resume.yearsTeaching !== null && text.resumes.years(resume.yearsTeaching),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+        </Fact>
       </Stack>
     </Stack>
   );

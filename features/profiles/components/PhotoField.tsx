@@ -14,16 +14,17 @@ export function PhotoField({
   onChange,
   name,
   addLabel,
-}: FieldProps<string | null> & { name: string; addLabel: string }) {
+  isLogo = false,
+}: FieldProps<string | null> & { name: string; addLabel: string; isLogo?: boolean }) {
   const pick = useAction(async () => {
-    const picked = await pickPhoto();
+    const picked = await pickPhoto(isLogo);
     if (!picked) return;
     usePickedPhoto.setState({ picked });
     onChange(picked.thumbnail);
   });
   return (
     <Inline wrap gap="md">
-      <Avatar name={name} image={value} size={72} />
+      <Avatar name={name} image={value} size={72} isLogo={isLogo} />
       <Button
         look="tinted"
         label={value ? text.common.change : addLabel}

@@ -9,10 +9,10 @@ import { MINUTE } from '@/utils/dates';
 
 import { photosCollection } from '../photo.collection';
 
-type Props = { userId: string; name: string; thumbnail: string | null; tagline: string };
+type Props = { userId: string; name: string; thumbnail: string | null; tagline: string; isLogo?: boolean };
 
 /** Shows the thumbnail until the full picture arrives. */
-export function ProfileHeader({ userId, name, thumbnail, tagline }: Props) {
+export function ProfileHeader({ userId, name, thumbnail, tagline, isLogo }: Props) {
   const photo = useQuery({
     ...liveQuery(documentSubscription(photosCollection.doc({ userId }))),
     enabled: thumbnail !== null,
@@ -21,7 +21,7 @@ export function ProfileHeader({ userId, name, thumbnail, tagline }: Props) {
   });
   return (
     <Stack gap="sm" style={{ alignItems: 'center' }}>
-      <Avatar name={name} image={thumbnail && (photo.data?.image ?? thumbnail)} size={104} />
+      <Avatar name={name} image={thumbnail && (photo.data?.image ?? thumbnail)} size={104} isLogo={isLogo} />
       <AppText kind="title" role="heading" centred>
         {name}
       </AppText>

@@ -44,12 +44,14 @@ export function ResumeDetails({ resume, children }: PropsWithChildren<{ resume: 
       <Card>
         <Fact icon="location-outline">{resume.place && placeLabel(resume.place)}</Fact>
         <Fact icon="airplane-outline">{resume.relocate && words.relocate}</Fact>
-        <Fact icon="ribbon-outline">{words.years(resume.yearsTeaching)}</Fact>
+        <Fact icon="ribbon-outline">
+          {resume.yearsTeaching !== null && words.years(resume.yearsTeaching)}
+        </Fact>
         <Fact icon="barbell-outline">{apparatusLabel(resume.apparatus)}</Fact>
         <Fact icon="people-outline">{resume.classTypes.map((type) => text.classTypes[type]).join(', ')}</Fact>
         <Fact icon="language-outline">{resume.languages.join(', ')}</Fact>
         <Fact icon="briefcase-outline">
-          {words.wants(resume.jobTypesWanted.map((type) => text.jobTypes[type]).join(', '))}
+          {words.wants(resume.jobTypesWanted.map((type) => text.jobTypes[type]))}
         </Fact>
         <Fact icon="time-outline">{resume.availability}</Fact>
         <Papers resume={resume} />

@@ -1,7 +1,7 @@
 import { ApparatusField } from '@/components/fields/ApparatusField';
 import { AnyOfField } from '@/components/fields/ChoiceFields';
 import { OptionalDateField } from '@/components/fields/OptionalDateField';
-import { NumberField, ParsedField } from '@/components/fields/ParsedField';
+import { OptionalNumberField, ParsedField } from '@/components/fields/ParsedField';
 import { SwitchField } from '@/components/fields/SwitchField';
 import { TextField } from '@/components/fields/TextField';
 import { EntryList } from '@/components/patterns/EntryList';
@@ -55,7 +55,7 @@ export function ResumeFields({ form }: { form: SchemaForm<ResumeForm> }) {
           labelOf={(type) => text.classTypes[type]}
           {...form.field('classTypes')}
         />
-        <NumberField label={words.yearsTeaching} {...form.field('yearsTeaching')} />
+        <OptionalNumberField label={words.yearsTeaching} {...form.field('yearsTeaching')} />
         <ParsedField
           label={words.languages}
           hint={words.languagesHint}
@@ -91,7 +91,7 @@ export function ResumeFields({ form }: { form: SchemaForm<ResumeForm> }) {
           limit={RESUME_LIMITS.availability}
           {...form.field('availability')}
         />
-        <SwitchField label={words.relocate} {...form.field('relocate')} />
+        <SwitchField label={words.relocate} hint={words.relocateHint} {...form.field('relocate')} />
       </Card>
     </>
   );

@@ -15,8 +15,6 @@ import { reason, textSchema } from '@/utils/schemas';
 import { firstSiteAt, MAX_SITES, SITE_LIMITS, siteFormSchema, siteTitle, type SiteForm } from '../site.logic';
 import { newSiteId } from '../studio-source';
 
-const words = text.sites;
-
 /** With several sites, only their names tell them apart. */
 const namedSiteSchema = (others: SiteForm[]) =>
   siteFormSchema.extend({
@@ -35,7 +33,7 @@ function SiteSheet({ entry, others, onSave, onClose }: EntryEditorProps<SiteForm
 
   return (
     <FormSheet
-      title={words.site}
+      title={text.sites.site}
       form={form}
       schema={others.length > 0 ? namedSiteSchema(others) : siteFormSchema}
       saveLabel={text.common.done}
@@ -43,8 +41,8 @@ function SiteSheet({ entry, others, onSave, onClose }: EntryEditorProps<SiteForm
       onClose={onClose}
     >
       <TextField
-        label={words.name}
-        hint={words.nameHint}
+        label={text.sites.name}
+        hint={text.sites.nameHint}
         limit={SITE_LIMITS.name}
         autoCapitalize="words"
         {...form.field('name')}
@@ -55,22 +53,22 @@ function SiteSheet({ entry, others, onSave, onClose }: EntryEditorProps<SiteForm
         onChange={(city) => form.set({ place: atCentreOf(city) })}
       />
       <TextField
-        label={words.address}
+        label={text.sites.address}
         limit={SITE_LIMITS.address}
         autoComplete="street-address"
         {...form.field('address')}
       />
       {place && (
         <PositionField
-          label={words.position}
-          hint={words.positionHint}
+          label={text.sites.position}
+          hint={text.sites.positionHint}
           value={place}
           onChange={(pinned) => form.set({ place: pinned })}
         />
       )}
       <TextField
-        label={words.arrivalNotes}
-        hint={words.arrivalNotesHint}
+        label={text.sites.arrivalNotes}
+        hint={text.sites.arrivalNotesHint}
         limit={SITE_LIMITS.arrivalNotes}
         multiline
         {...form.field('arrivalNotes')}
@@ -82,10 +80,10 @@ function SiteSheet({ entry, others, onSave, onClose }: EntryEditorProps<SiteForm
 function describeSite(site: SiteForm) {
   const { name, address, place } = site;
   const where = [name && address, placeLabel(place)].filter(Boolean).join(', ');
-  const position = place.positionFrom === 'centre' && words.atCentre;
+  const position = place.positionFrom === 'centre' && text.sites.atCentre;
   return {
     title: siteTitle(site),
-    detail: [where, position, !address && words.incomplete].filter(Boolean).join('\n'),
+    detail: [where, position, !address && text.sites.incomplete].filter(Boolean).join('\n'),
   };
 }
 
@@ -107,7 +105,7 @@ export function SitesField({ value, onChange, error }: FieldProps<SiteForm[]>) {
       onChange={onChange}
       error={error}
       max={MAX_SITES}
-      addLabel={words.add}
+      addLabel={text.sites.add}
       describe={describeSite}
       Editor={SiteSheet}
     />

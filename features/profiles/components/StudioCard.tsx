@@ -12,7 +12,7 @@ export function StudioCard({ studio, where, onPress }: { studio: Studio; where: 
   return (
     <Card onPress={onPress}>
       <Inline gap="md">
-        <Avatar name={studio.name} image={studio.logoUrl} />
+        <Avatar isLogo name={studio.name} image={studio.logoUrl} />
         <Caption title={studio.name} detail={where} />
       </Inline>
       <Fact icon="business-outline">{studio.sites.length > 1 && text.sites.count(studio.sites.length)}</Fact>

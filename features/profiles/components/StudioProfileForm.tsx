@@ -41,7 +41,12 @@ export function StudioProfileForm({ studio, arrivalNotes, onSaved }: Props) {
       <FormScroll>
         <DraftNotice form={form} />
         <Card>
-          <PhotoField name={form.values.name} addLabel={text.studios.addLogo} {...form.field('logoUrl')} />
+          <PhotoField
+            isLogo
+            name={form.values.name}
+            addLabel={text.studios.addLogo}
+            {...form.field('logoUrl')}
+          />
           <TextField
             label={text.studios.name}
             limit={STUDIO_LIMITS.name}

@@ -51,7 +51,7 @@ export function EntryCard({ row, onOpenEntry }: Props) {
     >
       <Inline wrap style={{ justifyContent: 'space-between', rowGap: 0 }}>
         <AppText kind="tag" color="quiet">
-          {joined(spans, formats.zoneNote(zone, time.start), km !== undefined && distanceLabel(km))}
+          {joined(spans, formats.zoneNote(zone, time.start), km !== undefined && distanceLabel(km, formats))}
         </AppText>
         <Tag {...MARK_LOOKS[kind]} label={text.calendar.kinds[kind]} />
       </Inline>

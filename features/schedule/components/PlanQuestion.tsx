@@ -29,8 +29,6 @@ export const usualQuestion = (today: string): Asked => ({
   weeks: COUNTED_WEEKS,
 });
 
-const words = text.plan;
-
 function DatesSheet({ value, onChange, onClose }: FieldProps<Asked> & { onClose(): void }) {
   const today = useToday();
   const form = useSchemaForm({ from: value.from, weeks: value.weeks });
@@ -46,16 +44,16 @@ function DatesSheet({ value, onChange, onClose }: FieldProps<Asked> & { onClose(
 
   return (
     <FormSheet
-      title={words.dates}
+      title={text.plan.dates}
       form={form}
       schema={schema}
       saveLabel={text.common.done}
       onSave={save}
       onClose={onClose}
     >
-      <DateTimeField mode="date" label={words.from} {...form.field('from')} />
+      <DateTimeField mode="date" label={text.plan.from} {...form.field('from')} />
       <OneOfField
-        label={words.length}
+        label={text.plan.length}
         options={LENGTHS}
         labelOf={text.common.weeks}
         {...form.field('weeks')}
@@ -77,22 +75,22 @@ export function PlanQuestion({ value, onChange }: FieldProps<Asked>) {
         options={GOALS}
         value={goal}
         onChange={(chosen) => onChange({ ...value, goal: chosen })}
-        labelOf={(option) => words.goals[option]}
+        labelOf={(option) => text.plan.goals[option]}
       />
       {goal === 'classes' && (
         <Inline>
           <IconButton
             icon="remove-circle-outline"
-            label={words.fewer}
+            label={text.plan.fewer}
             onPress={() => step(-1)}
             disabled={classesAWeek <= 1}
           />
           <AppText kind="strong" accessibilityLiveRegion="polite" centred grow>
-            {words.moreClasses(classesAWeek)}
+            {text.plan.moreClasses(classesAWeek)}
           </AppText>
           <IconButton
             icon="add-circle-outline"
-            label={words.more}
+            label={text.plan.more}
             onPress={() => step(1)}
             disabled={classesAWeek >= MAX_CLASSES_A_WEEK}
           />
@@ -101,7 +99,7 @@ export function PlanQuestion({ value, onChange }: FieldProps<Asked>) {
       <Inline>
         <Chip
           icon="calendar-outline"
-          label={words.when(formats.day(from), weeks)}
+          label={text.plan.when(formats.day(from), weeks)}
           onPress={() => setEditingDates(true)}
         />
       </Inline>

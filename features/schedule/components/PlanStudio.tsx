@@ -24,8 +24,6 @@ type Props = {
   onDrop(runId: string): void;
 };
 
-const words = text.plan;
-
 /** `later` is what her offer would add after the plan's weeks. */
 function PlanRun({
   run: { job, weekday, classes },
@@ -45,15 +43,11 @@ function PlanRun({
         <ClassSummary classes={classes.flatMap(setOfClass)} zone={job.zone} />
         {later.length > 0 && (
           <AppText kind="caption" color="quiet">
-            {words.thenCarriesOn(to === OPEN_END ? null : formats.shortDate(to))}
+            {text.plan.thenCarriesOn(to === OPEN_END ? null : formats.shortDate(to))}
           </AppText>
         )}
       </Stack>
-      <IconButton
-        icon="close-circle-outline"
-        label={words.drop(job.title, formats.longWeekday(weekday))}
-        onPress={onDrop}
-      />
+      <IconButton icon="close-circle-outline" label={text.plan.drop(job.title, weekday)} onPress={onDrop} />
     </Inline>
   );
 }
@@ -64,7 +58,9 @@ export function PlanStudio({ jobs, plannedOffers, travel, onOpenJob, onDrop }: P
 
   function jobRows([job, runs]: Props['jobs'][number]) {
     const later = plannedOffers.find((offer) => offer.job === job)?.later ?? [];
-    const journey = words.journey(Math.max(1, Math.ceil(journeyMinutes(runs[0]?.distanceKm ?? 0, travel))));
+    const journey = text.plan.journey(
+      Math.max(1, Math.ceil(journeyMinutes(runs[0]?.distanceKm ?? 0, travel))),
+    );
 
     return (
       <Stack key={job.id} gap="xs" testID="plan-job">

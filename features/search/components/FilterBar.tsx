@@ -1,59 +1,82 @@
 import { useState } from 'react';
 
+import { SearchField } from '@/components/fields/SearchField';
+import { AppText } from '@/components/primitives/AppText';
 import { Chip } from '@/components/primitives/Chip';
 import { Inline, Stack } from '@/components/primitives/Layout';
-import { AppText } from '@/components/primitives/AppText';
-import { countryName } from '@/features/places/place.logic';
+import { countryName } from '@/features/places/areas.logic';
 import type { Origin } from '@/features/places/use-origin';
+import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
 import { setFilters, useFilters } from '../filters-store';
+import type { TypedWords } from '../use-typed-words';
 import { FilterSheet, radiusLabel, type OptionalFilter } from './FilterSheet';
 
-export function FilterBar({ origin, offered }: { origin: Origin; offered: OptionalFilter[] }) {
-  const { radiusKm, type, country, apparatus, certification, fitsOnly, hideUnderpaid } = useFilters();
+type Props = {
+  origin: Origin;
+  offered: OptionalFilter[];
+  search: TypedWords;
+  searchLabel: string;
+  /** A name is looked for everywhere, whatever the filters. */
+  searchesNames?: boolean;
+};
+
+export function FilterBar({ origin, offered, search, searchLabel, searchesNames }: Props) {
+  const formats = useFormats();
+  const { radiusKm, type, country, month, apparatus, certification, relocates, fitsOnly, hideUnderpaid } =
+    useFilters();
   const [open, setOpen] = useState(false);
+  const words = text.filters;
+
   const active = [
     origin.circle(radiusKm) && radiusLabel(radiusKm),
     offered.includes('type') && type && text.jobTypes[type],
     offered.includes('country') && country && countryName(country),
+    offered.includes('month') && month && formats.month(month),
     apparatus && text.apparatus[apparatus],
     offered.includes('certification') && certification.trim(),
+    offered.includes('relocates') && relocates && text.resumes.relocate,
   ].filter(Boolean);
-  const summary = active.join(', ') || text.filters.worldwide;
+  const summary = active.join(', ') || words.worldwide;
+  const arePaused = searchesNames && search.words.length > 0;
 
   return (
     <Stack gap="sm">
-      <Inline wrap>
+      <Inline>
+        <SearchField label={searchLabel} value={search.value} onChange={search.onChange} />
         <Chip
           icon="options-outline"
-          label={summary}
-          spokenLabel={`${text.filters.title}: ${summary}`}
-          selected={active.length > 0}
+          label={words.title}
+          spokenLabel={`${words.title}: ${summary}`}
+          selected={active.length > 0 && !arePaused}
+          disabled={arePaused}
           onPress={() => setOpen(true)}
         />
-        {offered.includes('fitsOnly') && (
+      </Inline>
+      {offered.includes('fitsOnly') && (
+        <Inline wrap>
           <Chip
             role="checkbox"
             icon="calendar-outline"
-            label={text.filters.fits}
+            label={words.fits}
             selected={fitsOnly}
             onPress={() => setFilters({ fitsOnly: !fitsOnly })}
           />
-        )}
-        {offered.includes('hideUnderpaid') && (
-          <Chip
-            role="checkbox"
-            icon="cash-outline"
-            label={text.filters.meetsMinimum}
-            selected={hideUnderpaid}
-            onPress={() => setFilters({ hideUnderpaid: !hideUnderpaid })}
-          />
-        )}
-      </Inline>
+          {offered.includes('hideUnderpaid') && (
+            <Chip
+              role="checkbox"
+              icon="cash-outline"
+              label={words.meetsMinimum}
+              selected={hideUnderpaid}
+              onPress={() => setFilters({ hideUnderpaid: !hideUnderpaid })}
+            />
+          )}
+        </Inline>
+      )}
       {origin.settled && (
         <AppText kind="caption" color="quiet">
-          {origin.note}
+          {arePaused ? words.byName : `${summary} · ${origin.note}`}
         </AppText>
       )}
       {open && <FilterSheet origin={origin} offered={offered} onClose={() => setOpen(false)} />}

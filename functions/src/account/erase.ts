@@ -48,7 +48,7 @@ async function eraseJobs(studioId: string) {
   await deleteAll(matching(jobsCollection, { studioId, status: 'draft' }));
   await forEachMatch(matching(jobsCollection, { studioId }), async (job) => {
     await removeJob(job.id);
-    await job.ref.update({ ...roughPosition(job), cells: [] });
+    await job.ref.update(roughPosition(job));
   });
   await forEachInTransaction(matching(bookingsCollection, { studioId }), (transaction, booking) =>
     transaction.update(booking.ref, roughPosition(booking)),

@@ -1,5 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
+import type { Apparatus } from '@/constants/teaching';
 import { subtract } from '@/engine/class-sets';
 import type { ClassSet } from '@/engine/classes';
 import { classSetOf } from '@/engine/timetable';
@@ -10,25 +11,32 @@ import { jobSchema, jobsCollection, type Job, type JobForm } from '@/features/jo
 import { storedJobFields, UNTOUCHED_BY_SERVER } from '@/features/jobs/job.logic';
 import { apparatusLabel } from '@/features/profiles/apparatus.logic';
 import { sitePlaceOf } from '@/features/profiles/site.logic';
-import { text } from '@/localization';
+import { inLanguage, text, type Language } from '@/localization';
 
 import { refOf, serverTime } from '../database';
 
-type Terms = Pick<JobForm, 'place' | 'apparatus' | 'rate' | 'payText'> & {
+type Terms = Pick<JobForm, 'title' | 'description' | 'place' | 'apparatus' | 'rate' | 'payText'> & {
   studioId: string;
   studioName: string;
   originId: string | null;
 };
 
+/** Written for the studio, and so in its language. */
+export const coverWording = (apparatus: Apparatus[], language: Language) =>
+  inLanguage(language, () => ({
+    title: text.cover.job.title(apparatusLabel(apparatus)),
+    description: text.cover.job.description(apparatusLabel(apparatus)),
+  }));
+
 /** The temporary job that holds exactly these classes for a request. Only regulars see it at first. */
 export function newCoverJob(jobId: string, terms: Terms, classes: ClassSet, note: string) {
-  const { place, apparatus, rate, payText, studioId, studioName, originId } = terms;
+  const { title, description, place, apparatus, rate, payText, studioId, studioName, originId } = terms;
   const dated = timetableAround(classes, place.zone);
-  const pieces = apparatusLabel(apparatus);
+
   const form: JobForm = {
     ...dated,
-    title: text.cover.job.title(pieces),
-    description: [text.cover.job.description(pieces), note].filter(Boolean).join('\n\n'),
+    title,
+    description: [description, note].filter(Boolean).join('\n\n'),
     type: 'temporary',
     place,
     apparatus,

@@ -15,6 +15,7 @@ import { jobsCollection } from '@/features/jobs/job.collection';
 import { placeAtSite } from '@/features/profiles/site.logic';
 import { studiosCollection } from '@/features/profiles/studio.collection';
 import { regularsQuery } from '@/features/regulars/regular.logic';
+import type { Language } from '@/localization';
 import { Refusal } from '@/services/failure.logic';
 import { DAY, HOUR } from '@/utils/dates';
 
@@ -25,7 +26,7 @@ import { requireRoomForJob } from '../jobs/save-job';
 import { consumeRateLimit } from '../rate-limits';
 import { readerOf, readList, readOne, type Reader } from '../reading';
 import { judgeRegulars } from './ask-regulars';
-import { newCoverJob } from './cover-job';
+import { coverWording, newCoverJob } from './cover-job';
 import { readRequests } from './requests';
 
 export const REQUEST_LIMIT = { name: 'coverRequests', uses: 50, period: DAY };
@@ -39,7 +40,7 @@ async function readTarget(
   target: CoverTarget,
   studioId: string,
   newJobId: string,
-  note = '',
+  { note = '', language = 'en' }: { note?: string; language?: Language } = {},
 ) {
   const now = Date.now();
   const requireAhead = (classes: ClassSet, zone: string) => {
@@ -62,6 +63,7 @@ async function readTarget(
   const classes = requireAhead(classesOfDay(target), site.place.zone);
   const terms = {
     ...target,
+    ...coverWording(target.apparatus, language),
     place: placeAtSite(site),
     payText: '',
     studioId,
@@ -74,7 +76,7 @@ async function readTarget(
 export const requestCover = transactionHandler(
   requestCoverCall,
   ['studio'],
-  async ({ requestId, target, note }, { id: studioId }, transaction) => {
+  async ({ requestId, target, note, language }, { id: studioId }, transaction) => {
     const reader = readerOf(transaction);
     const [sent, jobWithThatId] = await reader.get([
       coverRequestsCollection.doc({ requestId }),
@@ -83,7 +85,7 @@ export const requestCover = transactionHandler(
     if (sent?.studioId === studioId) return requestId;
     if (sent || jobWithThatId) throw new Refusal('denied');
 
-    const { job, classes, save } = await readTarget(reader, target, studioId, requestId, note);
+    const { job, classes, save } = await readTarget(reader, target, studioId, requestId, { note, language });
     if (save && !coverFormSchema(job.zone).safeParse({ ...target, note }).success)
       throw new Refusal('badRequest');
 

@@ -1,12 +1,13 @@
 import { intersect, isSubset, subtract } from '@/engine/class-sets';
 import { classesIn, countedSpan, type ClassSet } from '@/engine/classes';
-import { openClassSet } from '@/engine/openings';
+import { openClasses, openClassSet } from '@/engine/openings';
 import { isUnderpaid } from '@/engine/pay';
 import { freedDates } from '@/engine/skills';
 import { classSetOf } from '@/engine/timetable';
 import type { CoverRequest } from '@/features/cover/cover.collection';
 import { asksQuery, openRequestsQuery } from '@/features/cover/cover.logic';
 import type { Booking } from '@/features/hiring/booking.collection';
+import { underpaidPart } from '@/features/jobs/job-pay.logic';
 import { takesApplications } from '@/features/jobs/job-state.logic';
 import { jobsCollection, type Job } from '@/features/jobs/job.collection';
 import { DAILY_ALERT_LIMIT } from '@/features/notifications/push.logic';
@@ -17,7 +18,8 @@ import { readPreferences } from '../notifications/preferences';
 import { consumeRateLimit, type RateLimit } from '../rate-limits';
 import { readerOf, readList, readMany } from '../reading';
 import { aboutJob, aboutWork, openContact } from '../safety/contact';
-import { findCandidates } from './candidates';
+import { findCandidates, type Candidate } from './candidates';
+import { findWillingToGo } from './country-alerts';
 import { findFree } from './find-free';
 
 const PUBLISHED_LIMIT = { name: 'alerts', uses: DAILY_ALERT_LIMIT, period: DAY };
@@ -25,7 +27,12 @@ const PUBLISHED_LIMIT = { name: 'alerts', uses: DAILY_ALERT_LIMIT, period: DAY }
 /** Counted apart for each studio, so that one's bad week leaves her other alerts alone. */
 const freedLimit = ({ studioId }: Job) => ({ ...PUBLISHED_LIMIT, name: `coverAlerts_${studioId}` });
 
-type Alert = { id: string; kind: 'opening' | 'coverOpening'; limit: RateLimit; skippedIds?: string[] };
+type Alert = {
+  id: string;
+  kind: 'opening' | 'openingAway' | 'coverOpening';
+  limit: RateLimit;
+  skippedIds?: string[];
+};
 
 const alertOne = (userId: string, job: Job, { id, kind, limit }: Alert, classes: ClassSet) =>
   inTransaction(async (transaction) => {
@@ -44,6 +51,9 @@ const alertOne = (userId: string, job: Job, { id, kind, limit }: Alert, classes:
       });
   });
 
+const worthwhileOf = ({ availability, free }: Candidate & { free: ClassSet | null }, job: Job) =>
+  (free ?? []).filter(({ minutes }) => !isUnderpaid(job.rate, minutes, availability?.minimumPay ?? null));
+
 async function alertFitting(job: Job, wanted: ClassSet, alert: Alert) {
   const now = Date.now();
   const open = intersect(openClassSet(job, now), wanted);
@@ -53,25 +63,34 @@ async function alertFitting(job: Job, wanted: ClassSet, alert: Alert) {
   const classes = classesIn(open, job.zone, countedSpan(open));
   const matches = await findFree(reader, await findCandidates(reader, job, classes), job, classes);
   const fitting = matches
-    .map(({ resume, availability, free }) => ({
-      userId: resume.id,
-      worthwhile: (free ?? []).filter(
-        ({ minutes }) => !isUnderpaid(job.rate, minutes, availability?.minimumPay ?? null),
-      ),
-    }))
+    .map((match) => ({ userId: match.resume.id, worthwhile: worthwhileOf(match, job) }))
     .filter(({ userId, worthwhile }) => worthwhile.length > 0 && !alert.skippedIds?.includes(userId));
 
   await forEachPerson(fitting, ({ userId, worthwhile }) => alertOne(userId, job, alert, worthwhile));
 }
 
+/** She asked for this country, so she also hears of a job whose fit cannot be told. */
+async function alertWillingToGo(job: Job, alert: Alert) {
+  const now = Date.now();
+  if (!takesApplications(job, now) || job.type === 'temporary') return;
+
+  const reader = readerOf();
+  const matches = await findFree(reader, await findWillingToGo(reader, job, now), job, openClasses(job, now));
+  const fitting = matches.filter((match) =>
+    match.free
+      ? worthwhileOf(match, job).length > 0
+      : underpaidPart(job, match.availability?.minimumPay ?? null, now) !== 'all',
+  );
+  await forEachPerson(fitting, (match) => alertOne(match.resume.id, job, alert, worthwhileOf(match, job)));
+}
+
 export async function alertPublished(jobId: string) {
   const [job] = await readMany(readerOf(), [jobsCollection.doc({ jobId })]);
-  if (job && !job.isCover)
-    await alertFitting(job, classSetOf(job), {
-      id: `published_${jobId}`,
-      kind: 'opening',
-      limit: PUBLISHED_LIMIT,
-    });
+  if (!job || job.isCover) return;
+
+  const alert = { id: `published_${jobId}`, limit: PUBLISHED_LIMIT };
+  await alertFitting(job, classSetOf(job), { ...alert, kind: 'opening' });
+  await alertWillingToGo(job, { ...alert, kind: 'openingAway' });
 }
 
 /** Classes that a request looks for are left to it, so that regulars hear first. */

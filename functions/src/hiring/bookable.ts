@@ -10,6 +10,7 @@ import {
 import { bookingsCollection } from '@/features/hiring/booking.collection';
 import { bookingsQuery, MAX_CURRENT_BOOKINGS } from '@/features/hiring/booking.logic';
 import { reviewOffersCall } from '@/features/hiring/hiring.logic';
+import { scheduleBehind } from '@/features/hiring/relocation.logic';
 import { standingOffer } from '@/features/hiring/standing.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { placeOf } from '@/features/places/place.logic';
@@ -47,7 +48,9 @@ export async function readBookable(reader: Reader, job: Job, application: Applic
   const now = Date.now();
   const offered = standingOffer(application, job, now);
   const week = offered.length > 0 ? await readWeek(reader, job, application.instructorId) : null;
-  return week ? bookableClasses(offered, job, week.schedule, week.accepted, now) : [];
+  return week
+    ? bookableClasses(offered, job, scheduleBehind(application, job, week.schedule, now), week.accepted, now)
+    : [];
 }
 
 export const reviewOffers = handler(

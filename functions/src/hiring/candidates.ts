@@ -21,7 +21,12 @@ import { parseOrSkip, readList, readMany, type Reader } from '../reading';
 const MAX_IN_REACH = 10_000;
 
 /** `availability` is null for someone who has stored none. */
-export type Candidate = { resume: Resume; availability: Availability | null; isRegular?: boolean };
+export type Candidate = {
+  resume: Resume;
+  availability: Availability | null;
+  isRegular?: boolean;
+  relocates?: boolean;
+};
 
 export function usableAvailability(row: Row | null | undefined) {
   const availability = parseOrSkip(availabilityCollection.reader, row);

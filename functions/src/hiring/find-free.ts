@@ -5,6 +5,7 @@ import { createSchedule, hasHours } from '@/engine/schedule';
 import { classesOfWantedType } from '@/engine/skills';
 import { blankAvailability } from '@/features/availability/availability.logic';
 import { bookingsOfManyQuery } from '@/features/hiring/booking.logic';
+import { scheduleBehind } from '@/features/hiring/relocation.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { placeOf } from '@/features/places/place.logic';
 import { chunksOf, groupBy } from '@/utils/lists';
@@ -25,12 +26,12 @@ export async function readWeeks(reader: Reader, candidates: Candidate[], job: Jo
   );
   const bookings = groupBy(lists.flat(), ({ instructorId }) => instructorId);
 
-  return ({ resume, availability }: Candidate, wanted: ClassSet) => {
+  return ({ resume, availability, relocates = false }: Candidate, wanted: ClassSet) => {
     const schedule = createSchedule(
       availability ?? blankAvailability(placeOf(job)),
       bookings.get(resume.id) ?? [],
     );
-    return freeClasses(wanted, job, schedule, Date.now());
+    return freeClasses(wanted, job, scheduleBehind({ relocates }, job, schedule, Date.now()), Date.now());
   };
 }
 

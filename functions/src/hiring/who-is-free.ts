@@ -21,7 +21,7 @@ export const WHO_IS_FREE_LIMIT = { name: 'whoIsFree', uses: 30, period: HOUR };
 const bestFirst = (a: FreeInstructor, b: FreeInstructor) =>
   Number(b.isRegular) - Number(a.isRegular) ||
   (b.free ?? 0) - (a.free ?? 0) ||
-  b.yearsTeaching - a.yearsTeaching ||
+  (b.yearsTeaching ?? 0) - (a.yearsTeaching ?? 0) ||
   (a.id < b.id ? -1 : 1);
 
 export const whoIsFree = handler(whoIsFreeCall, ['studio'], async ({ jobId, date }, caller) => {

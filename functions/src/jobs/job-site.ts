@@ -2,7 +2,7 @@ import { upcoming } from '@/engine/classes';
 import { bookingsCollection } from '@/features/hiring/booking.collection';
 import { fullAddress, isElsewhere } from '@/features/jobs/job-changes.logic';
 import { jobsCollection, type JobForm } from '@/features/jobs/job.collection';
-import { listingCells } from '@/features/places/cells.logic';
+import { jobCells } from '@/features/jobs/job.logic';
 import { placeOf, sameCity } from '@/features/places/place.logic';
 import { placeAtSite, sameSite, sitePlaceOf } from '@/features/profiles/site.logic';
 import { studiosCollection, type Studio } from '@/features/profiles/studio.collection';
@@ -32,7 +32,7 @@ const copySiteToJobs = (studioId: string, siteId: string) =>
       if (!job || !site || !sameCity(job, site.place)) return;
       transaction.update(snapshot.ref, {
         ...placeAtSite(site),
-        cells: listingCells(site.place, job.apparatus),
+        cells: jobCells(site.place, job),
       });
     },
   );

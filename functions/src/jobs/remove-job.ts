@@ -4,11 +4,11 @@ import { coverAsksCollection, coverRequestsCollection } from '@/features/cover/c
 import { agreedPaySchema } from '@/features/hiring/agreed-pay.logic';
 import { applicationsCollection } from '@/features/hiring/application.collection';
 import { bookingsCollection } from '@/features/hiring/booking.collection';
+import { REMOVED_TITLE } from '@/features/jobs/job-labels.logic';
 import { releasedFields } from '@/features/jobs/job-state.logic';
 import { jobsCollection } from '@/features/jobs/job.collection';
 import { CLOSED } from '@/features/jobs/job.logic';
 import { noticesCollection } from '@/features/notifications/notice.collection';
-import { text } from '@/localization';
 
 import { deleteAll, everywhere, forEachInTransaction, matching, refOf, updateAll } from '../database';
 import { releaseEverything } from '../hiring/release';
@@ -23,8 +23,8 @@ export async function removeJob(jobId: string) {
   // Before the title goes, so that the push can say which job it was.
   await releaseEverything({ jobId }, 'studio');
 
-  const title = text.jobs.removed;
-  await job.update({ title, description: '', payText: '', rate: null, ...releasedFields([]) });
+  const title = REMOVED_TITLE;
+  await job.update({ title, description: '', payText: '', rate: null, cells: [], ...releasedFields([]) });
   // Past classes keep their rate, which statements need.
   await forEachInTransaction(matching(bookingsCollection, { jobId }), (transaction, booking) => {
     const pay = agreedPaySchema.parse(booking.get('pay')).map((part) => ({ ...part, payText: '' }));

@@ -3,10 +3,11 @@ import { readerOf, readOne } from '../reading';
 import { migrateToFormat2 } from './format-2';
 import { migrateToFormat3 } from './format-3';
 import { migrateToFormat4 } from './format-4';
+import { migrateToFormat5 } from './format-5';
 import { formatCollection } from './format.collection';
 
 /** The first takes format 1 to 2, and so on. Each must be safe to run twice, and while people use the app. */
-const MIGRATIONS = [migrateToFormat2, migrateToFormat3, migrateToFormat4];
+const MIGRATIONS = [migrateToFormat2, migrateToFormat3, migrateToFormat4, migrateToFormat5];
 
 export const CURRENT_FORMAT = MIGRATIONS.length + 1;
 

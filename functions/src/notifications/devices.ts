@@ -20,7 +20,7 @@ export async function devicesOf(reader: Reader, userId: string) {
 export const registerDevice = transactionHandler(
   registerDeviceCall,
   ROLES,
-  async ({ token, calendar }, caller, transaction) => {
+  async ({ token, calendar, language }, caller, transaction) => {
     const others = (await devicesOf(readerOf(transaction), caller.id)).filter(
       (device) => device.token !== token,
     );
@@ -29,6 +29,7 @@ export const registerDevice = transactionHandler(
     transaction.set(refOf(pushTokensCollection.doc({ deviceId: sha256(token) })), {
       token,
       calendar,
+      language,
       userId: caller.id,
       registeredAt: serverTime,
     });

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { deviceCalendarSchema } from '@/features/notifications/push.logic';
 import { defineCollection } from '@/services/collection.logic';
 import { idSchema } from '@/utils/ids';
+import { languageSchema } from '@/utils/schemas';
 
 /** One document per token, so that signing in takes the device from whoever had it. */
 export const pushTokensCollection = defineCollection({
@@ -14,6 +15,7 @@ export const pushTokensCollection = defineCollection({
     userId: idSchema,
     registeredAt: z.number().default(0),
     calendar: deviceCalendarSchema,
+    language: languageSchema,
   }),
 });
 

@@ -7,7 +7,7 @@ import { noticeText, noticeTitle } from '@/features/notifications/notice-text.lo
 import type { Notice } from '@/features/notifications/notice.collection';
 import { isVital, needsCover, targetOfNotice, type PushTarget } from '@/features/notifications/notice.logic';
 import { deviceCalendarSchema, PUSH_CHANNEL } from '@/features/notifications/push.logic';
-import { text } from '@/localization';
+import { inLanguage, text } from '@/localization';
 import { createFormats } from '@/utils/date-formats';
 import { HOUR } from '@/utils/dates';
 import { shortened } from '@/utils/shortened';
@@ -31,7 +31,7 @@ type Push = {
   /** On the phone, a push replaces an earlier one of the same group. */
   group: string;
   rateLimit: RateLimit | null;
-  /** Each phone gets dates in its own style. */
+  /** Called in each phone's own language, and with its style of dates. */
   wordsFor(role: Role, calendar: z.infer<typeof deviceCalendarSchema>): { title: string; body: string };
   target: PushTarget;
 };
@@ -70,8 +70,12 @@ export async function pushTo(userId: string, push: Push) {
     tag: groupId,
   };
   await Promise.all(
-    devices.map(({ id, token, calendar }) =>
-      deliverOnce(key, id, { ...message, ...wordsFor(recipient.role, calendar), to: token }),
+    devices.map(({ id, token, calendar, language }) =>
+      deliverOnce(key, id, {
+        ...message,
+        ...inLanguage(language, () => wordsFor(recipient.role, calendar)),
+        to: token,
+      }),
     ),
   );
 }
@@ -79,14 +83,14 @@ export async function pushTo(userId: string, push: Push) {
 export async function pushNotice(userId: string, notice: Notice) {
   const { id, kind, senderId, jobId } = notice;
   if (!senderId) return;
-  const title = noticeTitle(notice);
+
   await pushTo(userId, {
     senderId,
     key: `${userId}_${id}`,
     group: isVital(notice) ? id : `${jobId}_${senderId}_${kind}`,
     rateLimit: isVital(notice) ? null : { name: `noticePushes_${senderId}`, uses: 10, period: HOUR },
     wordsFor: (role, { zone, ...calendar }) => ({
-      title: needsCover(notice, role) ? text.notices.needsCover(title) : title,
+      title: needsCover(notice, role) ? text.notices.needsCover(noticeTitle(notice)) : noticeTitle(notice),
       body: shortened(
         noticeText(notice, role, createFormats({ ...calendar, zone: zone ?? notice.zone ?? 'UTC' })),
         MAX_BODY_LENGTH,

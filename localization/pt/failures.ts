@@ -1,0 +1,81 @@
+import type { Catalogue } from '../catalogue';
+
+export const failures: Catalogue['failures'] = {
+  offline: 'Você está sem conexão. Conecte-se e tente de novo.',
+  unreachable: 'Não foi possível acessar o servidor. Confira sua conexão e tente de novo.',
+  unconfirmed: 'Não veio resposta, então pode ter dado certo ou não. Tentar de novo não faz duas vezes.',
+  unreadable:
+    'Esta versão do app não consegue abrir isto. Nada foi perdido. Atualize o app ou fale com o suporte.',
+  denied: 'O servidor não permitiu. Algo pode ter mudado desde que você abriu esta tela.',
+  unexpected: 'Algo deu errado. Tente de novo.',
+  badRequest: 'O servidor não pôde aceitar. Confira o que você preencheu ou atualize o app.',
+  tooOften: 'Foram muitas tentativas. Espere um pouco e tente de novo.',
+  wrongSignIn: 'O e-mail ou a senha estão incorretos.',
+  wrongPassword: 'A senha está incorreta.',
+  badEmail: 'Este e-mail não é válido.',
+  emailTaken: 'Este e-mail já tem uma conta. Entre com ela.',
+  weakPassword: 'Escolha uma senha mais forte.',
+  accountClosed: 'Esta conta foi encerrada. Fale com o suporte.',
+  roleFixed: 'Esta conta já tem um tipo. O suporte pode mudá-lo.',
+  locationDenied: 'A localização está desligada para este app. Você pode permitir nos ajustes do celular.',
+  noPosition: 'Seu celular não conseguiu saber onde está.',
+  notInCity: 'Você não está nessa cidade agora, então a posição não mudou.',
+  pastedElsewhere:
+    'Essa posição fica a mais de 60 km da cidade. Confira a cidade, e se a latitude vem primeiro.',
+  badCoordinates: 'Isto não são coordenadas. Elas têm esta forma: 51.5072, -0.1276.',
+  noCentre: 'O centro dessa cidade não foi encontrado. Escolha a cidade de novo.',
+  siteInUse:
+    'Uma unidade com vagas abertas ou aulas reservadas não pode ser removida nem levada para outra cidade. Adicione outra unidade, e antes mova ou encerre essas vagas.',
+  siteGone: 'Essa unidade foi removida. Escolha outra.',
+  calendarDenied: 'Este app não pode ler seu calendário. Você pode dar acesso total nos ajustes do celular.',
+  calendarGone:
+    'Um calendário que você escolheu foi excluído ou ocultado. Escolha seus calendários de novo, em Disponibilidade.',
+  calendarUnreadable: 'Não foi possível ler seu calendário.',
+  calendarUnwritable: 'Não foi possível colocar algumas reservas no seu calendário, ou tirá-las dele.',
+  calendarTooFull:
+    'Estes calendários têm mais de 10.000 eventos, ou 5.000 períodos ocupados, em seis meses. Escolha menos calendários.',
+  badPhoto: 'Não foi possível ler essa imagem. Escolha outra.',
+  availabilityFull:
+    'Sua disponibilidade comporta 1.000 itens com data, 50 viagens e 1.000 aulas semanais em outros lugares com 1.000 datas puladas. Remova alguns primeiro.',
+  editConflict:
+    'Isto também foi alterado em outro aparelho, e as alterações não combinam. Confira e salve de novo.',
+  studioProfileFirst: 'Salve primeiro o perfil do seu estúdio.',
+  tooManyOpenJobs: 'Um estúdio pode ter 200 vagas abertas. Encerre algumas primeiro.',
+  tooManyDrafts: 'Um estúdio pode ter 100 rascunhos. Publique ou exclua alguns primeiro.',
+  tooManyPublished: 'Um estúdio pode publicar 100 vagas por dia. Salve como rascunho e publique amanhã.',
+  jobClosed: 'Esta vaga está encerrada.',
+  jobFilled: 'Todas as aulas desta vaga já têm instrutor, então ela não aceita candidaturas.',
+  jobEnded: 'A última aula desta vaga já começou, então ela não aceita candidaturas.',
+  jobGone: 'Esta vaga não está mais disponível.',
+  jobChanged: 'Esta vaga acabou de mudar, então nada foi enviado. Confira primeiro.',
+  nothingLeftToPost:
+    'Todas estas aulas estão reservadas ou ainda abertas em outra publicação desta vaga. Escolha outras datas ou horários.',
+  declined: 'O estúdio recusou esta candidatura, então a proposta não pode ser alterada.',
+  releaseFirst: 'Isso mudaria ou removeria uma aula reservada. Libere-a primeiro, na contratação.',
+  alreadyApplied: 'Você já se candidatou',
+  alreadyHired: 'O estúdio acabou de contratar você, então libere as aulas em vez disso.',
+  sheApplied: 'Esta pessoa já se candidatou a esta vaga.',
+  withdrawn: 'Esta candidatura foi retirada.',
+  personUnavailable: 'Esta pessoa não está mais disponível.',
+  hireChanged:
+    'Algumas dessas aulas não são mais possíveis, então nada foi reservado. Estas são as que restam.',
+  tooIntricate: 'Esta vaga está dividida em partes demais. Publique o restante como uma nova vaga.',
+  resumeFirst: 'Publique primeiro seu currículo, para o estúdio ver quem está pedindo.',
+  tooManyRegulars: 'A lista de confiança comporta 200 pessoas. Remova algumas primeiro.',
+  tooManyRequests:
+    'Um estúdio pode enviar 50 pedidos de substituição por dia. Publique uma vaga ou tente amanhã.',
+  regularsOnly: 'Por enquanto, está aberta só para a lista de confiança do estúdio.',
+  notRegular: 'Só quem está na lista de confiança deste estúdio pode responder a este pedido.',
+  noClassChosen: 'Escolha pelo menos uma aula.',
+  classStarted: 'Essa aula já começou.',
+  classNotOpen: 'Uma dessas aulas não precisa mais de instrutor. Veja quais restam.',
+  alreadyCovered: 'Já tem substituto',
+  alreadyBooked: 'Você já tem esta reserva. Para desistir, abra a aula.',
+  requestCancelled: 'Este pedido foi cancelado.',
+  coverChanged:
+    'Algumas dessas aulas acabaram de ser preenchidas, então nada foi reservado. Veja quais restam.',
+  notFree: 'Sua agenda mudou, e você não está livre para todas. Nada foi reservado.',
+  openedAlready: 'Todos da região já foram chamados.',
+  coverNotEditable: 'Um pedido de substituição não pode ser editado. Cancele e envie outro.',
+  purchasesUnavailable: 'As compras não estão disponíveis nesta versão do app.',
+};

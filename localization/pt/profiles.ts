@@ -1,0 +1,193 @@
+import type { Catalogue } from '../catalogue';
+import { counted, listed } from '../counted';
+
+export const apparatus: Catalogue['apparatus'] = {
+  mat: 'Solo',
+  reformer: 'Reformer',
+  cadillac: 'Cadillac',
+  chair: 'Cadeira',
+  barrel: 'Barril',
+  tower: 'Torre',
+};
+export const classTypes: Catalogue['classTypes'] = {
+  group: 'Em grupo',
+  private: 'Particular',
+  duet: 'Em dupla',
+};
+export const jobTypes: Catalogue['jobTypes'] = {
+  permanent: 'Fixa',
+  seasonal: 'De temporada',
+  temporary: 'Temporária',
+  other: 'Outra',
+};
+
+export const places: Catalogue['places'] = {
+  km: (distance) => `${distance} km`,
+  city: 'Cidade',
+  chooseCity: 'Escolha uma cidade',
+  search: 'Buscar uma cidade',
+  noCity: 'Nenhum lugar tem esse nome. Para um povoado, escolha a cidade mais próxima.',
+  searchingSmall: 'Buscando lugares menores…',
+  onlyLarge: 'Não foi possível acessar o servidor, então só aparecem cidades grandes.',
+  credit: 'Lugares do GeoNames (geonames.org), CC BY 4.0',
+  country: 'País',
+  anyCountry: 'Qualquer país',
+  noCountry: 'Nenhum país tem esse nome.',
+  fromCity: (city) => `Distâncias a partir de ${city}, sua cidade`,
+  fromHome: (city) => `Distâncias a partir da sua casa em ${city}`,
+  fromChosenCity: (city) => `Distâncias a partir de ${city}`,
+  fromPosition: 'Distâncias a partir da sua localização',
+  noOrigin:
+    'Para filtrar por distância, permita a localização, escolha uma cidade ou adicione uma ao seu perfil.',
+  useLocation: 'Usar minha localização',
+  sources: { centre: 'Centro da cidade', phone: 'Onde estou agora', pasted: 'Colar coordenadas' },
+  held: {
+    centre: (city) => `O centro de ${city}`,
+    phone: (_city, position) => `Pela localização de um celular: ${position}`,
+    pasted: (_city, position) => `Coordenadas coladas: ${position}`,
+  },
+  coordinates: 'Coordenadas',
+  coordinatesHint: 'Em um app de mapas, segure o ponto e copie as coordenadas, como 51.5072, -0.1276.',
+  usePosition: 'Usar esta posição',
+  openInMaps: 'Abrir no mapa',
+};
+
+export const filters: Catalogue['filters'] = {
+  title: 'Filtros',
+  apply: 'Ver resultados',
+  reset: 'Limpar',
+  any: 'Qualquer',
+  worldwide: 'Mundo todo',
+  distance: 'Distância',
+  type: 'Tipo de vaga',
+  apparatus: 'Aparelho',
+  certification: 'Certificação',
+  fits: 'Só as que cabem',
+  meetsMinimum: 'Meu mínimo',
+  month: 'Mês',
+  anyMonth: 'Qualquer mês',
+  around: 'Buscar perto de',
+  home: 'Casa',
+  anotherCity: 'Outra cidade',
+  search: { jobs: 'Buscar por título', studios: 'Buscar por nome', talent: 'Buscar por nome' },
+  clearSearch: 'Limpar a busca',
+  byName: 'Os nomes são buscados no mundo todo, sem filtros.',
+  noSuchName: {
+    title: 'Ninguém aqui tem esse nome',
+    body: 'Tente só o começo dele. Talvez essa pessoa ainda não tenha entrado.',
+  },
+  nothingNear: (km, city) =>
+    `Nada foi encontrado a até ${km} km ${city ? `de ${city}` : 'da sua localização'}.`,
+  searchWorldwide: 'Buscar no mundo todo',
+};
+
+export const resumes: Catalogue['resumes'] = {
+  resume: 'Currículo',
+  yours: 'Seu currículo',
+  status: {
+    draft: 'Rascunho: ainda não publicado',
+    published: 'Publicado',
+    hidden: 'Publicado, oculto em Talentos',
+  },
+  addPhoto: 'Adicionar foto',
+  name: 'Nome',
+  headline: 'Título',
+  headlineHint: 'Uma linha, como “Instrutora de reformer clássico”.',
+  homeCity: 'Sua cidade',
+  apparatus: 'Aparelhos que você ensina',
+  jobTypes: 'Vagas que você busca',
+  wants: (types) => `Busca vaga ${listed(types, 'ou').toLowerCase()}`,
+  experience: 'Experiência',
+  optional: 'Daqui em diante, tudo é opcional.',
+  bio: 'Apresentação',
+  classTypes: 'Tipos de aula',
+  yearsTeaching: 'Anos de experiência',
+  years: (years) => (years === 0 ? 'Começando a dar aulas' : `${counted(years, 'ano')} dando aulas`),
+  languages: 'Idiomas',
+  languagesHint: 'Separe com vírgulas.',
+  certifications: 'Certificações',
+  certification: 'Certificação',
+  addCertification: 'Adicionar certificação',
+  certificationName: 'Nome da certificação',
+  certificationBody: 'Emitida por',
+  year: 'Ano',
+  history: 'Histórico profissional',
+  position: 'Cargo',
+  addPosition: 'Adicionar cargo',
+  studio: 'Estúdio',
+  role: 'Função',
+  started: { month: 'Mês de início', year: 'Ano de início' },
+  ended: { month: 'Mês de término', year: 'Ano de término' },
+  stillThere: 'Ainda trabalho aqui',
+  present: 'hoje',
+  availability: 'Nota de disponibilidade',
+  availabilityHint: 'Os estúdios veem isto. Os horários da sua Agenda são privados.',
+  relocate: 'Disponível para mudança',
+  relocateHint: 'Assim você vê como as vagas distantes, fixas e de temporada, caberiam se você fosse.',
+  visible: 'Visível para os estúdios',
+  visibleHint:
+    'Muda na hora, sem publicar. Se desligar, só os estúdios a que você se candidatar veem seu currículo.',
+  visibilitySaving: 'Salvando este ajuste…',
+  visibilityWaiting: 'Ainda não mudou. Vai valer quando a conexão voltar.',
+  publishChanges: 'Publicar alterações',
+  published: 'Currículo publicado',
+  noMatches: {
+    title: 'Nenhum instrutor corresponde a estes filtros',
+    body: 'Tente menos filtros, ou publique uma vaga para os instrutores encontrarem você.',
+  },
+};
+
+export const studios: Catalogue['studios'] = {
+  profile: 'Perfil do estúdio',
+  addLogo: 'Adicionar logo',
+  name: 'Nome do estúdio',
+  about: 'Sobre',
+  apparatus: 'Aparelhos que você tem',
+  website: 'Site',
+  save: 'Salvar perfil',
+  saved: 'Perfil salvo',
+  view: 'Ver estúdio',
+  openJobs: 'Vagas abertas',
+  noOpenJobs: 'Nenhuma vaga aberta no momento.',
+  profileFirst: {
+    title: 'Primeiro, apresente seu estúdio',
+    body: 'Os instrutores precisam saber quem você é e onde fica.',
+    action: 'Criar perfil do estúdio',
+  },
+  noMatches: {
+    title: 'Nenhum estúdio corresponde a estes filtros',
+    body: 'Tente menos filtros ou outro país.',
+  },
+};
+
+export const sites: Catalogue['sites'] = {
+  title: 'Unidades',
+  site: 'Unidade',
+  add: 'Adicionar outra unidade',
+  name: 'Nome da unidade',
+  nameHint: 'Como seus instrutores a chamam, por exemplo “Pinheiros”.',
+  address: 'Endereço',
+  position: 'Posição',
+  positionHint: 'As distâncias e os trajetos são medidos até aqui.',
+  atCentre: 'Situada no centro da cidade',
+  incomplete: 'Toque para adicionar endereço e instruções',
+  arrivalNotes: 'Instruções de chegada',
+  arrivalNotesHint: 'O código da porta, ou onde estacionar. Só vê quem tem reserva aqui.',
+  notesFailed: (why) => `Não foi possível carregar as instruções de chegada. ${why}`,
+  count: (count) => counted(count, 'unidade'),
+};
+
+export const papers: Catalogue['papers'] = {
+  title: 'Seguro e primeiros socorros',
+  hint: 'Os estúdios veem estas datas como uma declaração sua.',
+  insurance: 'Seguro',
+  firstAid: 'Primeiros socorros',
+  insuranceExpires: 'Validade do seguro',
+  firstAidExpires: 'Validade dos primeiros socorros',
+  expires: 'Validade, se houver',
+  validUntil: (paper, date) => `${paper}: até ${date}`,
+  expired: (paper, date) => `${paper}: venceu em ${date}`,
+  ownWord: 'Declarado pela própria pessoa. Não verificado.',
+  endsEarly: (list) =>
+    `Segundo a própria pessoa, nem todos os documentos valem até o fim deste trabalho: ${list.join('; ')}.`,
+};
