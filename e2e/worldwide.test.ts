@@ -86,7 +86,7 @@ test('jobs are found by title, month, typed country and any city, and she can go
   await phone.fill({ 'Search for a city': 'Lisboa' });
   await phone.tapFirst(/^Lisbon/);
   await phone.tap('Show results');
-  await phone.sees(/50 km · Distances from Lisbon.*Evening mat.*Lisbon, Portugal · \d\.\d km/);
+  await phone.sees(/50 km · Distances from Lisbon.*Evening mat.*Lisbon · \d\.\d km/);
 });
 
 test('three job cards fit a screen, each with a logo', async ({ openPhone }) => {

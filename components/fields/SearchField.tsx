@@ -14,6 +14,7 @@ const MAX_LENGTH = 80;
 /** A search box, as low as a chip, so that it leaves the screen to the results. */
 export function SearchField({ label, value, onChange }: FieldProps<string> & { label: string }) {
   const palette = usePalette();
+  const { paddingHorizontal, ...box } = useFieldBox();
 
   return (
     <View style={styles.whole}>
@@ -26,13 +27,7 @@ export function SearchField({ label, value, onChange }: FieldProps<string> & { l
         maxLength={MAX_LENGTH}
         autoCorrect={false}
         enterKeyHint="search"
-        style={[
-          useFieldBox(),
-          TYPE.input,
-          styles.input,
-          { color: palette.ink },
-          value !== '' && styles.besideClear,
-        ]}
+        style={[box, TYPE.input, styles.input, { color: palette.ink }, value !== '' && styles.besideClear]}
       />
       <View style={styles.icon}>
         <Icon name="search" size={18} />
@@ -48,7 +43,7 @@ export function SearchField({ label, value, onChange }: FieldProps<string> & { l
 
 const styles = StyleSheet.create({
   whole: { flex: 1, justifyContent: 'center' },
-  input: { minHeight: TOUCH_TARGET, paddingLeft: 36, borderRadius: CORNER.pill },
+  input: { minHeight: TOUCH_TARGET, paddingLeft: 36, paddingRight: SPACE.md, borderRadius: CORNER.pill },
   besideClear: { paddingRight: TOUCH_TARGET },
   icon: { position: 'absolute', left: SPACE.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },

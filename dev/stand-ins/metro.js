@@ -1,3 +1,4 @@
+const { readFileSync } = require('node:fs');
 const { resolve } = require('node:path');
 
 const STAND_INS = {
@@ -12,8 +13,8 @@ const STAND_INS = {
 /** Swaps the stand-ins into a build for the emulators. */
 module.exports = (config) => ({
   ...config,
-  // The web build bakes the emulators' addresses into a cached module.
-  cacheVersion: process.env.APP_EMULATORS,
+  // The web build bakes the app's configuration into a cached module.
+  cacheVersion: process.env.APP_EMULATORS + readFileSync('app.config.ts', 'utf8'),
   resolver: {
     ...config.resolver,
     resolveRequest(context, name, platform) {

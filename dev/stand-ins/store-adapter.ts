@@ -11,7 +11,7 @@ const QUESTION = {
 /** The phone's half of the test store. Only `stores.ts`, beside this file, knows its transactions. */
 export const storeAdapter: StoreAdapter = {
   store: 'google',
-  priceOf: async () => 'test store',
+  priceOf: async () => '£0.00',
   async purchase(productId, accountToken) {
     if (!(await ask(QUESTION))) return { status: 'cancelled' };
     return { status: 'purchased', transactionId: [productId, accountToken, newDocumentId()].join('.') };

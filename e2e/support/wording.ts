@@ -35,11 +35,14 @@ const SHOWN = `(front) => [front, ...document.querySelectorAll('[data-testid^=ta
 
 /** Makes a function that gives the English words on a screen, apart from those in what people wrote. */
 export function englishFinder(language: Language, stored: string) {
-  const own = vocabularyIn(language);
+  // Each language is named in itself.
+  const own = vocabularyIn(language).add('english');
   const english = new Set([...vocabularyIn('en')].filter((word) => !own.has(word)));
   // Keys, ids and choices begin with a small letter and have no space.
   const written = unique(
-    [...stored.matchAll(/"((?:[^"\\]|\\.)*)"(?!:)/g)].map(([quoted]) => JSON.parse(quoted) as string),
+    [...stored.matchAll(/("(?:[^"\\]|\\.)*")(:?)/g)].flatMap(([, quoted, colon]): string[] =>
+      colon ? [] : [JSON.parse(quoted)],
+    ),
   )
     .flatMap((value) => value.split('\n'))
     .filter((value) => /^\p{Lu}\p{Ll}| |@|\.com/u.test(value))
@@ -88,7 +91,10 @@ export const cutOffTexts = ({ front }: Phone): Promise<string[]> =>
       if (nodes.length === 0 || one.matches('textarea') || !one.checkVisibility()) return [];
       const { left, right } = one.getBoundingClientRect();
       const isClipped = one.scrollWidth > one.clientWidth + 1 || one.scrollHeight > one.clientHeight + 4;
-      return isClipped || left < -1 || right > innerWidth + 1 || nodes.some(breaksAWord)
+      return isClipped ||
+        left < -1 ||
+        right > innerWidth + 1 ||
+        (!one.textContent.includes('@') && nodes.some(breaksAWord))
         ? [one.textContent]
         : [];
     });

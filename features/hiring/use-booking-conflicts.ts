@@ -12,8 +12,8 @@ import { useBookings } from './use-bookings';
 
 export type BookingConflict = ReturnType<typeof unsettledConflicts<Booking>>[number];
 
-/** Worked out from what is stored, so that it outlasts a restart, a lost connection and a change made elsewhere. */
-export function useBookingConflicts(): BookingConflict[] {
+/** Worked out from what is stored, so that it outlasts a restart, a lost connection and a change made elsewhere. Undefined while it loads. */
+export function useBookingConflicts(): BookingConflict[] | undefined {
   const now = useNow();
   const availability = useAvailability().data;
   const bookings = useBookings().data;
@@ -27,7 +27,7 @@ export function useBookingConflicts(): BookingConflict[] {
   const stored = useAcceptedConflicts(troubled);
 
   return useMemo(() => {
-    if (!availability || stored.some(({ status }) => status === 'loading')) return [];
+    if (!availability || stored.some(({ status }) => status === 'loading')) return undefined;
     const withAccepted = troubled.map((booking, index) => ({
       booking,
       accepted: stored[index]?.data ?? NO_CONFLICTS,

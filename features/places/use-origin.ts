@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { COMMUTING_KM } from '@/engine/relocation';
 import type { Loadable } from '@/hooks/loadable.logic';
 import { useFormats } from '@/hooks/use-clock';
 import { text } from '@/localization';
@@ -63,6 +64,12 @@ export function useOrigin(home: Loadable<PinnedPlace | null>, chosen: Around) {
       [place.siteName, placeLabel(place), point && distanceLabel(distanceKm(point, place), formats)]
         .filter(Boolean)
         .join(' · '),
+    /** For a card, where the country of somewhere near goes without saying. */
+    describeBriefly(place: Place & { siteName?: string }) {
+      const km = point && distanceKm(point, place);
+      const city = km !== null && km < COMMUTING_KM ? place.city : placeLabel(place);
+      return [place.siteName, city, km !== null && distanceLabel(km, formats)].filter(Boolean).join(' · ');
+    },
     async locate() {
       queryClient.setQueryData(['position'], await requirePosition());
     },

@@ -17,6 +17,7 @@ export const relocation = {
   alerts: 'Alerts by country',
   alertsHint: 'Hear of new seasonal and permanent jobs there that are over 100 km from your home.',
   alertsNeedWilling: 'These come only while your published résumé says that you are willing to relocate.',
+  tapCountry: 'Tap a country to add it.',
   addCountry: 'Add a country',
 };
 

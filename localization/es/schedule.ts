@@ -158,7 +158,7 @@ export const availability: Catalogue['availability'] = {
 };
 
 export const plan: Catalogue['plan'] = {
-  title: 'Llenar mi agenda',
+  title: 'Llenar agenda',
   goals: { hours: 'Más horas', pay: 'Más pago', classes: 'Un número' },
   moreClasses: (count) => `${common.classes(count)} más por semana`,
   fewer: 'Menos clases',

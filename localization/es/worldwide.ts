@@ -19,6 +19,7 @@ export const relocation: Catalogue['relocation'] = {
   alertsHint: 'Entérate de sus nuevas ofertas fijas y de temporada a más de 100 km de tu casa.',
   alertsNeedWilling:
     'Solo llegan mientras tu currículum publicado diga que tienes disponibilidad para mudarte.',
+  tapCountry: 'Toca un país para añadirlo.',
   addCountry: 'Añadir un país',
 };
 

@@ -158,7 +158,7 @@ export const availability: Catalogue['availability'] = {
 };
 
 export const plan: Catalogue['plan'] = {
-  title: 'Preencher agenda',
+  title: 'Montar agenda',
   goals: { hours: 'Mais horas', pay: 'Mais renda', classes: 'Um número' },
   moreClasses: (count) => `Mais ${common.classes(count)} por semana`,
   fewer: 'Menos aulas',

@@ -20,6 +20,7 @@ export const relocation: Catalogue['relocation'] = {
   alertsHint: 'Saiba das novas vagas fixas e de temporada de lá, a mais de 100 km da sua casa.',
   alertsNeedWilling:
     'Eles só chegam enquanto seu currículo publicado disser que você está disponível para mudança.',
+  tapCountry: 'Toque em um país para adicioná-lo.',
   addCountry: 'Adicionar um país',
 };
 

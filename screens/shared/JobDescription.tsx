@@ -37,8 +37,7 @@ export function JobDescription({ job, children }: PropsWithChildren<{ job: Job }
         role="heading"
         maxFontSizeMultiplier={1.4}
       >
-        {' '}
-        {shownTitle(job.title)}{' '}
+        {shownTitle(job.title)}
       </AppText>
       <AppText kind="strong" color="quiet" style={{ marginTop: -SPACE.md }}>
         {job.studioName || text.common.deletedUser}

@@ -58,7 +58,7 @@ function JobResults({ origin, search }: Props) {
   function card(job: Job) {
     const props = {
       job,
-      where: origin.describe(job),
+      where: origin.describeBriefly(job),
       onPress: () => navigation.navigate('JobDetail', { jobId: job.id }),
     };
     return teaches ? <OpeningCard {...props} week={week.data} /> : <JobCard {...props} />;

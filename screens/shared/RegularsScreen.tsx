@@ -56,10 +56,15 @@ export function RegularsScreen() {
   );
 
   return (
-    <Screen title={words.title} actions={role === 'studio' && <CoverSettings />}>
+    <Screen title={words.title}>
       <ItemList
         list={{ ...everyone, more: 'none', loadMore() {} }}
-        header={<AppText color="quiet">{words.hint[role]}</AppText>}
+        header={
+          <Stack gap="xs">
+            <AppText color="quiet">{words.hint[role]}</AppText>
+            {role === 'studio' && <CoverSettings />}
+          </Stack>
+        }
         empty={
           <EmptyState icon="heart-outline" {...words.none[role]}>
             <Button

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { runSearch } from '@/bench/run-search';
 import { clearDatabase } from '@/dev/local/emulator-data';
 import { readJob } from '@/dev/sample/documents';
 import { CITIES } from '@/dev/sample/people';

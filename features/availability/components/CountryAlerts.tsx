@@ -48,7 +48,8 @@ export function CountryAlerts({ availability }: { availability: Availability }) 
           value={typed}
           onChange={setTyped}
           onPick={add}
-          onBlur={() => add(countryMeantBy(typed))}
+          hint={typed ? words.tapCountry : undefined}
+          onSubmitEditing={() => add(countryMeantBy(typed))}
         />
       )}
     </Section>

@@ -89,8 +89,9 @@ function ConflictCard({ booking, conflicts, journeys }: BookingConflict) {
   );
 }
 
-function ConflictBanner({ found }: { found: BookingConflict[] }) {
-  const [open, setOpen] = useState(false);
+type BannerProps = { found: BookingConflict[]; open: boolean; setOpen(open: boolean): void };
+
+function ConflictBanner({ found, open, setOpen }: BannerProps) {
   const now = useNow();
   const [farWork = null] = found.flatMap((conflict) => farWorkOf(conflict, now) ?? []);
   const lacksTrip = useTripOffer(farWork) !== null;
@@ -122,5 +123,9 @@ function ConflictBanner({ found }: { found: BookingConflict[] }) {
 /** Stays in view for as long as she is booked for a class that her availability rules out. */
 export function BookingConflicts() {
   const found = useBookingConflicts();
-  return found.length > 0 && <ConflictBanner found={found} />;
+  // Kept here, since settling one conflict can bring up another, which has to load.
+  const [open, setOpen] = useState(false);
+  if (open && found?.length === 0) setOpen(false);
+
+  return found && found.length > 0 && <ConflictBanner found={found} open={open} setOpen={setOpen} />;
 }
