@@ -8,6 +8,7 @@ import {
   signOut,
 } from 'firebase/auth';
 
+import { text } from '@/localization';
 import { wipeAccountStorage } from '@/services/account-storage';
 import { failureReason, Refusal } from '@/services/failure.logic';
 import { auth } from '@/services/firebase';
@@ -24,10 +25,12 @@ export const chooseRole = (role: Role) => callServer(chooseRoleCall, { role });
 export const signedInEmail = () => auth.currentUser?.email ?? null;
 
 /** Does not reveal whether the address has an account. */
-export const requestPasswordReset = (email: string) =>
-  sendPasswordResetEmail(auth, email).catch((error: unknown) => {
+export function requestPasswordReset(email: string) {
+  auth.languageCode = text.dates.locale;
+  return sendPasswordResetEmail(auth, email).catch((error: unknown) => {
     if (failureReason(error) !== 'wrongSignIn') throw error;
   });
+}
 
 export async function signOutAndWipe(userId: string) {
   await wipeAccountStorage(userId);

@@ -70,7 +70,7 @@ export function RegularsScreen() {
             <Button
               label={words.find[role]}
               onPress={() => navigation.popTo('Home', { screen: role === 'studio' ? 'Talent' : 'Jobs' })}
-            />{' '}
+            />
             <InviteOthers />
           </EmptyState>
         }

@@ -41,7 +41,7 @@ export function TalentScreen() {
             testID="talent-card"
             onPress={() => navigation.navigate('ResumeView', { instructorId: resume.id })}
           >
-            <InstructorSummary resume={resume} describePlace={origin.describe} />{' '}
+            <InstructorSummary resume={resume} describePlace={origin.describe} />
             {resume.relocate && (
               <Inline>
                 <Tag tone="info" icon="airplane-outline" label={text.resumes.relocate} />

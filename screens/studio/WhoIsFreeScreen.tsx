@@ -105,7 +105,7 @@ function FreeInstructors({ job, firstDate }: { job: Job; firstDate: string | nul
             <Button
               label={text.hiring.browseTalent}
               onPress={() => navigation.popTo('Home', { screen: 'Talent' })}
-            />{' '}
+            />
             <InviteToJob job={job} />
           </EmptyState>
         }
