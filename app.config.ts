@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 
+import regions from './constants/region.json';
 import english from './localization/en/permissions.json';
 import spanish from './localization/es/permissions.json';
 import portuguese from './localization/pt/permissions.json';
@@ -45,8 +46,8 @@ if (emulators && process.env.EAS_BUILD)
 const values = emulators ? DEMO_VALUES : productionValues();
 
 const linksUrl = emulators
-  ? `http://${emulators.host}:${emulators.ports.functions}/${values.FIREBASE_PROJECT_ID}/us-central1/links`
-  : `https://us-central1-${values.FIREBASE_PROJECT_ID}.cloudfunctions.net/links`;
+  ? `http://${emulators.host}:${emulators.ports.functions}/${values.FIREBASE_PROJECT_ID}/${regions.functions}/links`
+  : `https://${regions.functions}-${values.FIREBASE_PROJECT_ID}.cloudfunctions.net/links`;
 
 /** What iOS says when it asks for a permission. Android has words of its own. */
 const promptsIn = (prompts: typeof english) => ({
@@ -55,6 +56,9 @@ const promptsIn = (prompts: typeof english) => ({
     NSPhotoLibraryUsageDescription: prompts.photos,
     NSCalendarsUsageDescription: prompts.calendar,
     NSCalendarsFullAccessUsageDescription: prompts.calendar,
+    // Libraries link these APIs, so the store wants a text for each, though the app never asks.
+    NSMotionUsageDescription: prompts.motion,
+    NSCameraUsageDescription: prompts.camera,
     NSRemindersUsageDescription: prompts.reminders,
     NSRemindersFullAccessUsageDescription: prompts.reminders,
   },
@@ -77,6 +81,7 @@ const config: ExpoConfig = {
   slug: 'pilates-jobs',
   version: '5.0.0',
   scheme: 'pilatesjobs',
+  experiments: { reactCompiler: true },
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
@@ -91,9 +96,12 @@ const config: ExpoConfig = {
       monochromeImage: './assets/mark.png',
       backgroundColor: '#127a3e',
     },
-    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: [
+      'CAMERA',
+      'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+    ].map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
@@ -112,14 +120,14 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: english.location,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: english.motion,
       },
     ],
     [
       'expo-image-picker',
       {
         photosPermission: english.photos,
-        cameraPermission: false,
+        cameraPermission: english.camera,
         microphonePermission: false,
       },
     ],
@@ -127,12 +135,12 @@ const config: ExpoConfig = {
       'expo-calendar',
       {
         calendarPermission: english.calendar,
-        // The library links the reminders API, so the store wants a text for it though the app never asks.
+
         remindersPermission: english.reminders,
       },
     ],
-    ['expo-notifications', { icon: './assets/mark.png', color: '#127a3e' }],
-    ['expo-localization', { supportedLocales: ['en', 'es', 'pt-BR'] }],
+    ['expo-notifications', { icon: './assets/notification.png', color: '#127a3e' }],
+    ['expo-localization', { supportsRTL: false, supportedLocales: ['en', 'es', 'pt-BR'] }],
     '@react-native-community/datetimepicker',
     // The plugin uploads source maps, and fails the build without an account to upload them to.
     ...(process.env.SENTRY_ORG ? ['@sentry/react-native'] : []),

@@ -85,6 +85,10 @@ module.exports = defineConfig([
           selector: "MemberExpression[object.name='text']:not(:function *)",
           message: 'Read words when they are needed: the language can change.',
         },
+        {
+          selector: "JSXAttribute[name.name='getId']",
+          message: 'It reorders the stack, which react-native-screens cannot do.',
+        },
       ],
     },
   },

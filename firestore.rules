@@ -13,13 +13,13 @@ service cloud.firestore {
       let user = get(at('users', userId)).data;
       return user.deletedAt == null ? user.role : null;
     }
-    // A token outlives its account by up to an hour, so the stored user decides.
-    function isActive() {
-      return request.auth != null && roleOf(me()) != null;
+    // A token outlives its account, or a password reset, by up to an hour, so the stored user decides.
+    function myRole() {
+      let user = get(at('users', me())).data;
+      return user.deletedAt == null && request.auth.token.auth_time >= user.get('sessionsFrom', 0) ? user.role : null;
     }
-    function hasRole(role) {
-      return request.auth != null && roleOf(me()) == role;
-    }
+    function isActive() { return request.auth != null && myRole() != null; }
+    function hasRole(role) { return request.auth != null && myRole() == role; }
     function isMe(userId) {
       return request.auth != null && me() == userId && isActive();
     }

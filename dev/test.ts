@@ -1,4 +1,4 @@
-import { localPorts, TEST_PORT_OFFSET } from './local/addresses';
+import { localPorts, pointAt, TEST_PORT_OFFSET } from './local/addresses';
 import { runCommand, runScript } from './local/processes';
 import { serveWebBuild } from './local/servers';
 import { ensureChromium, startTestServices } from './local/test-services';
@@ -21,8 +21,16 @@ const SUITES: Record<string, (args: string[]) => Promise<unknown>> = {
 };
 
 runScript(async () => {
-  const [only, ...args] = process.argv.slice(2);
-  await startTestServices();
+  const [only, ...args] = process.argv.slice(2).filter((arg) => arg !== '--attach');
+  if (process.argv.includes('--attach')) pointAt(localPorts(TEST_PORT_OFFSET));
+  else await startTestServices();
+
+  if (only === 'emulators') {
+    console.log(
+      'The emulators are up. Add --attach to a test command to use them, and press Ctrl-C to stop.',
+    );
+    await new Promise(() => {});
+  }
   for (const [name, run] of Object.entries(SUITES)) {
     if (only && name !== only) continue;
     console.log(`\n== ${name}`);

@@ -30,19 +30,25 @@ export type ClassTime = DatedClass & { start: number; end: number };
 
 export const slotKey = (slot: Slot) => `${slot.day} ${slot.at} ${slot.minutes}`;
 
+const sameSlot = (a: Slot, b: Slot) => a.day === b.day && a.at === b.at && a.minutes === b.minutes;
+
 export function classOn(dayNumber: number, { day, at, minutes }: Slot, zone: string): ClassTime {
   const start = clockIn(zone).instant(dayNumber, minuteOfDay(at));
   return { day, at, minutes, date: dateOfDay(dayNumber), start, end: start + minutes * MINUTE };
 }
 
-/** The classes whose local date is in the range, series by series. */
-export function classesIn(set: ClassSet, zone: string, range: DateRange) {
+/** The classes whose local date is in the range, series by series, less any that are in `without`. */
+export function classesIn(set: ClassSet, zone: string, range: DateRange, without: ClassSet = []) {
   const classes: ClassTime[] = [];
   for (const series of set) {
+    const removed = without.length > 0 ? without.filter((other) => sameSlot(other, series)) : without;
     const last = dayNumber(earlier(series.to ?? OPEN_END, range.to));
-    for (let day = firstDayOn(series.day, later(series.from, range.from)); day <= last; day += 7) {
-      const time = classOn(day, series, zone);
-      if (!series.except.includes(time.date)) classes.push(time);
+
+    nextWeek: for (let day = firstDayOn(series.day, later(series.from, range.from)); day <= last; day += 7) {
+      const date = dateOfDay(day);
+      if (series.except.includes(date)) continue;
+      for (const other of removed) if (runsOn(other, date)) continue nextWeek;
+      classes.push(classOn(day, series, zone));
     }
   }
   return classes;
@@ -53,13 +59,7 @@ export const runsOn = ({ from, to, except }: Series, date: string) =>
   from <= date && date <= (to ?? OPEN_END) && !except.includes(date);
 
 export const hasClass = (set: ClassSet, time: DatedClass) =>
-  set.some(
-    (series) =>
-      series.day === time.day &&
-      series.at === time.at &&
-      series.minutes === time.minutes &&
-      runsOn(series, time.date),
-  );
+  set.some((series) => sameSlot(series, time) && runsOn(series, time.date));
 
 function firstDateOf(series: Series) {
   let day = firstDayOn(series.day, series.from);

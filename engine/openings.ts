@@ -22,8 +22,10 @@ export function countedRange(job: Opening, now: number): DateRange {
   return job.endDate ? { from, to: job.endDate } : weeksFrom(later(from, today), COUNTED_WEEKS);
 }
 
-export const openClasses = (job: Opening, now: number, range = countedRange(job, now)) =>
-  classesIn(openClassSet(job, now), job.zone, range);
+/** Skips the taken classes one by one, which for a range is far cheaper than subtracting the sets. */
+export function openClasses(job: Opening, now: number, range = countedRange(job, now)) {
+  return classesIn(upcoming(classSetOf(job), job.zone, now), job.zone, range, job.taken);
+}
 
 /** A class that passed with nobody booked can no longer be covered, so it counts on neither side. */
 export function coverOf(job: Opening, now: number) {

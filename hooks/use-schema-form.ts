@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   useForm,
   useWatch,
@@ -13,6 +13,7 @@ import { create } from 'zustand';
 
 import type { FailureReason } from '@/localization/en/failures';
 import { failureReason, failureText } from '@/services/failure.logic';
+import { memo } from '@/utils/memo';
 import { describeReason } from '@/utils/schemas';
 
 export type FieldProps<Value> = { value: Value; onChange(value: Value): void; error?: string };
@@ -34,6 +35,7 @@ export function useSchemaForm<Values extends FieldValues>(
   initial: Values,
   onEdit?: (values: Values) => void,
 ) {
+  'use no memo'; // react-hook-form keeps one object and changes it in place.
   const lastSchema = useRef<z.ZodType>(null);
   const form = useForm<Values>({
     defaultValues: initial as DefaultValues<Values>,
@@ -49,6 +51,15 @@ export function useSchemaForm<Values extends FieldValues>(
     onEdit?.(form.getValues());
     if (lastSchema.current) void form.trigger();
   }
+
+  // Each field keeps one handler, so that a keystroke redraws only the field that it changes.
+  const latestSet = useRef(set);
+  useEffect(() => {
+    latestSet.current = set;
+  });
+  const [setterOf] = useState(() =>
+    memo((name: keyof Values) => (value: unknown) => latestSet.current({ [name]: value } as Partial<Values>)),
+  );
 
   function errorOf(name: keyof Values) {
     const message = errors[name]?.message as string | undefined;
@@ -72,7 +83,7 @@ export function useSchemaForm<Values extends FieldValues>(
     },
     field: <Name extends keyof Values>(name: Name): FieldProps<Values[Name]> => ({
       value: values[name],
-      onChange: (value) => set({ [name]: value } as unknown as Partial<Values>),
+      onChange: setterOf(name),
       error: errorOf(name),
     }),
     /** The cleaned values, or null after showing each error beside its field. */

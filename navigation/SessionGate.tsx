@@ -7,6 +7,7 @@ import { Button } from '@/components/primitives/Button';
 import { signOutAndWipe } from '@/features/account/account-source';
 import { useSession } from '@/features/account/session-store';
 import { useStoredUser } from '@/features/account/use-account';
+import { useEndOlderSessions, useLeaveEndedSession } from '@/features/account/use-sessions';
 import { useUpdateNeeded } from '@/features/account/use-update-needed';
 import { useWaitingLink } from '@/features/links/link-store';
 import { text } from '@/localization';
@@ -24,6 +25,8 @@ const PROFILE_EDITORS = { instructor: 'ResumeEditor', studio: 'StudioEditor' } a
 function AccountGate({ userId }: { userId: string }) {
   const user = useStoredUser(userId);
   const update = useUpdateNeeded();
+  useEndOlderSessions();
+  useLeaveEndedSession(user.data?.sessionsFrom);
   const hasLink = useWaitingLink().path !== null;
   const [isNew, setNew] = useState(false);
   if (user.data === null && !isNew) setNew(true);

@@ -4,7 +4,7 @@ import { AccountContext, useAccount, type Account } from '@/features/account/use
 import { useAvailabilitySync } from '@/features/availability/use-availability';
 import { useMessageSync } from '@/features/messaging/use-message-sync';
 import { useNoticeSync } from '@/features/notifications/use-notices';
-import { usePushRegistration } from '@/features/notifications/use-push';
+import { useIconBadge, usePushRegistration } from '@/features/notifications/use-push';
 import { useCalendarSync } from '@/features/phone-calendar/use-phone-calendar';
 import { useMyStudio } from '@/features/profiles/use-studios';
 import { useVisibilitySync } from '@/features/profiles/use-visibility';
@@ -52,12 +52,10 @@ function BackgroundSync() {
   useMessageSync();
   useNoticeSync();
   usePushRegistration();
+  useIconBadge();
   useHiddenUsers();
   return useAccount().role === 'instructor' ? <InstructorSync /> : <StudioSync />;
 }
-
-/** Another job or person is another screen, so that nothing typed for one is shown for the next. */
-const byParams = ({ params }: { params: unknown }) => JSON.stringify(params);
 
 export function SignedIn({ userId, role, purchaseToken }: Account) {
   const account = useMemo(() => ({ userId, role, purchaseToken }), [userId, role, purchaseToken]);
@@ -75,31 +73,29 @@ export function SignedIn({ userId, role, purchaseToken }: Account) {
         ) : (
           <>
             <RouteStack.Screen name="StudioEditor" component={StudioEditorScreen} />
-            <RouteStack.Screen name="JobEditor" component={JobEditorScreen} getId={byParams} />
+            <RouteStack.Screen name="JobEditor" component={JobEditorScreen} />
             <RouteStack.Screen
               name="Applicants"
               component={ApplicantsScreen}
-              getId={byParams}
               options={{ fullScreenGestureEnabled: false }}
             />
             <RouteStack.Screen
               name="Applicant"
               component={ApplicantScreen}
-              getId={byParams}
               options={{ fullScreenGestureEnabled: false }}
             />
-            <RouteStack.Screen name="WhoIsFree" component={WhoIsFreeScreen} getId={byParams} />
+            <RouteStack.Screen name="WhoIsFree" component={WhoIsFreeScreen} />
             <RouteStack.Screen name="Cover" component={CoverScreen} />
             <RouteStack.Screen name="Purchases" component={PurchasesScreen} />
           </>
         )}
-        <RouteStack.Screen name="JobDetail" component={JobDetailScreen} getId={byParams} />
-        <RouteStack.Screen name="Class" component={ClassScreen} getId={byParams} />
-        <RouteStack.Screen name="CoverRequest" component={CoverRequestScreen} getId={byParams} />
+        <RouteStack.Screen name="JobDetail" component={JobDetailScreen} />
+        <RouteStack.Screen name="Class" component={ClassScreen} />
+        <RouteStack.Screen name="CoverRequest" component={CoverRequestScreen} />
         <RouteStack.Screen name="Regulars" component={RegularsScreen} />
         <RouteStack.Screen name="StudioDetail" component={StudioDetailScreen} />
         <RouteStack.Screen name="ResumeView" component={ResumeViewScreen} />
-        <RouteStack.Screen name="Thread" component={ThreadScreen} getId={({ params }) => params.otherId} />
+        <RouteStack.Screen name="Thread" component={ThreadScreen} />
         <RouteStack.Screen name="Notices" component={NoticesScreen} />
         <RouteStack.Screen name="Statement" component={StatementScreen} />
         <RouteStack.Screen name="BlockedUsers" component={BlockedUsersScreen} />

@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import { StackActions, useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { DatedClass } from '@/engine/classes';
@@ -59,14 +59,18 @@ export const openProfile = (navigation: Navigation, role: Role, otherId: string)
 
 /** For links, pushes and notices alike. */
 export function openDestination(
-  navigation: Pick<ReturnType<typeof useRoutes>, 'dispatch'>,
+  navigation: Pick<ReturnType<typeof useRoutes>, 'dispatch' | 'getState'>,
   destination: Destination,
   role: Role,
 ) {
   const { name, params } = destination satisfies {
     [Name in keyof Routes]: { name: Name; params: Routes[Name] };
   }[keyof Routes];
-  if (isOpenTo(role, destination)) navigation.dispatch(CommonActions.navigate(name, params));
+  const front = navigation.getState().routes.at(-1);
+  const isInFront =
+    front?.name === name &&
+    Object.entries(params ?? {}).every(([param, value]) => Reflect.get(front.params ?? {}, param) === value);
+  if (isOpenTo(role, destination) && !isInFront) navigation.dispatch(StackActions.push(name, params));
 }
 
 /** For leaving a screen when a save ends, by which time the user may be on another one. */

@@ -12,7 +12,7 @@ const { unique } = require('../utils/lists.ts');
 const LOCALES = { en: 'en', es: 'es', pt: 'pt-BR' };
 
 /** How many people a place needs for the app itself to hold it, and its other names. */
-const IN_THE_APP = { place: 50_000, latinNames: 200_000, allNames: 2_000_000 };
+const IN_THE_APP = { place: 100_000, latinNames: 400_000, allNames: 2_000_000 };
 
 /** The first of each is the short form of the others. */
 const ABBREVIATIONS = [

@@ -26,6 +26,8 @@ async function run() {
     pointAt(localPorts());
   }
   process.env.GCLOUD_PROJECT = values.project;
+  // Auth refuses a person's own credentials unless a project is named to count the requests against.
+  process.env.GOOGLE_CLOUD_QUOTA_PROJECT = values.project;
 
   const support = await import('@/functions/src/support');
   const role = ROLES.find((name) => name === value?.toLowerCase());

@@ -11,6 +11,11 @@ export function startCrashReports() {
     sendDefaultPii: false,
     maxBreadcrumbs: 0,
     beforeSend: withoutPersonalData,
+    // The native SDKs send these by themselves, past `beforeSend`. The stores' consoles report them instead.
+    enableNativeCrashHandling: false,
+    enableNdk: false,
+    enableAppHangTracking: false,
+    enableWatchdogTerminationTracking: false,
   });
 }
 

@@ -3,6 +3,8 @@ import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 
+import regions from '@/constants/region.json';
+
 import { authPersistence } from './auth-persistence';
 import { settings } from './settings';
 
@@ -10,7 +12,7 @@ const app = initializeApp(settings.firebase);
 
 export const auth = initializeAuth(app, { persistence: authPersistence });
 export const firestore = getFirestore(app);
-export const functions = getFunctions(app);
+export const functions = getFunctions(app, regions.functions);
 
 if (settings.emulators) {
   const { host, ports } = settings.emulators;

@@ -10,7 +10,12 @@ export type QueryOptions = {
 };
 
 /** A query as plain data, so that the app, the server and the benchmark all run the very same one. */
-export type QuerySpec<Item = unknown> = QueryOptions & { path: string; schema: z.ZodType<Item> };
+export type QuerySpec<Item = unknown> = QueryOptions & {
+  path: string;
+  schema: z.ZodType<Item>;
+  /** For the server's paging of a query that has no order of its own. */
+  afterId?: string;
+};
 
 export const PAGE_SIZE = 20;
 

@@ -12,6 +12,8 @@ type Field = { fieldPath: string; order?: string; arrayConfig?: string };
 /** Only ever compared for equality, which Firestore answers without a composite index. */
 const EQUALITY_FIELDS = [
   'blocked',
+  'blockedId',
+  'blockerId',
   'instructorId',
   'jobId',
   'jobOpen',

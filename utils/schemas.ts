@@ -4,9 +4,11 @@ import { LANGUAGES, text } from '@/localization';
 import type { Reason } from '@/localization/en/validation';
 
 import type { Edit } from './edits';
+import { offensiveWordIn } from './offensive-words';
 
 /** Schemas give reason codes, with a limit after a colon; the catalogue turns them into sentences. */
-export const reason = (code: Reason, limit?: number) => (limit === undefined ? code : `${code}:${limit}`);
+export const reason = (code: Reason, limit?: number | string) =>
+  limit === undefined ? code : `${code}:${limit}`;
 
 export function describeReason(message: string) {
   const [code, limit = ''] = message.split(':');
@@ -22,6 +24,13 @@ export const textSchema = (min: number, max: number) =>
     .min(min, min > 1 ? reason('tooShort', min) : reason('required'))
     // The rules count UTF-16 units, where zod's own `max` would count an emoji as one.
     .refine((typed) => typed.length <= max, reason('tooLong', max));
+
+/** For text that other users will read. */
+export const publicTextSchema = (min: number, max: number) =>
+  textSchema(min, max).superRefine((typed, context) => {
+    const word = typed.length <= max && offensiveWordIn(typed);
+    if (word) context.addIssue({ code: 'custom', message: reason('offensive', word) });
+  });
 
 export const wholeNumberSchema = (min: number, max: number) =>
   z.int(reason('wholeNumber')).min(min, reason('tooSmall', min)).max(max, reason('tooLarge', max));

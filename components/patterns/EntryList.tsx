@@ -62,7 +62,6 @@ export function EntryList<Entry>({
 
   return (
     <FieldFrame error={error}>
-      {' '}
       {listed.map(
         ({ entry, index }) =>
           shows(entry) && (

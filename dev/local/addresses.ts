@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import regions from '@/constants/region.json';
 import firebaseConfig from '@/firebase.json';
 
 export const LOOPBACK = '127.0.0.1';
@@ -35,7 +36,7 @@ export function pointAt(ports: Ports, appHost = LOOPBACK) {
     GCLOUD_PROJECT: PROJECT,
     FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${auth}`,
     FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${firestore}`,
-    FUNCTIONS_URL: `http://${LOOPBACK}:${functions}/${PROJECT}/us-central1`,
+    FUNCTIONS_URL: `http://${LOOPBACK}:${functions}/${PROJECT}/${regions.functions}`,
     HUB_URL: `http://${LOOPBACK}:${ports.hub}`,
     EXPO_BASE_URL: `http://${LOOPBACK}:${ports.push}`,
     EXPO_OFFLINE: '1',

@@ -9,7 +9,8 @@ import { resumesCollection } from '@/features/profiles/resume.collection';
 import { firstSiteAt, placeAtSite } from '@/features/profiles/site.logic';
 import { arrivalNotesCollection, studiosCollection } from '@/features/profiles/studio.collection';
 import { notesOfSites } from '@/features/profiles/studio.logic';
-import { db, refOf, serverTime } from '@/functions/src/database';
+import { db, forEachPerson, refOf, serverTime } from '@/functions/src/database';
+import { refreshMatching } from '@/functions/src/matching/refresh';
 import { formatCollection } from '@/functions/src/migrations/format.collection';
 import { CURRENT_FORMAT, migrate } from '@/functions/src/migrations/migrate';
 import { dateIn } from '@/utils/time-zones';
@@ -59,7 +60,9 @@ async function loadMarket() {
   }
   batch.set(refOf(formatCollection.doc({})), { version: CURRENT_FORMAT });
   await batch.commit();
+  await forEachPerson(SAMPLE_INSTRUCTORS, ({ id }) => refreshMatching(id));
   await playStories(today);
+  await forEachPerson(SAMPLE_INSTRUCTORS, ({ id }) => refreshMatching(id));
 }
 
 runScript(async () => {

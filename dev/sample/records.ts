@@ -2,7 +2,7 @@ import { JOB_TYPES } from '@/constants/teaching';
 import type { Rate } from '@/engine/pay';
 import { classSetOf, type Dated } from '@/engine/timetable';
 import type { Availability } from '@/features/availability/availability.collection';
-import { blankAvailability, storedAvailability } from '@/features/availability/availability.logic';
+import { blankAvailability } from '@/features/availability/availability.logic';
 import { HOUR_PRESETS, withWindows } from '@/features/availability/hours.logic';
 import { newApplication } from '@/features/hiring/application.logic';
 import { blankJob } from '@/features/jobs/job-copies.logic';
@@ -17,7 +17,7 @@ import { BLANK_RESUME, storedResumeFields } from '@/features/profiles/resume.log
 import { firstSiteAt } from '@/features/profiles/site.logic';
 import type { StudioForm } from '@/features/profiles/studio.collection';
 import { storedStudio } from '@/features/profiles/studio.logic';
-import { OPEN_START, WEEKDAYS } from '@/utils/dates';
+import { WEEKDAYS } from '@/utils/dates';
 
 import { CITIES } from './people';
 
@@ -56,15 +56,11 @@ export const resumeRecord = (
   updatedAt: new Date(),
 });
 
-export const availabilityRecord = (changes: Partial<Availability> = {}) =>
-  storedAvailability(
-    {
-      ...blankAvailability(CITIES.london),
-      hours: withWindows([], WEEKDAYS, HOUR_PRESETS.allDay),
-      ...changes,
-    },
-    OPEN_START,
-  );
+export const availabilityRecord = (changes: Partial<Availability> = {}) => ({
+  ...blankAvailability(CITIES.london),
+  hours: withWindows([], WEEKDAYS, HOUR_PRESETS.allDay),
+  ...changes,
+});
 
 export const sampleJobForm = (form: Partial<JobForm> = {}): JobForm => ({
   ...blankJob(CITIES.london),

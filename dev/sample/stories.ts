@@ -19,6 +19,7 @@ import { reviewOffers } from '@/functions/src/hiring/bookable';
 import { hire } from '@/functions/src/hiring/hire';
 import { invite } from '@/functions/src/hiring/invite';
 import { moveStage } from '@/functions/src/hiring/move-stage';
+import { refreshMatching } from '@/functions/src/matching/refresh';
 import { announceMessage } from '@/functions/src/messaging/message-sent';
 import { recountUnread } from '@/functions/src/messaging/unread';
 import { registerDevice } from '@/functions/src/notifications/devices';
@@ -100,6 +101,7 @@ export async function playStories(today: string) {
   await refOf(settingsCollection.doc({ userId: maya.id })).set({ jobAlerts: true });
   await registerDevice.run({ token: 'ExponentPushToken[sample]' }, signedInAs(maya.id));
 
+  await refreshMatching(maya.id);
   await playCoverStory(today);
 
   const [leaveCover, weekends] = [`${northlight.id}-0`, `${northlight.id}-1`];
@@ -110,6 +112,7 @@ export async function playStories(today: string) {
   await apply('grace-whitlock', leaveCover, 'declined');
   for (const id of ['tom-ellery', 'yuki-tanaka']) await apply(id, leaveCover, 'new');
   for (const id of ['aisha-rahman', 'daniel-osei', 'jun-park']) await apply(id, weekends, 'new');
+  await refreshMatching(maya.id);
   await invite.run({ jobId: weekends, instructorId: maya.id }, signedInAs(northlight.id));
   await alertPublished('the-spring-room-2');
 

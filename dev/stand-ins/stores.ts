@@ -4,6 +4,14 @@ import type { Store } from '@/functions/src/purchases/store';
 export const storeNamed = (): Store => ({
   async lookUp(transactionId) {
     const [productId = '', buyerToken] = transactionId.split('.');
-    return { state: 'paid', productId, buyerToken, purchasedAt: Date.now(), consumed: false };
+    return {
+      state: 'paid',
+      productId,
+      buyerToken,
+      purchasedAt: Date.now(),
+      environment: 'production',
+      consumed: false,
+    };
   },
+  refundedAmong: async () => [],
 });

@@ -10,12 +10,14 @@ type Visit = (name: string) => Promise<unknown>;
 type Stop = [name: string, go: (phone: Driver) => Promise<unknown>];
 
 /** The stops are made when a tour starts, in the language that is current then. */
-const tourOf = (stops: () => Stop[]) => async (phone: Driver, visit: Visit) => {
-  for (const [name, go] of stops()) {
-    await go(phone);
-    if (name) await visit(name);
-  }
-};
+const tourOf =
+  (stops: (hasStore: boolean) => Stop[]) =>
+  async (phone: Driver, visit: Visit, { hasStore = true } = {}) => {
+    for (const [name, go] of stops(hasStore)) {
+      await go(phone);
+      if (name) await visit(name);
+    }
+  };
 
 const tapping =
   (...names: (string | RegExp)[]) =>
@@ -102,7 +104,7 @@ export const instructorTour = tourOf(() => {
   ];
 });
 
-export const studioTour = tourOf(() => {
+export const studioTour = tourOf((hasStore) => {
   const { cover, hiring } = text;
   const { back, close } = text.common;
   return [
@@ -142,8 +144,7 @@ export const studioTour = tourOf(() => {
     leaving(close, back),
     ['Studio’s statement', tapping(starting(text.statement.title))],
     leaving(back),
-    ['Purchases', tapping(text.purchases.title)],
-    leaving(back),
+    ...(hasStore ? ([['Purchases', tapping(text.purchases.title)], leaving(back)] as Stop[]) : []),
     ['Blocked users', tapping(text.safety.blockedUsers)],
     leaving(back),
     ['', tab('MyJobs')],

@@ -15,10 +15,15 @@ import { auth } from '@/services/firebase';
 import { callServer } from '@/services/server-calls';
 
 import { chooseRoleCall, type Role } from './account.logic';
+import { useSession } from './session-store';
 
 type Credentials = { email: string; password: string };
 
-export const signIn = ({ email, password }: Credentials) => signInWithEmailAndPassword(auth, email, password);
+export async function signIn({ email, password }: Credentials) {
+  useSession.setState({ isNewSignIn: true });
+  await signInWithEmailAndPassword(auth, email, password);
+}
+
 export const signUp = ({ email, password }: Credentials) =>
   createUserWithEmailAndPassword(auth, email, password);
 export const chooseRole = (role: Role) => callServer(chooseRoleCall, { role });
@@ -30,6 +35,11 @@ export function requestPasswordReset(email: string) {
   return sendPasswordResetEmail(auth, email).catch((error: unknown) => {
     if (failureReason(error) !== 'wrongSignIn') throw error;
   });
+}
+
+export async function signOutIfOlderThan(sessionsFrom: number) {
+  const token = sessionsFrom > 0 ? await auth.currentUser?.getIdTokenResult() : undefined;
+  if (token && Date.parse(token.authTime) < 1000 * sessionsFrom) await signOut(auth);
 }
 
 export async function signOutAndWipe(userId: string) {

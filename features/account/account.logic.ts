@@ -27,3 +27,5 @@ export const signUpSchema = z.object({
 });
 
 export const chooseRoleCall = defineCall('chooseRole', z.object({ role: z.enum(ROLES) }))<void>();
+
+export const endOlderSessionsCall = defineCall('endOlderSessions', z.object({}))<void>();

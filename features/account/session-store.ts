@@ -8,7 +8,7 @@ import { auth } from '@/services/firebase';
 
 const LAST_USER_KEY = 'device/lastUser';
 
-export const useSession = create(() => ({ known: false, userId: null as string | null }));
+export const useSession = create(() => ({ known: false, userId: null as string | null, isNewSignIn: false }));
 
 async function enter(userId: string | null) {
   const current = useSession.getState();

@@ -10,6 +10,8 @@ const userSchema = z.object({
   /** Given to the app stores with a purchase, to tie it to this account. */
   purchaseToken: z.string().nullable(),
   deletedAt: z.number().nullable(),
+  /** In seconds, as a token's `auth_time` is. Whoever signed in before this is refused. */
+  sessionsFrom: z.number().default(0),
 });
 
 export const usersCollection = defineCollection({ path: 'users', id: '{userId}', reader: userSchema });

@@ -1,13 +1,10 @@
 import { z } from 'zod';
 
 import { DEFAULT_TRAVEL } from '@/engine/journeys';
-import { circlesOfReach } from '@/engine/schedule';
-import { cellsCovering } from '@/features/places/cells.logic';
 import { isPinned, placeSchema, sameCity, type Place } from '@/features/places/place.logic';
 import { defineCall } from '@/services/call.logic';
 import { currencyOf } from '@/utils/currencies';
 import { samePoint } from '@/utils/geo';
-import { unique } from '@/utils/lists';
 import { editSchema } from '@/utils/schemas';
 import { isKnownZone } from '@/utils/time-zones';
 
@@ -39,12 +36,6 @@ export const ownCurrency = ({ minimumPay, home }: Availability) =>
 /** A position of her own holds until her résumé names another city. */
 export const isHomeIn = (city: Place, { home }: Availability) =>
   isPinned(home) ? sameCity(home, city) : samePoint(home, city);
-
-/** `reach` holds the cells within her radius, at home and on trips, and her alert countries, so that a job finds her by query. */
-export function storedAvailability(availability: Availability, today: string) {
-  const cells = circlesOfReach(availability, today).flatMap((circle) => cellsCovering([circle]));
-  return { ...availability, reach: unique([...cells, ...availability.alertCountries]) };
-}
 
 /** What holds until she stores her own. Null without a home city in a zone that this build knows. */
 export const defaultAvailability = (resume: { place: Place | null } | null | undefined) =>

@@ -5,7 +5,7 @@ import { classSetSchema, readableClassesSchema } from '@/features/jobs/class-set
 import { storedRateSchema } from '@/features/pay/rate.logic';
 import { defineCollection } from '@/services/collection.logic';
 import { idSchema } from '@/utils/ids';
-import { knownChoice, textSchema } from '@/utils/schemas';
+import { knownChoice, publicTextSchema } from '@/utils/schemas';
 
 export const MAX_NOTE_LENGTH = 1000;
 
@@ -13,7 +13,7 @@ export const MAX_NOTE_LENGTH = 1000;
 export const STUDIO_STAGES = ['new', 'shortlisted', 'interview', 'hired', 'declined'] as const;
 export type StudioStage = (typeof STUDIO_STAGES)[number];
 
-export const noteFormSchema = z.object({ note: textSchema(0, MAX_NOTE_LENGTH) });
+export const noteFormSchema = z.object({ note: publicTextSchema(0, MAX_NOTE_LENGTH) });
 
 const invitationSchema = z.object({
   id: z.string(),

@@ -40,18 +40,20 @@ export function useWhoIsFree(job: Job, date: string | null) {
     queryFn: () => askServer(whoIsFreeCall, { jobId: job.id, date }),
     staleTime: MINUTE,
   });
-  // The answer is not live, so each résumé is watched, a page at a time, for being hidden or deleted since.
+  // The answer is not live, so each résumé is watched, a page at a time, for its photo and for being hidden or deleted since.
   const [length, setLength] = useState(PAGE_SIZE);
   const all = result.data?.instructors ?? [];
   const page = all.slice(0, length);
   const resumes = useQueries({
     queries: page.map(({ id }) => liveQuery(documentSubscription(resumesCollection.doc({ userId: id })))),
   });
-  const stillVisible = page.filter(({ isRegular }, index) => {
+  const stillVisible = page.flatMap((instructor, index) => {
     const resume = resumes[index]?.data;
-    return resume === undefined || (resume !== null && (resume.visible || isRegular));
+    if (resume === undefined) return [instructor];
+    return resume && (resume.visible || instructor.isRegular)
+      ? [{ ...instructor, photoUrl: resume.photoUrl }]
+      : [];
   });
-
   const list: PagedList<FreeInstructor> = {
     ...mapLoaded(loadableOf(result), () => stillVisible),
     more: all.length > length ? 'available' : 'none',

@@ -7,7 +7,7 @@ import { siteCopySchema } from '@/features/profiles/site.logic';
 import { defineCollection } from '@/services/collection.logic';
 import { zoneSchema } from '@/utils/date-schemas';
 import { idSchema } from '@/utils/ids';
-import { choicesSchema, knownChoice, knownEntries, reason, textSchema } from '@/utils/schemas';
+import { choicesSchema, knownChoice, knownEntries, publicTextSchema, reason } from '@/utils/schemas';
 
 import { readableClassesSchema, storedClassSetSchema } from './class-set.logic';
 import { datedSchema, storedDatedSchema } from './timetable.logic';
@@ -17,10 +17,10 @@ export const JOB_LIMITS = { title: 80, description: 4000, payText: 120 };
 const jobTypeSchema = knownChoice(JOB_TYPES);
 
 export const jobDraftSchema = datedSchema.extend({
-  title: textSchema(4, JOB_LIMITS.title),
+  title: publicTextSchema(4, JOB_LIMITS.title),
   type: jobTypeSchema.refine((type): boolean => type !== 'other', reason('chooseOne')),
-  description: textSchema(0, JOB_LIMITS.description),
-  payText: textSchema(0, JOB_LIMITS.payText),
+  description: publicTextSchema(0, JOB_LIMITS.description),
+  payText: publicTextSchema(0, JOB_LIMITS.payText),
   rate: rateSchema.nullable(),
   apparatus: choicesSchema(APPARATUS),
   /** The server takes all of this from the site, if it is at one. */

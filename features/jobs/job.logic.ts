@@ -9,7 +9,7 @@ import { dayNumber } from '@/utils/dates';
 import { mergeList, sameValue, type Mergers } from '@/utils/edits';
 import type { Point } from '@/utils/geo';
 import { idSchema } from '@/utils/ids';
-import { editSchema, refuseField, textSchema } from '@/utils/schemas';
+import { editSchema, publicTextSchema, refuseField } from '@/utils/schemas';
 import { clockIn } from '@/utils/time-zones';
 
 import { classSetSchema } from './class-set.logic';
@@ -25,7 +25,7 @@ function checkDates(job: JobForm, context: z.RefinementCtx) {
 }
 
 export const jobFormSchema = jobDraftSchema
-  .extend({ description: textSchema(20, JOB_LIMITS.description) })
+  .extend({ description: publicTextSchema(20, JOB_LIMITS.description) })
   .superRefine(checkDates)
   .superRefine((job, context) => {
     if (closingTime({ ...job, ...job.place }) <= Date.now()) refuseField(context, ['endDate'], 'alreadyOver');

@@ -4,12 +4,12 @@ import { storedImageSchema } from '@/features/profiles/photo.collection';
 import { defineCollection } from '@/services/collection.logic';
 import { pastInstantSchema } from '@/utils/date-schemas';
 import { idSchema } from '@/utils/ids';
-import { textSchema } from '@/utils/schemas';
+import { publicTextSchema } from '@/utils/schemas';
 
 const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_UNANSWERED_MESSAGES = 20;
 
-export const messageTextSchema = textSchema(1, MAX_MESSAGE_LENGTH);
+export const messageTextSchema = publicTextSchema(1, MAX_MESSAGE_LENGTH);
 
 export const messageSchema = z.object({
   id: z.string(),

@@ -27,6 +27,8 @@ export type PushTarget = z.infer<typeof pushTargetSchema>;
 const changesBookings = ({ kind, classes = [] }: Notice) =>
   classes.length > 0 && ['stage', 'booked', 'released', 'coverBooked'].includes(kind);
 
+export const ALERT_KINDS = ['opening', 'openingAway', 'coverOpening'] as const;
+
 /** News that must not be held back by a limit on pushes, nor replaced by later news. */
 export const isVital = (notice: Notice) =>
   changesBookings(notice) || ['coverAsked', 'coverTaken', 'coverWarning'].includes(notice.kind);

@@ -1,4 +1,7 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { pushTargetSchema } from './notice.logic';
 
 /** Decides which pushes show while the app is open. Without a handler, none does. */
 export function showPushesWhen(isWanted: (data: unknown) => boolean) {
@@ -16,7 +19,21 @@ export function showPushesWhen(isWanted: (data: unknown) => boolean) {
   return () => Notifications.setNotificationHandler(null);
 }
 
-export const setIconBadge = async (count: number) => void (await Notifications.setBadgeCountAsync(count));
+export async function setIconBadge(count: number) {
+  // On Android, a badge of 0 also empties the tray, unread news and all.
+  const wouldLoseNews =
+    Platform.OS === 'android' &&
+    count === 0 &&
+    (await Notifications.getPresentedNotificationsAsync()).length > 0;
+  if (!wouldLoseNews) await Notifications.setBadgeCountAsync(count);
+}
+
+export async function clearMessagePushes() {
+  for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+    if (pushTargetSchema.safeParse(request.content.data?.target).data?.kind === 'message')
+      await Notifications.dismissNotificationAsync(request.identifier);
+  }
+}
 
 export const clearDeliveredPushes = () => Notifications.dismissAllNotificationsAsync();
 

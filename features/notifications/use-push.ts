@@ -6,7 +6,7 @@ import { useBackgroundTask } from '@/hooks/use-background-task';
 import { reportProblem } from '@/services/crash-reports';
 import { queryClient } from '@/services/query-cache';
 
-import { clearDeliveredPushes, setIconBadge } from './push-device';
+import { clearDeliveredPushes, clearMessagePushes, setIconBadge } from './push-device';
 import { forgetDevice, registerDevice } from './push-source';
 import { isPushAllowed, requestPushPermission } from './push-token';
 
@@ -33,13 +33,30 @@ export function usePushRegistration() {
     await (allowed ? registerDevice() : forgetDevice());
     registered.current = allowed;
   }, allowed);
+}
 
+/** The icon shows the unread messages. Once she has read them all, their pushes leave the tray too. */
+export function useIconBadge() {
   const { total } = useUnread();
-  useEffect(() => void setIconBadge(total).catch(reportProblem), [total]);
+  const shown = useRef(0);
+
+  useEffect(() => {
+    const hasReadAll = total === 0 && shown.current > 0;
+    shown.current = total;
+    (hasReadAll ? clearMessagePushes() : Promise.resolve())
+      .then(() => setIconBadge(shown.current))
+      .catch(reportProblem);
+  }, [total]);
 }
 
 /** While nobody is signed in, the phone gives up the last account's pushes. */
 export function usePushCleanup() {
   useBackgroundTask(forgetDevice, null);
-  useEffect(() => void Promise.all([setIconBadge(0), clearDeliveredPushes()]).catch(reportProblem), []);
+  useEffect(
+    () =>
+      void clearDeliveredPushes()
+        .then(() => setIconBadge(0))
+        .catch(reportProblem),
+    [],
+  );
 }

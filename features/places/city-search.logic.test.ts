@@ -23,7 +23,7 @@ describe('finding a city', () => {
     ['Goettingen', 'Göttingen, Lower Saxony'],
     ['sao paulo', 'São Paulo, São Paulo'],
     ['Belo Horizonte/MG', 'Belo Horizonte, Minas Gerais'],
-    ['portland maine', 'Portland, Maine'],
+    ['birmingham alabama', 'Birmingham, Alabama'],
     ['London, Canada', 'London, Ontario'],
     ['London ON', 'London, Ontario'],
     ['Londres, Inglaterra', 'London, England'],

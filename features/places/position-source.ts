@@ -17,18 +17,23 @@ const LONGEST_WAIT = 8000;
 /** Asks for permission if need be. */
 export async function requirePosition() {
   if (!(await requestForegroundPermissionsAsync()).granted) throw new Refusal('locationDenied');
-  const position = await readPosition();
+  const position = await readPosition({ sheAsked: true });
   if (!position) throw new Refusal('noPosition');
   return position;
 }
 
-/** Null without permission, or when the phone cannot tell in time. Rounded to about 100 metres. */
-export async function readPosition(): Promise<Point | null> {
+/** Null without permission, or when the phone cannot tell in time. Rounded to about 100 metres.
+ * Android offers to turn location on only if `sheAsked`, since declining refocuses the app, which would ask again.
+ */
+export async function readPosition({ sheAsked = false } = {}): Promise<Point | null> {
   try {
     if (!(await getForegroundPermissionsAsync()).granted) return null;
     const { coords } =
       (await getLastKnownPositionAsync({ maxAge: RECENT_ENOUGH })) ??
-      (await withDeadline(getCurrentPositionAsync({ accuracy: Accuracy.Balanced }), LONGEST_WAIT));
+      (await withDeadline(
+        getCurrentPositionAsync({ accuracy: Accuracy.Balanced, mayShowUserSettingsDialog: sheAsked }),
+        LONGEST_WAIT,
+      ));
     return { lat: Number(coords.latitude.toFixed(3)), lng: Number(coords.longitude.toFixed(3)) };
   } catch {
     return null;

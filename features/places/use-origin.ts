@@ -19,7 +19,7 @@ export function useOrigin(home: Loadable<PinnedPlace | null>, chosen: Around) {
   const formats = useFormats();
   const position = useQuery({
     queryKey: ['position'],
-    queryFn: readPosition,
+    queryFn: () => readPosition(),
     networkMode: 'always',
     staleTime: ({ state }) => (state.data ? 10 * MINUTE : 0),
   });

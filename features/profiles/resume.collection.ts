@@ -10,8 +10,8 @@ import {
   choicesSchema,
   knownEntries,
   listSchema,
+  publicTextSchema,
   reason,
-  textSchema,
   wholeNumberSchema,
 } from '@/utils/schemas';
 
@@ -30,8 +30,8 @@ export const RESUME_LIMITS = {
 const EARLIEST_YEAR = 1950;
 
 export const certificationSchema = z.object({
-  name: textSchema(1, 100),
-  body: textSchema(1, 100),
+  name: publicTextSchema(1, 100),
+  body: publicTextSchema(1, 100),
   year: wholeNumberSchema(EARLIEST_YEAR, new Date().getFullYear() + 1),
   expires: anyDateSchema.nullish(),
 });
@@ -48,8 +48,8 @@ const pastMonthSchema = z.iso
 
 export const positionSchema = z
   .object({
-    studio: textSchema(1, 80),
-    role: textSchema(1, 80),
+    studio: publicTextSchema(1, 80),
+    role: publicTextSchema(1, 80),
     from: pastMonthSchema,
     to: pastMonthSchema.nullable(),
   })
@@ -61,17 +61,17 @@ export const positionSchema = z
 export type Position = z.infer<typeof positionSchema>;
 
 export const resumeDraftSchema = z.object({
-  displayName: textSchema(0, RESUME_LIMITS.displayName),
+  displayName: publicTextSchema(0, RESUME_LIMITS.displayName),
   photoUrl: thumbnailSchema,
-  headline: textSchema(0, RESUME_LIMITS.headline),
-  bio: textSchema(0, RESUME_LIMITS.bio),
+  headline: publicTextSchema(0, RESUME_LIMITS.headline),
+  bio: publicTextSchema(0, RESUME_LIMITS.bio),
   certifications: listSchema(certificationSchema, RESUME_LIMITS.certifications),
   insuranceExpires: anyDateSchema.nullable(),
   firstAidExpires: anyDateSchema.nullable(),
   apparatus: choicesSchema(APPARATUS),
   classTypes: choicesSchema(CLASS_TYPES),
   yearsTeaching: wholeNumberSchema(0, 60).nullable(),
-  languages: listSchema(z.string(), RESUME_LIMITS.languages).refine(
+  languages: listSchema(publicTextSchema(0, 400), RESUME_LIMITS.languages).refine(
     (languages) => languages.join('').length <= 400,
     reason('tooLong', 400),
   ),
@@ -79,7 +79,7 @@ export const resumeDraftSchema = z.object({
   place: placeSchema.nullable(),
   relocate: z.boolean(),
   jobTypesWanted: choicesSchema(JOB_TYPES),
-  availability: textSchema(0, RESUME_LIMITS.availability),
+  availability: publicTextSchema(0, RESUME_LIMITS.availability),
 });
 
 export type ResumeForm = z.infer<typeof resumeDraftSchema>;

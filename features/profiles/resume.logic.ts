@@ -4,15 +4,15 @@ import { APPARATUS, JOB_TYPES } from '@/constants/teaching';
 import { listingCells } from '@/features/places/cells.logic';
 import { chosenPlaceSchema } from '@/features/places/place.logic';
 import { defineCall } from '@/services/call.logic';
-import { choicesSchema, editSchema, reason, textSchema } from '@/utils/schemas';
+import { choicesSchema, editSchema, publicTextSchema, reason } from '@/utils/schemas';
 
 import { nameIndexOf } from './name-search.logic';
 import { fullPhotoSchema } from './photo.collection';
 import { RESUME_LIMITS, resumeDraftSchema, type Resume, type ResumeForm } from './resume.collection';
 
 export const publishableResumeSchema = resumeDraftSchema.extend({
-  displayName: textSchema(2, RESUME_LIMITS.displayName),
-  headline: textSchema(1, RESUME_LIMITS.headline),
+  displayName: publicTextSchema(2, RESUME_LIMITS.displayName),
+  headline: publicTextSchema(1, RESUME_LIMITS.headline),
   apparatus: choicesSchema(APPARATUS).min(1, reason('chooseOne')),
   place: chosenPlaceSchema,
   jobTypesWanted: choicesSchema(JOB_TYPES).min(1, reason('chooseOne')),
@@ -47,25 +47,10 @@ export const storedResumeFields = ({ place, ...resume }: ResumeForm) => ({
 });
 
 /** What a card shows. */
-export const summaryOf = ({
-  id,
-  displayName,
-  photoUrl,
-  headline,
-  place,
-  apparatus,
-  yearsTeaching,
-}: Resume) => ({
-  id,
-  displayName,
-  photoUrl,
-  headline,
-  place,
-  apparatus,
-  yearsTeaching,
-});
-
-export type ResumeSummary = ReturnType<typeof summaryOf>;
+export type ResumeSummary = Pick<
+  Resume,
+  'id' | 'displayName' | 'photoUrl' | 'headline' | 'place' | 'apparatus' | 'yearsTeaching'
+>;
 
 export const splitLanguages = (typed: string) => [
   ...new Set(

@@ -12,7 +12,7 @@ import {
 import { distanceKm, samePoint, type Point } from '@/utils/geo';
 import { idSchema } from '@/utils/ids';
 import { unique, uniqueById } from '@/utils/lists';
-import { listSchema, reason, textSchema } from '@/utils/schemas';
+import { listSchema, publicTextSchema, reason } from '@/utils/schemas';
 
 export const MAX_SITES = 20;
 export const SITE_LIMITS = { name: 60, address: 200, arrivalNotes: 1000 };
@@ -22,10 +22,10 @@ export const FIRST_SITE_ID = 'main';
 
 export const siteFormSchema = z.object({
   id: idSchema,
-  name: textSchema(0, SITE_LIMITS.name),
-  address: textSchema(0, SITE_LIMITS.address),
+  name: publicTextSchema(0, SITE_LIMITS.name),
+  address: publicTextSchema(0, SITE_LIMITS.address),
   place: pinnedPlaceSchema.nullable().refine((place) => place !== null, reason('chooseCity')),
-  arrivalNotes: textSchema(0, SITE_LIMITS.arrivalNotes),
+  arrivalNotes: publicTextSchema(0, SITE_LIMITS.arrivalNotes),
 });
 export type SiteForm = z.output<typeof siteFormSchema>;
 

@@ -4,7 +4,7 @@ import { APPARATUS } from '@/constants/teaching';
 import { placeOf, storedPlaceSchema } from '@/features/places/place.logic';
 import { defineCollection } from '@/services/collection.logic';
 import { idSchema } from '@/utils/ids';
-import { choicesSchema, knownEntries, reason, textSchema } from '@/utils/schemas';
+import { choicesSchema, knownEntries, publicTextSchema, reason } from '@/utils/schemas';
 
 import { storedImageSchema, thumbnailSchema } from './photo.collection';
 import { FIRST_SITE_ID, sitesSchema, storedSiteSchema, type Site } from './site.logic';
@@ -13,11 +13,11 @@ import { websiteUrl } from './website.logic';
 export const STUDIO_LIMITS = { name: 80, about: 2000, website: 200 };
 
 export const studioFormSchema = z.object({
-  name: textSchema(2, STUDIO_LIMITS.name),
+  name: publicTextSchema(2, STUDIO_LIMITS.name),
   logoUrl: thumbnailSchema,
-  about: textSchema(0, STUDIO_LIMITS.about),
+  about: publicTextSchema(0, STUDIO_LIMITS.about),
   apparatus: choicesSchema(APPARATUS),
-  website: textSchema(0, STUDIO_LIMITS.website).refine(
+  website: publicTextSchema(0, STUDIO_LIMITS.website).refine(
     (typed) => !typed || websiteUrl(typed) !== null,
     reason('website'),
   ),

@@ -1,6 +1,6 @@
 import { callServer } from '@/services/server-calls';
 
-import { usePendingPurchases } from './purchase-store';
+import { useAwaitedPayment, usePendingPurchases } from './purchase-store';
 import type { Receipt } from './purchase.collection';
 import { FEATURE_PRODUCT_ID, verifyPurchaseCall } from './purchase.logic';
 import type { StoreAdapter } from './store-adapter';
@@ -31,10 +31,21 @@ export function createBilling(adapter: StoreAdapter, accountToken: string) {
     verify,
     async buyFeature(jobId: string) {
       const result = await startPurchase(FEATURE_PRODUCT_ID);
+      if (result.status === 'pending') useAwaitedPayment.setState({ jobId, since: Date.now() });
       if (result.status !== 'purchased') return result.status;
       usePendingPurchases.setState({ [result.transactionId]: jobId });
       return 'paid';
     },
+    /** Ties a payment that has now gone through to the job that it was for. */
+    async collectAwaited() {
+      const known = usePendingPurchases.getState();
+      const paid = (await adapter.unfinished(accountToken)).find((id) => !(id in known));
+      const { jobId } = useAwaitedPayment.getState();
+      if (!paid || !jobId) return;
+      useAwaitedPayment.setState({ jobId: null });
+      usePendingPurchases.setState({ [paid]: jobId });
+    },
+
     async settleAll() {
       const ids = new Set([
         ...Object.keys(usePendingPurchases.getState()),

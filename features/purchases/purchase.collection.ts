@@ -10,9 +10,19 @@ export const receiptSchema = z.object({
 });
 export type Receipt = z.infer<typeof receiptSchema>;
 
+const purchaseSchema = receiptSchema.extend({
+  id: z.string(),
+  userId: idSchema,
+  jobId: idSchema.nullable(),
+  environment: z.string().default('production'),
+  /** The end of the feature that it bought. */
+  featuredUntil: z.number().nullable().default(null),
+});
+export type Purchase = z.infer<typeof purchaseSchema>;
+
 /** A purchase with no job is paid for, and waits to be used. */
 export const purchasesCollection = defineCollection({
   path: 'purchases',
   id: '{store}_{transactionHash}',
-  reader: receiptSchema.extend({ id: z.string(), userId: idSchema, jobId: idSchema.nullable() }),
+  reader: purchaseSchema,
 });

@@ -1,6 +1,7 @@
 import { onCall } from 'firebase-functions/https';
 
 import { chooseRole } from './account/choose-role';
+import { endOlderSessions } from './account/end-older-sessions';
 import { eraseBusyTimes, saveBusyTimes } from './availability/busy-times';
 import { saveAvailability } from './availability/save-availability';
 import { routeTo } from './calls';
@@ -24,14 +25,15 @@ import type { Stores } from './purchases/store';
 import { purchaseVerifier } from './purchases/verify-purchase';
 import { addRegular, askToBeRegular, removeRegular } from './regulars/membership';
 import { findCities } from './search-cities';
-import { secrets } from './settings';
+import { region, secrets } from './settings';
 
 /** One callable serves every call, so that a user waits for one cold start at most. */
 export const createApi = (storeNamed: Stores) =>
   onCall(
-    { secrets, memory: '512MiB' },
+    { region, secrets, memory: '1GiB', concurrency: 20 },
     routeTo([
       chooseRole,
+      endOlderSessions,
       saveResume,
       setVisibility,
       saveStudio,

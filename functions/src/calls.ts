@@ -12,7 +12,7 @@ import { readerOf, type Reader } from './reading';
 /** Above a profile with the largest photo, or availability at all of its limits. */
 const MAX_REQUEST_BYTES = 1_500_000;
 
-type SignIn = { uid: string; token: { email?: string } } | undefined;
+type SignIn = { uid: string; token: { email?: string; auth_time?: number } } | undefined;
 
 export type Handler<Output = unknown> = {
   name: string;
@@ -34,7 +34,8 @@ export const publicHandler = <Input, Output>(
 
 async function requireCaller(reader: Reader, signIn: SignIn, roles: readonly Role[]) {
   const caller = signIn && (await activeUser(reader, signIn.uid));
-  if (!caller || !roles.includes(caller.role)) throw new Refusal('denied');
+  const isEnded = caller && (signIn.token.auth_time ?? Infinity) < caller.sessionsFrom;
+  if (!caller || isEnded || !roles.includes(caller.role)) throw new Refusal('denied');
   return caller;
 }
 

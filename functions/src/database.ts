@@ -35,7 +35,7 @@ export async function forEachMatch(query: Query, visit: (snapshot: QueryDocument
   let last: QueryDocumentSnapshot | undefined;
   do {
     const { docs } = await (last ? query.startAfter(last) : query).limit(BATCH_SIZE).get();
-    await Promise.all(docs.map(visit));
+    await forEachPerson(docs, async (snapshot) => visit(snapshot));
     last = docs[BATCH_SIZE - 1];
   } while (last);
 }

@@ -1,3 +1,4 @@
+import { FieldPath } from 'firebase-admin/firestore';
 import type { DocumentSnapshot, Query, Transaction } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
 import { z } from 'zod';
@@ -31,7 +32,7 @@ function queryOf(spec: QuerySpec) {
   let query: Query = db.collection(spec.path).limit(spec.limit);
   for (const filter of spec.where) query = query.where(...filter);
   for (const order of spec.orderBy) query = query.orderBy(...order);
-  return query;
+  return spec.afterId ? query.orderBy(FieldPath.documentId()).startAfter(spec.afterId) : query;
 }
 
 /** Reads inside a transaction when given one. */

@@ -1,5 +1,10 @@
 import { z } from 'zod';
 
+import regions from '@/constants/region.json';
+
+/** For whatever is not a database trigger. Those are deployed beside the database by themselves. */
+export const region = regions.functions;
+
 /** The one secret: JSON with a part for each outside service, as docs/deploying.md describes. */
 export const secrets = ['SERVICE_KEYS'];
 

@@ -112,6 +112,8 @@ export const purchases = {
   feature: 'Feature this job',
   explanation: (days: number) => `A featured job is listed first, with a flag, for ${days} days.`,
   buy: (price: string | null | undefined) => (price ? `Feature this job · ${price}` : 'Feature this job'),
+  endsEarly: (when: string, days: number) =>
+    `This job leaves the list before the ${days} days are up (${when}). The feature ends with it, at the full price.`,
   useSaved: 'Use my saved purchase',
   saved: (count: number) => `You have ${counted(count, 'paid feature')} waiting to be used.`,
   featuredUntil: (when: string) => `Featured until ${when}`,

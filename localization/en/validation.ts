@@ -9,6 +9,7 @@ export const validation = {
   amount: () => 'Enter one amount, such as 45 or 45.50, or leave this empty.',
   amountTooLarge: () => 'That amount is too large.',
   nameInUse: () => 'Another site has this name.',
+  offensive: (word: string) => `Leave out “${word}”, which is not allowed here.`,
   chooseOne: () => 'Choose at least one.',
   chooseCity: () => 'Choose a city.',
   unknownZone: () => 'This version of the app does not know that city’s time zone. Update the app.',

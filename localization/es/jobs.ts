@@ -116,6 +116,8 @@ export const purchases: Catalogue['purchases'] = {
   feature: 'Destacar esta oferta',
   explanation: (days) => `Una oferta destacada aparece primero, con un distintivo, durante ${days} días.`,
   buy: (price) => (price ? `Destacar esta oferta · ${price}` : 'Destacar esta oferta'),
+  endsEarly: (when, days) =>
+    `Esta oferta sale de la lista antes de que pasen los ${days} días (${when}). El destacado termina con ella, al precio completo.`,
   useSaved: 'Usar mi compra guardada',
   saved: (count) => `Tienes ${counted(count, 'compra')} sin usar.`,
   featuredUntil: (when) => `Fin del destacado: ${when}`,

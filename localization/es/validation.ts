@@ -11,6 +11,7 @@ export const validation: Catalogue['validation'] = {
   amount: () => 'Escribe un solo importe, como 45 o 45,50, o déjalo vacío.',
   amountTooLarge: () => 'Ese importe es demasiado alto.',
   nameInUse: () => 'Otra sede tiene este nombre.',
+  offensive: (word) => `Quita «${word}», que aquí no se permite.`,
   chooseOne: () => 'Elige al menos una opción.',
   chooseCity: () => 'Elige una ciudad.',
   unknownZone: () => 'Esta versión de la app no conoce la zona horaria de esa ciudad. Actualízala.',

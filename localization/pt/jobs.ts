@@ -117,6 +117,8 @@ export const purchases: Catalogue['purchases'] = {
   feature: 'Destacar esta vaga',
   explanation: (days) => `Uma vaga em destaque aparece primeiro, com um selo, por ${days} dias.`,
   buy: (price) => (price ? `Destacar esta vaga · ${price}` : 'Destacar esta vaga'),
+  endsEarly: (when, days) =>
+    `Esta vaga sai da lista antes de completar ${days} dias (${when}). O destaque termina junto, pelo preço cheio.`,
   useSaved: 'Usar minha compra guardada',
   saved: (count) => `Você tem ${counted(count, 'destaque pago', 'destaques pagos')} para usar.`,
   featuredUntil: (when) => `Em destaque até ${when}`,

@@ -11,6 +11,7 @@ export const validation: Catalogue['validation'] = {
   amount: () => 'Digite um só valor, como 45 ou 45,50, ou deixe vazio.',
   amountTooLarge: () => 'Esse valor é alto demais.',
   nameInUse: () => 'Outra unidade tem este nome.',
+  offensive: (word) => `Tire “${word}”, que não é permitido aqui.`,
   chooseOne: () => 'Escolha pelo menos uma opção.',
   chooseCity: () => 'Escolha uma cidade.',
   unknownZone: () => 'Esta versão do app não conhece o fuso horário dessa cidade. Atualize o app.',

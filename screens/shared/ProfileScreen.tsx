@@ -17,6 +17,7 @@ import { removeBookingEvents } from '@/features/phone-calendar/calendar-source';
 import { ResumeStatus } from '@/features/profiles/components/ResumeStatus';
 import { useMyResume } from '@/features/profiles/use-resumes';
 import { useMyStudio } from '@/features/profiles/use-studios';
+import { useBilling } from '@/features/purchases/use-purchases';
 import { text } from '@/localization';
 
 import { useRoutes } from '../routes';
@@ -68,6 +69,7 @@ function InstructorLinks() {
 function StudioLinks() {
   const navigation = useRoutes();
   const studio = useMyStudio().data;
+  const billing = useBilling();
   return (
     <>
       <Identity name={studio?.name} image={studio?.logoUrl} />
@@ -83,11 +85,13 @@ function StudioLinks() {
           onPress={() => navigation.navigate('StudioDetail', { studioId: studio.id })}
         />
       )}
-      <LinkRow
-        icon="star-outline"
-        title={text.purchases.title}
-        onPress={() => navigation.navigate('Purchases')}
-      />
+      {billing && (
+        <LinkRow
+          icon="star-outline"
+          title={text.purchases.title}
+          onPress={() => navigation.navigate('Purchases')}
+        />
+      )}
     </>
   );
 }

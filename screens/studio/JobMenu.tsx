@@ -7,6 +7,7 @@ import { IconButton } from '@/components/primitives/IconButton';
 import { shownTitle } from '@/features/jobs/job-labels.logic';
 import type { Job } from '@/features/jobs/job.collection';
 import { isOpen } from '@/features/jobs/job.logic';
+import { useBilling } from '@/features/purchases/use-purchases';
 import { useNow } from '@/hooks/use-clock';
 import { text } from '@/localization';
 
@@ -17,6 +18,7 @@ export function JobMenu({ job }: { job: Job }) {
   const [shown, setShown] = useState(false);
   const open = isOpen(job, useNow());
   const jobId = job.id;
+  const billing = useBilling();
 
   const link = (icon: IconName, title: string, go: () => void) => (
     <LinkRow
@@ -35,7 +37,8 @@ export function JobMenu({ job }: { job: Job }) {
       {shown && (
         <Sheet title={shownTitle(job.title)} onClose={() => setShown(false)}>
           {link('eye-outline', text.jobs.view, () => navigation.navigate('JobDetail', { jobId }))}
-          {open &&
+          {billing &&
+            open &&
             !job.regularsOnly &&
             link('star-outline', text.purchases.feature, () => navigation.navigate('Purchases', { jobId }))}
           {link('copy-outline', text.jobs.postAgain, () =>

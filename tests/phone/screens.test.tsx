@@ -1,8 +1,9 @@
 import { beforeAll, expect, it, jest } from '@jest/globals';
-import { captureException, init } from '@sentry/react-native';
+import { captureException } from '@sentry/react-native';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Linking, Modal, Platform, Share } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
 
 import { CrashGuard } from '@/components/patterns/CrashGuard';
 import { AppText } from '@/components/primitives/AppText';
@@ -10,7 +11,6 @@ import { clearDatabase, loadSampleData } from '@/dev/local/emulator-data';
 import { SAMPLE_SIGN_INS } from '@/dev/sample/people';
 import { storeAdapter } from '@/features/purchases/store-adapter';
 import { text } from '@/localization';
-import { startCrashReports } from '@/services/crash-reports';
 
 import { phone } from './driver';
 
@@ -21,13 +21,31 @@ beforeAll(async () => {
   await loadSampleData();
 });
 
+/** Makes a function that fails if the native stack has reordered its screens since it was last called. */
+function watchStackOrder() {
+  let before: string[] = [];
+  return () => {
+    const now = screen.UNSAFE_getAllByType(ScreenStackItem).map(({ props }) => props.screenId);
+    const kept = before.filter((id) => now.includes(id));
+    expect(now.slice(0, kept.length)).toEqual(kept);
+    before = now;
+    return now.length;
+  };
+}
+
 it.each(TOURS)('draws every screen that %s sees', async (_who, person, tour) => {
   phone.start();
+  const expectOrderKept = watchStackOrder();
   if (person) await phone.signIn(person.email);
-  await tour(phone, async () => {
-    await phone.loaded();
-    expect(screen.queryByText(text.common.couldNotLoad)).toBeNull();
-  });
+  await tour(
+    phone,
+    async () => {
+      await phone.loaded();
+      expect(screen.queryByText(text.common.couldNotLoad)).toBeNull();
+      expectOrderKept();
+    },
+    { hasStore: false },
+  );
   if (person) await phone.signOut();
   expect(captureException).not.toHaveBeenCalled();
 });
@@ -59,6 +77,22 @@ it('opens a tapped push, from a cold start too, and only for its own account', a
   await phone.tap('Back');
   await phone.signOut();
   await waitFor(() => expect(Notifications.setBadgeCountAsync).toHaveBeenLastCalledWith(0));
+});
+
+it('goes from a conversation to its studio and back without reordering the stack', async () => {
+  const expectOrderKept = watchStackOrder();
+  phone.start();
+  await phone.signIn(maya.email);
+  await phone.tab('Messages');
+
+  const depths = [];
+  for (const name of [/Northlight/, 'View profile', 'Message', 'View profile']) {
+    await phone.tap(name);
+    depths.push(expectOrderKept());
+  }
+  expect(depths).toEqual([2, 3, 4, 5]);
+  await phone.tap('Back', 'Back', 'Back', 'Back');
+  await phone.signOut();
 });
 
 it('opens a link that starts the app once she has signed in, and one that comes later', async () => {
@@ -124,11 +158,17 @@ it('reports a screen that crashes, and lets the user carry on', () => {
   expect(screen.getByText('Working again')).toBeTruthy();
 });
 
-it('leaves Sentry off without a DSN', () => {
-  startCrashReports();
-  expect(init).not.toHaveBeenCalled();
-});
-
-it('has no store in a production build that lacks the native adapter', () => {
+it('offers no purchase in a build that lacks the native adapter', async () => {
   expect(storeAdapter).toBeNull();
+  phone.start();
+  await phone.tab('Profile');
+  await phone.signOut();
+  await phone.signIn(northlight.email);
+  await phone.tap(/^Weekend reformer teacher$/, 'Manage job');
+  await phone.sees('Post again');
+  expect(screen.queryByText('Feature this job')).toBeNull();
+  await phone.tap('Close', 'Back');
+  await phone.tab('Profile');
+  await phone.sees('Edit studio profile');
+  expect(screen.queryByText('Purchases')).toBeNull();
 });

@@ -31,6 +31,7 @@ const ACCESS: Record<string, Access> = {
   'config/app': { get: `${EVERYONE} signed-out` },
   'config/format': {},
   'config/stores': {},
+  'matching/maya': {},
   'settings/maya': OWN,
   'resumes/maya': {
     get: 'maya north rival',

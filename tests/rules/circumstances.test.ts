@@ -112,3 +112,19 @@ it('stops unanswered messages at the app’s limit, and lets more through after 
   await send('hannah', 'answer');
   expect(await send('rival', 'more')).toBe('delivered');
 });
+
+it('refuses a session from before a password reset, which can still learn that it has ended', async () => {
+  await startOver({ 'users/maya': { role: 'instructor', deletedAt: null, sessionsFrom: 1000 } });
+  const [older, newer] = [may('maya', 999), may('maya', 1000)];
+  const setting = { pushMessages: true };
+
+  expect([
+    await older.set('settings/maya', setting),
+    await older.get('availability/maya'),
+    await older.get('users/maya'),
+  ]).toEqual([false, false, true]);
+  expect([await newer.set('settings/maya', setting), await newer.get('availability/maya')]).toEqual([
+    true,
+    true,
+  ]);
+});

@@ -124,14 +124,17 @@ const isAllowed = (attempt: Promise<unknown>) =>
     (error) => (error.code === 'permission-denied' ? false : Promise.reject(error)),
   );
 
-export const may = (visitor: string) => {
-  const at = (path: string) => doc(firestoreOf(visitor), path);
+export const may = (visitor: string, signedInAt?: number) => {
+  const firestore = signedInAt
+    ? (environment
+        .authenticatedContext(visitor, { auth_time: signedInAt })
+        .firestore() as unknown as Firestore)
+    : firestoreOf(visitor);
+  const at = (path: string) => doc(firestore, path);
   return {
     get: (path: string) => isAllowed(getDoc(at(path))),
     list: (path: string, filters: Filter[]) =>
-      isAllowed(
-        getDocs(query(collection(firestoreOf(visitor), path), ...filters.map((filter) => where(...filter)))),
-      ),
+      isAllowed(getDocs(query(collection(firestore, path), ...filters.map((filter) => where(...filter))))),
     set: (path: string, data: object) => isAllowed(setDoc(at(path), data)),
     update: (path: string, data: object) => isAllowed(updateDoc(at(path), data)),
     delete: (path: string) => isAllowed(deleteDoc(at(path))),

@@ -2,7 +2,6 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, mkdirSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join, resolve } from 'node:path';
-
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 
 import { clearDatabase } from '@/dev/local/emulator-data';
@@ -10,9 +9,11 @@ import { readJob } from '@/dev/sample/documents';
 import { CITIES } from '@/dev/sample/people';
 import { CLOSED } from '@/features/jobs/job.logic';
 import manifest from '@/functions/package.json';
+import { requestCover } from '@/functions/src/cover/request-cover';
 import { db } from '@/functions/src/database';
 import { followApplication } from '@/functions/src/hiring/application-changed';
 import { sweepJobs } from '@/functions/src/jobs/closing';
+import { region } from '@/functions/src/settings';
 import { MONDAY } from '@/tests/support/dates';
 import {
   addApplication,
@@ -21,8 +22,13 @@ import {
   addStudio,
   applicationOf,
   noticesOf,
+  everythingStored,
+  stored,
 } from '@/tests/support/world';
 import { addDays, MINUTE } from '@/utils/dates';
+import { unique } from '@/utils/lists';
+
+import { addRegulars, standingAlone } from '../support/cover';
 
 // The folder as a deploy sees it: copied out alone, beside nothing but the packages that it declares.
 const folder = mkdtempSync(join(tmpdir(), 'functions '));
@@ -55,6 +61,47 @@ it('declares the package versions that the tests run on', () => {
   expect(JSON.parse(readFileSync('package.json', 'utf8')).devDependencies).toMatchObject(
     manifest.dependencies,
   );
+});
+
+it('locks the versions that it declares', () => {
+  expect(JSON.parse(readFileSync('functions/package-lock.json', 'utf8')).packages[''].dependencies).toEqual(
+    manifest.dependencies,
+  );
+});
+
+it('deploys all but the database’s triggers to the one region, and gives each that can push the secret', () => {
+  const script =
+    "console.log(JSON.stringify(Object.entries(await import('./lib/index.js')).map(([name, one]) => ({ name, ...one.__endpoint }))))";
+  const endpoints = JSON.parse(
+    execFileSync('node', ['--input-type=module', '-e', script], { cwd: folder, encoding: 'utf8' }),
+  );
+  const others = endpoints.filter(({ eventTrigger }) => !eventTrigger?.eventType.includes('firestore'));
+  expect(unique(others.map(({ region }) => String(region)))).toEqual([region]);
+  expect(endpoints.filter((one) => one.secretEnvironmentVariables?.length).map(({ name }) => name)).toEqual(
+    expect.arrayContaining([
+      'jobWritten',
+      'bookingWritten',
+      'coverRequestWritten',
+      'advanceDueRequests',
+      'noticeCreated',
+      'messageCreated',
+    ]),
+  );
+});
+
+it('erases an account from the trigger of its deleted sign-in', async () => {
+  const maya = await addInstructor('Maya Erased');
+  runBuilt('accountDeleted', { uid: maya.id });
+  expect(await everythingStored()).not.toContain('Erased');
+  expect(await stored(`users/${maya.id}`)).toMatchObject({ role: null });
+});
+
+it('takes a due cover request’s next step from its schedule', async () => {
+  const [studio, maya] = [await addStudio(), await addInstructor()];
+  await addRegulars(studio, maya);
+  await requestCover.run({ requestId: 'due', target: standingAlone(), note: '' }, studio);
+  runBuilt('advanceDueRequests');
+  expect(await stored(`coverAsks/due_${maya.id}`)).toMatchObject({ state: 'asked' });
 });
 
 it('holds nothing of the development tools', () => {

@@ -9,6 +9,7 @@ import { db } from '@/functions/src/database';
 import { alertPublished } from '@/functions/src/hiring/alerts';
 import { invite } from '@/functions/src/hiring/invite';
 import { WHO_IS_FREE_LIMIT, whoIsFree } from '@/functions/src/hiring/who-is-free';
+import { refreshMatching } from '@/functions/src/matching/refresh';
 import { block, MONDAY } from '@/tests/support/dates';
 import { addBlock, addInstructor, addJob, addStudio, noticesOf, type Person } from '@/tests/support/world';
 import { WEEKDAYS, weeksFrom } from '@/utils/dates';
@@ -51,7 +52,9 @@ describe('Who is free', () => {
     await addInstructor('Draft', { status: 'draft' });
     await addInstructor('Opted out', { availability: { discoverable: false } });
     await addBlock(await addInstructor('Blocker'), studio);
-    await db.doc(`availability/${(await addInstructor('Malformed')).id}`).update({ hours: [{ day: 'any' }] });
+    const malformed = await addInstructor('Malformed');
+    await db.doc(`availability/${malformed.id}`).update({ hours: [{ day: 'any' }] });
+    await refreshMatching(malformed.id);
     await addInstructor('Free');
     expect(await ranking()).toEqual(['Free 32']);
   });
@@ -108,6 +111,7 @@ describe('alerts', () => {
       availability: { hours: withWindows([], WEEKDAYS, HOUR_PRESETS.mornings) },
     });
     await db.doc(`settings/${silent.id}`).set({ jobAlerts: false });
+    await refreshMatching(silent.id);
     await addBlock(blocker, studio);
     await alertPublished(job.id);
     await alertPublished(job.id);

@@ -175,12 +175,16 @@ it('lists each job under the type of its open work, and learns who gave a class 
   expect(await stored(`applications/${job.id}_${MAYA}`)).toMatchObject({ freed: classes, freedIn: job.id });
 });
 
-it('makes what format 4 stored findable by its words', async () => {
+it('makes what format 4 stored findable by its words and for matching', async () => {
   await restore(format4);
   await migrate();
 
   const idsOf = async (query: QuerySpec<{ id: string }>) =>
     (await readList(readerOf(), query)).map(({ id }) => id);
+  expect(await stored(`matching/${MAYA}`)).toMatchObject({
+    profile: { displayName: 'Maya Okafor' },
+    reach: expect.any(Array),
+  });
   const worldwide = { circle: null, type: null, country: null, apparatus: null };
   expect(await idsOf(talentNameSearch(['oka']).query)).toEqual([MAYA]);
   expect(await idsOf(studioNameSearch(['north']).query)).toEqual([STUDIO]);

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { CompactSign } from 'jose';
 import { beforeEach, describe, expect, it } from 'vitest';
 
@@ -11,9 +10,10 @@ import { CLOSED } from '@/features/jobs/job.logic';
 import { FEATURE_PRODUCT_ID } from '@/features/purchases/purchase.logic';
 import { db } from '@/functions/src/database';
 import { openSignedByApple } from '@/functions/src/purchases/apple-signature';
+import { endRefundedFeatures } from '@/functions/src/purchases/refunds';
 import { purchaseVerifier } from '@/functions/src/purchases/verify-purchase';
 import { addJob, addStudio, stored, storedIn, type Person } from '@/tests/support/world';
-import { DAY } from '@/utils/dates';
+import { DAY, HOUR } from '@/utils/dates';
 
 import { appStoreStandIn, certificateChain, googlePlayStandIn } from './store-stand-ins';
 
@@ -38,43 +38,71 @@ async function expectRefusal(store: string, transactionId: string) {
   expect([await readJob(job.id), await storedIn('purchases')]).toEqual([job, []]);
 }
 
-describe.each(Object.entries(standIns))('a purchase from %s', (name, { sell, state, refunded }) => {
-  it('features its job for seven days, once', async () => {
-    const [id, other] = [await sell(buyerToken), await addJob(studio)];
-    expect(await verify(name, id)).toBe('featured');
-    const featured = await readJob(job.id);
-    expect((featured.featuredUntil! - Date.now()) / DAY).toBeCloseTo(7);
+describe.each(Object.entries(standIns))(
+  'a purchase from %s',
+  (name, { sell, refund, state, refunded, sandbox }) => {
+    it('features for an hour if it was made in the sandbox', async () => {
+      expect(await verify(name, await sell(buyerToken, sandbox))).toBe('featured');
+      expect(((await readJob(job.id)).featuredUntil! - Date.now()) / HOUR).toBeCloseTo(1);
+      expect(await storedIn('purchases')).toMatchObject([{ environment: 'sandbox' }]);
+    });
 
-    expect([await verify(name, id), await verify(name, id, other.id)]).toEqual(['featured', 'refused']);
-    expect([await readJob(job.id), await readJob(other.id)]).toEqual([featured, other]);
-  });
+    it('ends its own feature when it is refunded, and not while the store is down', async () => {
+      const sweep = () => endRefundedFeatures((store) => standIns[store].store, Date.now());
+      const [id, other] = [await sell(buyerToken), await addJob(studio)];
+      await verify(name, id);
+      await verify(name, await sell(buyerToken), other.id);
+      await refund(id);
 
-  it('changes nothing when invented', () => expectRefusal(name, '12345'));
-  it('changes nothing when refunded', async () => expectRefusal(name, await sell(buyerToken, refunded)));
-  it('changes nothing for another product', async () =>
-    expectRefusal(name, await sell(buyerToken, { productId: 'other' })));
-  it('changes nothing when it is someone else’s', async () => expectRefusal(name, await sell(randomUUID())));
+      state.down = true;
+      await expect(sweep().finally(() => (state.down = false))).rejects.toThrow(/answered 50/);
+      expect((await readJob(job.id)).featured).toBe(true);
+      await sweep();
+      await verify(name, id);
+      expect([await readJob(job.id), await readJob(other.id)]).toMatchObject([
+        { featured: false },
+        { featured: true },
+      ]);
+    });
 
-  it.each<[string, object]>([
-    ['has closed', CLOSED],
-    ['is featured already', { featured: true, featuredUntil: new Date(Date.now() + DAY) }],
-    ['is another studio’s', { studioId: 'rival' }],
-  ])('is saved for another job when its own %s', async (_case, change) => {
-    const id = await sell(buyerToken);
-    await db.doc(`jobs/${job.id}`).update(change);
-    expect([await verify(name, id), await verify(name, id, (await addJob(studio)).id)]).toEqual([
-      'saved',
-      'featured',
-    ]);
-  });
+    it('features its job for seven days, once', async () => {
+      const [id, other] = [await sell(buyerToken), await addJob(studio)];
+      expect(await verify(name, id)).toBe('featured');
+      const featured = await readJob(job.id);
+      expect((featured.featuredUntil! - Date.now()) / DAY).toBeCloseTo(7);
 
-  it('is not refused while the store is down, and goes through later', async () => {
-    const id = await sell(buyerToken);
-    state.down = true;
-    await expect(verify(name, id).finally(() => (state.down = false))).rejects.toThrow(/answered 50/);
-    expect(await verify(name, id)).toBe('featured');
-  });
-});
+      expect([await verify(name, id), await verify(name, id, other.id)]).toEqual(['featured', 'refused']);
+      expect([await readJob(job.id), await readJob(other.id)]).toEqual([featured, other]);
+    });
+
+    it('changes nothing when invented', () => expectRefusal(name, '12345'));
+    it('changes nothing when refunded', async () => expectRefusal(name, await sell(buyerToken, refunded)));
+    it('changes nothing for another product', async () =>
+      expectRefusal(name, await sell(buyerToken, { productId: 'other' })));
+    it('changes nothing when it is someone else’s', async () =>
+      expectRefusal(name, await sell(randomUUID())));
+
+    it.each<[string, object]>([
+      ['has closed', CLOSED],
+      ['is featured already', { featured: true, featuredUntil: new Date(Date.now() + DAY) }],
+      ['is another studio’s', { studioId: 'rival' }],
+    ])('is saved for another job when its own %s', async (_case, change) => {
+      const id = await sell(buyerToken);
+      await db.doc(`jobs/${job.id}`).update(change);
+      expect([await verify(name, id), await verify(name, id, (await addJob(studio)).id)]).toEqual([
+        'saved',
+        'featured',
+      ]);
+    });
+
+    it('is not refused while the store is down, and goes through later', async () => {
+      const id = await sell(buyerToken);
+      state.down = true;
+      await expect(verify(name, id).finally(() => (state.down = false))).rejects.toThrow(/answered 50/);
+      expect(await verify(name, id)).toBe('featured');
+    });
+  },
+);
 
 describe('the App Store', () => {
   const { sell, state, chain } = standIns.apple;

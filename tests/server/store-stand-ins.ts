@@ -98,7 +98,7 @@ export async function appStoreStandIn() {
     const jws = await new CompactSign(Buffer.from(JSON.stringify(sale)))
       .setProtectedHeader({ alg: 'ES256', x5c })
       .sign(key);
-    signed.set(`/${sale.environment}/inApps/v1/transactions/${transactionId}`, jws);
+    signed.set(`/${sale.environment}/inApps/v1/transactions/${sale.transactionId}`, jws);
     return transactionId;
   }
 
@@ -107,12 +107,22 @@ export async function appStoreStandIn() {
     Sandbox: `${url}/Sandbox`,
     rootFingerprint: chain.rootFingerprint,
   });
-  return { store, sell, state, chain, refunded: { revocationDate: 1 } };
+  const refund = (transactionId: string) => sell('', { transactionId, revocationDate: 1 });
+  return {
+    store,
+    sell,
+    refund,
+    state,
+    chain,
+    refunded: { revocationDate: 1 },
+    sandbox: { environment: 'Sandbox' },
+  };
 }
 
 export async function googlePlayStandIn() {
   const sales = new Map<string, { productId: string; purchaseState: number; consumptionState: number }>();
   const state = { down: false };
+  const voided = [{ purchaseToken: 'earlier' }];
   const route =
     /^\/androidpublisher\/v3\/applications\/com\.example\.app\/purchases\/products\/(\w+)\/tokens\/([^:]+)(:consume)?$/;
 
@@ -121,6 +131,16 @@ export async function googlePlayStandIn() {
     const sale = sales.get(token);
     if (state.down) return [503];
     if (headers.authorization !== 'Bearer access') return [401];
+    // One refund to a page, so that paging is tried.
+    const [, page] =
+      /\/voidedpurchases(?:\?token=(\d+))?$/.exec(`${path}${path.includes('?') ? '' : '?token=0'}`) ?? [];
+    if (page) {
+      const nextPageToken = Number(page) + 1 < voided.length ? String(Number(page) + 1) : undefined;
+      return [
+        200,
+        { voidedPurchases: voided.slice(Number(page), Number(page) + 1), tokenPagination: { nextPageToken } },
+      ];
+    }
     if (!sale || sale.productId !== productId) return [400];
     if (consume && method === 'POST') sale.consumptionState = 1;
     return [200, consume ? {} : sale];
@@ -143,5 +163,6 @@ export async function googlePlayStandIn() {
     { packageName: 'com.example.app', clientEmail: '', privateKey: '' },
     { url, accessToken: async () => 'access' },
   );
-  return { store, sell, state, sales, refunded: { purchaseState: 1 } };
+  const refund = (purchaseToken: string) => voided.push({ purchaseToken });
+  return { store, sell, refund, state, sales, refunded: { purchaseState: 1 }, sandbox: { purchaseType: 0 } };
 }

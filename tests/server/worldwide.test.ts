@@ -10,6 +10,7 @@ import type { Job } from '@/features/jobs/job.collection';
 import { talentNameSearch } from '@/features/profiles/talent-search.logic';
 import { requestCover } from '@/functions/src/cover/request-cover';
 import { alertPublished } from '@/functions/src/hiring/alerts';
+import { refreshMatching } from '@/functions/src/matching/refresh';
 import { registerDevice } from '@/functions/src/notifications/devices';
 import { saveResume } from '@/functions/src/profiles/save-resume';
 import { readerOf, readList } from '@/functions/src/reading';
@@ -36,7 +37,6 @@ import {
   stored,
   type Person,
 } from '../support/world';
-import { pushAllNotices } from './triggers';
 
 const season = { ...block([1], ['09:00'], 4), type: 'seasonal' as const, place: CITIES.lisbon };
 const gym = { label: 'Gym', startDate: null, endDate: null, timetable: weeklyAt([1], ['09:00']) };
@@ -65,10 +65,10 @@ describe('languages', () => {
         { token: `ExponentPushToken[${reader.id}]`, language, calendar: { locale, zone: 'Europe/Lisbon' } },
         reader,
       );
+      await refreshMatching(reader.id);
       readers.push(reader);
     }
     await alertPublished(job.id);
-    await Promise.all(readers.map(pushAllNotices));
 
     expect((await Promise.all(readers.map(pushesTo))).map(([{ body }]) => body)).toEqual([
       expect.stringMatching(

@@ -34,6 +34,7 @@ import { hire } from '@/functions/src/hiring/hire';
 import { moveStage } from '@/functions/src/hiring/move-stage';
 import { releaseClasses } from '@/functions/src/hiring/release';
 import { editJob } from '@/functions/src/jobs/edit-job';
+import { refreshMatching } from '@/functions/src/matching/refresh';
 import { readerOf, readList, readOne } from '@/functions/src/reading';
 import { applyBlock } from '@/functions/src/safety/apply-block';
 import { editBetween } from '@/utils/edits';
@@ -85,11 +86,15 @@ export async function addInstructor(
   );
   if (availability)
     await setAvailability(instructor, { home: resume.place ?? CITIES.london, ...availability });
+  else await refreshMatching(instructor.id);
   return instructor;
 }
 
-export const setAvailability = ({ id }: Person, changes: Partial<Availability>) =>
-  refOf(availabilityCollection.doc({ userId: id })).set(availabilityRecord(changes));
+/** This, hiring and releasing also do the trigger's work on her matching record, since none fires in the server tests. */
+export async function setAvailability({ id }: Person, changes: Partial<Availability>) {
+  await refOf(availabilityCollection.doc({ userId: id })).set(availabilityRecord(changes));
+  await refreshMatching(id);
+}
 
 export async function addJob(studio: Person, form: Partial<JobForm> = {}) {
   const id = freshId('job');
@@ -110,7 +115,9 @@ const between = (job: Job, instructor: Person) => ({ jobId: job.id, instructorId
 const ownerOf = (job: Job) => ({ uid: job.studioId, token: {} });
 
 export const hireInto = (job: Job, instructor: Person, classes = openClassSet(job, Date.now())) =>
-  hire.run({ ...between(job, instructor), classes }, ownerOf(job));
+  hire
+    .run({ ...between(job, instructor), classes }, ownerOf(job))
+    .finally(() => refreshMatching(instructor.id));
 
 export const moveTo = (job: Job, instructor: Person, stage: string) =>
   moveStage.run({ ...between(job, instructor), stage }, ownerOf(job));
@@ -122,7 +129,9 @@ export const changeJob = (job: Job, changes: Partial<JobForm>) =>
   );
 
 export const releaseFrom = (job: Job, instructor: Person, classes: ClassSet, by = instructor) =>
-  releaseClasses.run({ ...between(job, instructor), classes }, by);
+  releaseClasses
+    .run({ ...between(job, instructor), classes }, by)
+    .finally(() => refreshMatching(instructor.id));
 
 export async function addHire(job: Job, instructor: Person, classes?: ClassSet) {
   await addApplication(job, instructor, classes);

@@ -37,7 +37,7 @@ describe('a production build', () => {
     }
   });
 
-  it('asks only for the permissions that the app uses', () => {
+  it('asks only for the permissions that it uses, explains each API that is linked, and is never mirrored', () => {
     const env = { ...process.env, ...PRODUCTION, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
     const { ios, android } = JSON.parse(
       execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], { env, encoding: 'utf8' }),
@@ -53,11 +53,18 @@ describe('a production build', () => {
     ).toEqual([
       'NSCalendarsFullAccessUsageDescription',
       'NSCalendarsUsageDescription',
+      'NSCameraUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
       'NSPhotoLibraryUsageDescription',
       'NSRemindersFullAccessUsageDescription',
       'NSRemindersUsageDescription',
     ]);
+    expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+    expect(android.strings.resources.string).toContainEqual({
+      $: expect.objectContaining({ name: 'ExpoLocalization_supportsRTL' }),
+      _: 'false',
+    });
     expect(granted.map(({ $ }) => $['android:name'].split('.').pop()).sort()).toEqual([
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',

@@ -60,7 +60,6 @@ export function ApplicationStatus({ application, job, schedule, children }: Prop
 
   return (
     <>
-      {' '}
       <Inline wrap>
         <StatusTag application={application} job={job} />
         <AppText kind="caption" color="quiet">

@@ -10,7 +10,7 @@ import { atCentreOf, placeLabel } from '@/features/places/place.logic';
 import { useSchemaForm, type FieldProps } from '@/hooks/use-schema-form';
 import { text } from '@/localization';
 import { fold } from '@/utils/fold';
-import { reason, textSchema } from '@/utils/schemas';
+import { publicTextSchema, reason } from '@/utils/schemas';
 
 import { firstSiteAt, MAX_SITES, SITE_LIMITS, siteFormSchema, siteTitle, type SiteForm } from '../site.logic';
 import { newSiteId } from '../studio-source';
@@ -18,7 +18,7 @@ import { newSiteId } from '../studio-source';
 /** With several sites, only their names tell them apart. */
 const namedSiteSchema = (others: SiteForm[]) =>
   siteFormSchema.extend({
-    name: textSchema(1, SITE_LIMITS.name).refine(
+    name: publicTextSchema(1, SITE_LIMITS.name).refine(
       (name) => others.every((other) => fold(other.name) !== fold(name)),
       reason('nameInUse'),
     ),

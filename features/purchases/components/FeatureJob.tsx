@@ -9,7 +9,8 @@ import { text } from '@/localization';
 import { showToast } from '@/services/overlay-store';
 
 import { usePendingPurchases } from '../purchase-store';
-import { useBilling, useFeaturePrice, useUnusedPurchases } from '../use-purchases';
+import { earlyEndOf, FEATURE_DAYS } from '../purchase.logic';
+import { useAwaitedJobId, useBilling, useFeaturePrice, useUnusedPurchases } from '../use-purchases';
 
 /** Where an open job stands with featuring, and the way to buy it. */
 export function FeatureJob({ job }: { job: Job }) {
@@ -20,6 +21,7 @@ export function FeatureJob({ job }: { job: Job }) {
   const price = useFeaturePrice();
   const unused = useUnusedPurchases().data;
   const pending = Object.values(usePendingPurchases()).includes(job.id);
+  const awaitedJobId = useAwaitedJobId();
   const words = text.purchases;
 
   const feature = useAction(async () => {
@@ -40,14 +42,26 @@ export function FeatureJob({ job }: { job: Job }) {
   if (pending) return <Callout icon="hourglass-outline" message={words.verifying} />;
   if (!job.listed) return <Callout message={words.covered} />;
   if (!billing) return <Callout message={text.failures.purchasesUnavailable} />;
+  const earlyEnd = earlyEndOf(job, now);
+
   return (
-    <Button
-      look="tinted"
-      icon="star-outline"
-      label={unused?.[0] ? words.useSaved : words.buy(price)}
-      onPress={feature.run}
-      busy={feature.busy}
-      disabled={!online || !unused}
-    />
+    <>
+      {earlyEnd && (
+        <Callout
+          tone="warning"
+          icon="warning"
+          message={words.endsEarly(formats.instant(earlyEnd, now), FEATURE_DAYS)}
+        />
+      )}
+      {awaitedJobId === job.id && <Callout icon="hourglass-outline" message={words.outcomes.pending} />}
+      <Button
+        look="tinted"
+        icon="star-outline"
+        label={unused?.[0] ? words.useSaved : words.buy(price)}
+        onPress={feature.run}
+        busy={feature.busy}
+        disabled={!online || !unused}
+      />
+    </>
   );
 }

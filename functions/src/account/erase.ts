@@ -30,6 +30,7 @@ import {
 } from '../database';
 import { releaseEverything } from '../hiring/release';
 import { removeJob } from '../jobs/remove-job';
+import { matchingCollection } from '../matching/record.collection';
 import { pushTokensCollection } from '../notifications/push.collection';
 import { rateLimitsCollection } from '../rate-limit.collection';
 import { applyBlock } from '../safety/apply-block';
@@ -60,7 +61,13 @@ async function eraseJobs(studioId: string) {
 
 /** Removes what an account holds as an instructor or a studio, starting with what others can see. Safe to repeat. */
 export async function eraseProfile(userId: string) {
-  for (const collection of [resumesCollection, studiosCollection, photosCollection, availabilityCollection]) {
+  for (const collection of [
+    resumesCollection,
+    studiosCollection,
+    photosCollection,
+    availabilityCollection,
+    matchingCollection,
+  ]) {
     await db.recursiveDelete(refOf(collection.doc({ userId })));
   }
   for (const collection of [regularsCollection, coverAsksCollection]) {
@@ -90,6 +97,7 @@ export async function eraseAccount(userId: string) {
   await inTransaction(async (transaction) => {
     const deletedAt = (await transaction.get(user)).get('deletedAt') ?? serverTime;
     transaction.set(user, { role: null, purchaseToken: null, deletedAt });
+    transaction.delete(refOf(matchingCollection.doc({ userId })));
   });
 
   await deleteAll(matching(pushTokensCollection, { userId }));

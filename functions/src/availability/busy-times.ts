@@ -1,14 +1,13 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { availabilityCollection } from '@/features/availability/availability.collection';
-import { blankAvailability, storedAvailability } from '@/features/availability/availability.logic';
+import { blankAvailability } from '@/features/availability/availability.logic';
 import {
   eraseBusyTimesCall,
   saveBusyTimesCall,
   storedBusyTimesSchema,
 } from '@/features/availability/busy-times.logic';
 import { joinIntervals } from '@/utils/intervals';
-import { dateIn } from '@/utils/time-zones';
 
 import { transactionHandler } from '../calls';
 import { refOf, serverTime } from '../database';
@@ -24,7 +23,7 @@ export const saveBusyTimes = transactionHandler(
     );
     if (!connects && stored?.busyPhoneId !== phoneId) return;
 
-    const firstFields = stored ? {} : storedAvailability(blankAvailability(home), dateIn('UTC', Date.now()));
+    const firstFields = stored ? {} : blankAvailability(home);
     save({
       ...firstFields,
       busy: joinIntervals(busy),

@@ -1,13 +1,7 @@
 import { applyAvailabilityEdit } from '@/features/availability/availability-edits.logic';
 import { fitWithinLimits } from '@/features/availability/availability-limits.logic';
 import { availabilityCollection } from '@/features/availability/availability.collection';
-import {
-  blankAvailability,
-  saveAvailabilityCall,
-  storedAvailability,
-} from '@/features/availability/availability.logic';
-import { DAY } from '@/utils/dates';
-import { dateIn } from '@/utils/time-zones';
+import { blankAvailability, saveAvailabilityCall } from '@/features/availability/availability.logic';
 
 import { transactionHandler } from '../calls';
 import { readForEdit } from '../editing';
@@ -24,9 +18,7 @@ export const saveAvailability = transactionHandler(
 
     const before = { ...blankAvailability(home), ...raw };
     const after = fitWithinLimits(applyAvailabilityEdit(before, edit), before, now);
-    const fields = storedAvailability(after, dateIn('UTC', now - DAY));
-
-    save(fields);
-    return preview(fields);
+    save(after);
+    return preview(after);
   },
 );

@@ -10,25 +10,26 @@ import { regularsCollection, type Regular } from '@/features/regulars/regular.co
 import { regularsQuery } from '@/features/regulars/regular.logic';
 
 import { forEachPerson, inTransaction, refOf } from '../database';
-import { hasSetHours, readWeeks } from '../hiring/find-free';
 import { readFreed } from '../hiring/freed';
+import { candidateOf, hasSetHours } from '../matching/candidates';
+import { classesFreeFor } from '../matching/free-classes';
 import { readerOf, readList } from '../reading';
-import { candidatesAmongRegulars } from '../regulars/regular-candidates';
+import { recordsOfRegulars } from '../regulars/regular-candidates';
 import { aboutWork, openContact } from '../safety/contact';
 
 /** For each regular, the classes that she may take and those that she is free for. Reads nothing of anyone else. */
 export async function judgeRegulars(regulars: Regular[], job: Job, classes: ClassSet) {
   const reader = readerOf();
-  const [candidates, withoutFreed] = await Promise.all([
-    candidatesAmongRegulars(reader, regulars, job),
+  const [records, withoutFreed] = await Promise.all([
+    recordsOfRegulars(reader, regulars, job),
     readFreed(reader, job),
   ]);
-  const freeOf = await readWeeks(reader, candidates, job, classes);
 
   return regulars.map(({ instructorId }) => {
-    const candidate = candidates.find(({ resume }) => resume.id === instructorId);
+    const record = records.find(({ id }) => id === instructorId);
+    const candidate = record && candidateOf(record);
     const hers = withoutFreed(instructorId, classes);
-    const free = candidate ? freeOf(candidate, hers) : [];
+    const free = candidate ? classesFreeFor(candidate, job, hers) : [];
     return { instructorId, classes: hers, free, hasHours: candidate !== undefined && hasSetHours(candidate) };
   });
 }

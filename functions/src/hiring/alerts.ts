@@ -7,81 +7,76 @@ import { classSetOf } from '@/engine/timetable';
 import type { CoverRequest } from '@/features/cover/cover.collection';
 import { asksQuery, openRequestsQuery } from '@/features/cover/cover.logic';
 import type { Booking } from '@/features/hiring/booking.collection';
+import { wouldRelocate } from '@/features/hiring/relocation.logic';
 import { underpaidPart } from '@/features/jobs/job-pay.logic';
 import { takesApplications } from '@/features/jobs/job-state.logic';
 import { jobsCollection, type Job } from '@/features/jobs/job.collection';
-import { DAILY_ALERT_LIMIT } from '@/features/notifications/push.logic';
-import { DAY } from '@/utils/dates';
+import { cellsAt } from '@/features/places/cells.logic';
 
-import { forEachPerson, inTransaction } from '../database';
-import { readPreferences } from '../notifications/preferences';
-import { consumeRateLimit, type RateLimit } from '../rate-limits';
+import { candidateOf, reachTest, suitedRecords, type Candidate } from '../matching/candidates';
+import { freeClassesJudge } from '../matching/free-classes';
 import { readerOf, readList, readMany } from '../reading';
-import { aboutJob, aboutWork, openContact } from '../safety/contact';
-import { findCandidates, type Candidate } from './candidates';
-import { findWillingToGo } from './country-alerts';
-import { findFree } from './find-free';
+import { mayAlert, sendAlerts, type Alert } from './send-alerts';
 
-const PUBLISHED_LIMIT = { name: 'alerts', uses: DAILY_ALERT_LIMIT, period: DAY };
+const PUBLISHED_LIMIT = 'published';
 
 /** Counted apart for each studio, so that one's bad week leaves her other alerts alone. */
-const freedLimit = ({ studioId }: Job) => ({ ...PUBLISHED_LIMIT, name: `coverAlerts_${studioId}` });
+const freedLimit = ({ studioId }: Job) => `cover_${studioId}`;
 
-type Alert = {
-  id: string;
-  kind: 'opening' | 'openingAway' | 'coverOpening';
-  limit: RateLimit;
-  skippedIds?: string[];
-};
-
-const alertOne = (userId: string, job: Job, { id, kind, limit }: Alert, classes: ClassSet) =>
-  inTransaction(async (transaction) => {
-    const [contact, preferences] = await Promise.all([
-      openContact(transaction, job.studioId, userId),
-      readPreferences(readerOf(transaction), userId),
-    ]);
-    if (!contact.isOpen || !preferences.jobAlerts || (await contact.hasNotified(id))) return;
-    if (await consumeRateLimit(transaction, userId, limit))
-      contact.notify({
-        ...(kind === 'opening' ? aboutJob(job) : aboutWork(job)),
-        id,
-        kind,
-        rate: job.rate,
-        classes,
+/** `classesFor` gives the classes to tell someone of, or null to leave her out. */
+async function alertAmong(
+  job: Job,
+  alert: Alert,
+  tokens: string[],
+  classesFor: (candidate: Candidate) => ClassSet | null,
+) {
+  for await (const page of suitedRecords(readerOf(), job, tokens)) {
+    const recipients = page
+      .filter((record) => mayAlert(record, alert))
+      .flatMap((record) => {
+        const classes = classesFor(candidateOf(record));
+        return classes ? [{ id: record.id, classes }] : [];
       });
-  });
+    await sendAlerts(job, alert, recipients);
+  }
+}
 
-const worthwhileOf = ({ availability, free }: Candidate & { free: ClassSet | null }, job: Job) =>
-  (free ?? []).filter(({ minutes }) => !isUnderpaid(job.rate, minutes, availability?.minimumPay ?? null));
+function worthwhile(free: ClassSet, job: Job, { availability }: Candidate) {
+  const paid = free.filter(
+    ({ minutes }) => !isUnderpaid(job.rate, minutes, availability?.minimumPay ?? null),
+  );
+  return paid.length > 0 ? paid : null;
+}
 
-async function alertFitting(job: Job, wanted: ClassSet, alert: Alert) {
+async function alertFitting(job: Job, wanted: ClassSet, alert: Alert, skippedIds: string[] = []) {
   const now = Date.now();
   const open = intersect(openClassSet(job, now), wanted);
   if (!takesApplications(job, now) || open.length === 0) return;
 
-  const reader = readerOf();
   const classes = classesIn(open, job.zone, countedSpan(open));
-  const matches = await findFree(reader, await findCandidates(reader, job, classes), job, classes);
-  const fitting = matches
-    .map((match) => ({ userId: match.resume.id, worthwhile: worthwhileOf(match, job) }))
-    .filter(({ userId, worthwhile }) => worthwhile.length > 0 && !alert.skippedIds?.includes(userId));
+  const isInReach = reachTest(job, classes);
+  const freeOf = await freeClassesJudge(readerOf(), job, classes);
 
-  await forEachPerson(fitting, ({ userId, worthwhile }) => alertOne(userId, job, alert, worthwhile));
+  await alertAmong(job, alert, cellsAt(job), (candidate) =>
+    isInReach(candidate) && !skippedIds.includes(candidate.id)
+      ? worthwhile(freeOf(candidate) ?? [], job, candidate)
+      : null,
+  );
 }
 
 /** She asked for this country, so she also hears of a job whose fit cannot be told. */
 async function alertWillingToGo(job: Job, alert: Alert) {
   const now = Date.now();
   if (!takesApplications(job, now) || job.type === 'temporary') return;
+  const freeOf = await freeClassesJudge(readerOf(), job, openClasses(job, now));
 
-  const reader = readerOf();
-  const matches = await findFree(reader, await findWillingToGo(reader, job, now), job, openClasses(job, now));
-  const fitting = matches.filter((match) =>
-    match.free
-      ? worthwhileOf(match, job).length > 0
-      : underpaidPart(job, match.availability?.minimumPay ?? null, now) !== 'all',
-  );
-  await forEachPerson(fitting, (match) => alertOne(match.resume.id, job, alert, worthwhileOf(match, job)));
+  await alertAmong(job, alert, [job.country], (candidate) => {
+    const { profile, availability } = candidate;
+    if (!availability || !wouldRelocate(job, profile, availability, now)) return null;
+    const free = freeOf({ ...candidate, relocates: true });
+    if (free) return worthwhile(free, job, candidate);
+    return underpaidPart(job, availability.minimumPay, now) === 'all' ? null : [];
+  });
 }
 
 export async function alertPublished(jobId: string) {
@@ -97,6 +92,7 @@ export async function alertPublished(jobId: string) {
 export async function alertFreed(before: Booking, after: Booking | null, eventId: string) {
   const freed = subtract(before.classes, after?.classes ?? []);
   if (freed.length === 0) return;
+
   const [[job], requests] = await Promise.all([
     readMany(readerOf(), [jobsCollection.doc(before)]),
     readList(readerOf(), openRequestsQuery(before.studioId, before.jobId)),
@@ -107,21 +103,19 @@ export async function alertFreed(before: Booking, after: Booking | null, eventId
     freed,
     requests.flatMap(({ wanted }) => wanted),
   );
-  await alertFitting(job, classes, {
-    id: `freed_${eventId}`,
-    kind: isSubset(classes, freedDates(job)) ? 'coverOpening' : 'opening',
-    limit: freedLimit(job),
-    skippedIds: [before.instructorId],
-  });
+  const kind = isSubset(classes, freedDates(job)) ? 'coverOpening' : 'opening';
+  await alertFitting(job, classes, { id: `freed_${eventId}`, kind, limit: freedLimit(job) }, [
+    before.instructorId,
+  ]);
 }
 
 /** Those who have a part in the request know of it already. */
 export async function alertNearby(request: CoverRequest, job: Job) {
   const asks = await readList(readerOf(), asksQuery({ requestId: request.id }));
-  await alertFitting({ ...job, type: 'temporary' }, request.wanted, {
-    id: `nearby_${request.id}`,
-    kind: 'coverOpening',
-    limit: freedLimit(job),
-    skippedIds: asks.map(({ instructorId }) => instructorId),
-  });
+  await alertFitting(
+    { ...job, type: 'temporary' },
+    request.wanted,
+    { id: `nearby_${request.id}`, kind: 'coverOpening', limit: freedLimit(job) },
+    asks.map(({ instructorId }) => instructorId),
+  );
 }

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import { bookableClasses, NO_CONFLICTS } from '@/engine/offers';
 import { createSchedule } from '@/engine/schedule';
 import { availabilityCollection } from '@/features/availability/availability.collection';
@@ -18,10 +20,10 @@ import { hiddenUsersCollection } from '@/features/safety/safety.collection';
 import { unique } from '@/utils/lists';
 import { dateIn } from '@/utils/time-zones';
 
+import { usableAvailability } from '../availability/usable';
 import { handler } from '../calls';
 import { ownJob } from '../jobs/own-job';
 import { parseOrSkip, readerOf, readMany, readOne, type Reader } from '../reading';
-import { usableAvailability } from './candidates';
 
 /** Her schedule, and the conflicts that she has accepted at a job. Null if it cannot be read whole, when nothing is booked into it. */
 export async function readWeek(reader: Reader, job: Job, instructorId: string) {
@@ -67,11 +69,13 @@ export const reviewOffers = handler(
       ),
     ]);
 
+    // A few at a time, since each may bring a very large week.
+    const fewAtATime = pLimit(4);
     const reviews = applications
       .filter(({ instructorId }) => !hidden?.userIds.includes(instructorId))
       .map(
         async (application) =>
-          [application.instructorId, await readBookable(reader, job, application)] as const,
+          [application.instructorId, await fewAtATime(() => readBookable(reader, job, application))] as const,
       );
     return Object.fromEntries(await Promise.all(reviews));
   },

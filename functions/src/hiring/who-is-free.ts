@@ -1,7 +1,9 @@
 import { countClasses } from '@/engine/class-sets';
+import type { ClassTime } from '@/engine/classes';
 import { openClasses } from '@/engine/openings';
 import { MAX_FREE_INSTRUCTORS, whoIsFreeCall, type FreeInstructor } from '@/features/hiring/hiring.logic';
-import { summaryOf } from '@/features/profiles/resume.logic';
+import type { Job } from '@/features/jobs/job.collection';
+import { cellsAt } from '@/features/places/cells.logic';
 import { hiddenUsersCollection } from '@/features/safety/safety.collection';
 import { Refusal } from '@/services/failure.logic';
 import { HOUR } from '@/utils/dates';
@@ -9,11 +11,12 @@ import { HOUR } from '@/utils/dates';
 import { handler } from '../calls';
 import { inTransaction } from '../database';
 import { ownOpenJob } from '../jobs/own-job';
+import { candidateOf, reachTest, suitedRecords } from '../matching/candidates';
+import { freeClassesJudge } from '../matching/free-classes';
+import type { MatchingRecord } from '../matching/record.collection';
 import { consumeRateLimit } from '../rate-limits';
-import { readerOf, readOne } from '../reading';
+import { readerOf, readOne, type Reader } from '../reading';
 import { findVisibleRegulars } from '../regulars/regular-candidates';
-import { findVisibleCandidates } from './candidates';
-import { findFree } from './find-free';
 
 /** Keeps a studio from mapping someone's week by editing a job and asking again. */
 export const WHO_IS_FREE_LIMIT = { name: 'whoIsFree', uses: 30, period: HOUR };
@@ -23,6 +26,45 @@ const bestFirst = (a: FreeInstructor, b: FreeInstructor) =>
   (b.free ?? 0) - (a.free ?? 0) ||
   (b.yearsTeaching ?? 0) - (a.yearsTeaching ?? 0) ||
   (a.id < b.id ? -1 : 1);
+
+/** The studio's regulars, and those in reach who let themselves be found. */
+export async function findFreeInstructors(reader: Reader, job: Job, classes: ClassTime[]) {
+  const [regulars, freeOf] = await Promise.all([
+    findVisibleRegulars(reader, job),
+    freeClassesJudge(reader, job, classes),
+  ]);
+  const regularIds = new Set(regulars.map(({ id }) => id));
+  const isInReach = reachTest(job, classes);
+  const found: FreeInstructor[] = [];
+
+  function consider(record: MatchingRecord, isRegular: boolean) {
+    const candidate = { ...candidateOf(record), isRegular };
+    if (!isRegular && !isInReach(candidate)) return;
+    const free = freeOf(candidate);
+    const { displayName, headline, place, apparatus, yearsTeaching } = record.profile;
+    if (free?.length !== 0)
+      found.push({
+        id: record.id,
+        displayName,
+        headline,
+        place,
+        apparatus,
+        yearsTeaching,
+        photoUrl: null,
+        free: free && countClasses(free),
+        isRegular,
+      });
+  }
+
+  for (const record of regulars) consider(record, true);
+  for await (const page of suitedRecords(reader, job, cellsAt(job))) {
+    for (const record of page) {
+      if (record.discoverable && record.profile.visible && !regularIds.has(record.id))
+        consider(record, false);
+    }
+  }
+  return found.sort(bestFirst);
+}
 
 export const whoIsFree = handler(whoIsFreeCall, ['studio'], async ({ jobId, date }, caller) => {
   const reader = readerOf();
@@ -34,18 +76,9 @@ export const whoIsFree = handler(whoIsFreeCall, ['studio'], async ({ jobId, date
   if (!allowed) throw new Refusal('tooOften');
 
   const classes = openClasses(job, Date.now(), date ? { from: date, to: date } : undefined);
-  const [regulars, nearby] = await Promise.all([
-    findVisibleRegulars(reader, job),
-    findVisibleCandidates(reader, job, classes),
-  ]);
-  const regularIds = new Set(regulars.map(({ resume }) => resume.id));
-  const candidates = [...regulars, ...nearby.filter(({ resume }) => !regularIds.has(resume.id))];
-  const instructors = (await findFree(reader, candidates, job, classes))
-    .filter(({ resume, free }) => free?.length !== 0 && !hidden?.userIds.includes(resume.id))
-    .map(({ resume, free }) => ({
-      ...summaryOf(resume),
-      free: free && countClasses(free),
-      isRegular: regularIds.has(resume.id),
-    }));
-  return { total: classes.length, instructors: instructors.sort(bestFirst).slice(0, MAX_FREE_INSTRUCTORS) };
+  const hiddenIds = new Set(hidden?.userIds);
+  const instructors = (await findFreeInstructors(reader, job, classes)).filter(
+    ({ id }) => !hiddenIds.has(id),
+  );
+  return { total: classes.length, instructors: instructors.slice(0, MAX_FREE_INSTRUCTORS) };
 });

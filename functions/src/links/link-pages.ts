@@ -15,6 +15,7 @@ import { unique } from '@/utils/lists';
 
 import { activeUser } from '../account/active-user';
 import { readerOf, readMany } from '../reading';
+import { region } from '../settings';
 import { renderPage, type Page } from './page';
 import { storesCollection } from './stores.collection';
 
@@ -73,7 +74,7 @@ export async function answerLink(path: string, languageTags: string[], appUrl: s
 
 /** Anyone may call this, so it has a ceiling on what it can cost. */
 export const createLinkPages = (appUrl: string) =>
-  onRequest({ invoker: 'public', maxInstances: 5 }, async (request, response) => {
+  onRequest({ region, invoker: 'public', maxInstances: 5 }, async (request, response) => {
     const { status, html } = await answerLink(request.path, request.acceptsLanguages(), appUrl);
     response
       .status(status)

@@ -1,10 +1,9 @@
 import type { DocumentSnapshot, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { z } from 'zod';
 
 import { intersect } from '@/engine/class-sets';
 import { openClassSet } from '@/engine/openings';
 import { usersCollection } from '@/features/account/user.collection';
-import { availabilityCollection } from '@/features/availability/availability.collection';
-import { storedAvailability } from '@/features/availability/availability.logic';
 import {
   acceptedConflictsCollection,
   applicationsCollection,
@@ -22,8 +21,6 @@ import { resumeDraftSchema, resumesCollection } from '@/features/profiles/resume
 import { BLANK_RESUME } from '@/features/profiles/resume.logic';
 import type { DocumentSpec } from '@/services/collection.logic';
 import { whereEqual } from '@/services/query.logic';
-import { DAY } from '@/utils/dates';
-import { dateIn } from '@/utils/time-zones';
 
 import { eraseAccount } from '../account/erase';
 import { db, forEachInTransaction, forEachMatch, matching, refOf } from '../database';
@@ -68,22 +65,20 @@ const countSentMessages = () =>
     }
   });
 
+/** The app itself once allowed any words, and any date of work. */
+const wasInvalid = (schema: z.ZodType, stored: object) =>
+  schema.safeParse(stored).error?.issues.some(({ message }) => !/^(offensive|pastMonth):/.test(message));
+
 /** Format 1's rules let other programs store what the app never would. It leaves the searches, and is otherwise kept. */
 async function unlistInvalidDocuments() {
   await forEachInTransaction(matching(jobsCollection, { status: 'open' }), (transaction, job) => {
-    if (!jobDraftSchema.safeParse({ rate: null, ...job.data(), place: job.data() }).success)
+    if (wasInvalid(jobDraftSchema, { rate: null, ...job.data(), place: job.data() }))
       transaction.update(job.ref, CLOSED);
   });
 
   await forEachInTransaction(matching(resumesCollection, { status: 'published' }), (transaction, resume) => {
-    if (!resumeDraftSchema.safeParse({ ...BLANK_RESUME, ...resume.data(), place: resume.data() }).success)
+    if (wasInvalid(resumeDraftSchema, { ...BLANK_RESUME, ...resume.data(), place: resume.data() }))
       transaction.update(resume.ref, { status: 'draft' });
-  });
-
-  await forEachInTransaction(matching(availabilityCollection), (transaction, snapshot) => {
-    const availability = parseSnapshot(availabilityCollection, snapshot);
-    const reach = availability ? storedAvailability(availability, dateIn('UTC', Date.now() - DAY)).reach : [];
-    transaction.update(snapshot.ref, { reach });
   });
 }
 

@@ -1,3 +1,4 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
 import type { ExpoPushMessage } from 'expo-server-sdk';
 import { error as logError } from 'firebase-functions/logger';
 import pRetry from 'p-retry';
@@ -13,19 +14,27 @@ import { pushDeliveriesCollection, pushTokensCollection } from './push.collectio
 const CLAIM_LIFE = 6 * MINUTE;
 const RECORD_LIFE = 7 * DAY;
 
+const newClaim = () => ({ claimedAt: new Date(), expiresAt: new Date(Date.now() + RECORD_LIFE) });
+
 /** True if this run is the one to send. Throws, for a later retry, while another run is at it. */
-const claim = (ids: { key: string; deviceId: string }) =>
-  inTransaction(async (transaction) => {
-    const delivery = pushDeliveriesCollection.doc(ids);
+async function claim(ids: { key: string; deviceId: string }) {
+  const delivery = pushDeliveriesCollection.doc(ids);
+  try {
+    // A first try, as nearly all are, then costs no read.
+    await refOf(delivery).create(newClaim());
+    return true;
+  } catch (error) {
+    if ((error as { code?: number }).code !== GrpcStatus.ALREADY_EXISTS) throw error;
+  }
+
+  return inTransaction(async (transaction) => {
     const earlier = await readOne(readerOf(transaction), delivery);
     if (earlier?.done) return false;
     if (earlier && earlier.claimedAt > Date.now() - CLAIM_LIFE) throw new Error('This push is being sent.');
-    transaction.set(refOf(delivery), {
-      claimedAt: new Date(),
-      expiresAt: new Date(Date.now() + RECORD_LIFE),
-    });
+    transaction.set(refOf(delivery), newClaim());
     return true;
   });
+}
 
 async function requestTicket(message: ExpoPushMessage) {
   const [ticket] = await askPushService((service) => service.sendPushNotificationsAsync([message]));

@@ -5,18 +5,19 @@ import { defineCollection } from '@/services/collection.logic';
 import { idSchema } from '@/utils/ids';
 import { languageSchema } from '@/utils/schemas';
 
+export const deviceSchema = z.object({
+  id: z.string(),
+  token: z.string(),
+  calendar: deviceCalendarSchema,
+  language: languageSchema,
+});
+export type Device = z.infer<typeof deviceSchema>;
+
 /** One document per token, so that signing in takes the device from whoever had it. */
 export const pushTokensCollection = defineCollection({
   path: 'pushTokens',
   id: '{deviceId}',
-  reader: z.object({
-    id: z.string(),
-    token: z.string(),
-    userId: idSchema,
-    registeredAt: z.number().default(0),
-    calendar: deviceCalendarSchema,
-    language: languageSchema,
-  }),
+  reader: deviceSchema.extend({ userId: idSchema, registeredAt: z.number().default(0) }),
 });
 
 /** One push to one device, recorded so that a repeated trigger does not send it again. */

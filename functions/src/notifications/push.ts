@@ -5,7 +5,13 @@ import { unreadCollection } from '@/features/messaging/message.collection';
 import { totalUnread, unreadCounts } from '@/features/messaging/unread.logic';
 import { noticeText, noticeTitle } from '@/features/notifications/notice-text.logic';
 import type { Notice } from '@/features/notifications/notice.collection';
-import { isVital, needsCover, targetOfNotice, type PushTarget } from '@/features/notifications/notice.logic';
+import {
+  ALERT_KINDS,
+  isVital,
+  needsCover,
+  targetOfNotice,
+  type PushTarget,
+} from '@/features/notifications/notice.logic';
 import { deviceCalendarSchema, PUSH_CHANNEL } from '@/features/notifications/push.logic';
 import { inLanguage, text } from '@/localization';
 import { createFormats } from '@/utils/date-formats';
@@ -20,6 +26,7 @@ import { sha256 } from '../sha256';
 import { deliverOnce } from './delivery';
 import { devicesOf, MAX_DEVICES } from './devices';
 import { readPreferences } from './preferences';
+import type { Device } from './push.collection';
 
 /** A whole push may have 4,096 bytes, and a character up to four. */
 const MAX_BODY_LENGTH = 600;
@@ -45,8 +52,37 @@ const allowedRecipient = (userId: string, { senderId, key, rateLimit, target }: 
     return withinLimit ? contact.recipient : null;
   });
 
+type Recipient = { userId: string; role: Role; devices: Device[]; badge?: number };
+
+export async function pushToDevices(
+  { userId, role, devices, badge }: Recipient,
+  { key, group, wordsFor, target }: Push,
+) {
+  // Hashed, since Apple allows a collapse id 64 bytes.
+  const groupId = sha256(group);
+  const message = {
+    badge,
+    data: { userId, target },
+    sound: 'default',
+    // At its usual priority, a sleeping Android phone holds a push back.
+    priority: 'high' as const,
+    channelId: PUSH_CHANNEL,
+    collapseId: groupId,
+    tag: groupId,
+  };
+  await Promise.all(
+    devices.map(({ id, token, calendar, language }) =>
+      deliverOnce(key, id, {
+        ...message,
+        ...inLanguage(language, () => wordsFor(role, calendar)),
+        to: token,
+      }),
+    ),
+  );
+}
+
 export async function pushTo(userId: string, push: Push) {
-  const { key, group, wordsFor, target } = push;
+  const { target } = push;
   const reader = readerOf();
   const devices = (await devicesOf(reader, userId)).slice(0, MAX_DEVICES);
   if (devices.length === 0) return;
@@ -59,32 +95,13 @@ export async function pushTo(userId: string, push: Push) {
   const recipient = wanted && (await allowedRecipient(userId, push));
   if (!recipient) return;
 
-  // Hashed, since Apple allows a collapse id 64 bytes.
-  const groupId = sha256(group);
-  const message = {
-    badge: totalUnread(unreadCounts(unread?.threads ?? {})),
-    data: { userId, target },
-    sound: 'default',
-    channelId: PUSH_CHANNEL,
-    collapseId: groupId,
-    tag: groupId,
-  };
-  await Promise.all(
-    devices.map(({ id, token, calendar, language }) =>
-      deliverOnce(key, id, {
-        ...message,
-        ...inLanguage(language, () => wordsFor(recipient.role, calendar)),
-        to: token,
-      }),
-    ),
-  );
+  const badge = totalUnread(unreadCounts(unread?.threads ?? {}));
+  await pushToDevices({ userId, role: recipient.role, devices, badge }, push);
 }
 
-export async function pushNotice(userId: string, notice: Notice) {
-  const { id, kind, senderId, jobId } = notice;
-  if (!senderId) return;
-
-  await pushTo(userId, {
+export function pushOfNotice(userId: string, notice: Notice, senderId: string): Push {
+  const { id, kind, jobId } = notice;
+  return {
     senderId,
     key: `${userId}_${id}`,
     group: isVital(notice) ? id : `${jobId}_${senderId}_${kind}`,
@@ -96,6 +113,12 @@ export async function pushNotice(userId: string, notice: Notice) {
         MAX_BODY_LENGTH,
       ),
     }),
-    target: targetOfNotice(notice, Date.now()),
-  });
+    target: targetOfNotice({ ...notice, senderId }, Date.now()),
+  };
+}
+
+/** Alerts are pushed as they are written. */
+export async function pushNotice(userId: string, notice: Notice) {
+  const isAlert = ALERT_KINDS.some((kind) => kind === notice.kind);
+  if (notice.senderId && !isAlert) await pushTo(userId, pushOfNotice(userId, notice, notice.senderId));
 }

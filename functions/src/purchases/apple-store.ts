@@ -44,35 +44,44 @@ export function appleStore(keys: ServiceKeys['apple'], service = APP_STORE): Sto
       sale?.transactionId === transactionId &&
       sale.bundleId === keys.bundleId &&
       sale.environment === environment &&
-      sale.type === 'Consumable' &&
-      sale.revocationDate === undefined;
+      sale.type === 'Consumable';
     if (!genuine) return { state: 'invalid' };
+    if (sale.revocationDate !== undefined) return { state: 'refunded' };
     return {
       state: 'paid',
       productId: sale.productId,
       buyerToken: sale.appAccountToken?.toLowerCase(),
       purchasedAt: sale.purchaseDate,
+      environment: environment === 'Sandbox' ? 'sandbox' : 'production',
       consumed: false,
     };
   }
 
+  async function lookUp(transactionId: string): Promise<Finding> {
+    const bearer = await signBearer();
+    const statuses: number[] = [];
+    // Reviewers buy in the sandbox, and production answers 401 until the app's first release.
+    for (const environment of ['Production', 'Sandbox'] as const) {
+      const response = await askStore(
+        `${service[environment]}/inApps/v1/transactions/${encodeURIComponent(transactionId)}`,
+        bearer,
+      );
+      if (response.ok)
+        return examine((await response.json()).signedTransactionInfo, transactionId, environment);
+      statuses.push(response.status);
+      if (response.status !== 404 && response.status !== 401) break;
+    }
+    if (statuses.every((status) => status === 404 || status === 400)) return { state: 'invalid' };
+    throw new Error(`The App Store answered ${statuses.join(', then ')}.`);
+  }
+
   return {
-    async lookUp(transactionId) {
-      const bearer = await signBearer();
-      const statuses: number[] = [];
-      // Reviewers buy in the sandbox, and production answers 401 until the app's first release.
-      for (const environment of ['Production', 'Sandbox'] as const) {
-        const response = await askStore(
-          `${service[environment]}/inApps/v1/transactions/${encodeURIComponent(transactionId)}`,
-          bearer,
-        );
-        if (response.ok)
-          return examine((await response.json()).signedTransactionInfo, transactionId, environment);
-        statuses.push(response.status);
-        if (response.status !== 404 && response.status !== 401) break;
-      }
-      if (statuses.every((status) => status === 404 || status === 400)) return { state: 'invalid' };
-      throw new Error(`The App Store answered ${statuses.join(', then ')}.`);
+    lookUp,
+    async refundedAmong(transactionIds) {
+      const refunded = [];
+      // One at a time, which keeps within the sandbox's five requests a second.
+      for (const id of transactionIds) if ((await lookUp(id)).state === 'refunded') refunded.push(id);
+      return refunded;
     },
   };
 }

@@ -2,12 +2,11 @@ import { jobsCollection } from '@/features/jobs/job.collection';
 import { isFeatured, isOpen } from '@/features/jobs/job.logic';
 import { purchasesCollection } from '@/features/purchases/purchase.collection';
 import {
-  FEATURE_DAYS,
+  FEATURE_LENGTHS,
   FEATURE_PRODUCT_ID,
   verifyPurchaseCall,
   type Verification,
 } from '@/features/purchases/purchase.logic';
-import { DAY } from '@/utils/dates';
 
 import { handler } from '../calls';
 import { inTransaction, refOf } from '../database';
@@ -45,17 +44,17 @@ export const purchaseVerifier = (storeNamed: Stores) =>
 
       const [job] = await readMany(reader, jobId ? [jobsCollection.doc({ jobId })] : []);
       const usable = job?.studioId === caller.id && job.listed && isOpen(job, now) && !isFeatured(job, now);
+      const featuredUntil = usable ? new Date(now + FEATURE_LENGTHS[sale.environment]) : null;
       if (usable)
-        transaction.update(refOf(jobsCollection.doc({ jobId: job.id })), {
-          featured: true,
-          featuredUntil: new Date(now + FEATURE_DAYS * DAY),
-        });
+        transaction.update(refOf(jobsCollection.doc({ jobId: job.id })), { featured: true, featuredUntil });
       transaction.set(refOf(purchase), {
         ...receipt,
         userId: caller.id,
         jobId: usable ? jobId : null,
         productId: sale.productId,
         purchasedAt: new Date(sale.purchasedAt),
+        environment: sale.environment,
+        featuredUntil,
         status: 'verified',
       });
       return usable ? 'featured' : 'saved';

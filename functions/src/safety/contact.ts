@@ -11,8 +11,8 @@ import { siteLabel } from '@/features/profiles/site.logic';
 import { blocksCollection } from '@/features/safety/safety.collection';
 import { Refusal } from '@/services/failure.logic';
 
-import { activeUserOf } from '../account/active-user';
-import { refOf, serverTime } from '../database';
+import { activeUser, activeUserOf } from '../account/active-user';
+import { matching, refOf, serverTime } from '../database';
 import { readerOf } from '../reading';
 
 type NewNotice = Omit<Notice, 'id' | 'senderId' | 'createdAt'> & {
@@ -32,6 +32,8 @@ export const aboutJob = ({ id, title, zone, studioName }: Job) => ({
 
 /** The same with where and for how much, for a notice that is enough to decide on. */
 export const aboutWork = (job: Job) => ({ ...aboutJob(job), ...payOf(job), site: siteLabel(job) });
+
+const noticeRef = (userId: string, noticeId: string) => refOf(noticesCollection.doc({ userId, noticeId }));
 
 /**
  * The one door from one person to another. Every notice, push and change of stage goes through it, in the
@@ -54,8 +56,6 @@ export async function openContact(transaction: Transaction, senderId: string, re
     return isOpen || kind === 'released' || (kind === 'jobClosed' && !isBlocked);
   }
 
-  const noticeRef = (noticeId: string) => refOf(noticesCollection.doc({ userId: recipientId, noticeId }));
-
   function requireOpen() {
     if (!isOpen) throw new Refusal('personUnavailable');
   }
@@ -68,13 +68,18 @@ export async function openContact(transaction: Transaction, senderId: string, re
     allows,
     requireOpen,
 
-    hasNotified: async (noticeId: string) => (await transaction.get(noticeRef(noticeId))).exists,
+    hasNotified: async (noticeId: string) => (await transaction.get(noticeRef(recipientId, noticeId))).exists,
 
     /** Under an id that was used before, it replaces that notice and makes no push. */
     notify({ id = randomUUID(), ...notice }: NewNotice) {
       const senderName = sender ? notice.senderName : '';
       if (allows(notice.kind))
-        transaction.set(noticeRef(id), { ...notice, senderId, senderName, createdAt: serverTime });
+        transaction.set(noticeRef(recipientId, id), {
+          ...notice,
+          senderId,
+          senderName,
+          createdAt: serverTime,
+        });
     },
 
     /** Moves the recipient's application to one of the sender's jobs. */
@@ -85,6 +90,35 @@ export async function openContact(transaction: Transaction, senderId: string, re
         stageChangedAt: serverTime,
         ...(stage === 'declined' && { offerLapsed: true }),
       });
+    },
+  };
+}
+
+/** The most ids that one query can name. */
+export const MAX_CONTACTS_AT_ONCE = 30;
+
+/** The same door for a group, in three reads. The caller must know from this transaction that they have not left. */
+export async function openContacts(transaction: Transaction, senderId: string, recipientIds: string[]) {
+  const [sender, blocked, blocking] = await Promise.all([
+    activeUser(readerOf(transaction), senderId),
+    transaction.get(
+      matching(blocksCollection, { blockerId: senderId }).where('blockedId', 'in', recipientIds),
+    ),
+    transaction.get(
+      matching(blocksCollection, { blockedId: senderId }).where('blockerId', 'in', recipientIds),
+    ),
+  ]);
+  const closedIds = [
+    ...blocked.docs.map((block) => block.get('blockedId')),
+    ...blocking.docs.map((block) => block.get('blockerId')),
+  ];
+  const isOpen = (recipientId: string) => sender !== null && !closedIds.includes(recipientId);
+
+  return {
+    isOpen,
+    notify(recipientId: string, { id, ...notice }: NewNotice & { id: string }) {
+      if (isOpen(recipientId))
+        transaction.set(noticeRef(recipientId, id), { ...notice, senderId, createdAt: serverTime });
     },
   };
 }
