@@ -67,7 +67,7 @@ test('on the week, each of two short openings opens itself, and a trip and a day
     await shape.scrollIntoViewIfNeeded();
     const { x, y, width, height } = (await shape.boundingBox())!;
     await phone.page.mouse.click(x + width / 2, y + height / 2);
-    await phone.sees(new RegExp(`^.?Job.?${title}`));
+    await phone.sees(new RegExp(`^.?Job.{0,2}${title}`));
     await phone.tap('Back');
   }
 });

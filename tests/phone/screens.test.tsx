@@ -9,6 +9,7 @@ import { CrashGuard } from '@/components/patterns/CrashGuard';
 import { AppText } from '@/components/primitives/AppText';
 import { clearDatabase, loadSampleData } from '@/dev/local/emulator-data';
 import { SAMPLE_SIGN_INS } from '@/dev/sample/people';
+import { TOURS } from '@/e2e/support/tour';
 import { storeAdapter } from '@/features/purchases/store-adapter';
 import { text } from '@/localization';
 

@@ -16,6 +16,7 @@ import { alertPublished } from '@/functions/src/hiring/alerts';
 import { reviewOffers } from '@/functions/src/hiring/bookable';
 import { whoIsFree } from '@/functions/src/hiring/who-is-free';
 import { JOB_COUNT_LIMITS, PUBLISHING_LIMIT, saveJob } from '@/functions/src/jobs/save-job';
+import { refreshMatching } from '@/functions/src/matching/refresh';
 import { block, dayOfWeek, MONDAY, only } from '@/tests/support/dates';
 import {
   addApplication,
@@ -58,7 +59,9 @@ async function storeAll(documents: [string, object][]) {
 it('goes on matching when someone’s stored availability is malformed and claims the world', async () => {
   const job = await addJob(studio, block([2], ['18:00']));
   const commitments = [{ label: '', ...block([2], ['18:00']), startDate: '+275760-09-13' }];
-  await db.doc(`availability/${(await addInstructor('Pest')).id}`).update({ reach: ['world'], commitments });
+  const pest = await addInstructor('Pest');
+  await db.doc(`availability/${pest.id}`).update({ reach: ['world'], commitments });
+  await refreshMatching(pest.id);
 
   await alertPublished(job.id);
   expect(await noticesOf(maya)).toHaveLength(1);

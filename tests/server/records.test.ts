@@ -1,16 +1,18 @@
 import { beforeEach, expect, it } from 'vitest';
 
 import { clearDatabase } from '@/dev/local/emulator-data';
+import { CITIES } from '@/dev/sample/people';
 import { openClasses } from '@/engine/openings';
 import { DAILY_ALERT_LIMIT } from '@/features/notifications/push.logic';
 import { JPEG_PREFIX } from '@/features/profiles/photo.collection';
 import { eraseAccount } from '@/functions/src/account/erase';
+import { saveAvailability } from '@/functions/src/availability/save-availability';
 import { db } from '@/functions/src/database';
 import { alertPublished } from '@/functions/src/hiring/alerts';
 import { findFreeInstructors, whoIsFree } from '@/functions/src/hiring/who-is-free';
 import { refreshMatching } from '@/functions/src/matching/refresh';
 import { registerDevice } from '@/functions/src/notifications/devices';
-import { saveResume } from '@/functions/src/profiles/save-resume';
+import { saveResume, setVisibility } from '@/functions/src/profiles/save-resume';
 import { saveStudio } from '@/functions/src/profiles/save-studio';
 import { readerOf } from '@/functions/src/reading';
 
@@ -81,6 +83,16 @@ it('goes through more records than one page holds', async () => {
   await batch.commit();
   const job = await addJob(studio, block([1], ['09:00'], 1));
   expect(await findFreeInstructors(readerOf(), job, openClasses(job, Date.now()))).toHaveLength(451);
+});
+
+it('drops her from Who is free as soon as she hides or opts out', async () => {
+  const [hannah, job] = [await addInstructor('Hannah'), await addJob(studio)];
+  await setVisibility.run({ visible: false }, maya);
+  await saveAvailability.run(
+    { edit: { base: {}, edited: { discoverable: false } }, home: CITIES.london },
+    hannah,
+  );
+  expect((await whoIsFree.run({ jobId: job.id }, studio)).instructors).toEqual([]);
 });
 
 it('is not what a hire goes by', async () => {

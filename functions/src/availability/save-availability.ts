@@ -5,6 +5,7 @@ import { blankAvailability, saveAvailabilityCall } from '@/features/availability
 
 import { transactionHandler } from '../calls';
 import { readForEdit } from '../editing';
+import { hideAtOnce } from '../matching/refresh';
 
 export const saveAvailability = transactionHandler(
   saveAvailabilityCall,
@@ -18,6 +19,7 @@ export const saveAvailability = transactionHandler(
 
     const before = { ...blankAvailability(home), ...raw };
     const after = fitWithinLimits(applyAvailabilityEdit(before, edit), before, now);
+    if (before.discoverable && !after.discoverable) await hideAtOnce(transaction, caller.id, 'discoverable');
     save(after);
     return preview(after);
   },

@@ -1,3 +1,5 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { availabilityCollection } from '@/features/availability/availability.collection';
 import { bookingsQuery } from '@/features/hiring/booking.logic';
 import { resumesCollection } from '@/features/profiles/resume.collection';
@@ -47,3 +49,13 @@ export const refreshMatching = (userId: string) =>
     const fields = matchingFields(sources, Date.now());
     transaction.set(record, fields, { mergeFields: Object.keys(fields) });
   });
+
+/** Hiding does not wait for the trigger. It reads, so call it before the transaction's writes. */
+export async function hideAtOnce(
+  transaction: Transaction,
+  userId: string,
+  field: 'profile.visible' | 'discoverable',
+) {
+  const record = await transaction.get(refOf(matchingCollection.doc({ userId })));
+  if (record.exists) transaction.update(record.ref, { [field]: false });
+}

@@ -11,6 +11,7 @@ import { applyEdit } from '@/utils/edits';
 import { transactionHandler } from '../calls';
 import { refOf, serverTime } from '../database';
 import { readForEdit, requireValid } from '../editing';
+import { hideAtOnce } from '../matching/refresh';
 import { savePhoto } from './save-photo';
 
 export const saveResume = transactionHandler(
@@ -42,6 +43,7 @@ export const setVisibility = transactionHandler(
   ['instructor'],
   async ({ visible }, { id: userId }, transaction) => {
     const resume = await transaction.get(refOf(resumesCollection.doc({ userId })));
+    if (!visible) await hideAtOnce(transaction, userId, 'profile.visible');
     const blank = { ...storedResumeFields(BLANK_RESUME), userId, status: 'draft', updatedAt: serverTime };
     if (resume.exists) transaction.update(resume.ref, { visible });
     else transaction.create(resume.ref, { ...blank, visible });
