@@ -30,8 +30,6 @@ export type ClassTime = DatedClass & { start: number; end: number };
 
 export const slotKey = (slot: Slot) => `${slot.day} ${slot.at} ${slot.minutes}`;
 
-const sameSlot = (a: Slot, b: Slot) => a.day === b.day && a.at === b.at && a.minutes === b.minutes;
-
 export function classOn(dayNumber: number, { day, at, minutes }: Slot, zone: string): ClassTime {
   const start = clockIn(zone).instant(dayNumber, minuteOfDay(at));
   return { day, at, minutes, date: dateOfDay(dayNumber), start, end: start + minutes * MINUTE };
@@ -39,19 +37,35 @@ export function classOn(dayNumber: number, { day, at, minutes }: Slot, zone: str
 
 /** The classes whose local date is in the range, series by series, less any that are in `without`. */
 export function classesIn(set: ClassSet, zone: string, range: DateRange, without: ClassSet = []) {
+  const { instant } = clockIn(zone);
   const classes: ClassTime[] = [];
-  for (const series of set) {
-    const removed = without.length > 0 ? without.filter((other) => sameSlot(other, series)) : without;
-    const last = dayNumber(earlier(series.to ?? OPEN_END, range.to));
 
-    nextWeek: for (let day = firstDayOn(series.day, later(series.from, range.from)); day <= last; day += 7) {
+  for (const series of set) {
+    const { day: weekday, at, minutes, from, to, except } = series;
+    const minute = minuteOfDay(at);
+    const last = dayNumber(to === null || range.to < to ? range.to : to);
+    const removed =
+      without.length > 0
+        ? without.filter((other) => other.at === at && other.day === weekday && other.minutes === minutes)
+        : without;
+
+    for (let day = firstDayOn(weekday, later(from, range.from)); day <= last; day += 7) {
       const date = dateOfDay(day);
-      if (series.except.includes(date)) continue;
-      for (const other of removed) if (runsOn(other, date)) continue nextWeek;
-      classes.push(classOn(day, series, zone));
+      if ((except.length > 0 && except.includes(date)) || (removed.length > 0 && anyRunsOn(removed, date)))
+        continue;
+      const start = instant(day, minute);
+      classes.push({ day: weekday, at, minutes, date, start, end: start + minutes * MINUTE });
     }
   }
   return classes;
+}
+
+function anyRunsOn(set: ClassSet, date: string) {
+  for (let index = 0; index < set.length; index++) {
+    const series = set[index] as Series;
+    if (series.from <= date && runsOn(series, date)) return true;
+  }
+  return false;
 }
 
 /** For a date that falls on the series' weekday. */
@@ -59,7 +73,13 @@ export const runsOn = ({ from, to, except }: Series, date: string) =>
   from <= date && date <= (to ?? OPEN_END) && !except.includes(date);
 
 export const hasClass = (set: ClassSet, time: DatedClass) =>
-  set.some((series) => sameSlot(series, time) && runsOn(series, time.date));
+  set.some(
+    (series) =>
+      series.day === time.day &&
+      series.at === time.at &&
+      series.minutes === time.minutes &&
+      runsOn(series, time.date),
+  );
 
 function firstDateOf(series: Series) {
   let day = firstDayOn(series.day, series.from);

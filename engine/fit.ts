@@ -57,14 +57,21 @@ export function createFit(schedule: Schedule) {
       if (off && !overlooked?.includes('off')) return 'off';
       const far = place === home ? farFromHome : distanceKm(place, venue) > radiusKm;
       if (far && !overlooked?.includes('far')) return 'far';
+      // Written out, since this runs for every class on screen, and phones interpret it.
+      const { start, end } = time;
       let rushed = false;
-      for (const other of busy) {
-        if (!overlaps(time, other, margin)) continue;
+      for (let index = 0; index < busy.length; index++) {
+        const other = busy[index] as (typeof busy)[number];
+        if (other.end + margin <= start || end + margin <= other.start) continue;
         if (!overlaps(time, other)) rushed ||= overlaps(time, other, gapTo(other.stop));
         else if (!overlooked?.includes('clash')) return 'clash';
       }
       if (rushed && !overlooked?.includes('travel')) return 'travel';
-      for (const window of windows) if (window.start <= time.start && time.end <= window.end) return 'free';
+
+      for (let index = 0; index < windows.length; index++) {
+        const window = windows[index] as Interval;
+        if (window.start <= start && end <= window.end) return 'free';
+      }
       return overlooked?.includes('hours') ? 'free' : 'hours';
     };
   };

@@ -24,7 +24,9 @@ export function countedRange(job: Opening, now: number): DateRange {
 
 /** Skips the taken classes one by one, which for a range is far cheaper than subtracting the sets. */
 export function openClasses(job: Opening, now: number, range = countedRange(job, now)) {
-  return classesIn(upcoming(classSetOf(job), job.zone, now), job.zone, range, job.taken);
+  const today = dateIn(job.zone, now);
+  const set = classSetOf(job);
+  return classesIn(range.from > today ? set : upcoming(set, job.zone, now), job.zone, range, job.taken);
 }
 
 /** A class that passed with nobody booked can no longer be covered, so it counts on neither side. */

@@ -21,7 +21,15 @@ const dateWithin = (years: number) =>
     );
 
 export const dateSchema = dateWithin(MAX_YEARS_AHEAD);
-export const storedDateSchema = dateWithin(STORED_YEARS_AHEAD);
+
+const checkedStoredDate = dateWithin(STORED_YEARS_AHEAD);
+const knownDates = new Set<unknown>();
+
+/** Lists repeat the same few dates, and checking one costs more than anything else in reading a job. */
+export const storedDateSchema = z.custom<string>(
+  (date) => knownDates.has(date) || (checkedStoredDate.safeParse(date).success && knownDates.add(date)),
+  reason('chooseDate'),
+);
 
 export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, orAbort(reason('chooseTime')));
 export const endTimeSchema = z

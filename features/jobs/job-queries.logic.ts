@@ -28,7 +28,7 @@ export type JobFilters = {
 };
 
 export const jobListQuery = (
-  { type, country, apparatus, words: [longestWord] = [] }: Omit<JobFilters, 'circle'>,
+  { type, country, apparatus, words = [] }: Omit<JobFilters, 'circle'>,
   area: Circle | Circle[] | null,
 ) =>
   jobsCollection.query({
@@ -37,7 +37,7 @@ export const jobListQuery = (
       [
         'cells',
         'array-contains-any',
-        longestWord ? wordSearchCells(area, longestWord) : searchCells(area, apparatus),
+        words.length > 0 ? wordSearchCells(area, words) : searchCells(area, apparatus),
       ],
       ...filterIf('listedAs', type),
       ...filterIf('country', country),

@@ -1,5 +1,6 @@
 import { APPARATUS, type Apparatus } from '@/constants/teaching';
 import { distanceKm, EARTH_RADIUS_KM, RADIANS, type Circle, type Point } from '@/utils/geo';
+import { unique } from '@/utils/lists';
 import { beginningOf, wordBeginningsOf } from '@/utils/words';
 
 /** Cells per degree. firestore.rules builds the same tokens, to check them against the position. */
@@ -37,11 +38,23 @@ export const listingCells = (point: Point, apparatus: Apparatus[]) =>
 const INDEXED_LETTERS = 8;
 const withWord = (cells: string[], beginning: string) => cells.map((cell) => `${cell}#${beginning}`);
 
-/** A job stores these too: each beginning of its title's words, worldwide and in its whole degree. */
-export const wordCells = (point: Point, title: string) =>
-  wordBeginningsOf(title, INDEXED_LETTERS).flatMap((beginning) =>
-    withWord(cellsAt(point).slice(0, 2), beginning),
+/** Firestore matches one token, so two words are asked for as one, made of the first letters of each. */
+const PAIRED_LETTERS = 3;
+const pairableOf = (words: string[]) =>
+  unique(words.map((word) => beginningOf(word, PAIRED_LETTERS))).filter(
+    (start) => [...start].length === PAIRED_LETTERS,
   );
+
+/** A job stores these too: each beginning of its title's words, and each pair, worldwide and in its whole degree. */
+export function wordCells(point: Point, title: string) {
+  const beginnings = wordBeginningsOf(title, INDEXED_LETTERS);
+  const starts = pairableOf(beginnings).sort();
+  const pairs = starts.flatMap((first, index) =>
+    starts.slice(index + 1).map((second) => `${first} ${second}`),
+  );
+  const cells = cellsAt(point).slice(0, 2);
+  return [...beginnings, ...pairs].flatMap((token) => withWord(cells, token));
+}
 
 /** A studio stores these too, since its sites can be in several countries. */
 export const countryCells = (country: string, apparatus: Apparatus[]) =>
@@ -118,11 +131,10 @@ export function searchCells(
   return apparatus ? withApparatus(cells, apparatus) : cells;
 }
 
-/** The tokens that a search for one word asks for. */
-export function wordSearchCells(area: Circle | Circle[] | null, word: string) {
+/** The tokens that a search for words asks for. They come longest first. */
+export function wordSearchCells(area: Circle | Circle[] | null, words: string[]) {
   const near = area && degreeCellsOfAll([area].flat()).map(tokenOf);
-  return withWord(
-    near && near.length <= MAX_QUERY_CELLS ? near : [WORLD],
-    beginningOf(word, INDEXED_LETTERS),
-  );
+  const pair = pairableOf(words).slice(0, 2).sort();
+  const token = pair.length === 2 ? pair.join(' ') : beginningOf(words[0] ?? '', INDEXED_LETTERS);
+  return withWord(near && near.length <= MAX_QUERY_CELLS ? near : [WORLD], token);
 }

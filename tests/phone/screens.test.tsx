@@ -99,7 +99,7 @@ it('goes from a conversation to its studio and back without reordering the stack
 it('opens a link that starts the app once she has signed in, and one that comes later', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(`pilatesjobs://job/${northlight.id}-1`);
-  const listen = jest.spyOn(Linking, 'addEventListener');
+  const listen = jest.spyOn(Linking, 'addEventListener').mockClear();
   phone.start();
   await phone.sees('and the link will open');
   await phone.signIn(maya.email, () => phone.sees('Weekend reformer teacher'));
@@ -108,7 +108,9 @@ it('opens a link that starts the app once she has signed in, and one that comes 
     message: expect.stringMatching(new RegExp(`is hiring: .*\\n.*/links/job/${northlight.id}-1$`)),
   });
 
-  act(() => listen.mock.lastCall[1]({ url: 'pilatesjobs://studio/meltemi-retreats' }));
+  act(() =>
+    listen.mock.calls.forEach(([, listener]) => listener({ url: 'pilatesjobs://studio/meltemi-retreats' })),
+  );
   await phone.sees('Island season');
   await phone.tap('Back', 'Back');
   await phone.signOut();

@@ -125,6 +125,11 @@ describe('search by words', () => {
       'Rehabilitative evenings',
     ]);
 
+    expect([await titlesFor('morn rehabilitat'), await titlesFor('morose rehab')]).toEqual([
+      ['Rehabilitation mornings'],
+      [],
+    ]);
+
     await changeJob(job, { title: 'Sunrise flow' });
     expect([await titlesFor('mornings'), await titlesFor('sun')]).toEqual([[], ['Sunrise flow']]);
     await takeDownJob(job.id);

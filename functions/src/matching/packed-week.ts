@@ -2,13 +2,14 @@ import { deflateRawSync, inflateRawSync } from 'node:zlib';
 
 import { bookingAt, type BookingTimes } from '@/engine/schedule';
 import type { Availability } from '@/features/availability/availability.collection';
+import { placeOf } from '@/features/places/place.logic';
 import type { Point } from '@/utils/geo';
 
 /** `availability` is null for someone who has stored none. */
 export type Week = { availability: Availability | null; bookings: BookingTimes[] };
 
 /** Above availability at all of its limits. It bounds what a page of records weighs. */
-const MAX_PACKED_LENGTH = 100_000;
+const MAX_PACKED_LENGTH = 150_000;
 
 const pack = (week: Week) => deflateRawSync(JSON.stringify(week)).toString('base64');
 
@@ -17,7 +18,11 @@ export function packWeek(availability: Availability | null, bookings: (BookingTi
   const packed = pack({
     availability: availability && {
       ...availability,
-      commitments: availability.commitments.map((one) => ({ ...one, label: '' })),
+      commitments: availability.commitments.map((one) => ({
+        ...one,
+        label: '',
+        place: one.place && { ...placeOf(one.place), city: '' },
+      })),
     },
     bookings: bookings.map((booking) => bookingAt(booking, booking.classes)),
   });
