@@ -9,6 +9,8 @@ import format1 from '../cases/format-1.json';
 import format2 from '../cases/format-2.json';
 import format3 from '../cases/format-3.json';
 import format4 from '../cases/format-4.json';
+import format5 from '../cases/format-5.json';
+
 import { phone } from './driver';
 
 it.each([
@@ -16,6 +18,7 @@ it.each([
   [2, format2],
   [3, format3],
   [4, format4],
+  [5, format5],
 ])(
   'opens the filters, drafts, outbox and unsent availability that format %i left on a phone',
   async (_format, released) => {

@@ -30,6 +30,7 @@ import format1 from '../cases/format-1.json';
 import format2 from '../cases/format-2.json';
 import format3 from '../cases/format-3.json';
 import format4 from '../cases/format-4.json';
+import format5 from '../cases/format-5.json';
 
 const [MAYA, STUDIO, JOB] = ['maya-okafor', 'northlight-pilates', 'northlight-pilates-0'];
 const THREAD = `threads/${MAYA}_${STUDIO}`;
@@ -56,6 +57,7 @@ it.each([
   [2, format2],
   [3, format3],
   [4, format4],
+  [5, format5],
 ])('keeps every value that format %i stored', async (_format, released) => {
   await restore(released);
   await migrate();
