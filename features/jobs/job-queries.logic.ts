@@ -34,11 +34,9 @@ export const jobListQuery = (
   jobsCollection.query({
     where: [
       ['listed', '==', true],
-      [
-        'cells',
-        'array-contains-any',
-        words.length > 0 ? wordSearchCells(area, words) : searchCells(area, apparatus),
-      ],
+      words.length > 0
+        ? ['titleCells', 'array-contains-any', wordSearchCells(area, words)]
+        : ['cells', 'array-contains-any', searchCells(area, apparatus)],
       ...filterIf('listedAs', type),
       ...filterIf('country', country),
     ],

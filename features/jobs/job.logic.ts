@@ -78,10 +78,10 @@ export const JOB_MERGERS: Mergers<JobForm> = {
   },
 };
 
-export const jobCells = (place: Point, { apparatus, title }: Pick<JobForm, 'apparatus' | 'title'>) => [
-  ...listingCells(place, apparatus),
-  ...wordCells(place, title),
-];
+export const jobCells = (place: Point, { apparatus, title }: Pick<JobForm, 'apparatus' | 'title'>) => ({
+  cells: listingCells(place, apparatus),
+  titleCells: wordCells(place, title),
+});
 
 export function storedJobFields({ place, ...terms }: JobForm) {
   const { from, to } = datesOf(terms);
@@ -90,7 +90,7 @@ export function storedJobFields({ place, ...terms }: JobForm) {
     ...sitePlaceOf(place),
     firstDate: from,
     lastDate: to,
-    cells: jobCells(place, terms),
+    ...jobCells(place, terms),
   };
 }
 

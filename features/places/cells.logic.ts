@@ -45,7 +45,7 @@ const pairableOf = (words: string[]) =>
     (start) => [...start].length === PAIRED_LETTERS,
   );
 
-/** A job stores these too: each beginning of its title's words, and each pair, worldwide and in its whole degree. */
+/** A job's `titleCells`: each beginning of its title's words, and each pair, worldwide and in its whole degree. */
 export function wordCells(point: Point, title: string) {
   const beginnings = wordBeginningsOf(title, INDEXED_LETTERS);
   const starts = pairableOf(beginnings).sort();

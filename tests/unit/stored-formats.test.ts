@@ -12,7 +12,7 @@ import format5 from '../cases/format-5.json';
 
 /** The id is part of the path. The rest is stored for queries, rules and support, and not read back. */
 const BOOKKEEPING =
-  /At$|^(id|authId|email|userId|clientId|memberIds|productId|status|cells|nameIndex|sortName|reach|firstDate|lastDate|listedUntil|listedAs|freedUntil|releasedUntil|jobOpen|blocked|lastClientId|ticketId|deviceId)$/;
+  /At$|^(id|authId|email|userId|clientId|memberIds|productId|status|cells|titleCells|nameIndex|sortName|reach|firstDate|lastDate|listedUntil|listedAs|freedUntil|releasedUntil|jobOpen|blocked|lastClientId|ticketId|deviceId)$/;
 
 it.each([format1, format2, format3, format4, format5].flatMap(({ firestore }) => Object.entries(firestore)))(
   'opens %s with its values unchanged',

@@ -32,7 +32,7 @@ const copySiteToJobs = (studioId: string, siteId: string) =>
       if (!job || !site || !sameCity(job, site.place)) return;
       transaction.update(snapshot.ref, {
         ...placeAtSite(site),
-        cells: jobCells(site.place, job),
+        ...jobCells(site.place, job),
       });
     },
   );

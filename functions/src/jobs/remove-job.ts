@@ -24,7 +24,15 @@ export async function removeJob(jobId: string) {
   await releaseEverything({ jobId }, 'studio');
 
   const title = REMOVED_TITLE;
-  await job.update({ title, description: '', payText: '', rate: null, cells: [], ...releasedFields([]) });
+  await job.update({
+    title,
+    description: '',
+    payText: '',
+    rate: null,
+    cells: [],
+    titleCells: [],
+    ...releasedFields([]),
+  });
   // Past classes keep their rate, which statements need.
   await forEachInTransaction(matching(bookingsCollection, { jobId }), (transaction, booking) => {
     const pay = agreedPaySchema.parse(booking.get('pay')).map((part) => ({ ...part, payText: '' }));

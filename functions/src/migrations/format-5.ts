@@ -16,7 +16,7 @@ import { parseSnapshot } from '../reading';
 const indexTitles = () =>
   forEachInTransaction(matching(jobsCollection, { status: 'open' }), (transaction, snapshot) => {
     const job = parseSnapshot(jobsCollection, snapshot);
-    if (job) transaction.update(snapshot.ref, { cells: jobCells(job, job) });
+    if (job) transaction.update(snapshot.ref, jobCells(job, job));
   });
 
 const indexInstructorNames = () =>
