@@ -4,7 +4,8 @@ import { configure, fireEvent, render, screen, waitFor, within } from '@testing-
 import { App } from '@/navigation/App';
 import { SAMPLE_PASSWORD } from '@/dev/sample/people';
 
-configure({ asyncUtilTimeout: 40_000 });
+// The emulator now and then garbles a gRPC stream (firebase-tools issue 8654), and Firestore waits up to 90 s to reconnect.
+configure({ asyncUtilTimeout: 100_000 });
 
 type Name = string | RegExp;
 
