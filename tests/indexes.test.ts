@@ -49,8 +49,10 @@ it('declares an index for every query that the tests ran, and for every mix of f
   await readerOf().list(talentQuery(null, null, true));
   for (const country of [null, 'GB']) {
     await readerOf().list(studioSearch({ circle: null, apparatus: null, country }).query);
-    for (const type of [null, 'seasonal'] as const)
-      await readerOf().list(jobListQuery({ apparatus: null, country, type }, null));
+    for (const type of [null, 'seasonal'] as const) {
+      for (const words of [[], ['reformer']])
+        await readerOf().list(jobListQuery({ apparatus: null, country, type, words }, null));
+    }
   }
   const needed = (await Promise.all([PROJECT, 'demo-server'].map(neededIn))).flat();
   const known = declared.indexes.map(({ collectionGroup, fields }) => nameOf(collectionGroup, fields));
