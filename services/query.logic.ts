@@ -13,8 +13,6 @@ export type QueryOptions = {
 export type QuerySpec<Item = unknown> = QueryOptions & {
   path: string;
   schema: z.ZodType<Item>;
-  /** For the server's paging of a query that has no order of its own. */
-  afterId?: string;
 };
 
 export const PAGE_SIZE = 20;

@@ -1,5 +1,4 @@
-import { FieldPath } from 'firebase-admin/firestore';
-import type { DocumentSnapshot, Query, Transaction } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Query, QueryDocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
 import { z } from 'zod';
 
@@ -14,6 +13,9 @@ export type Reader = {
   list(spec: QuerySpec): Promise<Row[]>;
   get(specs: DocumentSpec[]): Promise<(Row | null)[]>;
 };
+
+/** Also gives a query's rows one by one as they arrive, for a list too large to hold. */
+export type StreamingReader = Reader & { stream(spec: QuerySpec): AsyncIterable<Row> };
 
 export const { parseOrSkip, parseRow } = createRowParsers((problem) => warn(problem.message));
 
@@ -32,7 +34,7 @@ function queryOf(spec: QuerySpec) {
   let query: Query = db.collection(spec.path).limit(spec.limit);
   for (const filter of spec.where) query = query.where(...filter);
   for (const order of spec.orderBy) query = query.orderBy(...order);
-  return spec.afterId ? query.orderBy(FieldPath.documentId()).startAfter(spec.afterId) : query;
+  return query;
 }
 
 /** Reads inside a transaction when given one. */
@@ -46,6 +48,17 @@ export const readerOf = (transaction?: Transaction): Reader => ({
     return (await (transaction ?? db).getAll(...specs.map(refOf))).map(rowOfSnapshot);
   },
 });
+
+export const streamingReader: StreamingReader = {
+  ...readerOf(),
+  async *stream(spec) {
+    // The SDK types this as a stream of bytes.
+    const snapshots = queryOf(
+      spec,
+    ).stream() as AsyncIterable<unknown> as AsyncIterable<QueryDocumentSnapshot>;
+    for await (const snapshot of snapshots) yield rowOf(snapshot.id, snapshot.data());
+  },
+};
 
 /** Null when the document is missing. An unreadable one is refused. */
 export async function readOne<Item>(reader: Reader, spec: DocumentSpec<Item>) {

@@ -14,7 +14,7 @@ import { refreshMatching } from '@/functions/src/matching/refresh';
 import { registerDevice } from '@/functions/src/notifications/devices';
 import { saveResume, setVisibility } from '@/functions/src/profiles/save-resume';
 import { saveStudio } from '@/functions/src/profiles/save-studio';
-import { readerOf } from '@/functions/src/reading';
+import { streamingReader } from '@/functions/src/reading';
 
 import { block, MONDAY, only } from '../support/dates';
 import {
@@ -77,12 +77,12 @@ it('alerts nobody across a block, in either direction, before any trigger has ru
   expect([await noticesOf(maya), await noticesOf(hannah)]).toEqual([[], []]);
 });
 
-it('goes through more records than one page holds', async () => {
+it('goes through hundreds of records', async () => {
   const [record, batch] = [await recordOf(maya), db.batch()];
   for (let index = 0; index < 450; index++) batch.set(db.doc(`matching/copy${index}`), record);
   await batch.commit();
   const job = await addJob(studio, block([1], ['09:00'], 1));
-  expect(await findFreeInstructors(readerOf(), job, openClasses(job, Date.now()))).toHaveLength(451);
+  expect(await findFreeInstructors(streamingReader, job, openClasses(job, Date.now()))).toHaveLength(451);
 });
 
 it('drops her from Who is free as soon as she hides or opts out', async () => {

@@ -14,30 +14,36 @@ import { readFreed } from '../hiring/freed';
 import { candidateOf, hasSetHours } from '../matching/candidates';
 import { classesFreeFor } from '../matching/free-classes';
 import { readerOf, readList } from '../reading';
-import { recordsOfRegulars } from '../regulars/regular-candidates';
+import { regularsWithRecords } from '../regulars/regular-candidates';
 import { aboutWork, openContact } from '../safety/contact';
+
+type Judged = { instructorId: string; classes: ClassSet; free: ClassSet; hasHours: boolean };
 
 /** For each regular, the classes that she may take and those that she is free for. Reads nothing of anyone else. */
 export async function judgeRegulars(regulars: Regular[], job: Job, classes: ClassSet) {
   const reader = readerOf();
-  const [records, withoutFreed] = await Promise.all([
-    recordsOfRegulars(reader, regulars, job),
-    readFreed(reader, job),
-  ]);
+  const withoutFreed = await readFreed(reader, job);
+  const judged: Judged[] = [];
 
-  return regulars.map(({ instructorId }) => {
-    const record = records.find(({ id }) => id === instructorId);
-    const candidate = record && candidateOf(record);
-    const hers = withoutFreed(instructorId, classes);
-    const free = candidate ? classesFreeFor(candidate, job, hers) : [];
-    return { instructorId, classes: hers, free, hasHours: candidate !== undefined && hasSetHours(candidate) };
-  });
+  for await (const { group, records } of regularsWithRecords(reader, regulars, job)) {
+    for (const { instructorId } of group) {
+      const record = records.find(({ id }) => id === instructorId);
+      const candidate = record && candidateOf(record);
+      const hers = withoutFreed(instructorId, classes);
+      const free = candidate ? classesFreeFor(candidate, job, hers) : [];
+      judged.push({
+        instructorId,
+        classes: hers,
+        free,
+        hasHours: candidate !== undefined && hasSetHours(candidate),
+      });
+    }
+  }
+  return judged;
 }
 
 /** The notice that asks her. Later news of the request takes its place, and so makes no second push. */
 export const askNoticeId = (requestId: string) => `cover_${requestId}`;
-
-type Judged = Awaited<ReturnType<typeof judgeRegulars>>[number];
 
 const askOne = (
   { id: requestId, studioId }: CoverRequest,

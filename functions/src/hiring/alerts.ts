@@ -13,33 +13,15 @@ import { takesApplications } from '@/features/jobs/job-state.logic';
 import { jobsCollection, type Job } from '@/features/jobs/job.collection';
 import { cellsAt } from '@/features/places/cells.logic';
 
-import { candidateOf, reachTest, suitedRecords, type Candidate } from '../matching/candidates';
+import { reachTest, type Candidate } from '../matching/candidates';
 import { freeClassesJudge } from '../matching/free-classes';
 import { readerOf, readList, readMany } from '../reading';
-import { mayAlert, sendAlerts, type Alert } from './send-alerts';
+import { alertAmong, type Alert } from './send-alerts';
 
 const PUBLISHED_LIMIT = 'published';
 
 /** Counted apart for each studio, so that one's bad week leaves her other alerts alone. */
 const freedLimit = ({ studioId }: Job) => `cover_${studioId}`;
-
-/** `classesFor` gives the classes to tell someone of, or null to leave her out. */
-async function alertAmong(
-  job: Job,
-  alert: Alert,
-  tokens: string[],
-  classesFor: (candidate: Candidate) => ClassSet | null,
-) {
-  for await (const page of suitedRecords(readerOf(), job, tokens)) {
-    const recipients = page
-      .filter((record) => mayAlert(record, alert))
-      .flatMap((record) => {
-        const classes = classesFor(candidateOf(record));
-        return classes ? [{ id: record.id, classes }] : [];
-      });
-    await sendAlerts(job, alert, recipients);
-  }
-}
 
 function worthwhile(free: ClassSet, job: Job, { availability }: Candidate) {
   const paid = free.filter(

@@ -15,8 +15,8 @@ import { candidateOf, reachTest, suitedRecords } from '../matching/candidates';
 import { freeClassesJudge } from '../matching/free-classes';
 import type { MatchingRecord } from '../matching/record.collection';
 import { consumeRateLimit } from '../rate-limits';
-import { readerOf, readOne, type Reader } from '../reading';
-import { findVisibleRegulars } from '../regulars/regular-candidates';
+import { readOne, streamingReader, type StreamingReader } from '../reading';
+import { visibleRegulars } from '../regulars/regular-candidates';
 
 /** Keeps a studio from mapping someone's week by editing a job and asking again. */
 export const WHO_IS_FREE_LIMIT = { name: 'whoIsFree', uses: 30, period: HOUR };
@@ -28,12 +28,8 @@ const bestFirst = (a: FreeInstructor, b: FreeInstructor) =>
   (a.id < b.id ? -1 : 1);
 
 /** The studio's regulars, and those in reach who let themselves be found. */
-export async function findFreeInstructors(reader: Reader, job: Job, classes: ClassTime[]) {
-  const [regulars, freeOf] = await Promise.all([
-    findVisibleRegulars(reader, job),
-    freeClassesJudge(reader, job, classes),
-  ]);
-  const regularIds = new Set(regulars.map(({ id }) => id));
+export async function findFreeInstructors(reader: StreamingReader, job: Job, classes: ClassTime[]) {
+  const freeOf = await freeClassesJudge(reader, job, classes);
   const isInReach = reachTest(job, classes);
   const found: FreeInstructor[] = [];
 
@@ -56,18 +52,19 @@ export async function findFreeInstructors(reader: Reader, job: Job, classes: Cla
       });
   }
 
-  for (const record of regulars) consider(record, true);
-  for await (const page of suitedRecords(reader, job, cellsAt(job))) {
-    for (const record of page) {
-      if (record.discoverable && record.profile.visible && !regularIds.has(record.id))
-        consider(record, false);
-    }
+  const regularIds = new Set<string>();
+  for await (const record of visibleRegulars(reader, job)) {
+    regularIds.add(record.id);
+    consider(record, true);
+  }
+  for await (const record of suitedRecords(reader, job, cellsAt(job))) {
+    if (record.discoverable && record.profile.visible && !regularIds.has(record.id)) consider(record, false);
   }
   return found.sort(bestFirst);
 }
 
 export const whoIsFree = handler(whoIsFreeCall, ['studio'], async ({ jobId, date }, caller) => {
-  const reader = readerOf();
+  const reader = streamingReader;
   const [job, hidden, allowed] = await Promise.all([
     ownOpenJob(reader, jobId, caller.id),
     readOne(reader, hiddenUsersCollection.doc({ userId: caller.id })),

@@ -9,14 +9,11 @@ import { isInside } from '@/utils/geo';
 import { unique } from '@/utils/lists';
 import { dateIn } from '@/utils/time-zones';
 
-import { parseOrSkip, type Reader } from '../reading';
+import { parseOrSkip, type StreamingReader } from '../reading';
 import { unpackWeek, type Week } from './packed-week';
 import { matchingCollection, type MatchingRecord } from './record.collection';
 
 export const MAX_IN_REACH = 10_000;
-
-/** Only a page is held at a time, so that memory does not grow with the city. */
-const PAGE_OF_RECORDS = 200;
 
 export type Candidate = MatchingRecord & Week & { isRegular?: boolean; relocates?: boolean };
 
@@ -24,21 +21,15 @@ export const candidateOf = (record: MatchingRecord): Candidate => ({ ...record, 
 
 export const hasSetHours = ({ availability }: Candidate) => availability !== null && hasHours(availability);
 
-/** Those whose résumé suits a job and whose reach holds any of these tokens, a page at a time. */
-export async function* suitedRecords(reader: Reader, job: Job, tokens: string[]) {
+/** Those whose résumé suits a job and whose reach holds any of these tokens. Streamed, so that a city is never held. */
+export async function* suitedRecords(reader: StreamingReader, job: Job, tokens: string[]) {
   const query = matchingCollection.query({
     where: [['reach', 'array-contains-any', tokens]],
-    limit: PAGE_OF_RECORDS,
+    limit: MAX_IN_REACH,
   });
-  let afterId: string | undefined;
-
-  for (let read = 0; read < MAX_IN_REACH; read += PAGE_OF_RECORDS) {
-    const rows = await reader.list({ ...query, afterId });
-    yield rows
-      .flatMap((row) => parseOrSkip(query.schema, row) ?? [])
-      .filter(({ profile }) => suits(job, profile));
-    afterId = rows[PAGE_OF_RECORDS - 1]?.id;
-    if (!afterId) return;
+  for await (const row of reader.stream(query)) {
+    const record = parseOrSkip(query.schema, row);
+    if (record && suits(job, record.profile)) yield record;
   }
 }
 
