@@ -4,7 +4,7 @@ import { withoutTriggers } from '@/dev/local/emulator-data';
 import { jobRecord } from '@/dev/sample/records';
 import { db } from '@/functions/src/database';
 import { block, dayOfWeek } from '@/tests/support/dates';
-import { addInstructor, addJob, addStudio } from '@/tests/support/world';
+import { addApplication, addInstructor, addJob, addStudio } from '@/tests/support/world';
 import { MINUTE } from '@/utils/dates';
 
 import { test } from './support/fixtures';
@@ -77,4 +77,33 @@ test('Jobs pages to its end in order, draws only what is near the screen, and sk
   }).toPass({ intervals: [100] });
   await expect(phone.cards('job-card', 'Job 5.')).not.toContainText('Featured');
   expect(await phone.cards('job-card').count()).toBeLessThan(45);
+});
+
+test('Who is free says who has applied or been invited, on every page', async ({ openPhone }) => {
+  const owner = await addStudio();
+  const job = await addJob(owner, block([2], ['18:00'], 3));
+  await withoutTriggers(async () => {
+    for (let place = 1; place <= 23; place++) {
+      const instructor = await addInstructor(`Teacher ${place}.`, { yearsTeaching: 30 - place });
+      if (place === 2 || place === 22) await addApplication(job, instructor);
+    }
+  });
+  const studio = await openPhone(owner);
+  const card = (place: number) => studio.cards('free-instructor', `Teacher ${place}.`);
+  const invite = (place: number) => card(place).getByRole('button', { name: 'Invite' });
+
+  await studio.tap(/^Reformer teacher/, 'Who is free');
+  await expect(card(2)).toContainText('Applied');
+  await invite(1).click();
+  await expect(card(1)).toContainText('Invited');
+  await expect(invite(3)).toBeVisible();
+
+  await expect(async () => {
+    await studio.cards('free-instructor').last().scrollIntoViewIfNeeded();
+    expect(await card(23).count()).toBe(1);
+  }).toPass({ intervals: [100] });
+  await expect(card(22)).toContainText('Applied');
+  await invite(23).click();
+  await expect(card(23)).toContainText('Invited');
+  await expect(invite(21)).toBeVisible();
 });

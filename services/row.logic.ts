@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { memo } from '@/utils/memo';
+
 import { Refusal } from './failure.logic';
 
 /** A document with its id, and with its times as milliseconds, which survive being stored as JSON. */
@@ -15,6 +17,15 @@ export function rowOf(id: string, data: Record<string, unknown>): Row {
   ]);
   return { ...Object.fromEntries(fields), id };
 }
+
+/** On Hermes, compiling a schema costs as much as reading this many jobs, and then reads several times as fast. */
+const LONG_LIST = 150;
+
+const compiled = memo((schema: z.ZodType) => z.compile(schema));
+
+/** The quicker form of a schema for a list of this length. Both give the same results. */
+export const schemaForList = <Item>(schema: z.ZodType<Item>, length: number) =>
+  length < LONG_LIST ? schema : (compiled(schema) as z.ZodType<Item>);
 
 /** Both parsers give null for a missing row, and report an unreadable one. */
 export function createRowParsers(report: (problem: Error) => void) {

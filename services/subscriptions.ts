@@ -5,6 +5,7 @@ import { documentRef, parseOrSkip, queryOf, rowOfSnapshot } from './documents';
 import { failureReason, Refusal } from './failure.logic';
 import type { Subscription } from './live-query';
 import type { QuerySpec } from './query.logic';
+import { schemaForList } from './row.logic';
 
 // Firestore's own cache starts empty, so its snapshots would wipe out what the device has kept.
 const WITH_SOURCE = { includeMetadataChanges: true };
@@ -39,8 +40,9 @@ export const listSubscription = <Item>(spec: QuerySpec<Item>): Subscription<List
       queryOf({ ...spec, limit }),
       WITH_SOURCE,
       (snapshot) => {
+        const schema = schemaForList(spec.schema, snapshot.size);
         for (const { doc } of snapshot.docChanges())
-          parsed.set(doc.id, parseOrSkip(spec.schema, rowOfSnapshot(doc)));
+          parsed.set(doc.id, parseOrSkip(schema, rowOfSnapshot(doc)));
         if (snapshot.metadata.fromCache) return;
         const items = snapshot.docs.map(({ id }) => parsed.get(id) ?? null).filter((item) => item !== null);
         next({ items, unreadable: snapshot.size - items.length, limit, isFull: snapshot.size === limit });

@@ -12,10 +12,11 @@ import { useNow } from '@/hooks/use-clock';
 import { useLiveItems } from '@/hooks/use-live';
 import { liveQuery } from '@/services/live-query';
 import { refetchNow } from '@/services/query-cache';
-import { PAGE_SIZE, whereEqual } from '@/services/query.logic';
+import { PAGE_SIZE, whereEqual, type Filter } from '@/services/query.logic';
 import { askServer } from '@/services/server-calls';
 import { documentSubscription } from '@/services/subscriptions';
 import { MINUTE } from '@/utils/dates';
+import { chunksOf } from '@/utils/lists';
 
 import { applicationsCollection, invitationsCollection, type Application } from './application.collection';
 import { reviewOffer } from './hiring-source';
@@ -60,19 +61,33 @@ export function useWhoIsFree(job: Job, date: string | null) {
     loadMore: () => setLength(length + PAGE_SIZE),
     refresh: () => refetchNow(result),
   };
-  return { list: useWithoutHidden(list, ({ id }) => id), total: result.data?.total ?? 0 };
+  const pages = chunksOf(
+    all.map(({ id }) => id),
+    PAGE_SIZE,
+  );
+  return {
+    list: useWithoutHidden(list, ({ id }) => id),
+    total: result.data?.total ?? 0,
+    pageOf: (id: string) => pages.find((ids) => ids.includes(id)),
+  };
 }
 
-// Queries, since the rules hide a missing document.
-export function useApplicant(jobId: string, instructorId: string) {
-  const where = whereEqual({ studioId: useAccount().userId, jobId, instructorId, blocked: false });
+/** For up to a page of instructors. A query, since the rules hide a missing document. */
+function useFilterFor(jobId: string, instructorIds: string[]): Filter[] {
+  const { userId: studioId } = useAccount();
+  return [...whereEqual({ studioId, jobId }), ['instructorId', 'in', instructorIds]];
+}
+
+/** Callers that name the same instructors in `among` share one listener. */
+export function useApplicant(jobId: string, instructorId: string, among = [instructorId]) {
+  const where = [...useFilterFor(jobId, among), ...whereEqual({ blocked: false })];
   return mapLoaded(
     useLiveItems(applicationsCollection.query({ where })),
-    ([application]) => application ?? null,
+    (applications) => applications.find((one) => one.instructorId === instructorId) ?? null,
   );
 }
 
-export function useIsInvited(jobId: string, instructorId: string) {
-  const where = whereEqual({ studioId: useAccount().userId, jobId, instructorId });
-  return Boolean(useLiveItems(invitationsCollection.query({ where })).data?.length);
+export function useIsInvited(jobId: string, instructorId: string, among = [instructorId]) {
+  const invitations = useLiveItems(invitationsCollection.query({ where: useFilterFor(jobId, among) }));
+  return Boolean(invitations.data?.some((one) => one.instructorId === instructorId));
 }

@@ -32,7 +32,7 @@ export const jobDraftSchema = datedSchema.extend({
 });
 export type JobForm = z.infer<typeof jobDraftSchema>;
 
-const storedJobSchema = storedDatedSchema.extend({
+export const jobSchema = storedDatedSchema.extend({
   ...storedPlaceSchema.shape,
   ...siteCopySchema.shape,
   zone: zoneSchema,
@@ -68,9 +68,6 @@ const storedJobSchema = storedDatedSchema.extend({
   /** Until its request opens to all, only the studio's regulars can see it. */
   regularsOnly: z.boolean().default(false),
 });
-
-/** Compiled, since a calendar or a plan reads hundreds at once. */
-export const jobSchema = z.compile(storedJobSchema);
 export type Job = z.infer<typeof jobSchema>;
 
 export const jobsCollection = defineCollection({

@@ -30,12 +30,15 @@ import { useRoutes, type ScreenProps } from '../routes';
 
 const DATES_OFFERED = 8;
 
-type CardProps = { job: Job; date: string | null; instructor: FreeInstructor; total: number } & Pick<
-  InviteSelection,
-  'selected' | 'toggle'
->;
+type CardProps = {
+  job: Job;
+  date: string | null;
+  instructor: FreeInstructor;
+  among?: string[];
+  total: number;
+} & Pick<InviteSelection, 'selected' | 'toggle'>;
 
-function FreeInstructorCard({ job, date, instructor, total, selected, toggle }: CardProps) {
+function FreeInstructorCard({ job, date, instructor, among, total, selected, toggle }: CardProps) {
   const navigation = useRoutes();
   const { id, free, displayName } = instructor;
 
@@ -53,7 +56,7 @@ function FreeInstructorCard({ job, date, instructor, total, selected, toggle }: 
         )}
       </Inline>
       <Inline wrap style={{ justifyContent: 'space-between' }}>
-        <InviteButton job={job} instructorId={id} date={date}>
+        <InviteButton job={job} instructorId={id} among={among} date={date}>
           <Chip
             role="checkbox"
             icon="square-outline"
@@ -72,7 +75,7 @@ function FreeInstructors({ job, firstDate }: { job: Job; firstDate: string | nul
   const navigation = useRoutes();
   const formats = useFormats();
   const [date, setDate] = useState(firstDate);
-  const { list, total } = useWhoIsFree(job, date);
+  const { list, total, pageOf } = useWhoIsFree(job, date);
   const { inviteAll, ...selection } = useInviteSelection(job.id, date);
 
   const openDates = unique(openClasses(job, useNow()).map((time) => time.date)).sort();
@@ -110,7 +113,14 @@ function FreeInstructors({ job, firstDate }: { job: Job; firstDate: string | nul
           </EmptyState>
         }
         renderItem={(instructor) => (
-          <FreeInstructorCard job={job} date={date} instructor={instructor} total={total} {...selection} />
+          <FreeInstructorCard
+            job={job}
+            date={date}
+            instructor={instructor}
+            among={pageOf(instructor.id)}
+            total={total}
+            {...selection}
+          />
         )}
       />
       {selection.selected.length > 0 && (

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { CLOSED } from '@/features/jobs/job.logic';
 import { messageDeliverer } from '@/features/messaging/deliver-source';
 import { MAX_UNANSWERED_MESSAGES } from '@/features/messaging/message.collection';
-import type { Filter } from '@/services/query.logic';
+import { PAGE_SIZE, type Filter } from '@/services/query.logic';
 
 import { EARLIER, firestoreOf, may, NOW, startOver, store, WRITTEN } from './setting';
 
@@ -94,6 +94,22 @@ it('lets a studio list only the applications that no block hides', async () => {
     false,
     true,
   ]);
+});
+
+it.each<[string, Filter[]]>([
+  ['applications', [['blocked', '==', false]]],
+  ['invitations', []],
+])('lets only its own studio ask for the %s of a whole page of instructors', async (path, filters) => {
+  await startOver();
+  const page = Array.from({ length: PAGE_SIZE }, (_, index) => (index === 0 ? 'maya' : `other${index}`));
+  const list = (visitor: string) =>
+    may(visitor).list(path, [
+      ['studioId', '==', 'north'],
+      ['jobId', '==', 'open'],
+      ['instructorId', 'in', page],
+      ...filters,
+    ]);
+  expect([await list('north'), await list('rival'), await list('maya')]).toEqual([true, false, false]);
 });
 
 it('stops unanswered messages at the app’s limit, and lets more through after an answer', async () => {

@@ -4,6 +4,7 @@ import { clearDatabase } from '@/dev/local/emulator-data';
 import { MAX_REGULARS } from '@/features/regulars/regular.logic';
 import { eraseAccount } from '@/functions/src/account/erase';
 import { sweepRequests } from '@/functions/src/cover/advance';
+import { countRegulars } from '@/functions/src/cover/request-cover';
 import { db } from '@/functions/src/database';
 import { releaseClasses } from '@/functions/src/hiring/release';
 import { whoIsFree } from '@/functions/src/hiring/who-is-free';
@@ -92,6 +93,31 @@ it('holds 200', async () => {
     batch.set(db.doc(`regulars/${studio.id}_n${index}`), { studioId: studio.id, status: 'regular' });
   await batch.commit();
   await expect(addRegulars(studio, maya)).rejects.toThrow('tooManyRegulars');
+});
+
+it('counts, asks and lists every regular of a long list once', async () => {
+  await addRegulars(studio, maya);
+  const batch = db.batch();
+  for (let index = 0; index < 59; index++) {
+    const instructorId = `copy${index}`;
+    batch.set(db.doc(`users/${instructorId}`), await stored(`users/${maya.id}`));
+    batch.set(db.doc(`matching/${instructorId}`), await stored(`matching/${maya.id}`));
+    batch.set(db.doc(`regulars/${studio.id}_${instructorId}`), {
+      ...(await stored(`regulars/${studio.id}_${maya.id}`)),
+      instructorId,
+    });
+  }
+  await batch.commit();
+
+  expect(await countRegulars.run(standingAlone(), studio)).toEqual({
+    regulars: 60,
+    free: 60,
+    withoutHours: 0,
+  });
+  const { job } = await addRequest(studio);
+  expect((await storedIn('coverAsks')).map(({ state }) => state)).toEqual(Array(60).fill('asked'));
+  const { instructors } = await whoIsFree.run({ jobId: job.id }, studio);
+  expect(instructors.map(({ isRegular }) => isRegular)).toEqual(Array(60).fill(true));
 });
 
 it.each([

@@ -13,7 +13,7 @@ import { jobsCollection } from '@/features/jobs/job.collection';
 import { newJobSchema } from '@/features/jobs/job.logic';
 import { noticesCollection } from '@/features/notifications/notice.collection';
 import { resumesCollection } from '@/features/profiles/resume.collection';
-import { createRowParsers } from '@/services/row.logic';
+import { createRowParsers, schemaForList } from '@/services/row.logic';
 import { COLLECTIONS, holds } from '@/tests/support/collections';
 import { block } from '@/tests/support/dates';
 import { jobRow } from '@/tests/support/jobs';
@@ -78,6 +78,14 @@ describe.each(COLLECTIONS)('%s', (_name, collection) => {
         collection.writable?.schema.safeParse({ place: row, ...row });
       }
     }).not.toThrow();
+  });
+
+  it('reads a long list as it does a short one', () => {
+    const compiled = schemaForList(collection.reader, 1000);
+    // Zod hands back the same schema when it cannot compile it.
+    expect(compiled).not.toBe(collection.reader);
+    for (const row of spoiled(sampleOf(collection)))
+      expect(compiled.safeParse(row).data).toEqual(collection.reader.safeParse(row).data);
   });
 
   it('reads past a field from a newer build', () => {

@@ -13,12 +13,18 @@ import { inviteTo } from '../hiring-source';
 import { useApplicant, useIsInvited } from '../use-hiring';
 import { StatusTag } from './StatusTag';
 
-type Props = PropsWithChildren<{ job: Job; instructorId: string; date?: string | null }>;
+type Props = PropsWithChildren<{
+  job: Job;
+  instructorId: string;
+  /** Her page of a list, which is asked about at once. */
+  among?: string[];
+  date?: string | null;
+}>;
 
 /** The children show beside the button, for as long as she can be invited. */
-export function InviteButton({ job, instructorId, date = null, children }: Props) {
-  const application = useApplicant(job.id, instructorId).data;
-  const invited = useIsInvited(job.id, instructorId);
+export function InviteButton({ job, instructorId, among, date = null, children }: Props) {
+  const application = useApplicant(job.id, instructorId, among).data;
+  const invited = useIsInvited(job.id, instructorId, among);
   const now = useNow();
   const invitation = useAction(() => inviteTo(job.id, instructorId, date));
 
