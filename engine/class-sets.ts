@@ -36,7 +36,8 @@ export const normalize = (set: ClassSet) => combine(set, [], (weeks) => weeks);
 
 export const union = (a: ClassSet, b: ClassSet) => normalize([...a, ...b]);
 
-export const intersect = (a: ClassSet, b: ClassSet) => combine(a, b, intersectIntervals);
+export const intersect = (a: ClassSet, b: ClassSet) =>
+  b.length === 0 ? [] : combine(a, b, intersectIntervals);
 
 export const subtract = (a: ClassSet, b: ClassSet) =>
   b.length === 0 ? a.filter(hasAnyClass) : combine(a, b, subtractIntervals);

@@ -6,7 +6,7 @@ import { clockIn } from '@/utils/time-zones';
 
 import type { ClassTime } from './classes';
 import { minutesNeeded, mostMinutesNeeded, type Stop } from './journeys';
-import type { Schedule } from './schedule';
+import type { BusySpan, Schedule } from './schedule';
 
 /** A class gets the first of these that applies. */
 export const OBSTACLES = ['off', 'far', 'clash', 'travel', 'hours'] as const;
@@ -26,17 +26,23 @@ export function surroundingsOf(schedule: Schedule, zone: string, date: string) {
   const day = dayNumber(date);
   const midnight = clockIn(zone).instant(day, 0);
   const margin = mostMinutesNeeded(schedule.availability) * MINUTE;
-  const reachable = (span: Interval) => overlaps(span, { start: midnight, end: midnight + 2 * DAY }, margin);
-  const days = NEARBY_DAYS.map((offset) => schedule.dayAt(day + offset));
-  const { off, place } = schedule.dayAt(day);
-  const events = NEARBY_DAYS.flatMap((offset) => schedule.eventsOn(Math.floor(midnight / DAY) + 1 + offset));
+  const reach = { start: midnight - margin, end: midnight + 2 * DAY + margin };
+  const busy: BusySpan[] = [];
+  const windows: Interval[] = [];
 
-  return {
-    off,
-    place,
-    busy: [...days.flatMap(({ busy }) => busy), ...events].filter(reachable),
-    windows: joinIntervals(days.flatMap(({ windows }) => windows).filter(reachable)),
-  };
+  // Written out, since matching runs this for every date of every instructor in a city.
+  for (const offset of NEARBY_DAYS) {
+    const nearby = schedule.dayAt(day + offset);
+    for (const time of nearby.busy) if (overlaps(time, reach)) busy.push(time);
+    for (const window of nearby.windows) if (overlaps(window, reach)) windows.push(window);
+  }
+  for (const offset of NEARBY_DAYS) {
+    const events = schedule.eventsOn(Math.floor(midnight / DAY) + 1 + offset);
+    for (const event of events) if (overlaps(event, reach)) busy.push(event);
+  }
+
+  const { off, place } = schedule.dayAt(day);
+  return { off, place, busy, windows: joinIntervals(windows) };
 }
 
 /** The one judge of fit, for the calendar, the job cards, the planner and the server. */
@@ -61,7 +67,7 @@ export function createFit(schedule: Schedule) {
       const { start, end } = time;
       let rushed = false;
       for (let index = 0; index < busy.length; index++) {
-        const other = busy[index] as (typeof busy)[number];
+        const other = busy[index] as BusySpan;
         if (other.end + margin <= start || end + margin <= other.start) continue;
         if (!overlaps(time, other)) rushed ||= overlaps(time, other, gapTo(other.stop));
         else if (!overlooked?.includes('clash')) return 'clash';

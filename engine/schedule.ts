@@ -53,8 +53,11 @@ export const bookingAt = (
   classes: ClassSet,
 ): BookingTimes => ({ studioId, lat, lng, zone, classes });
 
+/** A class or an event that takes up her time. */
+export type BusySpan = Interval & { stop: Stop; label: string };
+
 /** A class that she teaches. Outside the app, its stop has no studio. */
-type BusyTime = ClassTime & { zone: string; stop: Stop; label: string };
+type BusyTime = ClassTime & BusySpan & { zone: string };
 
 const NOWHERE: Stop = { studioId: null, point: null };
 
@@ -104,7 +107,7 @@ function busySeriesOf(availability: ScheduleAvailability, bookings: BookingTimes
 
 /** Under each UTC day that it touches, so that a date's few are found among thousands. */
 function eventsByDay(spans: Interval[]) {
-  const byDay = new Map<number, (Interval & { stop: Stop; label: string })[]>();
+  const byDay = new Map<number, BusySpan[]>();
   for (const { start, end } of spans) {
     const event = { start, end, stop: NOWHERE, label: '' };
     for (let day = Math.floor(start / DAY); day * DAY < end; day++) {
