@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import {
   useForm,
   useWatch,
@@ -30,6 +31,12 @@ function fieldErrors<Values extends FieldValues>(schema: z.ZodType | null, value
   return errors as FieldErrors<Values>;
 }
 
+/** Makes a function that hands back its last answer, or the parts of it, wherever the new value is equal. */
+function keepUnchanged<Value>() {
+  let last: Value | undefined;
+  return (value: Value) => (last = replaceEqualDeep(last, value));
+}
+
 /** A form whose schema is chosen when it is submitted, since Save draft asks for less than Publish. */
 export function useSchemaForm<Values extends FieldValues>(
   initial: Values,
@@ -41,10 +48,12 @@ export function useSchemaForm<Values extends FieldValues>(
     defaultValues: initial as DefaultValues<Values>,
     resolver: (values) => ({ values: {}, errors: fieldErrors(lastSchema.current, values) }),
   });
-  const values = useWatch({ control: form.control }) as Values;
+  // useWatch copies every value at each change, which would redraw all the fields that hold a list or an object.
+  const [keepValues] = useState(keepUnchanged<Values>);
+  const values = keepValues(useWatch({ control: form.control }) as Values);
   const { errors, isDirty } = form.formState;
 
-  function set(changes: Partial<Values>) {
+  function applyChanges(changes: Partial<Values>) {
     for (const [name, value] of Object.entries(changes)) {
       form.setValue(name as Path<Values>, value as PathValue<Values, Path<Values>>, { shouldDirty: true });
     }
@@ -52,13 +61,19 @@ export function useSchemaForm<Values extends FieldValues>(
     if (lastSchema.current) void form.trigger();
   }
 
-  // Each field keeps one handler, so that a keystroke redraws only the field that it changes.
-  const latestSet = useRef(set);
+  const latestApply = useRef(applyChanges);
   useEffect(() => {
-    latestSet.current = set;
+    latestApply.current = applyChanges;
   });
-  const [setterOf] = useState(() =>
-    memo((name: keyof Values) => (value: unknown) => latestSet.current({ [name]: value } as Partial<Values>)),
+  const set = useCallback((changes: Partial<Values>) => latestApply.current(changes), []);
+
+  // The React Compiler redraws a field when the object spread into it is new, so an unchanged field keeps its own.
+  const [propsOf] = useState(() =>
+    memo((name: keyof Values) => {
+      const keep = keepUnchanged<FieldProps<unknown>>();
+      const onChange = (value: unknown) => set({ [name]: value } as Partial<Values>);
+      return (value: unknown, error?: string) => keep({ value, onChange, error });
+    }),
   );
 
   function errorOf(name: keyof Values) {
@@ -81,11 +96,8 @@ export function useSchemaForm<Values extends FieldValues>(
       if (!field) throw error;
       form.setError(field, { type: 'refusal', message: failureText(error) });
     },
-    field: <Name extends keyof Values>(name: Name): FieldProps<Values[Name]> => ({
-      value: values[name],
-      onChange: setterOf(name),
-      error: errorOf(name),
-    }),
+    field: <Name extends keyof Values>(name: Name) =>
+      propsOf(name)(values[name], errorOf(name)) as FieldProps<Values[Name]>,
     /** The cleaned values, or null after showing each error beside its field. */
     async validate<Clean extends FieldValues>(schema: z.ZodType<Clean, FieldValues>) {
       lastSchema.current = schema;

@@ -1,3 +1,5 @@
+import { useShallow } from 'zustand/react/shallow';
+
 import { useDrafts } from '@/services/drafts-store';
 
 import type { JobForm } from './job.collection';
@@ -13,12 +15,18 @@ export function keepLocalDraft(jobId: string, values: JobForm) {
 }
 
 /** New jobs that only this phone has, the latest first. */
-export const useLocalDrafts = () =>
-  Object.entries(useDrafts())
-    .flatMap(([key, draft]) =>
-      draft && isLocalDraft(key) ? [{ key, title: String(draft.edited.title ?? '') }] : [],
-    )
+export function useLocalDrafts() {
+  // Only the titles are watched, so that typing in a form does not redraw the list behind it.
+  const titles = useDrafts(
+    useShallow((drafts) => {
+      const local = Object.entries(drafts).filter(([key, draft]) => draft && isLocalDraft(key));
+      return Object.fromEntries(local.map(([key, draft]) => [key, String(draft?.edited.title ?? '')]));
+    }),
+  );
+  return Object.entries(titles)
+    .map(([key, title]) => ({ key, title }))
     .reverse();
+}
 
 export const useHasLocalChanges = (jobId: string) =>
   useDrafts((drafts) => Boolean(drafts[draftKeyOf(jobId)]));

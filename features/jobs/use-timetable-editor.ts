@@ -7,12 +7,8 @@ import { addDays, weekdayOf } from '@/utils/dates';
 
 import { groupsOfSlots, type SlotGroup, slotsOfGroups } from './slot-groups.logic';
 import { DEFAULT_CLASS_MINUTES } from './timetable.logic';
+import type { DatedForm } from './use-dated-form';
 
-export type DatedForm = {
-  values: Dated;
-  set(changes: Partial<Dated>): void;
-  errorOf(name: 'startDate' | 'endDate' | 'timetable'): string | undefined;
-};
 export type Rhythm = 'weekly' | 'once' | 'agreed';
 
 export const BLANK_GROUP: SlotGroup = { days: [], times: ['09:00'], minutes: DEFAULT_CLASS_MINUTES };

@@ -1,6 +1,6 @@
 import { weeklyAt } from '@/dev/sample/records';
 import { createFormats } from '@/utils/date-formats';
-import { addDays, weekOf } from '@/utils/dates';
+import { addDays, timeOfMinute, weekOf } from '@/utils/dates';
 import { dateIn } from '@/utils/time-zones';
 
 /** Tests date everything from a Monday that is at least a week ahead, so that they pass on any day. */
@@ -15,6 +15,14 @@ export const block = (days: number[], times: string[], weeks = 8) => ({
   endDate: dayOfWeek(weeks, 7),
   timetable: weeklyAt(days, times),
 });
+
+const TWENTY_HOURS = Array.from({ length: 20 }, (_, index) => timeOfMinute(60 * (3 + index)));
+
+/** The largest has the most weekly classes allowed, for a year. */
+export const JOB_SIZES = {
+  usual: block([2, 4], ['18:00', '19:00']),
+  largest: block([1, 2, 3, 4, 5], TWENTY_HOURS, 52),
+};
 
 export const only = (date: string) => ({ from: date, to: date });
 

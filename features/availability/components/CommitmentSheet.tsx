@@ -5,6 +5,7 @@ import type { EntryEditorProps } from '@/components/patterns/EntryList';
 import { FormSheet } from '@/components/patterns/FormSheet';
 import { AppText } from '@/components/primitives/AppText';
 import { TimetableFields } from '@/features/jobs/components/TimetableFields';
+import { useDatedForm } from '@/features/jobs/use-dated-form';
 import { CityField } from '@/features/places/components/CityField';
 import { PositionField } from '@/features/places/components/PositionField';
 import { atCentreOf } from '@/features/places/place.logic';
@@ -36,6 +37,7 @@ export function CommitmentSheet({ entry, others, onSave, onClose }: EntryEditorP
     entry ?? { label: '', startDate: null, endDate: null, timetable: { weekly: [], skip: [] } },
   );
   const { label, place = null } = form.values;
+  const dated = useDatedForm(form);
   const earlier = earlierStudios(others);
 
   return (
@@ -58,7 +60,7 @@ export function CommitmentSheet({ entry, others, onSave, onClose }: EntryEditorP
         />
       )}
       <TextField label={text.availability.commitmentLabel} {...form.field('label')} />
-      <TimetableFields form={form} rhythms={['weekly', 'once']} mayBeOpen />
+      <TimetableFields form={dated} rhythms={['weekly', 'once']} mayBeOpen />
       <AppText color="quiet">{text.availability.pauseHint}</AppText>
       <RemovableRow
         name={text.availability.commitmentPlace}

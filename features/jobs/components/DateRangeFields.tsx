@@ -7,7 +7,7 @@ import { text } from '@/localization';
 import { dateSchema } from '@/utils/date-schemas';
 import { weeksFrom } from '@/utils/dates';
 
-import type { DatedForm } from '../use-timetable-editor';
+import type { DatedForm } from '../use-dated-form';
 
 const QUICK_WEEKS = [4, 8, 12];
 

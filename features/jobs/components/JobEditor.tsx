@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { ApparatusField } from '@/components/fields/ApparatusField';
 import { OneOfField } from '@/components/fields/ChoiceFields';
@@ -22,6 +22,7 @@ import { sameValue } from '@/utils/edits';
 import { classesHeldAt } from '../job-copies.logic';
 import { isLocalDraft } from '../job-drafts-store';
 import { JOB_LIMITS, type Job } from '../job.collection';
+import { useDatedForm } from '../use-dated-form';
 import { useJobEditor, type JobStart } from '../use-job-editor';
 import { useJob, usePostings } from '../use-jobs';
 import { SiteChoice } from './SiteChoice';
@@ -36,18 +37,24 @@ export function JobEditor({ start, sites, onDone }: Props) {
   const { job } = start;
   const published = job?.status === 'open';
   const words = text.jobs;
-  const original = useJob(form.values.copyOf).data;
-  const otherPostings = usePostings(job ?? original).filter(({ id }) => id !== form.values.id);
+  const { id, copyOf, type, place } = form.values;
+  const { set } = form;
+  const dated = useDatedForm(form);
+  const original = useJob(copyOf).data;
+  const postings = usePostings(job ?? original);
+  const held = useMemo(() => {
+    const others = postings.filter((posting) => posting.id !== id);
+    return [...classesHeldAt(place, others, now), ...(job?.cancelled ?? [])];
+  }, [postings, id, place, now, job?.cancelled]);
 
   // One day's work is temporary, but a look at that choice must not change the type for good.
-  const [typeBeforeOneDay, setTypeBeforeOneDay] = useState(form.values.type);
+  const [typeBeforeOneDay, setTypeBeforeOneDay] = useState(type);
   function followOneDay(oneDay: boolean) {
-    const { type } = form.values;
     if (oneDay) {
       setTypeBeforeOneDay(type);
-      form.set({ type: 'temporary' });
+      set({ type: 'temporary' });
     } else if (type === 'temporary') {
-      form.set({ type: typeBeforeOneDay });
+      set({ type: typeBeforeOneDay });
     }
   }
 
@@ -60,7 +67,7 @@ export function JobEditor({ start, sites, onDone }: Props) {
           <OneOfField
             label={words.type}
             options={JOB_TYPES}
-            labelOf={(type) => text.jobTypes[type]}
+            labelOf={(option) => text.jobTypes[option]}
             {...form.field('type')}
           />
           <TextField
@@ -73,10 +80,10 @@ export function JobEditor({ start, sites, onDone }: Props) {
         <Section title={words.timetable} hint={published ? words.editHint : null}>
           <TimetableFields
             key={String(form.restored)}
-            form={form}
+            form={dated}
             rhythms={['weekly', 'once', 'agreed']}
-            mayBeOpen={form.values.type === 'permanent'}
-            held={[...classesHeldAt(form.values.place, otherPostings, now), ...(job?.cancelled ?? [])]}
+            mayBeOpen={type === 'permanent'}
+            held={held}
             onOneDayChange={followOneDay}
           />
         </Section>
@@ -85,7 +92,7 @@ export function JobEditor({ start, sites, onDone }: Props) {
           <RateField
             label={words.rate}
             hint={words.rateHint}
-            defaultCurrency={currencyOf(form.values.place.country)}
+            defaultCurrency={currencyOf(place.country)}
             {...form.field('rate')}
           />
           {published && !sameValue(job.rate, form.values.rate) && <Callout message={words.rateEditHint} />}

@@ -11,7 +11,8 @@ import { text } from '@/localization';
 
 import { describeAmount } from '../class-labels.logic';
 import { checkTimetable, datedSchema } from '../timetable.logic';
-import { BLANK_GROUP, useTimetableEditor, type DatedForm, type Rhythm } from '../use-timetable-editor';
+import type { DatedForm } from '../use-dated-form';
+import { BLANK_GROUP, useTimetableEditor, type Rhythm } from '../use-timetable-editor';
 import { DateRangeFields } from './DateRangeFields';
 import { SkippedDates } from './SkippedDates';
 import { SlotGroupFields } from './SlotGroupFields';
