@@ -79,7 +79,7 @@ const settings: AppSettings = {
 const config: ExpoConfig = {
   name: 'Pilates Jobs',
   slug: 'pilates-jobs',
-  version: '5.0.0',
+  version: '5.0.1',
   scheme: 'pilatesjobs',
   experiments: { reactCompiler: true },
   orientation: 'portrait',

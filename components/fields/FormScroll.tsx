@@ -2,8 +2,11 @@ import { createContext, type PropsWithChildren, useCallback, useRef } from 'reac
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { SPACE } from '@/constants/tokens';
+import { FIELD_HEIGHT, SPACE } from '@/constants/tokens';
 import { useFailedSubmits } from '@/hooks/use-schema-form';
+
+/** An error can stand alone, under the field that it is about. */
+const ROOM_ABOVE_ERROR = 2 * FIELD_HEIGHT;
 
 export const RevealContext = createContext((_field: View, _refusal: number) => {});
 
@@ -20,7 +23,7 @@ export function FormScroll({
     if (refusal === lastRefusal.current || !content.current) return;
     lastRefusal.current = refusal;
     field.measureLayout(content.current, (_left, top) =>
-      scroll.current?.scrollTo({ y: Math.max(0, top - SPACE.xxxl) }),
+      scroll.current?.scrollTo({ y: Math.max(0, top - ROOM_ABOVE_ERROR) }),
     );
   }, []);
 
