@@ -5,8 +5,8 @@ import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-
 import { FIELD_HEIGHT, SPACE } from '@/constants/tokens';
 import { useFailedSubmits } from '@/hooks/use-schema-form';
 
-/** An error can stand alone, under the field that it is about. */
-const ROOM_ABOVE_ERROR = 2 * FIELD_HEIGHT;
+/** How far down the view a revealed error ends: under one labelled field, and clear of a keyboard. */
+const ERROR_ENDS_AT = 2 * FIELD_HEIGHT + SPACE.xxl;
 
 export const RevealContext = createContext((_field: View, _refusal: number) => {});
 
@@ -22,8 +22,8 @@ export function FormScroll({
   const reveal = useCallback((field: View, refusal: number) => {
     if (refusal === lastRefusal.current || !content.current) return;
     lastRefusal.current = refusal;
-    field.measureLayout(content.current, (_left, top) =>
-      scroll.current?.scrollTo({ y: Math.max(0, top - ROOM_ABOVE_ERROR) }),
+    field.measureLayout(content.current, (_left, top, _width, height) =>
+      scroll.current?.scrollTo({ y: Math.max(0, top + height - ERROR_ENDS_AT) }),
     );
   }, []);
 

@@ -9,9 +9,15 @@ import { text } from '@/localization';
 
 import { nextStart, type SlotGroup } from '../slot-groups.logic';
 
-type Props = { group: SlotGroup; onChange(group: SlotGroup): void; onRemove?(): void; showDays: boolean };
+type Props = {
+  group: SlotGroup;
+  onChange(group: SlotGroup): void;
+  onRemove?(): void;
+  showDays: boolean;
+  daysError?: string;
+};
 
-export function SlotGroupFields({ group, onChange, onRemove, showDays }: Props) {
+export function SlotGroupFields({ group, onChange, onRemove, showDays, daysError }: Props) {
   const { days, times, minutes } = group;
   const setTimes = (changed: string[]) => onChange({ ...group, times: changed });
   return (
@@ -20,6 +26,7 @@ export function SlotGroupFields({ group, onChange, onRemove, showDays }: Props) 
         <WeekdaysField
           label={text.timetable.days}
           value={days}
+          error={daysError}
           onChange={(changed) => onChange({ ...group, days: changed })}
         />
       )}

@@ -35,6 +35,9 @@ export function TimetableFields({ form, rhythms, mayBeOpen, held = [], onOneDayC
 
   const leftOut = complete ? intersect(classSetOf(complete), held) : [];
 
+  const error = form.errorOf('timetable');
+  const lacksDays = rhythm === 'weekly' && timetable?.weekly.length === 0;
+
   function chooseRhythm(chosen: Rhythm) {
     if (chosen === rhythm) return;
     update({ rhythm: chosen });
@@ -69,11 +72,12 @@ export function TimetableFields({ form, rhythms, mayBeOpen, held = [], onOneDayC
               key={index}
               group={group}
               showDays={rhythm === 'weekly'}
+              daysError={lacksDays && index === 0 ? error : undefined}
               onChange={(changed) => update({ groups: replacedAt(groups, index, changed) })}
               onRemove={groups.length > 1 ? () => update({ groups: removedAt(groups, index) }) : undefined}
             />
           ))}
-          {form.errorOf('timetable') ? <FieldFrame error={form.errorOf('timetable')} /> : null}
+          {error && !lacksDays ? <FieldFrame error={error} /> : null}
           {rhythm === 'weekly' && (
             <Button
               look="bare"

@@ -8,7 +8,7 @@ import type { Point } from '@/utils/geo';
 /** `availability` is null for someone who has stored none. */
 export type Week = { availability: Availability | null; bookings: BookingTimes[] };
 
-/** Above availability at all of its limits. It bounds what a page of records weighs. */
+/** Above availability at all of its limits. It bounds what a record weighs. */
 const MAX_PACKED_LENGTH = 150_000;
 
 const pack = (week: Week) => deflateRawSync(JSON.stringify(week)).toString('base64');
